@@ -1,0 +1,109 @@
+import type {
+  EventKind,
+  ForecastSettings,
+  Month,
+  Technique,
+} from '@monthcast/domain';
+
+/** Work that pauses at each `yield`, so that a caller can run it in slices. */
+export type Steps<Result> = Generator<void, Result, void>;
+
+export interface ForecastEvent {
+  month: Month;
+  kind: EventKind;
+  upliftPct: number | null;
+}
+
+export interface ForecastRequest {
+  start: Month;
+  /** One entry a month from `start`. Missing is null; 0 is an actual. */
+  values: readonly (number | null)[];
+  settings: ForecastSettings;
+  events: readonly ForecastEvent[];
+}
+
+/** The 80% likely range. */
+export interface Range {
+  low: number;
+  high: number;
+}
+
+export interface Statistics {
+  actualCount: number;
+  zeroCount: number;
+  mean: number | null;
+  standardDeviation: number | null;
+}
+
+/** A parameter that the chosen model does not use is null. */
+export interface FitResult {
+  technique: Exclude<Technique, 'auto'>;
+  seasonal: boolean;
+  smaWindow: number | null;
+  alpha: number | null;
+  beta: number | null;
+  gamma: number | null;
+  mae: number;
+  /** In percent; null when every actual is zero. */
+  mape: number | null;
+  /** The model fits the history exactly, so the sliders change nothing. */
+  exact: boolean;
+}
+
+/** A month whose actual was replaced by the fitted baseline for fitting. */
+export interface Correction {
+  month: Month;
+  corrected: number;
+}
+
+export interface ReadyForecast {
+  status: 'ready';
+  /** The month after the last actual. */
+  firstMonth: Month;
+  /** Always the longest horizon, so that changing the horizon fits nothing. */
+  generated: number[];
+  fit: FitResult;
+  outliers: Correction[];
+  /** Past promotion and special-event months. */
+  baselines: Correction[];
+  liftPct: number | null;
+  /** What ranges are made from; null with too little history. */
+  spread: number[] | null;
+}
+
+/** Plain JSON, since the app caches it. */
+export type Forecast = ReadyForecast | { status: 'tooFewMonths' };
+
+export interface PlanRequest {
+  horizon: number;
+  events: readonly ForecastEvent[];
+  overrideFor: (month: Month) => number | null;
+}
+
+export interface PlanRow {
+  month: Month;
+  generated: number;
+  /** All the month's events together; null when none changes it. */
+  upliftPct: number | null;
+  override: number | null;
+  final: number;
+  /** Null for an overridden month, or with too little history. */
+  range: Range | null;
+}
+
+/** A forecast with its uplifts and overrides applied. */
+export interface Plan {
+  rows: PlanRow[];
+  total: number;
+  totalRange: Range | null;
+}
+
+/** The newest actual, against the forecast made from the months before it. */
+export interface Review {
+  month: Month;
+  actual: number;
+  expected: number;
+  range: Range | null;
+  /** Misses in a row on one side, to the newest: above is +, below is −. */
+  missRun: number;
+}

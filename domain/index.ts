@@ -1,0 +1,5 @@
+export * from './limits';
+export * from './month';
+export * from './records';
+export * from './settings';
+export * from './text';

@@ -1,0 +1,19 @@
+/** Limits that the app and the server both enforce. */
+export const LIMITS = {
+  nameLength: 60,
+  unitLength: 20,
+  labelLength: 100,
+  value: 1e15,
+  minUpliftPct: -100,
+  maxUpliftPct: 100_000,
+  minSmaWindow: 2,
+  maxSmaWindow: 12,
+  minSmoothing: 0.01,
+  maxSmoothing: 0.99,
+  horizon: 24,
+  series: 10_000,
+  monthsPerSeries: 1200,
+  overridesPerSeries: 1200,
+  eventsPerSeries: 500,
+  membersPerSeries: 20,
+} as const;

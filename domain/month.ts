@@ -1,0 +1,45 @@
+/** A calendar month as `YYYY-MM`. No time zone can move it. */
+export type Month = `${number}-${number}`;
+
+export const FIRST_MONTH: Month = '1900-01';
+export const LAST_MONTH: Month = '2199-12';
+
+const MONTH_PATTERN = /^(19|20|21)\d\d-(0[1-9]|1[0-2])$/;
+
+export const isMonth = (text: unknown): text is Month =>
+  typeof text === 'string' && MONTH_PATTERN.test(text);
+
+/** `monthNumber` runs from 1 (January) to 12. */
+export const toMonth = (year: number, monthNumber: number): Month =>
+  `${year}-${monthNumber < 10 ? '0' : ''}${monthNumber}` as Month;
+
+export const yearOf = (month: Month): number => Number(month.slice(0, 4));
+
+export const monthNumberOf = (month: Month): number => Number(month.slice(5));
+
+/** Months since January of year 0, for arithmetic. */
+export const monthToIndex = (month: Month): number =>
+  yearOf(month) * 12 + monthNumberOf(month) - 1;
+
+export const indexToMonth = (index: number): Month =>
+  toMonth(Math.floor(index / 12), (index % 12) + 1);
+
+export const addMonths = (month: Month, count: number): Month =>
+  indexToMonth(monthToIndex(month) + count);
+
+/** Positive when `to` is the later month. */
+export const monthsBetween = (from: Month, to: Month): number =>
+  monthToIndex(to) - monthToIndex(from);
+
+export const monthsFrom = (first: Month, count: number): Month[] => {
+  const index = monthToIndex(first);
+  return Array.from({ length: count }, (_, step) => indexToMonth(index + step));
+};
+
+/** The month on the device's own calendar at that instant. */
+export const localMonthOf = (date: Date): Month =>
+  toMonth(date.getFullYear(), date.getMonth() + 1);
+
+/** Local noon on the 15th: no offset or clock change reaches another month. */
+export const midMonthDate = (month: Month): Date =>
+  new Date(yearOf(month), monthNumberOf(month) - 1, 15, 12);
