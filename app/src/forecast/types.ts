@@ -107,3 +107,52 @@ export interface Review {
   /** Misses in a row on one side, to the newest: above is +, below is −. */
   missRun: number;
 }
+
+/** Auto's kinds of model, simplest first. `holt` has a trend but no season. */
+export type Family = 'sma' | 'holt' | 'seasonal';
+
+/** Why Auto chose as it did. */
+export interface AutoChoice {
+  family: Family;
+  heldOutMonths: number;
+  /** Each family's lowest MAE on the held-out months; null if not allowed. */
+  heldOutMae: { sma: number; holt: number; seasonal: number | null };
+  /**
+   * `tie`: a more complex family did just as well. `intermittent`: one did
+   * better, but not by the 10% that a series with many zeros asks for.
+   */
+  decidedBy: 'lowestError' | 'tie' | 'intermittent';
+}
+
+export type SeasonBar = 'tooFewMonths' | 'turnedOff';
+
+export type FlatReason =
+  /** Every month of the corrected history is 0. */
+  | 'allZero'
+  /** Every month of the corrected history is the same. */
+  | 'constantHistory'
+  /** A moving average gives every future month the same mean. */
+  | 'movingAverage'
+  /** The level has run down to zero, where forecasts are clipped. */
+  | 'fallenToZero'
+  /** Sales come in scattered months, so the forecast is their monthly rate. */
+  | 'intermittent'
+  | 'noTrendOrSeason';
+
+/** What "Why this forecast" shows. Amounts are in the series' own unit. */
+export interface Explanation {
+  fit: FitResult;
+  /** At the last actual, without the season. */
+  level: number;
+  trendPerYear: number;
+  /** What each month adds to the level, January first. They sum to 0. */
+  seasonalEffects: number[] | null;
+  /** Why no season was allowed; null when one was. */
+  seasonBar: SeasonBar | null;
+  outliers: Correction[];
+  baselines: Correction[];
+  /** Null unless the technique is Auto. */
+  auto: AutoChoice | null;
+  /** Null unless the forecast is flat. */
+  flatReason: FlatReason | null;
+}

@@ -1,0 +1,57 @@
+import { addMonths, type Month } from '@monthcast/domain';
+import { MIN_ACTUALS, MIN_SEASONAL_ACTUALS } from './constants';
+import { statisticsOf } from './statistics';
+import type { ForecastRequest, SeasonBar } from './types';
+
+const INTERMITTENT_ZERO_PCT = 30;
+
+/** The months from the first actual to the last, as they were typed. */
+export interface History {
+  start: Month;
+  actuals: readonly (number | null)[];
+  /** More than 30% of the actuals are 0. */
+  intermittent: boolean;
+  /** Why no model may have a season; null when one may. */
+  seasonBar: SeasonBar | null;
+}
+
+/** Null when there are too few actuals to forecast from. */
+export const historyOf = ({
+  start,
+  values,
+  settings,
+}: ForecastRequest): History | null => {
+  const { actualCount, zeroCount } = statisticsOf(values);
+  if (actualCount < MIN_ACTUALS) {
+    return null;
+  }
+  const first = values.findIndex(value => value !== null);
+  let end = values.length;
+  while (values[end - 1] === null) {
+    end--;
+  }
+  const toggleBar = settings.seasonal ? null : 'turnedOff';
+  return {
+    start: addMonths(start, first),
+    actuals: values.slice(first, end),
+    intermittent: 100 * zeroCount > INTERMITTENT_ZERO_PCT * actualCount,
+    seasonBar: actualCount < MIN_SEASONAL_ACTUALS ? 'tooFewMonths' : toggleBar,
+  };
+};
+
+/** Fills each gap with a straight line. Both ends must have a value. */
+export const interpolate = (values: readonly (number | null)[]): number[] => {
+  const filled: number[] = [];
+  values.forEach((value, index) => {
+    if (value === null) {
+      return;
+    }
+    const last = filled.length - 1;
+    for (let gap = last + 1; gap < index; gap++) {
+      const share = (gap - last) / (index - last);
+      filled.push(filled[last] + share * (value - filled[last]));
+    }
+    filled.push(value);
+  });
+  return filled;
+};

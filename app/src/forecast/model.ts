@@ -1,0 +1,33 @@
+import type { History } from './history';
+import type { AutoChoice, Correction, FitResult } from './types';
+
+/** What a technique is given. */
+export interface CleanHistory extends History {
+  /** Outliers and event months at their baseline, and gaps interpolated. */
+  values: readonly number[];
+  outliers: Correction[];
+  baselines: Correction[];
+  liftPct: number | null;
+}
+
+export type ModelParameters = Omit<FitResult, 'mae' | 'mape' | 'exact'>;
+
+/** What a technique makes of a clean history. The pipeline clips it at 0. */
+export interface Model {
+  parameters: ModelParameters;
+  /** The next `LIMITS.horizon` months. */
+  generated: number[];
+  /**
+   * One-month-ahead forecasts of the history's last `fitted.length` months: at
+   * least one, and none for the months that only start the model.
+   */
+  fitted: number[];
+  /** At the last month, without the season. */
+  level: number;
+  /** What the trend adds over the next twelve months. */
+  trendPerYear: number;
+  /** What the season adds to each of the next twelve months, in order. */
+  season: number[] | null;
+  /** Set by Auto. */
+  choice?: AutoChoice;
+}
