@@ -1,0 +1,35 @@
+import type { ForecastSettings } from '@monthcast/domain';
+import { APP_VERSION } from '../config/version';
+import type { ForecastEvent, ForecastRequest } from '../forecast/types';
+import type { SeriesDoc } from '../types/seriesDoc';
+import { fingerprint } from '../utils/fingerprint';
+import { memoizeWeakly } from '../utils/memoizeWeakly';
+import { liveEventsOf } from './edits';
+
+export const settingsOf = (series: ForecastSettings): ForecastSettings => ({
+  technique: series.technique,
+  smaWindow: series.smaWindow,
+  alpha: series.alpha,
+  beta: series.beta,
+  gamma: series.gamma,
+  seasonal: series.seasonal,
+  outlierCorrection: series.outlierCorrection,
+});
+
+export const requestOf = memoizeWeakly((doc: SeriesDoc): ForecastRequest => ({
+  start: doc.observations.start,
+  values: doc.observations.values,
+  settings: settingsOf(doc.series),
+  events: liveEventsOf(doc).map(
+    ({ month, kind, upliftPct }): ForecastEvent => ({
+      month,
+      kind,
+      upliftPct,
+    }),
+  ),
+}));
+
+/** Changes when the forecast must be redone: new inputs, or a new release. */
+export const inputKeyOf = memoizeWeakly((doc: SeriesDoc): string =>
+  fingerprint(APP_VERSION + JSON.stringify(requestOf(doc))),
+);

@@ -1,0 +1,18 @@
+import { Mark, type SeriesDoc } from '../types/seriesDoc';
+import { memoizeWeakly } from '../utils/memoizeWeakly';
+
+const counterOf = (wanted: Mark) =>
+  memoizeWeakly(
+    (doc: SeriesDoc): number =>
+      [doc.seriesMark]
+        .concat(
+          doc.observations.marks,
+          doc.overrides.marks,
+          doc.events.map(event => event.mark),
+        )
+        .filter(mark => mark === wanted).length,
+  );
+
+export const pendingCountOf = counterOf(Mark.pending);
+
+export const refusedCountOf = counterOf(Mark.refused);

@@ -1,0 +1,64 @@
+import { TECHNIQUES, monthSchema } from '@monthcast/domain';
+import { z } from 'zod';
+import type { Forecast, Review } from '../../forecast/types';
+import { versionedFormat } from './format';
+
+/** A series' forecast. It is disposable: it can always be computed again. */
+export interface CachedForecast {
+  seriesId: string;
+  /** What it was computed from; see `inputKeyOf`. */
+  inputKey: string;
+  computedAt: number;
+  forecast: Forecast;
+  /** Absent until the background pass has reached the series. */
+  review?: Review | null;
+}
+
+const optionalNumber = z.number().nullable();
+
+const corrections = z.array(
+  z.object({ month: monthSchema, corrected: z.number() }),
+);
+
+const forecastSchema = z.discriminatedUnion('status', [
+  z.object({ status: z.literal('tooFewMonths') }),
+  z.object({
+    status: z.literal('ready'),
+    firstMonth: monthSchema,
+    generated: z.array(z.number()),
+    fit: z.object({
+      technique: z.enum(TECHNIQUES).exclude(['auto']),
+      seasonal: z.boolean(),
+      smaWindow: optionalNumber,
+      alpha: optionalNumber,
+      beta: optionalNumber,
+      gamma: optionalNumber,
+      mae: z.number(),
+      mape: optionalNumber,
+      exact: z.boolean(),
+    }),
+    outliers: corrections,
+    baselines: corrections,
+    liftPct: optionalNumber,
+    spread: z.array(z.number()).nullable(),
+  }),
+]);
+
+const reviewSchema = z.object({
+  month: monthSchema,
+  actual: z.number(),
+  expected: z.number(),
+  range: z.object({ low: z.number(), high: z.number() }).nullable(),
+  missRun: z.number(),
+});
+
+export const forecastFormat = versionedFormat<CachedForecast>(
+  1,
+  z.object({
+    seriesId: z.string(),
+    inputKey: z.string(),
+    computedAt: z.number(),
+    forecast: forecastSchema,
+    review: reviewSchema.nullish(),
+  }),
+);

@@ -1,0 +1,59 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { createShelf } from '../services/storage/shelf';
+import type { Services } from '../services/types';
+import { Cancelled } from '../utils/runInSlices';
+import {
+  dropForecastsOfRemovedSeries,
+  forecastCurrentSeries,
+  forecastInBackground,
+} from './listeners/forecasting';
+import { retryFailedSaves, saveEveryChange } from './listeners/saving';
+import { rootReducer } from './rootReducer';
+import { createSaver } from './saver';
+import { reportError } from './thunks/errors';
+import type { AppDispatch, RootState, ThunkExtra } from './types';
+
+/** A device's store. It saves every change once `openStorage` has run. */
+export const createStore = (services: Services) => {
+  const shelf = createShelf(services.storage);
+  const saver = createSaver(shelf, () => store.getState());
+  const extra: ThunkExtra = { services, shelf, saver };
+  const { middleware, startListening } = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    ThunkExtra
+  >({
+    extra,
+    onError: (error): void => {
+      if (!(error instanceof Cancelled)) {
+        store.dispatch(reportError(error));
+      }
+    },
+  });
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        // Both checks walk every month of every series on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(middleware),
+  });
+  saveEveryChange(startListening);
+
+  /** Starts all that runs on timers, and returns the way to stop it. */
+  const startBackgroundWork = (): (() => void) => {
+    const stops = [
+      retryFailedSaves,
+      forecastCurrentSeries,
+      forecastInBackground,
+      dropForecastsOfRemovedSeries,
+    ].map(start => start(startListening));
+    return () => stops.forEach(stop => stop({ cancelActive: true }));
+  };
+
+  return { ...store, startBackgroundWork };
+};
+
+export type AppStore = ReturnType<typeof createStore>;

@@ -1,0 +1,90 @@
+import { reviewSteps } from '../../forecast';
+import type { Steps } from '../../forecast/types';
+import { requestOf } from '../../series/forecastInput';
+import type { CachedForecast } from '../../services/storage/forecastFormat';
+import type { SeriesDoc } from '../../types/seriesDoc';
+import { runInSlices } from '../../utils/runInSlices';
+import { KEYS } from '../saver';
+import { selectCurrentDoc, selectDocs } from '../selectors/series';
+import { seriesRemoved } from '../slices/seriesSlice';
+import { storageOpened } from '../slices/storageSlice';
+import { reportError } from '../thunks/errors';
+import {
+  cachedForecastSteps,
+  keepForecasts,
+  loadStoredForecasts,
+  refreshForecast,
+} from '../thunks/forecasts';
+import type { AppDispatch, StartListening } from '../types';
+
+/** The background pass waits for a pause in typing. */
+const QUIET_MS = 250;
+/** Results are shown in batches, so that long lists are not redone for each. */
+const BATCH_SIZE = 50;
+
+/** The series in view is forecast at once; a newer edit cancels the run. */
+export const forecastCurrentSeries = (startListening: StartListening) =>
+  startListening({
+    predicate: (action, state, before) =>
+      storageOpened.match(action) ||
+      selectCurrentDoc(state) !== selectCurrentDoc(before),
+    effect: async (_action, api) => {
+      api.cancelActiveListeners();
+      const doc = selectCurrentDoc(api.getState());
+      if (doc) {
+        await api.dispatch(refreshForecast(doc, { signal: api.signal }));
+      }
+    },
+  });
+
+function* reviewAll(
+  docs: readonly SeriesDoc[],
+  results: CachedForecast[],
+  dispatch: AppDispatch,
+): Steps<void> {
+  for (const doc of docs) {
+    try {
+      const cached = yield* dispatch(cachedForecastSteps(doc));
+      if (cached.review === undefined) {
+        results.push({ ...cached, review: yield* reviewSteps(requestOf(doc)) });
+      }
+    } catch (error) {
+      dispatch(reportError(error));
+    }
+    yield;
+    if (results.length >= BATCH_SIZE) {
+      dispatch(keepForecasts(results.splice(0)));
+      yield;
+    }
+  }
+}
+
+/** Every series whose inputs have changed is forecast and reviewed in turn. */
+export const forecastInBackground = (startListening: StartListening) => {
+  let storedForecasts: Promise<void> | undefined;
+  return startListening({
+    predicate: (action, state, before) =>
+      storageOpened.match(action) ||
+      (state.storage.status === 'ready' && state.series !== before.series),
+    effect: async (_action, api) => {
+      api.cancelActiveListeners();
+      await api.delay(QUIET_MS);
+      storedForecasts ??= api.dispatch(loadStoredForecasts());
+      await storedForecasts;
+      const docs = selectDocs(api.getState());
+      const results: CachedForecast[] = [];
+      try {
+        await runInSlices(reviewAll(docs, results, api.dispatch), api);
+      } finally {
+        api.dispatch(keepForecasts(results));
+      }
+    },
+  });
+};
+
+export const dropForecastsOfRemovedSeries = (startListening: StartListening) =>
+  startListening({
+    actionCreator: seriesRemoved,
+    effect: ({ payload: ids }, { extra }) =>
+      extra.shelf.write({ put: {}, remove: ids.map(id => KEYS.forecast + id) }),
+  });

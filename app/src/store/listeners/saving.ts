@@ -1,0 +1,27 @@
+import { needsSaving } from '../saver';
+import { saveEnded } from '../slices/storageSlice';
+import { saveNow } from '../thunks/storage';
+import type { StartListening } from '../types';
+
+const RETRY_MS = 3000;
+
+export const saveEveryChange = (startListening: StartListening) =>
+  startListening({
+    predicate: (_action, state, before) =>
+      before.storage.status === 'ready' && needsSaving(before, state),
+    effect: async (_action, { dispatch }) => {
+      await dispatch(saveNow());
+    },
+  });
+
+export const retryFailedSaves = (startListening: StartListening) =>
+  startListening({
+    actionCreator: saveEnded,
+    effect: async (_action, api) => {
+      api.cancelActiveListeners();
+      while (api.getState().storage.saveFailed) {
+        await api.delay(RETRY_MS);
+        await api.dispatch(saveNow());
+      }
+    },
+  });

@@ -1,0 +1,14 @@
+import { combineSlices } from '@reduxjs/toolkit';
+import { forecastsSlice } from './slices/forecastsSlice';
+import { preferencesSlice } from './slices/preferencesSlice';
+import { seriesSlice } from './slices/seriesSlice';
+import { storageSlice } from './slices/storageSlice';
+import { syncSlice } from './slices/syncSlice';
+
+export const rootReducer = combineSlices(
+  seriesSlice,
+  forecastsSlice,
+  preferencesSlice,
+  storageSlice,
+  syncSlice,
+);

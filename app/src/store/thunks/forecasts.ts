@@ -1,0 +1,81 @@
+import { forecastSteps } from '../../forecast';
+import type { Steps } from '../../forecast/types';
+import { inputKeyOf, requestOf } from '../../series/forecastInput';
+import {
+  forecastFormat,
+  type CachedForecast,
+} from '../../services/storage/forecastFormat';
+import type { SeriesDoc } from '../../types/seriesDoc';
+import { runInSlices } from '../../utils/runInSlices';
+import { KEYS } from '../saver';
+import { selectFreshForecast } from '../selectors/forecasts';
+import { selectDoc } from '../selectors/series';
+import { forecastsPut } from '../slices/forecastsSlice';
+import { rowOf } from '../table';
+import type { AppThunk } from '../types';
+
+/** The series' forecast: from the cache while that is fresh, unless `anew`. */
+export const cachedForecastSteps = (
+  doc: SeriesDoc,
+  { anew = false } = {},
+): AppThunk<Steps<CachedForecast>> =>
+  function* (_dispatch, getState, { services }) {
+    const cached = anew ? undefined : selectFreshForecast(getState(), doc);
+    return (
+      cached ?? {
+        seriesId: doc.series.id,
+        inputKey: inputKeyOf(doc),
+        forecast: yield* forecastSteps(requestOf(doc)),
+        computedAt: services.clock.now(),
+      }
+    );
+  };
+
+/** Shows and stores the results whose series have not changed meanwhile. */
+export const keepForecasts =
+  (results: readonly CachedForecast[]): AppThunk =>
+  (dispatch, getState, { shelf }) => {
+    const state = getState();
+    const news = results.filter(result => {
+      const doc = selectDoc(state, result.seriesId);
+      return (
+        doc &&
+        inputKeyOf(doc) === result.inputKey &&
+        rowOf(state.forecasts, result.seriesId) !== result
+      );
+    });
+    if (news.length === 0) {
+      return;
+    }
+    dispatch(forecastsPut(news));
+    const put = Object.fromEntries(
+      news.map(result => [
+        KEYS.forecast + result.seriesId,
+        forecastFormat.encode(result),
+      ]),
+    );
+    // A forecast that could not be stored is computed again at the next start.
+    shelf.write({ put, remove: [] }).catch(() => undefined);
+  };
+
+export const refreshForecast =
+  (
+    doc: SeriesDoc,
+    { signal, anew }: { signal?: AbortSignal; anew?: boolean },
+  ): AppThunk<Promise<void>> =>
+  async dispatch => {
+    const steps = dispatch(cachedForecastSteps(doc, { anew }));
+    dispatch(keepForecasts([await runInSlices(steps, { signal })]));
+  };
+
+export const loadStoredForecasts =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { shelf }) => {
+    const { values } = await shelf.load(KEYS.forecast, forecastFormat, {
+      disposable: true,
+    });
+    const state = getState();
+    const isWanted = ({ seriesId }: CachedForecast) =>
+      selectDoc(state, seriesId) && !rowOf(state.forecasts, seriesId);
+    dispatch(forecastsPut(values.filter(isWanted)));
+  };

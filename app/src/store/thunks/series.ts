@@ -1,0 +1,123 @@
+import { LIMITS } from '@monthcast/domain';
+import { v4 as uuid } from 'uuid';
+import {
+  changeSeries,
+  newDoc,
+  type Edit,
+  type NewSeries,
+} from '../../series/edits';
+import { canEdit, isOwner } from '../../series/rights';
+import type { SeriesDoc } from '../../types/seriesDoc';
+import { formatCount } from '../../utils/formatNumber';
+import { Refusal } from '../../utils/refusal';
+import { selectDoc, selectSeriesCount } from '../selectors/series';
+import { preferencesChanged } from '../slices/preferencesSlice';
+import { seriesPut, seriesRemoved } from '../slices/seriesSlice';
+import { rowOf } from '../table';
+import type { AppThunk } from '../types';
+
+/** The time to stamp an edit with: the device's, corrected to the server's. */
+export const stampTime =
+  (): AppThunk<number> =>
+  (_dispatch, getState, { services }) =>
+    Math.round(services.clock.now() + getState().sync.saved.clockOffsetMs);
+
+export const checkRoomFor =
+  (newSeriesCount: number): AppThunk =>
+  (_dispatch, getState) => {
+    if (selectSeriesCount(getState()) + newSeriesCount > LIMITS.series) {
+      throw new Refusal(
+        `Monthcast holds at most ${formatCount(LIMITS.series)} series.`,
+      );
+    }
+  };
+
+/** Returns the new series' id. `edits` fill it before it is first stored. */
+export const createSeries =
+  (
+    fields: Omit<NewSeries, 'id' | 'technique'>,
+    edits: readonly Edit[] = [],
+  ): AppThunk<string> =>
+  (dispatch, getState) => {
+    dispatch(checkRoomFor(1));
+    const now = dispatch(stampTime());
+    const id = uuid();
+    const technique = getState().preferences.newSeriesTechnique;
+    const blank = newDoc({ ...fields, id, technique }, now);
+    dispatch(seriesPut([edits.reduce((doc, edit) => edit(doc, now), blank)]));
+    return id;
+  };
+
+const checkRights = (before: SeriesDoc, after: SeriesDoc): void => {
+  if (!canEdit(before)) {
+    throw new Refusal('This copy is read-only. Join it again to edit it.');
+  }
+  if (!isOwner(before) && after.series !== before.series) {
+    throw new Refusal('Only the owner can change this series’ settings.');
+  }
+};
+
+/** Applies the edit to all of the series or, throwing a `Refusal`, to none. */
+export const editSeries =
+  (ids: string | readonly string[], edit: Edit): AppThunk =>
+  (dispatch, getState) => {
+    const now = dispatch(stampTime());
+    const edited = [ids].flat().flatMap(id => {
+      const before = selectDoc(getState(), id);
+      const after = before && edit(before, now);
+      if (!after || after === before) {
+        return [];
+      }
+      checkRights(before, after);
+      return [after];
+    });
+    if (edited.length > 0) {
+      dispatch(seriesPut(edited));
+    }
+  };
+
+/**
+ * Deletes the series that the user owns. One that the server knows stays as a
+ * tombstone, to be sent. Returns the thunk that undoes it.
+ */
+export const deleteSeries =
+  (ids: readonly string[]): AppThunk<AppThunk> =>
+  (dispatch, getState) => {
+    const now = dispatch(stampTime());
+    const tombstones = ids
+      .flatMap(id => selectDoc(getState(), id) ?? [])
+      .filter(isOwner)
+      .map(doc => changeSeries({ deleted: true })(doc, now));
+    const unlinked = tombstones.filter(doc => !doc.link);
+    dispatch(seriesPut(tombstones.filter(doc => doc.link)));
+    dispatch(seriesRemoved(unlinked.map(doc => doc.series.id)));
+
+    return () => {
+      const revive = changeSeries({ deleted: false });
+      const later = dispatch(stampTime());
+      const { series } = getState();
+      dispatch(
+        seriesPut(
+          tombstones.map(doc =>
+            revive(rowOf(series, doc.series.id) ?? doc, later),
+          ),
+        ),
+      );
+    };
+  };
+
+export const setHorizon =
+  (doc: SeriesDoc, horizon: number): AppThunk =>
+  (dispatch, getState) => {
+    const { id } = doc.series;
+    if (isOwner(doc)) {
+      dispatch(editSeries(id, changeSeries({ horizon })));
+      return;
+    }
+    const { localHorizons } = getState().preferences;
+    dispatch(
+      preferencesChanged({
+        localHorizons: { ...localHorizons, [id]: horizon },
+      }),
+    );
+  };

@@ -1,0 +1,39 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Shelf } from '../services/storage/shelf';
+import type { Services } from '../services/types';
+import type { rootReducer } from './rootReducer';
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+export interface Saver {
+  /** Takes this state as what storage already holds. */
+  startFrom(state: RootState): void;
+  /** Resolves once the state as it is now is stored; rejects if it is not. */
+  save(): Promise<void>;
+}
+
+export interface ThunkExtra {
+  services: Services;
+  shelf: Shelf;
+  saver: Saver;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkExtra,
+  UnknownAction
+>;
+
+export type StartListening = TypedStartListening<
+  RootState,
+  AppDispatch,
+  ThunkExtra
+>;

@@ -1,0 +1,76 @@
+const MINUS = '−';
+
+// Making a formatter is slow on Hermes, so each is made once, on first use.
+const formatterOf = (options: Intl.NumberFormatOptions) => {
+  let formatter: Intl.NumberFormat | undefined;
+  return (value: number): string =>
+    (formatter ??= new Intl.NumberFormat(undefined, options)).format(value);
+};
+
+const whole = formatterOf({ maximumFractionDigits: 0 });
+const oneDecimal = formatterOf({ maximumFractionDigits: 1 });
+const twoDecimals = formatterOf({ maximumFractionDigits: 2 });
+const threeDigits = formatterOf({ maximumSignificantDigits: 3 });
+const everyDigit = formatterOf({ maximumSignificantDigits: 15 });
+
+export const formatCount = whole;
+
+/** Up to two decimals, and more for a value under 1. */
+export const formatValue = (value: number): string =>
+  Math.abs(value) < 1
+    ? threeDigits(Number(value.toFixed(9)) + 0)
+    : twoDecimals(value);
+
+/** A value that the user typed, with none of it rounded away. */
+export const formatExact = everyDigit;
+
+// iOS lacks Intl's compact notation.
+const SCALES = [
+  [1e12, 'T'],
+  [1e9, 'B'],
+  [1e6, 'M'],
+  [1e3, 'k'],
+] as const;
+
+/** "25k". `digits` is how many significant ones to keep at most. */
+export const formatCompact = (value: number, digits = 3): string => {
+  const rounded = Number(value.toPrecision(digits));
+  const [scale, suffix] = SCALES.find(
+    ([size]) => Math.abs(rounded) >= size,
+  ) ?? [1, ''];
+  return everyDigit(rounded / scale) + suffix;
+};
+
+/** An estimate at a glance: no decimals that its size makes meaningless. */
+export const formatRounded = (value: number): string => {
+  const size = Math.abs(value);
+  if (size >= 1e8) {
+    return formatCompact(value, 4);
+  }
+  return size >= 1000 ? whole(value) : formatValue(value);
+};
+
+export const formatPercent = (pct: number): string =>
+  `${Math.abs(pct) >= 1e4 ? formatCompact(pct) : oneDecimal(pct)}%`;
+
+/** Puts + or − before the formatted size, unless that reads as zero. */
+export const withSign = (
+  value: number,
+  format: (size: number) => string,
+): string => {
+  const text = format(Math.abs(value));
+  if (text === format(0)) {
+    return text;
+  }
+  return (value < 0 ? MINUS : '+') + text;
+};
+
+export const formatChange = (pct: number): string =>
+  withSign(pct, formatPercent);
+
+/** "1 month", "36 months". */
+export const countOf = (count: number, one: string, many = `${one}s`): string =>
+  `${formatCount(count)} ${count === 1 ? one : many}`;
+
+export const deviceDecimalMark = (): '.' | ',' =>
+  oneDecimal(1.5).includes(',') ? ',' : '.';
