@@ -1,12 +1,14 @@
 import { addMonths, type ForecastSettings } from '@monthcast/domain';
 import { autoSteps } from './auto/auto';
+import { blendSteps } from './blend/blend';
 import { cleanSteps } from './cleaning/clean';
 import { fitResultOf } from './fit';
 import { historyOf } from './history';
 import type { CleanHistory, Model } from './model';
+import { spreadOf } from './range/spread';
 import { fitHoltWinters } from './techniques/holtWinters';
 import { fitSma } from './techniques/sma';
-import type { Forecast, ForecastRequest, Steps } from './types';
+import type { Forecast, ForecastRequest, ReadyForecast, Steps } from './types';
 
 function* techniqueSteps(
   history: CleanHistory,
@@ -19,6 +21,7 @@ function* techniqueSteps(
     case 'hw':
       return fitHoltWinters(values, seasonBar === null, settings);
     case 'blend':
+      return yield* blendSteps(history);
     case 'auto':
       return yield* autoSteps(history);
   }
@@ -26,42 +29,55 @@ function* techniqueSteps(
 
 const clipped = (values: number[]) => values.map(value => Math.max(0, value));
 
+/** The history that every technique is given; null with too few actuals. */
+export function* cleanHistorySteps(
+  request: ForecastRequest,
+): Steps<CleanHistory | null> {
+  const typed = historyOf(request);
+  return typed && (yield* cleanSteps(typed, request));
+}
+
+export function* fitSteps(
+  history: CleanHistory,
+  settings: ForecastSettings,
+): Steps<Model> {
+  yield;
+  const model = yield* techniqueSteps(history, settings);
+  yield;
+  return {
+    ...model,
+    generated: clipped(model.generated),
+    fitted: clipped(model.fitted),
+  };
+}
+
 /** Cleans the history and fits its technique; null with too few actuals. */
 export function* modelSteps(
   request: ForecastRequest,
 ): Steps<{ history: CleanHistory; model: Model } | null> {
-  const typed = historyOf(request);
-  if (typed === null) {
-    return null;
-  }
-  const history = yield* cleanSteps(typed, request);
-  yield;
-  const model = yield* techniqueSteps(history, request.settings);
-  yield;
-  return {
-    history,
-    model: {
-      ...model,
-      generated: clipped(model.generated),
-      fitted: clipped(model.fitted),
-    },
-  };
+  const history = yield* cleanHistorySteps(request);
+  return (
+    history && { history, model: yield* fitSteps(history, request.settings) }
+  );
 }
+
+export const readyForecastOf = (
+  history: CleanHistory,
+  model: Model,
+): ReadyForecast => ({
+  status: 'ready',
+  firstMonth: addMonths(history.start, history.values.length),
+  generated: model.generated,
+  fit: fitResultOf(history, model),
+  outliers: history.outliers,
+  baselines: history.baselines,
+  liftPct: history.liftPct,
+  spread: spreadOf(history, model),
+});
 
 export function* forecastSteps(request: ForecastRequest): Steps<Forecast> {
   const modelled = yield* modelSteps(request);
-  if (modelled === null) {
-    return { status: 'tooFewMonths' };
-  }
-  const { history, model } = modelled;
-  return {
-    status: 'ready',
-    firstMonth: addMonths(history.start, history.values.length),
-    generated: model.generated,
-    fit: fitResultOf(history, model),
-    outliers: history.outliers,
-    baselines: history.baselines,
-    liftPct: history.liftPct,
-    spread: null,
-  };
+  return modelled === null
+    ? { status: 'tooFewMonths' }
+    : readyForecastOf(modelled.history, modelled.model);
 }

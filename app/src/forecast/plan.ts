@@ -1,5 +1,6 @@
 import { type Month, monthsFrom } from '@monthcast/domain';
 import { upliftOf } from './events';
+import { rangeOf } from './range/range';
 import type {
   ForecastEvent,
   Plan,
@@ -35,9 +36,10 @@ export const planForecast = (
       const upliftPct = upliftIn(month, events, forecast.liftPct);
       const override = overrideFor(month);
       const final = override ?? generated * (1 + (upliftPct ?? 0) / 100);
-      return { month, generated, upliftPct, override, final, range: null };
+      const row = { month, generated, upliftPct, override, final };
+      return { ...row, range: rangeOf(forecast.spread, [row], step) };
     },
   );
   const total = rows.reduce((sum, row) => sum + row.final, 0);
-  return { rows, total, totalRange: null };
+  return { rows, total, totalRange: rangeOf(forecast.spread, rows) };
 };

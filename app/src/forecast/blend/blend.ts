@@ -1,0 +1,72 @@
+import { MIN_ACTUALS, MIN_SEASONAL_ACTUALS, PERIOD } from '../constants';
+import type { CleanHistory, Model } from '../model';
+import { meanOf } from '../numbers';
+import type { Steps } from '../types';
+import { isScattered, slowMembersOf } from './intermittent';
+import { memberSteps } from './members';
+import { seasonSteps } from './season';
+
+/**
+ * Drops the zeros before a launch. They are told from an idle season, and from
+ * the gaps of a slow seller, by a first year of sales that has no zero in it.
+ */
+const sinceLaunch = (values: readonly number[]): readonly number[] => {
+  const launch = values.findIndex(value => value > 0);
+  const firstYear = values.slice(launch, launch + PERIOD);
+  const launched =
+    Math.min(launch, firstYear.length) >= MIN_ACTUALS && !firstYear.includes(0);
+  return launched ? values.slice(launch) : values;
+};
+
+/** Each is clipped first, so that one in free fall cannot sink the others. */
+const meanPathOf = (paths: readonly number[][]): number[] =>
+  paths[0].map((_, step) => {
+    let sum = 0;
+    for (let member = 0; member < paths.length; member++) {
+      sum += Math.max(0, paths[member][step]);
+    }
+    return sum / paths.length;
+  });
+
+/** Takes the season out, averages a few simple models, and puts it back. */
+export function* blendSteps(history: CleanHistory): Steps<Model> {
+  const values = sinceLaunch(history.values);
+  const intermittent = history.intermittent && values.includes(0);
+  const season =
+    history.seasonBar === null && values.length >= MIN_SEASONAL_ACTUALS
+      ? yield* seasonSteps(values, intermittent)
+      : null;
+  yield;
+  const adjusted = {
+    values: season?.adjusted ?? values,
+    unseen: season?.unseen.adjusted ?? values,
+  };
+  const members =
+    intermittent && isScattered(adjusted.values)
+      ? slowMembersOf(adjusted)
+      : yield* memberSteps(adjusted);
+  yield;
+  const level = meanOf(members.map(member => Math.max(0, member.level)));
+  const ahead = meanPathOf(members.map(member => member.ahead));
+  const fitted = meanPathOf(members.map(member => member.fitted));
+  const indices = season?.indices.slice(-PERIOD);
+  return {
+    parameters: {
+      technique: 'blend',
+      seasonal: season !== null,
+      smaWindow: null,
+      alpha: null,
+      beta: null,
+      gamma: null,
+    },
+    generated: ahead.map(
+      (value, step) => value * (indices?.[step % PERIOD] ?? 1),
+    ),
+    fitted: fitted.map(
+      (value, before) => value * (season?.unseen.indices[before + 1] ?? 1),
+    ),
+    level,
+    trendPerYear: ahead[PERIOD - 1] - level,
+    season: indices?.map(index => level * (index - 1)) ?? null,
+  };
+}

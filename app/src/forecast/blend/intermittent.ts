@@ -1,0 +1,47 @@
+import { LIMITS } from '@monthcast/domain';
+import { PERIOD } from '../constants';
+import { meanOf } from '../numbers';
+import type { Adjusted, Projection } from './smoothing';
+
+const SLOW_ALPHAS = [0.1, 0.2];
+
+const smoothRate = (values: readonly number[], alpha: number) => {
+  const fitted: number[] = [];
+  let level = meanOf(values, 0, Math.min(PERIOD, values.length));
+  let squares = 0;
+  values.forEach(value => {
+    const error = value - level;
+    fitted.push(level);
+    squares += error * error;
+    level += alpha * error;
+  });
+  return { level, squares, fitted: fitted.slice(1) };
+};
+
+/**
+ * Whether sales come scattered among zeros. Where they come in one run, as with
+ * a product that has died, last month is a far better guide than a slow mean.
+ */
+export const isScattered = (values: readonly number[]): boolean =>
+  values.includes(0) &&
+  smoothRate(values, SLOW_ALPHAS[0]).squares <
+    2 * smoothRate(values, 1).squares;
+
+/**
+ * Slow smoothers of the rate of sale. Such items tend to go out of use, so a
+ * rate that has fallen below its long-run mean falls by as much again each year.
+ */
+export const slowMembersOf = ({ values, unseen }: Adjusted): Projection[] =>
+  SLOW_ALPHAS.map(alpha => {
+    const { level } = smoothRate(values, alpha);
+    const longRun = meanOf(values);
+    const fade = level < longRun ? level / longRun : 1;
+    return {
+      level,
+      ahead: Array.from(
+        { length: LIMITS.horizon },
+        (_, step) => level * fade ** ((step + 1) / PERIOD),
+      ),
+      fitted: smoothRate(unseen, alpha).fitted,
+    };
+  });

@@ -1,0 +1,144 @@
+import { PERIOD, ROUNDING } from '../constants';
+import { meanOf } from '../numbers';
+import type { Steps } from '../types';
+import { MONTH_WEIGHT, YEAR_WEIGHT } from './recency';
+
+const HALF_YEAR = PERIOD / 2;
+
+/** A season starts to count at this many times the variance of its noise. */
+const NOISE_MARGIN = 1.6;
+
+/** A season is strong when at least this share of it survives shrinking. */
+const STRONG_SHARE = 0.75;
+
+/** Below this index, a month says less and less about the level. */
+const QUIET_INDEX = 0.25;
+
+export interface Adjustment {
+  /** One factor for each month of the history. */
+  indices: readonly number[];
+  /** The history without its season. */
+  adjusted: readonly number[];
+}
+
+export interface Season extends Adjustment {
+  /**
+   * The same, with each month's index taken from the other years alone. Fitted
+   * values use it, so that no month helps to forecast itself.
+   */
+  unseen: Adjustment;
+}
+
+/** The centred 2 × 12 moving average, run to both ends at half its growth. */
+const yearlyLevelsOf = (values: readonly number[]): number[] => {
+  const centred: number[] = [];
+  let earlier = meanOf(values, 0, PERIOD);
+  for (let from = 1; from + PERIOD <= values.length; from++) {
+    const later = meanOf(values, from, from + PERIOD);
+    centred.push((earlier + later) / 2);
+    earlier = later;
+  }
+  const beyond = (end: number, inner: number) => {
+    const growth = inner > 0 ? (end / inner) ** (0.5 / (PERIOD - 1)) : 1;
+    return Array.from({ length: HALF_YEAR }, (_, k) => end * growth ** (k + 1));
+  };
+  const count = centred.length;
+  return beyond(centred[0], centred[PERIOD - 1])
+    .reverse()
+    .concat(centred, beyond(centred[count - 1], centred[count - PERIOD]));
+};
+
+/** Each calendar month's mean over the years, the recent ones weighted more. */
+const averageByMonth = (ratios: readonly number[]) => {
+  const means: number[] = [];
+  const fromOtherYears = ratios.slice();
+  let noiseShare = 0;
+  for (let first = 0; first < PERIOD; first++) {
+    const last = ratios.length - 1 - ((ratios.length - 1 - first) % PERIOD);
+    let sum = 0;
+    let weights = 0;
+    for (let month = first; month <= last; month += PERIOD) {
+      sum = sum * YEAR_WEIGHT + ratios[month];
+      weights = weights * YEAR_WEIGHT + 1;
+    }
+    means.push(sum / weights);
+    for (let month = last, weight = 1; month >= 0; month -= PERIOD) {
+      fromOtherYears[month] =
+        (sum - weight * ratios[month]) / (weights - weight);
+      noiseShare += (weight * weight) / (weights * weights * PERIOD);
+      weight *= YEAR_WEIGHT;
+    }
+  }
+  return { means, fromOtherYears, noiseShare };
+};
+
+/** The variance of one month's ratio, from how it differs year on year. */
+const noiseOf = (ratios: readonly number[]): number => {
+  let squares = 0;
+  let weights = 0;
+  for (let month = PERIOD; month < ratios.length; month++) {
+    const change = ratios[month] - ratios[month - PERIOD];
+    squares = squares * MONTH_WEIGHT + change * change;
+    weights = weights * MONTH_WEIGHT + 1;
+  }
+  return squares / weights / 2;
+};
+
+/** A quiet month would be noise over a tiny index: the level stands in. */
+const adjust = (
+  values: readonly number[],
+  levels: readonly number[],
+  indices: readonly number[],
+): Adjustment => ({
+  indices,
+  adjusted: values.map((value, month) => {
+    const trust = indices[month] / QUIET_INDEX;
+    return trust >= 1
+      ? value / indices[month]
+      : (trust * value) / QUIET_INDEX + (1 - trust * trust) * levels[month];
+  }),
+});
+
+/**
+ * Multiplicative indices, shrunk toward 1 by how far they stand above their own
+ * noise; null when nothing is left. They are worked out on square roots, where
+ * a peak month is not much noisier than a slow one and a zero is no trouble.
+ * Needs two years of values.
+ */
+export function* seasonSteps(
+  values: readonly number[],
+  onlyIfStrong: boolean,
+): Steps<Season | null> {
+  const levels = yearlyLevelsOf(values);
+  yield;
+  const ratios = values.map((value, month) =>
+    levels[month] > 0 ? Math.sqrt(value / levels[month]) : 1,
+  );
+  const { means, fromOtherYears, noiseShare } = averageByMonth(ratios);
+  const centre = meanOf(means);
+  const variance =
+    (meanOf(means.map(mean => (mean - centre) ** 2)) * PERIOD) / (PERIOD - 1);
+  if (variance <= ROUNDING ** 2) {
+    return null;
+  }
+  const share = 1 - (NOISE_MARGIN * noiseShare * noiseOf(ratios)) / variance;
+  const strong = share >= STRONG_SHARE;
+  if (onlyIfStrong ? !strong : share <= 0) {
+    return null;
+  }
+  yield;
+  const shrink = (mean: number) => {
+    // In a strong season, a month that has never sold stays at exactly 0.
+    const root =
+      strong && mean <= ROUNDING ? 0 : centre + share * (mean - centre);
+    return root * root;
+  };
+  const shrunk = means.map(shrink);
+  const scale = meanOf(shrunk);
+  const indices = values.map((_, month) => shrunk[month % PERIOD] / scale);
+  const unseenIndices = fromOtherYears.map(mean => shrink(mean) / scale);
+  return {
+    ...adjust(values, levels, indices),
+    unseen: adjust(values, levels, unseenIndices),
+  };
+}
