@@ -10,6 +10,8 @@ import {
 import { retryFailedSaves, saveEveryChange } from './listeners/saving';
 import { rootReducer } from './rootReducer';
 import { createSaver } from './saver';
+import { createServerLine } from './serverLine';
+import { connectivityChanged } from './slices/syncSlice';
 import { reportError } from './thunks/errors';
 import type { AppDispatch, RootState, ThunkExtra } from './types';
 
@@ -17,7 +19,12 @@ import type { AppDispatch, RootState, ThunkExtra } from './types';
 export const createStore = (services: Services) => {
   const shelf = createShelf(services.storage);
   const saver = createSaver(shelf, () => store.getState());
-  const extra: ThunkExtra = { services, shelf, saver };
+  const extra: ThunkExtra = {
+    services,
+    shelf,
+    saver,
+    line: createServerLine(),
+  };
   const { middleware, startListening } = createListenerMiddleware<
     RootState,
     AppDispatch,
@@ -50,7 +57,13 @@ export const createStore = (services: Services) => {
       forecastInBackground,
       dropForecastsOfRemovedSeries,
     ].map(start => start(startListening));
-    return () => stops.forEach(stop => stop({ cancelActive: true }));
+    const unsubscribe = services.connectivity.subscribe(online =>
+      store.dispatch(connectivityChanged(online)),
+    );
+    return () => {
+      unsubscribe();
+      stops.forEach(stop => stop({ cancelActive: true }));
+    };
   };
 
   return { ...store, startBackgroundWork };

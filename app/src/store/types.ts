@@ -7,6 +7,7 @@ import type {
 import type { Shelf } from '../services/storage/shelf';
 import type { Services } from '../services/types';
 import type { rootReducer } from './rootReducer';
+import type { ServerLine } from './serverLine';
 
 export type RootState = ReturnType<typeof rootReducer>;
 
@@ -21,6 +22,7 @@ export interface ThunkExtra {
   services: Services;
   shelf: Shelf;
   saver: Saver;
+  line: ServerLine;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;

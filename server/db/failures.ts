@@ -1,0 +1,27 @@
+import { BaseError, ConnectionError } from 'sequelize';
+
+const driverErrorOf = (error: unknown) =>
+  error instanceof BaseError && 'original' in error
+    ? (error.original as { code?: string; severity?: string } | undefined)
+    : undefined;
+
+/** A taken key, a serialisation failure or a deadlock. */
+const LOST_RACE = /^(23505|40001|40P01)$/;
+
+/**
+ * A broken connection, exhausted resources, a shutdown, a lock wait or idle
+ * transaction that timed out, or a standby that takes no writes.
+ */
+const OUTAGE = /^(08...|53...|57...|55P03|25P03|25006)$/;
+
+export const isLostRace = (error: unknown): boolean =>
+  LOST_RACE.test(driverErrorOf(error)?.code ?? '');
+
+export const isOutage = (error: unknown): boolean => {
+  const cause = driverErrorOf(error);
+  // Without a severity it came from the socket, and not from PostgreSQL.
+  return (
+    error instanceof ConnectionError ||
+    (cause !== undefined && (!cause.severity || OUTAGE.test(cause.code ?? '')))
+  );
+};

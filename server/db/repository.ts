@@ -1,0 +1,60 @@
+import { Transaction, type Sequelize } from 'sequelize';
+import { ApiError } from '../services/apiError';
+import type { Repository, Store, Work } from '../services/repository';
+import { createAccessStore } from './accessStore';
+import { createChildStore } from './childStore';
+import { isLostRace, isOutage } from './failures';
+import { defineAccessModels } from './models/access';
+import { defineChildModels } from './models/children';
+import { defineSeriesModels } from './models/series';
+import { createSeriesStore } from './seriesStore';
+import { createSql } from './sql';
+
+const MAX_RUNS = 5;
+
+const reportOutage = (cause: unknown): never => {
+  throw isOutage(cause) || isLostRace(cause)
+    ? new ApiError('UNAVAILABLE', 'The database is away or busy.', { cause })
+    : cause;
+};
+
+export const createRepository = (sequelize: Sequelize): Repository => {
+  const accessModels = defineAccessModels(sequelize);
+  const seriesModels = defineSeriesModels(sequelize);
+  const childModels = defineChildModels(sequelize);
+
+  const storeIn = (transaction?: Transaction): Store => {
+    const sql = createSql(sequelize, transaction);
+    return {
+      ...createAccessStore(sql, accessModels),
+      ...createSeriesStore(sql, seriesModels),
+      ...createChildStore(sql, childModels),
+      ping: () => sql.execute('SELECT 1'),
+    };
+  };
+  const plainStore = storeIn();
+
+  // A row that does not exist yet cannot be locked, so two transactions can
+  // both set out to add it. The loser runs again, and then finds it.
+  const transact = async <Result>(work: Work<Result>): Promise<Result> => {
+    for (let run = 1; ; run++) {
+      try {
+        return await sequelize.transaction(open => work(storeIn(open)));
+      } catch (error) {
+        if (run === MAX_RUNS || !isLostRace(error)) {
+          throw error;
+        }
+      }
+    }
+  };
+
+  const isolationLevel = Transaction.ISOLATION_LEVELS.REPEATABLE_READ;
+  return {
+    run: work => work(plainStore).catch(reportOutage),
+    transaction: work => transact(work).catch(reportOutage),
+    snapshot: work =>
+      sequelize
+        .transaction({ isolationLevel }, open => work(storeIn(open)))
+        .catch(reportOutage),
+  };
+};

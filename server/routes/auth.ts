@@ -1,0 +1,37 @@
+import { Router } from 'express';
+import { ipKeyGenerator } from 'express-rate-limit';
+import {
+  challengeRequestSchema,
+  signInRequestSchema,
+  type ChallengeReply,
+  type SignInReply,
+} from '@monthcast/domain';
+import { jsonBody } from '../middleware/jsonBody';
+import { parseRequest } from '../services/apiError';
+import { signOut } from '../services/sessions';
+import { sendSignInCode, signIn } from '../services/signIn';
+import type { Context } from '../services/types';
+import { answer } from './answer';
+import type { Guards } from './guards';
+
+export const authRoutes = (context: Context, { signedIn }: Guards): Router => {
+  const firstStep = answer<ChallengeReply>(context, ({ body, ip = '' }) => {
+    const { email } = parseRequest(challengeRequestSchema, body);
+    // One IPv6 customer has a whole subnet, which is counted as one.
+    return sendSignInCode(context, email, ipKeyGenerator(ip));
+  });
+  const secondStep = answer<SignInReply>(context, ({ body }) =>
+    signIn(context, parseRequest(signInRequestSchema, body)),
+  );
+
+  return Router()
+    .post('/auth/signin', jsonBody(), (request, response, next) => {
+      const step = request.body?.challengeId ? secondStep : firstStep;
+      return step(request, response, next);
+    })
+    .post(
+      '/auth/signout',
+      signedIn,
+      answer(context, (_request, session) => signOut(context, session)),
+    );
+};

@@ -1,0 +1,22 @@
+import type { Account } from '@monthcast/domain';
+import { requireAccount } from './sessions';
+import { entitlementOf } from './subscriptions';
+import type { Context } from './types';
+
+export const describeAccount = async (
+  context: Context,
+  accountId: string,
+): Promise<Account> => {
+  const { state, expiresAt } = await entitlementOf(context, accountId);
+  const [account] = await context.repository.run(store =>
+    store.accounts.find([accountId]),
+  );
+  const { id, email, cloudId } = requireAccount(account);
+  return {
+    id,
+    email,
+    cloudId,
+    subscriptionActive: state === 'active',
+    expiresAt,
+  };
+};

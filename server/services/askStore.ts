@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { ApiError } from './apiError';
+import type { ReceiptClaim, ReceiptVerifier, VerifiedPurchase } from './types';
+
+// Leaves time to answer within the app's 15 s.
+const TIMEOUT_MS = 8000;
+
+// The verifier is the operator's module, so its answer is checked like input.
+const answerSchema = z
+  .object({
+    purchaseKey: z.string().min(1),
+    expiresAt: z.int().min(0),
+    revoked: z.boolean(),
+  })
+  .nullable();
+
+export const billingUnavailable = (cause?: unknown) =>
+  new ApiError(
+    'BILLING_UNAVAILABLE',
+    'The subscription could not be checked with the store.',
+    { cause },
+  );
+
+/** Anything but a timely, well-formed answer is BILLING_UNAVAILABLE. */
+export const askStore = async (
+  verifier: ReceiptVerifier | null,
+  { platform, receipt, accountId }: ReceiptClaim,
+): Promise<VerifiedPurchase | null> => {
+  if (!verifier) {
+    throw billingUnavailable();
+  }
+  const signal = AbortSignal.timeout(TIMEOUT_MS);
+  const timeout = new Promise<never>((_, reject) =>
+    signal.addEventListener('abort', () => reject(signal.reason)),
+  );
+  const verify = async () => verifier.verify({ platform, receipt, accountId });
+  try {
+    return answerSchema.parse(await Promise.race([verify(), timeout]));
+  } catch (cause) {
+    throw billingUnavailable(cause);
+  }
+};

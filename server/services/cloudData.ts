@@ -1,0 +1,73 @@
+import type { Store } from './repository';
+import { SeriesWrite } from './seriesWrite';
+import type { Context } from './types';
+import { positionAfter } from './versions';
+
+/** Series erased in one transaction, which keeps other members' waits short. */
+const ERASE_BATCH = 200;
+
+const heldSeriesIds = async (
+  store: Store,
+  accountId: string,
+  limit: number,
+) => {
+  const rows = await store.memberships.feed(accountId, positionAfter(0), limit);
+  return rows.map(({ seriesId }) => seriesId);
+};
+
+/**
+ * Every batch replaces the cloud id, so from the first one on no device can
+ * put anything back. `finish` runs under the account's lock, once nothing is
+ * left.
+ */
+const eraseSeriesOf = async (
+  { repository, clock }: Context,
+  accountId: string,
+  finish?: (store: Store) => Promise<void>,
+) => {
+  const eraseBatch = async (store: Store) => {
+    const ids = await heldSeriesIds(store, accountId, ERASE_BATCH);
+    const write = await SeriesWrite.begin(store, clock.now(), accountId, ids);
+    for (const id of ids) {
+      write.forgetCaller(id);
+      if (write.seriesOf(id)?.ownerId === accountId) {
+        write.eraseSeries(id);
+      }
+    }
+    await write.save();
+    await store.accounts.replaceCloudId(accountId);
+
+    const done = (await heldSeriesIds(store, accountId, 1)).length === 0;
+    if (done) {
+      await finish?.(store);
+    }
+    return done;
+  };
+
+  let done = false;
+  while (!done) {
+    done = await repository.transaction(eraseBatch);
+  }
+};
+
+export const deleteCloudData = (context: Context, accountId: string) =>
+  eraseSeriesOf(context, accountId);
+
+export const deleteAccount = (context: Context, accountId: string) =>
+  eraseSeriesOf(context, accountId, store => store.accounts.remove(accountId));
+
+/**
+ * A backup brings back tokens, codes and memberships that may have been ended
+ * since, and lacks edits that devices believe to be synced. This withdraws all
+ * that access, and makes every device offer its data again.
+ */
+export const resetAfterRestore = ({
+  repository,
+}: Pick<Context, 'repository'>) =>
+  repository.transaction(async store => {
+    await store.series.unshareAll();
+    await store.accounts.replaceEveryCloudId();
+    await store.memberships.removeEditors();
+    await store.sessions.removeExpired(Number.MAX_SAFE_INTEGER);
+    await store.challenges.removeExpired(Number.MAX_SAFE_INTEGER);
+  });

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { SIGN_IN_CODE_LENGTH, type SignInRequest } from '@monthcast/domain';
+import { describeAccount } from './accounts';
+import { ApiError } from './apiError';
+import { spendAttempt } from './attempts';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
+import { accountIdFor, isSameHash, keyedHash, randomCode } from './secrets';
+import { openSession } from './sessions';
+import type { Context, Mail } from './types';
+import { nextVersion } from './versions';
+
+const CODE_LIFE_MINUTES = 10;
+const MAX_TRIES = 5;
+
+const codeMail = (to: string, code: string): Mail => ({
+  to,
+  subject: 'Your Monthcast sign-in code',
+  text: [
+    `Your Monthcast sign-in code is ${code}.`,
+    `It works once, within ${CODE_LIFE_MINUTES} minutes. If you didn't ask for it, ignore this message.`,
+  ].join('\n\n'),
+});
+
+const hashCode = (secret: string, { challengeId, code }: SignInRequest) =>
+  keyedHash(secret, 'code', challengeId, code);
+
+/** Never reads the accounts, so it cannot reveal who has one. */
+export const sendSignInCode = async (
+  context: Context,
+  email: string,
+  network: string,
+) => {
+  const { repository, mailer, clock, secret, rateLimits } = context;
+  await spendAttempt(context, {
+    key: ['network', network],
+    windows: [{ limit: rateLimits.codesPerIpPerHour, windowMs: HOUR_MS }],
+    refusal: 'This network has asked for too many codes.',
+  });
+  const refund = await spendAttempt(context, {
+    key: ['address', email],
+    windows: [
+      { limit: rateLimits.codesPerAddressPerHour, windowMs: HOUR_MS },
+      { limit: rateLimits.codesPerAddressPerDay, windowMs: DAY_MS },
+    ],
+    refusal: 'This address has been sent too many codes.',
+  });
+
+  const challengeId = randomUUID();
+  const code = randomCode('0123456789', SIGN_IN_CODE_LENGTH);
+  const expiresAt = clock.now() + CODE_LIFE_MINUTES * MINUTE_MS;
+  await repository.run(store =>
+    store.challenges.save({
+      id: challengeId,
+      email,
+      codeHash: hashCode(secret, { challengeId, code }),
+      tries: 0,
+      expiresAt,
+    }),
+  );
+  try {
+    await mailer.send(codeMail(email, code));
+  } catch (cause) {
+    // Otherwise an outage of ours would lock the address out.
+    await refund();
+    throw new ApiError('MAIL_UNAVAILABLE', 'The code could not be mailed.', {
+      cause,
+    });
+  }
+  return { challengeId, expiresAt };
+};
+
+export const signIn = async (context: Context, request: SignInRequest) => {
+  const { repository, clock, secret } = context;
+  // A wrong code returns rather than throws: its try has to be committed.
+  const opened = await repository.transaction(async store => {
+    const now = clock.now();
+    const challenge = await store.challenges.lock(request.challengeId);
+    if (
+      !challenge ||
+      challenge.expiresAt <= now ||
+      challenge.tries >= MAX_TRIES
+    ) {
+      return null;
+    }
+    if (!isSameHash(challenge.codeHash, hashCode(secret, request))) {
+      await store.challenges.save({ ...challenge, tries: challenge.tries + 1 });
+      return null;
+    }
+    await store.challenges.remove(challenge.id);
+    const { id } = await store.accounts.lockOrAdd({
+      id: accountIdFor(secret, challenge.email),
+      email: challenge.email,
+      cloudId: randomUUID(),
+      version: nextVersion(now, []),
+    });
+    return { accountId: id, token: await openSession(store, id, now) };
+  });
+  if (!opened) {
+    throw new ApiError('SIGNIN_FAILED', 'The code is wrong, used or expired.');
+  }
+  return {
+    token: opened.token,
+    account: await describeAccount(context, opened.accountId),
+  };
+};

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+const wholeNumber = (min: number, max: number, fallback: number) => {
+  const error = `a whole number from ${min} to ${max}`;
+  return z.coerce
+    .number({ error })
+    .pipe(z.int({ error }).min(min).max(max))
+    .default(fallback);
+};
+
+// Each message completes "Set it to …".
+export const databaseSettingsSchema = z.object({
+  DATABASE_URL: z.url({
+    protocol: /^postgres(ql)?$/,
+    error: 'an address such as postgres://user:password@host:5432/monthcast',
+  }),
+});
+
+export const serverSettingsSchema = databaseSettingsSchema.extend({
+  SERVER_SECRET: z
+    .string({ error: 'at least 32 random characters (openssl rand -hex 32)' })
+    .min(32),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'an address such as smtps://user:password@host:465',
+  }),
+  MAIL_FROM: z
+    .string({ error: 'a sender such as Monthcast <signin@example.com>' })
+    .regex(/\S@\S/),
+  RECEIPT_VERIFIER: z.string().optional(),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: wholeNumber(0, 65_535, 3000),
+  TRUST_PROXY: wholeNumber(0, 10, 0),
+  DATABASE_POOL_SIZE: wholeNumber(1, 200, 10),
+});
+
+/** Throws with a line for each bad setting, and never quotes a value. */
+export const readSettings = <Settings>(
+  schema: z.ZodType<Settings>,
+  environment: Record<string, string | undefined>,
+): Settings => {
+  const given = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value?.trim()),
+  );
+  const { data, error } = schema.safeParse(given);
+  if (!error) {
+    return data;
+  }
+  const lines = error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    const fault = name in given ? 'is not valid' : 'is missing';
+    return `${name} ${fault}. Set it to ${message}.`;
+  });
+  throw new Error(lines.join('\n'));
+};
