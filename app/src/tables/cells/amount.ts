@@ -1,0 +1,159 @@
+import type { DecimalMark } from '../types';
+import type { Cell } from './cell';
+import { isUnit } from './units';
+
+export interface Amount {
+  /** With a doubt, the whole number: 1234 for "1.234". */
+  value: number;
+  unit: string;
+  /** The decimal mark that this spelling shows the writer to use. */
+  proves: DecimalMark | null;
+  /** A mark that could set off thousands or three decimals. */
+  doubt: DecimalMark | null;
+}
+
+const amountOf = (
+  value: number,
+  proves: DecimalMark | null = null,
+  doubt: DecimalMark | null = null,
+): Amount => ({ value, unit: '', proves, doubt });
+
+const WHOLE = /^-?\d+$/;
+const ONE_MARK = /^(\d*)([.,])(\d+)$/;
+const SPACED = /^\d{1,3}(?:[\s'’]\d{3})+(?:[.,]\d+)?$/;
+// Groups of two are India's lakhs and crores.
+const COMMA_GROUPS = /^\d{1,3}(?:(?:,\d\d)*|(?:,\d{3})*),\d{3}(?:\.\d+)?$/;
+const POINT_GROUPS = /^\d{1,3}(?:\.\d{3})+(?:,\d+)?$/;
+
+const readDigits = (digits: string, exponent: string): Amount | null => {
+  const single = ONE_MARK.exec(digits);
+  if (single) {
+    const whole = single[1];
+    const mark = single[2] as DecimalMark;
+    const fraction = single[3];
+    return fraction.length === 3 && !exponent && /^[1-9]\d{0,2}$/.test(whole)
+      ? amountOf(Number(whole + fraction), null, mark)
+      : amountOf(Number(`${whole}.${fraction}${exponent}`), mark);
+  }
+  if (WHOLE.test(digits)) {
+    return amountOf(Number(digits + exponent));
+  }
+  if (COMMA_GROUPS.test(digits)) {
+    return amountOf(Number(digits.replace(/,/g, '') + exponent), '.');
+  }
+  if (POINT_GROUPS.test(digits)) {
+    const plain = digits.replace(/\./g, '').replace(',', '.');
+    return amountOf(Number(plain + exponent), ',');
+  }
+  return SPACED.test(digits)
+    ? readDigits(digits.replace(/[\s'’]/g, ''), exponent)
+    : null;
+};
+
+/** What stands around the digits. */
+interface Dressing {
+  negative: boolean;
+  unit: string;
+}
+
+// "12,-" for a round sum, a statistical flag ("136.4 p"), or a bank's CR or DR.
+const SUFFIX_NOISE = /^[.,][-–]*|\s[bcdefnprsuz]{1,2}$|\s?(?:C[Rr]|D[Rr])$/g;
+
+const readDressing = (before: string, after: string): Dressing | null => {
+  const around = `${before} ${after.replace(SUFFIX_NOISE, '')}`;
+  const unit = around.replace(/[\s()+−–*='"\u200e\u200f-]/g, '');
+  const bracketed = before.includes('(') && after.includes(')');
+  return unit === '' || isUnit(unit)
+    ? {
+        unit,
+        negative: bracketed || /[−–-]/.test(around) || /dr$/i.test(after),
+      }
+    : null;
+};
+
+// A column repeats a handful of dressings, and each costs several patterns.
+const dressings = new Map<string, Dressing | null>();
+const MOST_DRESSINGS = 200;
+
+const dressingOf = (before: string, after: string): Dressing | null => {
+  const key = `${before}0${after}`;
+  let dressing = dressings.get(key);
+  if (dressing === undefined) {
+    if (dressings.size >= MOST_DRESSINGS) {
+      dressings.clear();
+    }
+    dressing = readDressing(before, after);
+    dressings.set(key, dressing);
+  }
+  return dressing;
+};
+
+const PARTS = /^(\D*)(\d(?:[\d.,'’\s]*\d)?)([eE][+-]?\d+)?(\D*|\s?m[23])$/;
+const LEADING_MARK = /(?:^|[^a-zA-Z])[.,]$/;
+const NO_VALUE =
+  /^(?:\.{1,3}|…|:(?: [a-z]+)?|-{2,}|#?n[./]?[adv]\.?|nan|null|none|tb[cd])$/i;
+const DASH = /^([^−–—-]*)[−–—-]([^−–—-]*)$/;
+const FULL_WIDTH = /[\uff01-\uff5e]/;
+const LONGEST = 48;
+
+const readDigitless = (text: string): Amount | 'empty' | 'text' => {
+  if (NO_VALUE.test(text)) {
+    return 'empty';
+  }
+  // Accounting formats print zero as a dash.
+  const dash = DASH.exec(text);
+  const dressing = dash && readDressing(dash[1], dash[2]);
+  if (dressing) {
+    return { ...amountOf(0), unit: dressing.unit };
+  }
+  return FULL_WIDTH.test(text) ? readAmount(text.normalize('NFKC')) : 'text';
+};
+
+export const readAmount = (cell: Cell): Amount | 'empty' | 'text' => {
+  if (typeof cell !== 'string') {
+    return { value: cell.value, unit: cell.unit, proves: null, doubt: null };
+  }
+  if (cell === '') {
+    return 'empty';
+  }
+  if (cell.length > LONGEST) {
+    return 'text';
+  }
+  if (WHOLE.test(cell)) {
+    return amountOf(Number(cell));
+  }
+  const parts = PARTS.exec(cell);
+  if (!parts) {
+    return readDigitless(cell);
+  }
+  let before = parts[1];
+  let digits = parts[2];
+  const after = parts[4];
+  // The point of ".5" is the number's, but that of "kr.5" is not.
+  if (before !== '' && LEADING_MARK.test(before)) {
+    digits = before.slice(-1) + digits;
+    before = before.slice(0, -1);
+  }
+  const amount = readDigits(digits, parts[3] ?? '');
+  if (!amount || (before === '' && after === '')) {
+    return amount ?? 'text';
+  }
+  const dressing = dressingOf(before, after);
+  if (!dressing) {
+    return 'text';
+  }
+  amount.unit = dressing.unit;
+  amount.value *= dressing.negative ? -1 : 1;
+  return amount;
+};
+
+export const isFigure = (cell: Cell): boolean =>
+  typeof readAmount(cell) !== 'string';
+
+export const isText = (cell: Cell): boolean => readAmount(cell) === 'text';
+
+/** Good enough to compare cells by, before the decimal mark is settled. */
+export const roughValue = (cell: Cell): number => {
+  const amount = readAmount(cell);
+  return typeof amount === 'string' ? 0 : amount.value;
+};

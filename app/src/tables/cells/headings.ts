@@ -1,0 +1,142 @@
+import { fold } from './cell';
+import { isYear } from './year';
+
+/** Lower-case words with single spaces, whatever joined them. */
+export const wordsOf = (heading: string): string =>
+  fold(heading.slice(0, 120).replace(/([a-z])([A-Z])/g, '$1 $2'))
+    .replace(/[%#]/g, ' $& ')
+    .replace(/[\s_.,:;*/\\()[\]'’°–-]+/g, ' ')
+    .trim();
+
+const matching = (source: string) => {
+  const pattern = new RegExp(source);
+  return (heading: string): boolean => pattern.test(wordsOf(heading));
+};
+
+/** Whether a heading holds one of the words. */
+const holding = (words: string) => matching(`(?:^| )(?:${words})(?: |$)`);
+
+/** Whether a heading is one of the words, and nothing else. */
+const being = (words: string) => matching(`^(?:${words})$`);
+
+const MONTH =
+  'month|mo|mm|monat|mois|mes|mese|maand|miesiac|manad|maned|kuukausi|period|periode|periodo';
+const YEAR = 'year|yr|yyyy|fy|[a-z]*jahr|annee|an|ano|anno|jaar|rok|ar|vuosi';
+const DAY = 'day|tag|jour|dia|giorno|dag|dzien';
+const DATE = '[a-z]*date|[a-z]*datum|fecha|data|dato|pvm|ds|timestamp|created';
+
+const holdsDateWord = holding(`${DATE}|${MONTH}|${DAY}|week`);
+const holdsSpanWord = holding('per|to|this|last|by|pro|par|por|\\d+');
+export const isDateHeading = (heading: string): boolean =>
+  holdsDateWord(heading) && !holdsSpanWord(heading);
+
+export const isMonthHeading = being(
+  `(?:[a-z]+ )?(?:${MONTH})(?: no| nr| num| number)?`,
+);
+export const isYearHeading = being(
+  `(?:fiscal |financial |calendar )?(?:${YEAR})`,
+);
+export const isFiscalHeading = holding('fy|fiscal|financial|geschaftsjahr');
+export const isDayHeading = being(DAY);
+
+/** A date, but not the one on which the sale was made. */
+export const isSideDateHeading = matching(
+  '(?:^| )(?:due|end|to$|ship|deliver|paid|payout|settle|value|valuta|valeur|updat|last|modif|expir|birth|launch|avail|fallig|liefer|echeance|vencim|scadenza)',
+);
+
+const CODE = 'id|no|nr|n|num|number|numero|numer|code|codigo|codice|kod|ref|#';
+const ITEM =
+  'sku|item|product|article|artikel|produkt|produit|producto|produto|prodotto|articulo|articolo|material|part|series|unique|asin|app|package|title';
+const PARTY =
+  'invoice|order|account|check|cheque|receipt|customer|store|shop|branch|dept|department|rechnung|beleg|konto|kunde|filiale|facture|factura|client|transaction|user';
+
+export const isItemHeading = being(
+  `(?:${ITEM})(?: ?(?:${CODE}|nummer|name|title))?|id|code|name`,
+);
+export const isDescriptionHeading = being(
+  `(?:(?:${ITEM}) ?)?(?:description|name|title|bezeichnung|beschreibung|designation|libelle|descripcion|descrizione|descricao|omschrijving|nazwa)|product|item`,
+);
+export const isUnitHeading = being(
+  'units?|uom|unit of measure|einheit|unite|unidad|unita|eenheid',
+);
+export const isCurrencyHeading = holding(
+  '[a-z]*currency|wahrung|devise|moneda|moeda|divisa|valuta|waluta',
+);
+
+const endsAsCode = matching(
+  `(?:^| )(?:${CODE}|identifier|reference|referenz|sku|ean|upc|isbn|barcode|iban|zip|(?:zip|post)code|postal|plz|phone|version|last ?4|suffix|(?:${ITEM}|${PARTY})(?:id|no|nr|number|code)|[a-z]+(?:nummer|nr))$`,
+);
+// "No. of orders" and "Número de pedidos" count things; a singular names one.
+const startsAsCode = matching(`^(?:${CODE}) (?!of |sold).*[^si]$`);
+const namesAThing = being(
+  `${ITEM}|${PARTY}|${MONTH}|${DAY}|week|weekday|kw|quarter|qtr|hour|time|row|line`,
+);
+
+/** Numbers that name something, and so are never added up. */
+export const isIdentifierHeading = (heading: string): boolean =>
+  endsAsCode(heading) ||
+  startsAsCode(heading) ||
+  namesAThing(heading) ||
+  isYearHeading(heading);
+
+export const isQuantityHeading = holding(
+  'quantity|qty|units|menge|anzahl|stuckzahl|quantite|qte|cantidad|unidades|quantita|quantidade|aantal|ilosc|antall?',
+);
+
+const TOTAL =
+  '(?:sub|sous )?total(?:s|e|es|i|t)?|totaux|(?:sub|eind)?totaal|sum|(?:zwischen|gesamt|jahres)?summe|(?:ins)?gesamt|gesamtergebnis|summa|suma|soma|somme|razem|ogołem|i alt|yhteensa';
+
+export const holdsTotalWord = holding(`${TOTAL}|all|overall|combined`);
+
+/** "Total" and nothing that could make it a product's or a measure's name. */
+export const isBareTotal = being(
+  `(?:grand |gran |sub |overall |annual |year |monthly |(?:q|fy ?)?\\d+ )?(?:${TOTAL})(?: general| generale| geral| complessivo| (?:19|20)\\d\\d| q\\d| for .*)?`,
+);
+
+/** What "Total Income" or "North Total" would be the total of. */
+export const subjectOfTotal = (label: string): string =>
+  wordsOf(label)
+    .split(' ')
+    .filter(word => word !== 'less' && !holdsTotalWord(word))
+    .join(' ');
+
+export const isProfitLine = being(
+  '(?:gross |net |operating )?(?:profit|loss)(?: loss| before tax(?:es)?| after tax(?:es)?)?|net (?:operating |ordinary |other )?(?:income|earnings)(?: loss)?|operating income|gross margin|ebit(?:da)?|rohertrag|gewinn|(?:betriebs)?ergebnis|marge brute|resulta(?:t|do|at)(?: net| neto)?|(?:bruto|netto)?winst',
+);
+
+/** A line that is worked out from the months, and is not one of them. */
+export const isSummary = holding(
+  `${TOTAL}|ytd|average|avg|mean|median|min|max|minimum|maximum|count|change|growth|variance|var|diff|vs|%|durchschnitt|mittelwert|moyenne|promedio|media|gemiddelde?|balance|saldo|solde`,
+);
+
+const holdsPriceWord = holding(
+  '(?:unit)?price|unit ?(?:cost|amount)|each|per|pu|(?:einzel|stuck)?preis|prix|precio|prezzo|preco|(?:stuk)?prijs|cena|pris|hinta',
+);
+const holdsExtendedWord = holding(`${TOTAL}|extended|ext|line`);
+export const isPriceHeading = (heading: string): boolean =>
+  holdsPriceWord(heading) && !holdsExtendedWord(heading);
+
+/** Given per unit by some reports, and per row by others. */
+export const mayBePerUnit = holding('proceeds|cost|royalty');
+
+export const isRateHeading = holding(
+  '%|percent|percentage|pct|rate|ratio|average|avg|mean|rating|index|ctr|temperature|temp|[a-z]*(?:steuersatz|kurs)|satz|taux|tasa|aliquota|stawka',
+);
+
+const holdsLevelWord = holding(
+  'balance|stock|inventory|on hand|active|cumulative|running|ytd|mtd|lifetime|subscribers|followers|headcount|mrr|reading|saldo|solde|[a-z]*bestand|(?:konto|zahler)stand|voorraad',
+);
+const holdsFlowWord = holding('new|added|lost|gained|change|sold|received');
+export const isLevelHeading = (heading: string): boolean =>
+  holdsLevelWord(heading) && !holdsFlowWord(heading);
+
+export const isQuarter = matching(
+  '^(?:(?:fy ?)?\\d{2,4} ?)?(?:(?:q|t|qtr|quarter|quartal|trimestre|kwartaal|kvartal) ?[1-4]|[1-4](?:st|nd|rd|th|er|e)? ?(?:q|t|qtr|quarter|quartal|trimestre|kwartaal|kvartal)|jan[a-z]* mar[a-z]*|apr[a-z]* june?|july? sep[a-z]*|o[ck]t[a-z]* de[a-z]+)(?: ?(?:fy ?)?\\d{2,4})?$',
+);
+export const isHalfYear = being('(?:\\d{4} ?)?[hs][12](?: \\d{2,4})?');
+export const isWeekNumber = being(
+  '(?:\\d{4} ?)?(?:w|wk|week|kw|semaine|semana) ?\\d\\d?(?: \\d{2,4})?',
+);
+
+export const isSubtotalLabel = (text: string): boolean =>
+  isSummary(text) || isQuarter(text) || isHalfYear(text) || isYear(text);

@@ -1,0 +1,152 @@
+import type { DateOrder } from '../types';
+import { fold } from './cell';
+import { monthNumberOfName } from './monthNames';
+import { dayOf, fullYear, stampOf, type Stamp } from './stamp';
+
+/** A date under each order of its parts; NaN where that order cannot be. */
+export interface WrittenDate extends Record<DateOrder, Stamp> {
+  kind: 'date';
+  /** The 24 of "Jan 24", taken as a year though it could be a day. */
+  shortYear: number | null;
+}
+
+/** A month whose year stands somewhere else. */
+export interface BareMonth {
+  kind: 'bareMonth';
+  monthNumber: number;
+  /** Written as a number, which in a financial year need not be the month's. */
+  numbered: boolean;
+}
+
+export type Period = WrittenDate | BareMonth;
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+
+const dateOf = (
+  dayFirst: Stamp,
+  monthFirst: Stamp,
+  yearFirst: Stamp,
+  shortYear: number | null = null,
+): WrittenDate | null =>
+  dayFirst || monthFirst || yearFirst
+    ? { kind: 'date', dayFirst, monthFirst, yearFirst, shortYear }
+    : null;
+
+export const certainDate = (stamp: Stamp): WrittenDate | null =>
+  dateOf(stamp, stamp, stamp);
+
+export const numberedMonth = (monthNumber: number): BareMonth | null =>
+  Number.isInteger(monthNumber) && monthNumber >= 1 && monthNumber <= 12
+    ? { kind: 'bareMonth', monthNumber, numbered: true }
+    : null;
+
+const monthAndYear = (monthNumber: number, year: string) => {
+  const isShort = year.length <= 2;
+  const stamp = stampOf(fullYear(year.padStart(2, '0')), monthNumber);
+  return dateOf(stamp, stamp, stamp, isShort ? Number(year) : null);
+};
+
+const THREE_NUMBERS = /^(\d{1,4})([-/._ ]) ?(\d{1,2})\2 ?(\d{1,4})[.z]?$/;
+const TWO_NUMBERS = /^(\d{1,4})(?: ?[-/_] ?| |[ -]?m)(\d{1,4})$/;
+
+const readNumbers = (text: string): Period | null => {
+  const three = THREE_NUMBERS.exec(text);
+  if (three) {
+    const [, first, , middle, last] = three;
+    const yearFirst = stampOf(fullYear(first), Number(middle), Number(last));
+    return first.length === 4
+      ? certainDate(yearFirst)
+      : dateOf(
+          stampOf(fullYear(last), Number(middle), Number(first)),
+          stampOf(fullYear(last), Number(first), Number(middle)),
+          yearFirst,
+        );
+  }
+  const two = TWO_NUMBERS.exec(text);
+  if (two) {
+    const [, first, last] = two;
+    if (Number(first) > 12) {
+      return monthAndYear(Number(last), first);
+    }
+    return last.length > 1 ? monthAndYear(Number(first), last) : null;
+  }
+  return /^m\d\d$/.test(text) ? numberedMonth(Number(text.slice(1))) : null;
+};
+
+const FILLER = /^(de|del|of|st|nd|rd|th|er|o|r)$/;
+
+const readWords = (text: string): Period | null => {
+  const parts = (text.match(/\d+|[^\d\s.,/'’_–-]+/g) ?? []).filter(
+    part => !FILLER.test(part),
+  );
+  const numbers = parts.filter(part => /^\d/.test(part));
+  const nameAt = parts.findIndex(part => !numbers.includes(part));
+  const monthNumber =
+    parts.length === numbers.length + 1 && monthNumberOfName(parts[nameAt]);
+  if (!monthNumber || numbers.length > 2) {
+    return null;
+  }
+  const [first, second] = numbers;
+  if (second === undefined) {
+    return first === undefined
+      ? { kind: 'bareMonth', monthNumber, numbered: false }
+      : monthAndYear(monthNumber, first);
+  }
+  const [year, day] = first.length === 4 ? [first, second] : [second, first];
+  return certainDate(stampOf(fullYear(year), monthNumber, Number(day)));
+};
+
+const WEEKDAY =
+  /^(mon|tue|wed|thu|fri|sat|sun|die|mit|don|fre|sam|son|lun|mard|mart|mer|jeu|ven|dim|mie|jue|vie|sab|dom|(mo|di|mi|do|fr|sa|so|mar)\b)[a-z]*[.,]* /;
+
+const readSingle = (text: string): Period | null =>
+  readNumbers(text) ?? readWords(text);
+
+const ifWholeDate = (period: Period | null): Period | null =>
+  period?.kind === 'date' && dayOf(period.dayFirst || period.monthFirst) > 0
+    ? period
+    : null;
+
+/** "Jan 1-12, 2026", or two dates within a month of each other: the first. */
+const readRange = (text: string): Period | null => {
+  const ends = text.split(/ (?:[-–]|to|bis|au) /).map(readSingle);
+  const [from, to] = ends;
+  if (ends.length === 2 && from?.kind === 'date' && to?.kind === 'date') {
+    const [dayFirst, monthFirst, yearFirst] = DATE_ORDERS.map(order => {
+      const length = to[order] - from[order];
+      return length >= 0 && length < 32 ? from[order] : NaN;
+    });
+    if (from.shortYear === null) {
+      return dateOf(dayFirst, monthFirst, yearFirst);
+    }
+  }
+  const start = text
+    .replace(/^([a-z]+)(\.? \d\d?) ?[-–] ?(?:\1\.? )?\d\d?\b/, '$1$2')
+    .replace(/^(\d\d?)\.? ?[-–] ?\d\d?\b/, '$1');
+  return ifWholeDate(readWords(start));
+};
+
+const TIME = /\d(?:t|,?\s+(?:[^\d\s]{1,3}\s+)?)\d\d?[:.h]\d\d(?:\D|$)/i;
+
+/** A date counts as written, so its time and zone say nothing. */
+export const withoutTime = (text: string): string => {
+  const at = text.length > 10 ? text.search(TIME) : -1;
+  return at < 0 ? text : text.slice(0, at + 1);
+};
+
+const LONGEST = 64;
+
+/** A date or month, in any spelling that could not just as well be a number. */
+export const readPeriod = (written: string): Period | null => {
+  if (written.length > LONGEST) {
+    return null;
+  }
+  const text = fold(withoutTime(written))
+    .replace(/^['="]+|["*:]+$/g, '')
+    .replace(/\s+/g, ' ');
+  return (
+    readSingle(text) ??
+    ifWholeDate(readSingle(text.replace(WEEKDAY, ''))) ??
+    readRange(text)
+  );
+};

@@ -1,0 +1,50 @@
+import { FIRST_MONTH, LAST_MONTH, yearOf } from '@monthcast/domain';
+
+/**
+ * A date as written, packed so that later dates are larger: the month's index
+ * times 32, plus the day. Day 0 is a whole month, and NaN is no date.
+ */
+export type Stamp = number;
+
+const FIRST_YEAR = yearOf(FIRST_MONTH);
+const LAST_YEAR = yearOf(LAST_MONTH);
+const MOST_DAYS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+
+export const stampOf = (year: number, monthNumber: number, day = 0): Stamp =>
+  year >= FIRST_YEAR && year <= LAST_YEAR && day <= MOST_DAYS[monthNumber - 1]
+    ? (year * 12 + monthNumber - 1) * 32 + day
+    : NaN;
+
+export const monthOf = (stamp: Stamp): number => Math.floor(stamp / 32);
+
+export const dayOf = (stamp: Stamp): number => stamp % 32;
+
+export const yearOfStamp = (stamp: Stamp): number =>
+  Math.floor(monthOf(stamp) / 12);
+
+const DAY_MS = 86_400_000;
+
+const timeOf = (stamp: Stamp): number =>
+  Date.UTC(yearOfStamp(stamp), monthOf(stamp) % 12, dayOf(stamp));
+
+export const daysBetween = (from: Stamp, to: Stamp): number =>
+  (timeOf(to) - timeOf(from)) / DAY_MS;
+
+/** A spreadsheet's count of days, read in UTC so that no zone moves it. */
+export const stampOfSerial = (serial: number): Stamp => {
+  const date = new Date(Date.UTC(1899, 11, 30) + Math.floor(serial) * DAY_MS);
+  return stampOf(
+    date.getUTCFullYear(),
+    date.getUTCMonth() + 1,
+    date.getUTCDate(),
+  );
+};
+
+/** Two digits mean 1950 to 2049. */
+export const fullYear = (digits: string): number => {
+  const year = Number(digits);
+  if (digits.length !== 2) {
+    return year;
+  }
+  return year + (year < 50 ? 2000 : 1900);
+};

@@ -1,0 +1,20 @@
+const CURRENCY =
+  /^(?:[a-z]{0,3}\$|[€£¥₹₽₺₩₪₴₦₱฿₫]|usd|eur|gbp|chf|cad|aud|nzd|jpy|cny|inr|sek|nok|dkk|isk|pln|czk|huf|ron|bgn|try|uah|brl|mxn|zar|sgd|hkd|aed|kr|zł|kč|ft|lei|s?fr|rs|euros?|dollars?)\.?$/i;
+
+// No "k", "m" or "bn": read as a unit, they would shrink the figure unnoticed.
+const MEASURE =
+  /^(?:%|kg|lbs?|t|tons?|tonnes?|l|gal|[km]wh|m[23²³]|km|h|hrs?|hours?|pcs?|units?|ea|each|stk|stück|szt|uds)\.?$/i;
+
+export const isUnit = (text: string): boolean =>
+  CURRENCY.test(text) || MEASURE.test(text);
+
+/** The unit of "Sales (EUR)" or "Umsatz in €", or a unit on its own. */
+export const unitInHeading = (heading: string): string => {
+  const words = heading.split(/[\s,()[\]]+/).filter(Boolean);
+  const last = words[words.length - 1] ?? '';
+  return isUnit(last) && !/^units?$/i.test(last) ? last : '';
+};
+
+/** In an item's name only brackets hold a unit: "Flour 5 kg" is sold by the bag. */
+export const unitInBrackets = (name: string): string =>
+  unitInHeading(/[([][^\d([]*[)\]]$/.exec(name)?.[0] ?? '');

@@ -1,0 +1,137 @@
+import { readAmount } from '../cells/amount';
+import { textOf, type Cell } from '../cells/cell';
+import { ask } from '../halt';
+import type { Answers, DecimalMark, Place } from '../types';
+import { spellPlace } from '../wording';
+import { inBatches, type Work } from '../work';
+
+/** Stands for text among figures, and spoils any total that it is added to. */
+const UNREADABLE = Infinity;
+
+/** The cells of one row or column, each parsed once. */
+export interface Figures {
+  /** NaN for an empty cell. */
+  values: number[];
+  placeOf: (at: number) => Place;
+  units: string[];
+  firstText: Place | null;
+  /** Where "1.234" or "1,234" stands, held as 1234 until the mark is settled. */
+  doubts: { at: number; mark: DecimalMark }[];
+  proved: DecimalMark[];
+  /** A number from 1 to 999 is written with no mark at all. */
+  hasSmallWhole: boolean;
+}
+
+export function* readFigures(
+  count: number,
+  cellOf: (at: number) => Cell,
+  rowOf: (at: number) => number,
+): Work<Figures> {
+  const figures: Figures = {
+    values: [],
+    placeOf: at => ({ row: rowOf(at), text: textOf(cellOf(at)) }),
+    units: [],
+    firstText: null,
+    doubts: [],
+    proved: [],
+    hasSmallWhole: false,
+  };
+  const { values, units, doubts, proved } = figures;
+  yield* inBatches(count, at => {
+    const amount = readAmount(cellOf(at));
+    if (amount === 'empty') {
+      values.push(NaN);
+      return;
+    }
+    if (amount === 'text') {
+      values.push(UNREADABLE);
+      figures.firstText ??= figures.placeOf(at);
+      return;
+    }
+    const { value, unit, proves, doubt } = amount;
+    values.push(value);
+    if (unit !== '' && !units.includes(unit)) {
+      units.push(unit);
+    }
+    if (doubt) {
+      doubts.push({ at, mark: doubt });
+    } else if (!proves) {
+      figures.hasSmallWhole ||= value > 0 && value < 1000;
+    } else if (!proved.includes(proves)) {
+      proved.push(proves);
+    }
+  });
+  return figures;
+}
+
+const otherMark = (mark: DecimalMark): DecimalMark =>
+  mark === '.' ? ',' : '.';
+
+const onlyMark = (marks: readonly DecimalMark[]): DecimalMark | undefined =>
+  marks.every(mark => mark === marks[0]) ? marks[0] : undefined;
+
+/**
+ * Marks that follow from how a line is formatted. No format writes both "812"
+ * and "1.200" for decimals, and dollars and pounds take no decimal comma.
+ */
+const impliedMarks = (line: Figures): DecimalMark[] => {
+  const groupsByComma = line.units.includes('$') || line.units.includes('£');
+  const telling = line.doubts.find(
+    ({ at, mark }) =>
+      (groupsByComma && mark === ',') ||
+      (line.hasSmallWhole && line.values[at] % 10 === 0),
+  );
+  return telling ? [otherMark(telling.mark)] : [];
+};
+
+const askForMark = (line: Figures, at: number, mark: DecimalMark) => {
+  const example = line.placeOf(at);
+  const whole = line.values[at];
+  const name = mark === '.' ? 'point' : 'comma';
+  return ask({
+    topic: 'decimalMark',
+    message: `${spellPlace(example)} reads two ways. Does the ${name} separate thousands, or is it the decimal mark?`,
+    example,
+    options: [
+      {
+        label: `Thousands: ${whole}`,
+        answer: { decimalMark: otherMark(mark) },
+      },
+      {
+        label: `Decimals: about ${(whole / 1000).toFixed(1)}`,
+        answer: { decimalMark: mark },
+      },
+    ],
+  });
+};
+
+/**
+ * Gives each doubtful figure its value, by its own line if that shows the
+ * decimal mark, then by the table, then by the user's answer.
+ */
+export function* settleDecimalMark(
+  lines: readonly Figures[],
+  commaSeparated: boolean,
+  answers: Answers,
+): Work<void> {
+  const proved = lines.flatMap(line => line.proved);
+  const ofTable =
+    onlyMark(proved.length > 0 ? proved : lines.flatMap(impliedMarks)) ??
+    answers.decimalMark;
+  // Where commas separate the cells, nobody's default is a decimal comma.
+  const commasGroup = commaSeparated && !proved.includes(',');
+
+  for (const line of lines.filter(({ doubts }) => doubts.length > 0)) {
+    const decimalMark =
+      onlyMark(line.proved.length > 0 ? line.proved : impliedMarks(line)) ??
+      ofTable;
+    line.doubts.forEach(({ at, mark }) => {
+      if (mark === decimalMark) {
+        line.values[at] /= 1000;
+      } else if (!decimalMark && !(commasGroup && mark === ',')) {
+        throw askForMark(line, at, mark);
+      }
+    });
+    yield 0;
+  }
+}

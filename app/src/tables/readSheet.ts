@@ -1,0 +1,80 @@
+import { loneTexts, widthOf, type Row, type Sheet } from './cells/cell';
+import { refuse } from './halt';
+import { settleDecimalMark } from './lines/figures';
+import { joinStretches } from './series/join';
+import type { Line } from './series/line';
+import { asName } from './series/names';
+import { settleTotals } from './series/totals';
+import { readAcross } from './shapes/across/read';
+import { readDown } from './shapes/down/read';
+import { locate } from './shapes/locate';
+import type { Answers } from './types';
+import { spellCount } from './wording';
+import type { Work } from './work';
+
+export interface SheetReading {
+  lines: Line[];
+  notes: string[];
+  splits: string[];
+}
+
+const titleOf = (titles: readonly Row[]): string | undefined =>
+  loneTexts(titles)
+    .map(asName)
+    .filter(name => /^[^`#=*-]/.test(name))
+    .pop();
+
+// A full table within the size limits has fewer cells than this.
+const MOST_CELLS = 40_000_000;
+
+/** One endless row among many would make every column a pass over them all. */
+const checkExtent = (rows: readonly Row[]): void => {
+  const width = widthOf(rows);
+  if (width * rows.length > MOST_CELLS) {
+    const widest = rows.find(row => row.cells.length === width);
+    throw refuse(
+      'brokenRow',
+      `Row ${widest?.number} reaches across ${spellCount(width)} columns. Delete the cells to the right of the table.`,
+    );
+  }
+};
+
+/** Reads every table of a sheet, be they stacked or side by side. */
+export function* readSheet(sheet: Sheet, answers: Answers): Work<SheetReading> {
+  checkExtent(sheet.rows);
+  const tables = [];
+  const waiting = [sheet.rows];
+  for (let rows = waiting.shift(); rows; rows = waiting.shift()) {
+    const layout = yield* locate(rows);
+    const table = yield* layout.shape === 'across'
+      ? readAcross({ ...sheet, rows }, layout.headerAt, answers)
+      : readDown({ ...sheet, rows }, layout, answers);
+    waiting.unshift(...table.rest.filter(part => part.length > 0));
+    tables.push({ ...table, rest: [] });
+  }
+
+  yield* settleDecimalMark(
+    tables
+      .flatMap(table => table.lines)
+      .flatMap(({ figures, summing }) =>
+        [figures, summing?.quantities ?? []].flat(),
+      ),
+    sheet.commaSeparated,
+    answers,
+  );
+
+  const lines: Line[] = [];
+  let title = '';
+  for (const table of tables) {
+    title = titleOf(table.titles) ?? title;
+    yield* settleTotals(table.lines);
+    for (const line of yield* joinStretches(table.lines, 'table')) {
+      lines.push({ ...line, scopes: [sheet.name, title, ...line.scopes] });
+    }
+  }
+  return {
+    lines,
+    notes: tables.flatMap(table => table.notes),
+    splits: tables.flatMap(table => table.splits),
+  };
+}

@@ -1,0 +1,104 @@
+import { sameName } from '../cells/cell';
+import { wordsOf } from '../cells/headings';
+import { monthNumberOfName } from '../cells/monthNames';
+import { monthOf } from '../cells/stamp';
+import { refuseRepeat } from '../lines/cadence';
+import type { Figures } from '../lines/figures';
+import { groupBy } from '../lists';
+import type { Work } from '../work';
+import type { Line } from './line';
+
+/** "Sales 2023" and "Sales 2024" are one scope, and so are "Jan" and "Feb". */
+export const withoutPeriods = (scope: string): string =>
+  wordsOf(scope.replace(/\d+/g, ' '))
+    .split(' ')
+    .filter(word => word !== 'fy' && !monthNumberOfName(word))
+    .join(' ');
+
+const concatenate = (parts: readonly Figures[]): Figures => ({
+  ...parts[0],
+  values: parts.flatMap(part => part.values),
+  units: [...new Set(parts.flatMap(part => part.units))],
+  firstText: parts.find(part => part.firstText)?.firstText ?? null,
+  placeOf: at => {
+    let part = 0;
+    let offset = at;
+    while (offset >= parts[part].values.length) {
+      offset -= parts[part++].values.length;
+    }
+    return parts[part].placeOf(offset);
+  },
+});
+
+/** The first month for which two of the lines have a figure. */
+const findOverlap = (lines: readonly Line[]) => {
+  const owners = new Map<number, { line: Line; at: number }>();
+  for (const line of lines) {
+    for (const [at, value] of line.figures.values.entries()) {
+      if (Number.isNaN(value)) {
+        continue;
+      }
+      const month = monthOf(line.stamps[at]);
+      const owner = owners.get(month) ?? { line, at };
+      if (owner.line !== line) {
+        return refuseRepeat(
+          line.stamps[at],
+          owner.line.figures.placeOf(owner.at),
+          line.figures.placeOf(at),
+        );
+      }
+      owners.set(month, owner);
+    }
+  }
+  return null;
+};
+
+const joined = (lines: readonly Line[]): Line => {
+  const summing = lines.find(line => line.summing)?.summing;
+  const quantities = lines.flatMap(line => line.summing?.quantities ?? []);
+  return {
+    ...lines[0],
+    stamps: lines.flatMap(line => line.stamps),
+    figures: concatenate(lines.map(line => line.figures)),
+    summing: summing
+      ? {
+          caution: summing.caution,
+          quantities:
+            quantities.length === lines.length ? concatenate(quantities) : null,
+        }
+      : null,
+  };
+};
+
+/**
+ * Makes one line of the stretches of one series: a row, a block or a sheet for
+ * each year. Lines that share a month stay apart, except within one table,
+ * where a year given twice is a slip.
+ */
+export function* joinStretches(
+  lines: readonly Line[],
+  within: 'table' | 'file',
+): Work<Line[]> {
+  const result: Line[] = [];
+  const namesakes = groupBy(lines, ({ item, measure }) =>
+    sameName(`${item}\n${measure}`),
+  ).flatMap(group =>
+    group.length === 1
+      ? [group]
+      : groupBy(group, line => line.scopes.map(withoutPeriods).join('\n')),
+  );
+  for (const group of namesakes) {
+    if (group.length === 1) {
+      result.push(group[0]);
+      continue;
+    }
+    const overlap = findOverlap(group);
+    const staggered = group.some(line => line.stamps[0] !== group[0].stamps[0]);
+    if (overlap && staggered && within === 'table') {
+      throw overlap;
+    }
+    result.push(...(overlap ? group : [joined(group)]));
+    yield 0;
+  }
+  return result;
+}

@@ -1,0 +1,37 @@
+import type { Row } from '../cells/cell';
+import type { Stamp } from '../cells/stamp';
+import type { Figures } from '../lines/figures';
+
+/** What a label says about being a total. "Total care feed" need not be one. */
+export type TotalSign = 'certain' | 'ifItAddsUp' | 'none';
+
+/** Why a column's rows should not simply be added up. */
+export type Caution = 'unitPrice' | 'rate' | 'level';
+
+/** Dated figures under one name. Every shape of table is read into these. */
+export interface Line {
+  item: string;
+  measure: string;
+  /** Where it stands, outermost first, to tell equal names apart. */
+  scopes: string[];
+  /** From a heading or a unit column; the cells may carry their own. */
+  unit: string;
+  total: TotalSign;
+  /** Lines that a total among them could be the sum of share this. */
+  peers: string;
+  stamps: Stamp[];
+  figures: Figures;
+  /** Null when each figure is a whole month's. */
+  summing: { caution: Caution | null; quantities: Figures | null } | null;
+}
+
+/** One table of a sheet. */
+export interface Table {
+  lines: Line[];
+  /** The rows above its headings. */
+  titles: Row[];
+  notes: string[];
+  splits: string[];
+  /** Further tables that stand beside or below it. */
+  rest: Row[][];
+}

@@ -1,0 +1,150 @@
+import { isFigure, isText } from '../../cells/amount';
+import {
+  cellAt,
+  placeAt,
+  textAt,
+  tidy,
+  widthOf,
+  type Row,
+} from '../../cells/cell';
+import { isSubtotalLabel, isYearHeading } from '../../cells/headings';
+import { monthOf } from '../../cells/stamp';
+import { findYear, type YearLabel } from '../../cells/year';
+import { isDate, refuseBadDate } from '../../lines/dates';
+import { countOf, fillForward, upTo } from '../../lists';
+import { readMonthHeadings, type MonthHeading } from '../monthHeadings';
+
+export interface MonthColumn extends MonthHeading {
+  /** From a row of years above or below the months. */
+  year: YearLabel | null;
+  /** What spans it in the row above, such as "Actual" or "Budget". */
+  band: string;
+}
+
+export interface AcrossHeader {
+  columns: MonthColumn[];
+  /** The heading of every column, months or not. */
+  headings: string[];
+  bodyAt: number;
+}
+
+const textsUnder = (row: Row | undefined, months: readonly MonthHeading[]) =>
+  months.map(({ column }) => textAt(row, column)).filter(Boolean);
+
+/** Years count up from one to the next, which figures near 2000 do not. */
+const holdsYears = (row: Row | undefined, months: readonly MonthHeading[]) => {
+  const texts = textsUnder(row, months);
+  const years = texts.map(text => findYear(text)?.year ?? NaN);
+  return (
+    texts.length > 0 &&
+    new Set(years).size <= months.length / 12 + 2 &&
+    years.every((year, at) => Math.abs(year - (years[at - 1] ?? year)) <= 1)
+  );
+};
+
+const holdsMeasures = (row: Row | undefined, months: readonly MonthHeading[]) =>
+  countOf(
+    textsUnder(row, months),
+    text => isText(text) && !/^#[A-Z]|^\W*\d/.test(text),
+  ) >
+  months.length / 2;
+
+/** A month heads the empty cells after it, as a merged cell does. */
+const spreadOver = (
+  header: Row,
+  below: Row,
+  months: readonly MonthHeading[],
+): MonthHeading[] => {
+  const spread = months.map(month => {
+    const columns = [month];
+    for (
+      let column = month.column + 1;
+      !cellAt(header, column) && cellAt(below, column);
+      column++
+    ) {
+      columns.push({ ...month, column });
+    }
+    return columns;
+  });
+  // Whatever the last month spans beyond the others is not a part of it.
+  const span = Math.max(...spread.slice(0, -1).map(({ length }) => length));
+  return spread.flatMap(columns =>
+    span > 0 ? columns.slice(0, span) : columns,
+  );
+};
+
+const monthIndexOf = ({ period }: MonthHeading): number =>
+  isDate(period)
+    ? monthOf(period.dayFirst || period.monthFirst)
+    : period.monthNumber;
+
+/** "Jna-24" has the pattern of "Feb-24". */
+const patternOf = (text: string): string =>
+  text.replace(/\d/g, '0').replace(/[a-z]/gi, 'a');
+
+/** A mistyped month would otherwise drop its figures without a word. */
+const checkNoMonthIsLost = (
+  header: Row,
+  body: readonly Row[],
+  months: readonly MonthHeading[],
+): void => {
+  const taken = new Set(months.map(({ column }) => column));
+  months.forEach((month, at) => {
+    for (const step of [-1, 1]) {
+      const column = month.column + step;
+      const text = textAt(header, column);
+      if (taken.has(column) || !text || isSubtotalLabel(text)) {
+        continue;
+      }
+      const beyond = months[at + step];
+      const isSuspect = beyond
+        ? Math.abs(monthIndexOf(beyond) - monthIndexOf(month)) === 2
+        : /\d/.test(text) &&
+          patternOf(text) === patternOf(textAt(header, month.column));
+      if (isSuspect && body.some(row => isFigure(cellAt(row, column)))) {
+        throw refuseBadDate(placeAt(header, column));
+      }
+    }
+  });
+};
+
+/** Reads the row of months, with the rows above and below that belong to it. */
+export const readAcrossHeader = (
+  rows: readonly Row[],
+  headerAt: number,
+): AcrossHeader => {
+  const [above, header, below] = [-1, 0, 1].map(step => rows[headerAt + step]);
+  const written = readMonthHeadings(header);
+  const yearRow = written.some(({ period }) => isDate(period))
+    ? undefined
+    : [above, below].find(
+        row =>
+          holdsYears(row, written) &&
+          (row === above || !textAt(row, 0) || isYearHeading(textAt(row, 0))),
+      );
+  const measureRow =
+    yearRow !== below && holdsMeasures(below, written) ? below : undefined;
+  const hasSecondRow =
+    below !== undefined && [yearRow, measureRow].includes(below);
+  const months = hasSecondRow ? spreadOver(header, below, written) : written;
+  const bodyAt = headerAt + (hasSecondRow ? 2 : 1);
+  checkNoMonthIsLost(header, rows.slice(bodyAt), months);
+
+  const everyColumn = upTo(widthOf(rows.slice(headerAt, bodyAt)));
+  const spanning = (row: Row | undefined) =>
+    fillForward(everyColumn.map(column => textAt(row, column)));
+  const years = spanning(yearRow);
+  const bands = spanning(above);
+  return {
+    columns: months.map(month => ({
+      ...month,
+      measure: month.measure || tidy(textAt(measureRow, month.column)),
+      year: findYear(years[month.column]),
+      band: tidy(bands[month.column]),
+    })),
+    headings: everyColumn.map(
+      column => textAt(header, column) || textAt(measureRow, column),
+    ),
+    bodyAt,
+  };
+};

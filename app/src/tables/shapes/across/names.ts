@@ -1,0 +1,89 @@
+import { textAt } from '../../cells/cell';
+import {
+  holdsTotalWord,
+  isCurrencyHeading,
+  isUnitHeading,
+  subjectOfTotal,
+} from '../../cells/headings';
+import { findYear } from '../../cells/year';
+import {
+  extendKey,
+  itemLabels,
+  labelAt,
+  readLabels,
+  totalSignOf,
+  withDescription,
+  type Labels,
+} from '../../lines/labels';
+import type { Line, TotalSign } from '../../series/line';
+import { joinParts } from '../../wording';
+import type { Work } from '../../work';
+import type { AcrossBody } from './body';
+
+interface LabelLayout {
+  headings: readonly string[];
+  labelColumns: readonly number[];
+  yearColumn: number | undefined;
+  /** Rows of different slots (years) may share a name. */
+  slots: readonly number[];
+}
+
+/** An outline writes a group once, and leaves it out of the rows below. */
+const fillOutline = (rows: string[][]): string[][] => {
+  let above: string[] = [];
+  return rows.map(texts => {
+    const first = texts.findIndex(Boolean);
+    above = texts.map((text, at) => (at < first ? (above[at] ?? '') : text));
+    return above;
+  });
+};
+
+/** Gives what the labels of each row say about it. */
+export function* nameRows(
+  { items, sections }: Omit<AcrossBody, 'rest'>,
+  { headings, labelColumns, yearColumn, slots }: LabelLayout,
+): Work<(at: number) => Pick<Line, 'item' | 'unit' | 'total'>> {
+  const leftToRight = [...labelColumns].sort((a, b) => a - b);
+  const written = items.map(({ row }) =>
+    leftToRight.map(column => {
+      const text = textAt(row, column);
+      return column === yearColumn ? (findYear(text)?.rest ?? '') : text;
+    }),
+  );
+  const filled = fillOutline(written);
+  const columns: Labels[] = [];
+  for (const column of labelColumns) {
+    const place = leftToRight.indexOf(column);
+    const labels = yield* readLabels(
+      { column, heading: headings[column] },
+      items.length,
+      at => filled[at][place],
+    );
+    columns.push(...(labels.texts.some(Boolean) ? [labels] : []));
+  }
+  const units = columns.find(
+    ({ heading }) => isUnitHeading(heading) || isCurrencyHeading(heading),
+  );
+  const first =
+    itemLabels(columns) ?? columns.find(labels => labels !== units) ?? units;
+  const key = withDescription(
+    yield* extendKey(first ? [first] : [], columns, slots),
+    columns,
+  );
+
+  const subjects = new Set(sections.map(subjectOfTotal));
+  const closesSection = (label: string): boolean =>
+    holdsTotalWord(label) && subjects.has(subjectOfTotal(label));
+  const totalOf = (labels: string[]): TotalSign => {
+    const sign = labels.length > 0 ? totalSignOf(labels) : 'ifItAddsUp';
+    return sign === 'ifItAddsUp' && labels.some(closesSection)
+      ? 'certain'
+      : sign;
+  };
+
+  return at => ({
+    item: joinParts(key.map(labels => labelAt(labels, at))),
+    unit: units && units !== first ? labelAt(units, at) : '',
+    total: first ? totalOf(written[at].filter(Boolean)) : 'none',
+  });
+}

@@ -1,0 +1,125 @@
+import { isFigure } from '../../cells/amount';
+import {
+  cellAt,
+  filledTexts,
+  placeAt,
+  sameName,
+  textAt,
+  type Row,
+} from '../../cells/cell';
+import { isDateHeading, isSubtotalLabel } from '../../cells/headings';
+import type { Period } from '../../cells/period';
+import { findYear, isYear, type YearLabel } from '../../cells/year';
+import { refuse } from '../../halt';
+import { refuseBadDate } from '../../lines/dates';
+import { inBatches, type Work } from '../../work';
+import { isQuantity, type DateColumn } from '../locate';
+import { readMonthHeadings } from '../monthHeadings';
+import type { DownHeader } from './header';
+
+export interface DownBody {
+  /** The rows that have a date. */
+  rows: Row[];
+  periods: Period[];
+  /** For each of them, the last year that stood on a row of its own. */
+  sectionYears: (YearLabel | null)[];
+  undated: Row[];
+  /** From the next table's titles on. */
+  rest: Row[];
+}
+
+const headingsOf = (row: Row | undefined): string =>
+  row ? sameName(filledTexts(row).join('\n')) : '';
+
+/** Sorts the rows under the headings, up to where another table starts. */
+export function* readDownBody(
+  rows: readonly Row[],
+  { column, read }: DateColumn,
+  header: DownHeader,
+): Work<DownBody> {
+  const body: DownBody = {
+    rows: [],
+    periods: [],
+    sectionYears: [],
+    undated: [],
+    rest: [],
+  };
+  const ownHeadings = headingsOf(header.row);
+  let sectionYear: YearLabel | null = null;
+  let lastDatedAt = -1;
+
+  const startsTable = (at: number): boolean => {
+    const row = rows[at];
+    if (row.cells.some(isQuantity) || filledTexts(row).length < 2) {
+      return false;
+    }
+    if (headingsOf(row) === ownHeadings) {
+      // Joined files repeat their headings; a titled block starts over.
+      const nextDate = textAt(rows[at + 1], column);
+      return lastDatedAt < at - 1 && nextDate === textAt(body.rows[0], column);
+    }
+    return (
+      Boolean(rows[at + 1]?.cells.some(isFigure)) &&
+      (filledTexts(row).some(isDateHeading) ||
+        readMonthHeadings(row).length >= 3)
+    );
+  };
+
+  yield* inBatches(rows.length - header.bodyAt, offset => {
+    if (body.rest.length > 0) {
+      return;
+    }
+    const at = header.bodyAt + offset;
+    const row = rows[at];
+    const period = read(cellAt(row, column));
+    if (period) {
+      body.rows.push(row);
+      body.periods.push(period);
+      body.sectionYears.push(sectionYear);
+      lastDatedAt = at;
+    } else if (lastDatedAt >= 0 && startsTable(at)) {
+      body.rest = rows.slice(lastDatedAt + 1);
+    } else {
+      const [label, ...others] = filledTexts(row);
+      if (others.length === 0 || isYear(label)) {
+        sectionYear = findYear(label) ?? sectionYear;
+      }
+      body.undated.push(row);
+    }
+  });
+  return body;
+}
+
+/**
+ * Totals and headings may lack a date. Any other row of figures refuses the
+ * table if it stands among the dated ones, and gets a note if outside them.
+ */
+export const checkUndatedRows = (
+  { rows, undated }: DownBody,
+  dateColumn: number,
+  figureColumns: readonly number[],
+): string[] =>
+  undated.flatMap(row => {
+    const date = placeAt(row, dateColumn);
+    const texts = filledTexts(row);
+    const words = texts.filter(text => !isFigure(text));
+    if (
+      !figureColumns.some(column => isFigure(cellAt(row, column))) ||
+      words.some(isSubtotalLabel) ||
+      isYear(texts[0])
+    ) {
+      return [];
+    }
+    const isInside =
+      row.number > rows[0].number && row.number < rows[rows.length - 1].number;
+    if (isInside ? date.text : /\d/.test(date.text)) {
+      throw refuseBadDate(date);
+    }
+    if (isInside) {
+      throw refuse(
+        'badDate',
+        `Row ${row.number} has figures but no date. Fill in its date, label it Total, or delete it.`,
+      );
+    }
+    return `Row ${row.number} has no date, so it is left out.`;
+  });

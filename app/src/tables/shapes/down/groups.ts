@@ -1,0 +1,168 @@
+import { placeAt, textAt, textOf, type Row } from '../../cells/cell';
+import { isDescriptionHeading, isItemHeading } from '../../cells/headings';
+import type { Stamp } from '../../cells/stamp';
+import { refuseRepeat } from '../../lines/cadence';
+import {
+  cross,
+  extendKey,
+  itemLabels,
+  readLabels,
+  withDescription,
+  type Labels,
+} from '../../lines/labels';
+import { changesIn, countOf, groupBy, upTo } from '../../lists';
+import type { Work } from '../../work';
+import type { Column } from './columns';
+
+export interface DatedRows {
+  rows: readonly Row[];
+  stamps: readonly Stamp[];
+  dateColumn: number;
+  labels: readonly Column[];
+}
+
+export interface Grouping {
+  /** The columns that say which series a row belongs to. */
+  key: Labels[];
+  /** Several rows of a series fall in one month, or may. */
+  summed: boolean;
+}
+
+// With more columns of labels than this, a table is a report that breaks each
+// item down by country, device and the like, and nobody forecasts those.
+const MOST_DIMENSIONS = 5;
+const FULL_PANEL = 0.8;
+
+export function* readLabelColumns(
+  rows: readonly Row[],
+  columns: readonly Column[],
+): Work<Labels[]> {
+  const read: Labels[] = [];
+  for (const column of columns) {
+    read.push(
+      yield* readLabels(column, rows.length, at =>
+        textAt(rows[at], column.column),
+      ),
+    );
+  }
+  return read;
+}
+
+/** The row numbers of each combination of labels, and of `within` if given. */
+export const rowsByKey = (
+  key: readonly Labels[],
+  within: readonly number[],
+): number[][] => {
+  const classes = key.reduce(
+    (told, labels) => cross(told, labels).ofRow,
+    within,
+  );
+  return groupBy(upTo(within.length), at => classes[at]);
+};
+
+/** Remarks are mostly empty, and invoice numbers never come again. */
+const namesSeries = (labels: Labels, dateCount: number): boolean => {
+  const { ofRow, texts, count } = labels;
+  return (
+    countOf(ofRow, number => !texts[number]) <= ofRow.length / 4 &&
+    (dateCount === 1 || count <= ofRow.length * 0.7)
+  );
+};
+
+/**
+ * Rows that share a month are a list to add up when most months have several.
+ * One stray month, or a block pasted twice, is a slip.
+ */
+const checkRepeatsAreMeant = (
+  { rows, stamps, dateColumn, labels }: DatedRows,
+  slots: readonly number[][],
+): void => {
+  const repeated = slots.filter(slot => slot.length > 1);
+  const contentOf = (at: number) => rows[at].cells.map(textOf).join('\n');
+  const areCopies = repeated.every(
+    ([first, second]) => contentOf(first) === contentOf(second),
+  );
+  const startsOver = labels.length === 0 && changesIn(stamps) >= slots.length;
+  const isStray =
+    labels.length <= MOST_DIMENSIONS &&
+    (repeated.length * 2 < slots.length ||
+      (repeated.length === 1 && repeated[0].length === 2));
+  if (areCopies || startsOver || isStray) {
+    const [first, again] = repeated[0].map(at => placeAt(rows[at], dateColumn));
+    throw refuseRepeat(stamps[repeated[0][0]], first, again);
+  }
+};
+
+function* groupMonths(dated: DatedRows, splitBy?: Column): Work<Grouping> {
+  const { rows, stamps } = dated;
+  const dateCount = new Set(stamps).size;
+  const columns = yield* readLabelColumns(rows, dated.labels);
+  const candidates = columns.filter(labels => namesSeries(labels, dateCount));
+  const item = itemLabels(candidates);
+  // One row a month whose item keeps changing is one series with a remark.
+  const start =
+    item && (dateCount < rows.length || changesIn(item.ofRow) < item.count)
+      ? [item]
+      : [];
+
+  let key = columns.filter(({ column }) => column === splitBy?.column);
+  if (!splitBy) {
+    key =
+      item && columns.length > MOST_DIMENSIONS
+        ? start
+        : yield* extendKey(start, candidates, stamps);
+  }
+  const slots = rowsByKey(key, stamps);
+  const summed = slots.length < rows.length || splitBy !== undefined;
+  if (summed && !splitBy) {
+    checkRepeatsAreMeant(dated, slots);
+    key = start;
+  }
+  return { key: withDescription(key, columns), summed };
+}
+
+/** Sales are added up whole, unless each item has a row on nearly every day. */
+function* groupDays(dated: DatedRows, splitBy?: Column): Work<Grouping> {
+  const { rows, stamps, labels } = dated;
+  const columns = yield* readLabelColumns(
+    rows,
+    labels.filter(
+      column =>
+        column === splitBy ||
+        isItemHeading(column.heading) ||
+        (splitBy && isDescriptionHeading(column.heading)),
+    ),
+  );
+  const item = itemLabels(columns);
+  const isPanel =
+    item &&
+    item.count > 1 &&
+    rows.length >= FULL_PANEL * item.count * new Set(stamps).size &&
+    cross(stamps, item).count === rows.length;
+  const chosen = splitBy ?? (isPanel ? item : undefined);
+  const key = columns.filter(({ column }) => column === chosen?.column);
+  return { key: withDescription(key, columns), summed: true };
+}
+
+/** Decides which rows make up a series. */
+export const groupRows = (
+  dated: DatedRows,
+  monthly: boolean,
+  splitBy: string | undefined,
+): Work<Grouping> =>
+  (monthly ? groupMonths : groupDays)(
+    dated,
+    dated.labels.find(({ heading }) => heading === splitBy),
+  );
+
+/** The headings worth splitting by: items, and labels that come again. */
+export const splitsOf = (labels: readonly Column[]): string[] =>
+  labels
+    .filter(({ heading, sample }) => {
+      const different = new Set(sample.map(textOf)).size;
+      return (
+        isItemHeading(heading) ||
+        (heading && different > 1 && different <= sample.length / 2)
+      );
+    })
+    .map(({ heading }) => heading);

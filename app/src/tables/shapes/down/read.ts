@@ -1,0 +1,146 @@
+import { isFigure } from '../../cells/amount';
+import { cellAt, type Row, type Sheet } from '../../cells/cell';
+import { isSummary } from '../../cells/headings';
+import { findYear } from '../../cells/year';
+import { cadenceOf } from '../../lines/cadence';
+import { isDate } from '../../lines/dates';
+import { refuseWithoutFigures } from '../../series/build';
+import type { Table } from '../../series/line';
+import type { Answers } from '../../types';
+import { quote } from '../../wording';
+import type { Work } from '../../work';
+import type { DownLayout } from '../locate';
+import { checkRowWidths } from '../rowWidth';
+import { checkUndatedRows, readDownBody } from './body';
+import { cautionOfMeasure, quantityColumnOf, sortColumns } from './columns';
+import { findDating } from './dating';
+import { groupRows, readLabelColumns, rowsByKey, splitsOf } from './groups';
+import { readDownHeader, type DownHeader } from './header';
+import { readDownLines } from './lines';
+import { findDatedTotals } from './subtotals';
+import { holdsUnits, unitColumnOf } from './units';
+
+/** Tables side by side repeat the heading of their dates, or leave a gap. */
+const splitSideBySide = (
+  rows: readonly Row[],
+  { dates, otherDates }: DownLayout,
+  { headings }: DownHeader,
+): Row[][] | null => {
+  const [first, ...later] = [dates, ...otherDates]
+    .map(({ column }) => column)
+    .sort((a, b) => a - b);
+  const top = rows[dates.firstAt];
+  const second = later.find(
+    column =>
+      top.cells.slice(first + 1, column).some(isFigure) &&
+      top.cells.slice(column + 1).some(isFigure) &&
+      (headings[column] === headings[first] ||
+        !(headings[column - 1] || cellAt(top, column - 1))),
+  );
+  const part = (from: number, to?: number) =>
+    rows
+      .map(row => ({ ...row, cells: row.cells.slice(from, to) }))
+      .filter(row => row.cells.some(Boolean));
+  return second === undefined ? null : [part(0, second), part(second)];
+};
+
+/** A row for each month, day or sale, and a column for each measure. */
+export function* readDown(
+  sheet: Sheet,
+  layout: DownLayout,
+  answers: Answers,
+): Work<Table> {
+  const dateColumn = layout.dates.column;
+  const header = readDownHeader(sheet.rows, layout.dates);
+  const { titles, headings } = header;
+  const halves = splitSideBySide(sheet.rows, layout, header);
+  if (halves) {
+    return { lines: [], titles, notes: [], splits: [], rest: halves };
+  }
+
+  const body = yield* readDownBody(sheet.rows, layout.dates, header);
+  const { rows } = body;
+  if (sheet.commaSeparated) {
+    checkRowWidths(
+      rows,
+      header.row?.cells.length ??
+        rows.reduce(
+          (least, row) => Math.min(least, row.cells.length),
+          Infinity,
+        ),
+    );
+  }
+  const dating = findDating(body, header, layout, {
+    sheetName: sheet.name,
+    answers,
+  });
+  const columns = yield* sortColumns(rows, headings, dating.columns);
+  const yearOf = (heading: string) =>
+    dating.yearsAcross ? findYear(heading) : null;
+  const measures = columns.measures.filter(
+    ({ heading }) => !dating.yearsAcross || yearOf(heading),
+  );
+  if (measures.length === 0) {
+    throw refuseWithoutFigures();
+  }
+  const notes = [
+    ...checkUndatedRows(
+      body,
+      dateColumn,
+      measures.map(({ column }) => column),
+    ),
+    ...columns.measures
+      .filter(
+        one =>
+          dating.yearsAcross && !yearOf(one.heading) && !isSummary(one.heading),
+      )
+      .map(
+        ({ heading }) =>
+          `Column ${quote(heading)} has no year, so it is left out.`,
+      ),
+  ];
+
+  const stamps = dating.stampsFor(yearOf(measures[0].heading));
+  const cadence = cadenceOf(stamps);
+  notes.push(...cadence.notes);
+  if (
+    headings[dateColumn] &&
+    layout.otherDates.some(({ sample }) => sample.some(isDate))
+  ) {
+    notes.push(`Rows are dated by the column ${quote(headings[dateColumn])}.`);
+  }
+  yield 0;
+
+  const { labels } = columns;
+  const dated = { rows, stamps, dateColumn, labels };
+  const grouping = yield* groupRows(dated, cadence.monthly, answers.splitBy);
+  const { key, summed } = grouping;
+  const totals = summed ? yield* findDatedTotals(dated, measures) : new Set();
+  const unitColumns = yield* readLabelColumns(rows, labels.filter(holdsUnits));
+  const quantity = quantityColumnOf(measures);
+
+  const lines = yield* readDownLines({
+    ...grouping,
+    rows,
+    quantity,
+    groups: rowsByKey(
+      key,
+      rows.map(() => 0),
+    )
+      .map(group => group.filter(at => !totals.has(at)))
+      .filter(group => group.length > 0),
+    measures: measures.map(measure => {
+      const year = yearOf(measure.heading);
+      return {
+        ...measure,
+        name: year?.rest ?? measure.heading,
+        unit: header.units[measure.column],
+        units: unitColumnOf(measure, measures.length, unitColumns),
+        caution: summed ? cautionOfMeasure(rows, measure, quantity) : null,
+        stamps: year ? dating.stampsFor(year) : stamps,
+      };
+    }),
+  });
+  const splits = summed ? splitsOf(labels) : [];
+  return { lines, titles, notes, splits, rest: [body.rest] };
+}

@@ -1,0 +1,100 @@
+import Papa from 'papaparse';
+import { isFigure } from '../cells/amount';
+import { readPeriod } from '../cells/period';
+import { isExportHeader } from '../exportFormat';
+import { bestOf } from '../lists';
+
+/** One way in which text can be a table. */
+interface Separator {
+  delimiter: string;
+  /** Makes the text regular CSV with that delimiter. */
+  prepare: (text: string) => string;
+}
+
+/** CSV wants a quote straight after the delimiter, but people type a space. */
+const delimitedBy = (delimiter: string): Separator => {
+  const quoted = new RegExp(
+    `(^|[\\n${delimiter}]) *("[^"]*(?:""[^"]*)*")`,
+    'g',
+  );
+  const padded = new RegExp(`[${delimiter}] +"`);
+  return {
+    delimiter,
+    prepare: text => (padded.test(text) ? text.replace(quoted, '$1$2') : text),
+  };
+};
+
+/** "Jan 2024: 1,200", as people type it in a note. */
+const splitAfterDate = (line: string): string => {
+  const words = line.split(' ');
+  for (let count = Math.min(3, words.length - 1); count > 0; count--) {
+    const date = words.slice(0, count).join(' ');
+    if (readPeriod(date)) {
+      const rest = words
+        .slice(count)
+        .join(' ')
+        .replace(/^[:=] /, '');
+      return `${date}\t${isFigure(rest) ? rest : rest.replace(/ /g, '\t')}`;
+    }
+  }
+  return words.join('\t');
+};
+
+const splitAtSpaces = (line: string): string =>
+  line.includes('  ') ? line.replace(/ {2,}/g, '\t') : splitAfterDate(line);
+
+const DELIMITED = ['\t', ';', ',', '|'].map(delimitedBy);
+
+const SPACED: Separator = {
+  delimiter: '\t',
+  prepare: text => text.replace(/.+/g, line => splitAtSpaces(line.trim())),
+};
+
+const SAMPLE_CHARACTERS = 200_000;
+const SAMPLE_ROWS = 40;
+const SAMPLE_ROW_LENGTH = 500;
+
+/** The dates that a separator sets apart, and the characters it leaves whole. */
+const tryOn = (sample: string[], separator: Separator) => {
+  const { delimiter, prepare } = separator;
+  const data = sample.flatMap(
+    line =>
+      Papa.parse<string[]>(prepare(line), { delimiter, newline: '\n' }).data,
+  );
+  let whole = data.some(isExportHeader) ? Infinity : 0;
+  let dates = 0;
+  for (const padded of data.filter(cells => cells.length > 1).flat()) {
+    const cell = padded.trim();
+    if (cell.includes('\t')) {
+      continue;
+    }
+    if (isFigure(cell)) {
+      whole += cell.length;
+    } else if (readPeriod(cell)) {
+      whole += cell.length;
+      dates++;
+    }
+  }
+  return { separator, whole, dates };
+};
+
+/**
+ * Counting delimiters is misled by titles, decimal commas and commas in names.
+ * The right one is the one that leaves dates and figures whole. Spaces occur
+ * inside both, so they separate only where no delimiter sets a date apart.
+ */
+export const chooseSeparator = (text: string): Separator => {
+  const sample = text
+    .slice(0, SAMPLE_CHARACTERS)
+    .split(/\n+/, SAMPLE_ROWS)
+    .map(line => line.slice(0, SAMPLE_ROW_LENGTH));
+  const trials = DELIMITED.map(separator => tryOn(sample, separator));
+  const best = bestOf(trials, trial => [trial.whole]) ?? trials[0];
+  if (best.dates > 0) {
+    return best.separator;
+  }
+  const spaced = tryOn(sample, SPACED);
+  return spaced.dates > 1 && spaced.whole > best.whole * 1.5
+    ? SPACED
+    : best.separator;
+};

@@ -1,0 +1,111 @@
+import { read, SSF, type CellObject, type WorkBook } from '@e965/xlsx';
+import { unzipSync } from 'fflate';
+import type { Cell, Row, Sheet } from '../cells/cell';
+import { isUnit } from '../cells/units';
+import { refusal } from '../halt';
+import { checkUnpackedSize } from '../limits';
+import type { Refusal } from '../types';
+
+/** From the archive's directory: the filter lets nothing be inflated. */
+const unpackedSize = (bytes: Uint8Array): number => {
+  let size = 0;
+  unzipSync(bytes, {
+    filter: entry => {
+      size += entry.originalSize;
+      return false;
+    },
+  });
+  return size;
+};
+
+const unitOfFormat = (format: string): string =>
+  format
+    .replace(/\[\$([^\]-]*)[^\]]*\]/g, ' $1 ')
+    .replace(/\[[^\]]*\]|[_*].|\\/g, '')
+    .split(/[\s"#0?.,;()@+-]+/)
+    .find(isUnit) ?? '';
+
+type NumberReader = (value: number) => Cell;
+
+const twoDigits = (part: number): string => String(part).padStart(2, '0');
+
+const readerOfFormat = (format: string, date1904: boolean): NumberReader => {
+  if (/^00+$/.test(format)) {
+    return value => SSF.format(format, value);
+  }
+  if (!SSF.is_date(format)) {
+    const unit = unitOfFormat(format);
+    return unit === '%'
+      ? value => ({ value: Number((value * 100).toPrecision(15)), unit })
+      : value => ({ value, unit });
+  }
+  if (!/[dy]|mmm/i.test(format.replace(/\[[^\]]*\]/g, ''))) {
+    return value => SSF.format(format, value);
+  }
+  // The serial number is split without a `Date`, so no time zone touches it.
+  return value => {
+    const date = SSF.parse_date_code(value, { date1904 });
+    return date
+      ? `${date.y}-${twoDigits(date.m)}-${twoDigits(date.d)}`
+      : String(value);
+  };
+};
+
+const sheetsOf = (book: WorkBook): Sheet[] => {
+  const date1904 = Boolean(book.Workbook?.WBProps?.date1904);
+  const readers = new Map<string, NumberReader>();
+
+  const toCell = (cell: CellObject | undefined): Cell => {
+    if (cell?.t === 'e') {
+      const NOT_AVAILABLE = 0x2a;
+      return cell.v === NOT_AVAILABLE ? '#N/A' : '#ERROR!';
+    }
+    if (typeof cell?.v !== 'number') {
+      return String(cell?.v ?? '').trim();
+    }
+    const format = String(cell.z ?? '');
+    const reader = readers.get(format) ?? readerOfFormat(format, date1904);
+    readers.set(format, reader);
+    return reader(cell.v);
+  };
+
+  return book.SheetNames.filter(
+    (_, at) => !book.Workbook?.Sheets?.[at]?.Hidden,
+  ).map(name => {
+    const rows: Row[] = [];
+    const data: CellObject[][] = book.Sheets[name]?.['!data'] ?? [];
+    data.forEach((written, at) => {
+      const cells = Array.from(written ?? [], toCell);
+      if (cells.some(Boolean)) {
+        rows.push({ number: at + 1, cells });
+      }
+    });
+    return { name, rows, commaSeparated: false };
+  });
+};
+
+/** The visible sheets. A formula counts as the value that was saved with it. */
+export const readWorkbook = (
+  bytes: Uint8Array,
+  zipped: boolean,
+): Sheet[] | Refusal => {
+  try {
+    return (
+      (zipped ? checkUnpackedSize(unpackedSize(bytes)) : null) ??
+      sheetsOf(
+        read(bytes, {
+          dense: true,
+          cellNF: true,
+          cellText: false,
+          cellHTML: false,
+          cellFormula: false,
+        }),
+      )
+    );
+  } catch {
+    return refusal(
+      'unreadableFile',
+      'This file can’t be opened as a workbook: it is damaged, has a password, or is another kind of file. Save it again as .xlsx or CSV, without a password.',
+    );
+  }
+};
