@@ -1,0 +1,142 @@
+import {
+  isShareCode,
+  normalizeShareCode,
+  type RevokeRequest,
+} from '@monthcast/domain';
+import { canEdit, isOwner } from '../../series/rights';
+import type { Api } from '../../services/api/client';
+import { ApiFailure, failedWith } from '../../services/api/failure';
+import { MESSAGES, joinedButNotPulled } from '../../services/api/wording';
+import { queuedCountOf } from '../../sync/gatherPush';
+import { isOfOtherAccount, withLink } from '../../sync/link';
+import type { SeriesDoc } from '../../types/seriesDoc';
+import { Refusal } from '../../utils/refusal';
+import { selectDoc } from '../selectors/series';
+import {
+  selectAccountId,
+  selectCloudReset,
+  selectSyncOn,
+} from '../selectors/sync';
+import { seriesPut, seriesRemoved } from '../slices/seriesSlice';
+import { START_CURSOR, cursorMoved } from '../slices/syncSlice';
+import type { AppThunk } from '../types';
+import { createCloudThunk } from './cloud/connection';
+import { syncNow } from './sync';
+
+const syncOrRefuse = (): AppThunk<Promise<void>> => async dispatch => {
+  const outcome = await dispatch(syncNow());
+  if (outcome.status !== 'done') {
+    throw new Refusal(outcome.message);
+  }
+};
+
+/**
+ * Syncs, so that whoever joins finds the series as it is now, then gives a new
+ * `shareCode` and `shareCodeExpiresAt`. The code before it stops working.
+ */
+export const createShareCode = createCloudThunk(
+  'sharing/createCode',
+  async (seriesId: string, { api, dispatch }) => {
+    await dispatch(syncOrRefuse());
+    return api.createShareCode({ seriesId });
+  },
+);
+
+const UNSHARED = { members: [], shareCode: null, shareCodeExpiresAt: null };
+
+/**
+ * The `members`, owner first, and the `shareCode` that is valid now. A series
+ * that is not in the cloud yet has neither.
+ */
+export const listMembers = createCloudThunk(
+  'sharing/listMembers',
+  async (seriesId: string, { api, dispatch, getState }) => {
+    const link = selectDoc(getState(), seriesId)?.link;
+    const { members, shareCode, shareCodeExpiresAt } = await api
+      .listMembers({ seriesId })
+      .catch(error =>
+        failedWith(error, 'NOT_FOUND') ? UNSHARED : Promise.reject(error),
+      );
+    // An owner who has lapsed cannot pull, so this is how their badge follows.
+    const doc = selectDoc(getState(), seriesId);
+    if (
+      doc?.link === link &&
+      doc?.link?.accountId === selectAccountId(getState())
+    ) {
+      dispatch(seriesPut([withLink(doc, { shared: members.length > 1 })]));
+    }
+    return { members, shareCode, shareCodeExpiresAt };
+  },
+);
+
+/** Ends a membership and voids the share code. List the members again after. */
+export const revokeMember = createCloudThunk(
+  'sharing/revoke',
+  async (request: RevokeRequest, { api }) => {
+    await api.revoke(request);
+  },
+);
+
+/** Joins by a code as typed, and gives the series' id once it is here. */
+export const joinSeries = createCloudThunk(
+  'sharing/join',
+  async (typedCode: string, { api, dispatch, getState }) => {
+    const shareCode = normalizeShareCode(typedCode);
+    if (!isShareCode(shareCode)) {
+      throw new ApiFailure('CODE_INVALID');
+    }
+    if (selectCloudReset(getState())) {
+      throw new ApiFailure('CLOUD_RESET');
+    }
+    const { seriesId, name } = await api.join({ shareCode });
+    await dispatch(syncNow());
+    const doc = selectDoc(getState(), seriesId);
+    if (!doc) {
+      throw new Refusal(joinedButNotPulled(name));
+    }
+    if (isOfOtherAccount(doc, selectAccountId(getState()))) {
+      throw new Refusal(MESSAGES.heldForOtherAccount);
+    }
+    return seriesId;
+  },
+);
+
+/** Between syncs, so that no pull under way brings the series back. */
+const dropCopy =
+  (doc: SeriesDoc, api: Api): AppThunk<Promise<void>> =>
+  (dispatch, getState, { line }) =>
+    line.inTurn(async () => {
+      const seriesId = doc.series.id;
+      const userId = selectAccountId(getState());
+      if (isOfOtherAccount(doc, userId)) {
+        // It may have stood in the way of this account's copy of the series.
+        dispatch(cursorMoved(START_CURSOR));
+      } else if (userId !== null && canEdit(doc)) {
+        await api
+          .revoke({ seriesId, userId })
+          .catch(
+            error => failedWith(error, 'NOT_FOUND') || Promise.reject(error),
+          );
+      }
+      dispatch(seriesRemoved([seriesId]));
+    });
+
+/**
+ * Leaves a joined series, after sending its last edits if sync is on. A copy
+ * that cannot sync (read-only, another account's, or nobody is signed in) is
+ * dropped from this device alone.
+ */
+export const leaveSeries = createCloudThunk(
+  'sharing/leave',
+  async (seriesId: string, { api, dispatch, getState }) => {
+    const state = getState();
+    const doc = selectDoc(state, seriesId);
+    if (!doc || isOwner(doc)) {
+      return;
+    }
+    if (selectSyncOn(state) && queuedCountOf(doc, selectAccountId(state)) > 0) {
+      await dispatch(syncOrRefuse());
+    }
+    await dispatch(dropCopy(doc, api));
+  },
+);

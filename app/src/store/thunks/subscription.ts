@@ -1,0 +1,80 @@
+import type { Api } from '../../services/api/client';
+import { MESSAGES } from '../../services/api/wording';
+import type { BillingService, PurchaseResult } from '../../services/types';
+import { Refusal } from '../../utils/refusal';
+import { selectSubscription } from '../selectors/sync';
+import { purchaseBegun } from '../slices/syncSlice';
+import type { AppThunk } from '../types';
+import { createCloudThunk, requireAccount } from './cloud/connection';
+import { askStore, findPurchase, settlePurchase } from './cloud/entitlement';
+import { saveNow } from './storage';
+import { syncNow } from './sync';
+
+export type PurchaseOutcome = 'subscribed' | 'cancelled';
+
+type Buy = (
+  store: BillingService,
+  accountId: string,
+) => Promise<PurchaseResult>;
+
+const REFUSALS = {
+  failed: MESSAGES.purchaseFailed,
+  expired: MESSAGES.subscriptionExpired,
+  nothingToRestore: MESSAGES.nothingToRestore,
+};
+
+/** It takes a sync's turn, since closing the store's sheet starts one. */
+const purchase =
+  (api: Api, buy: Buy): AppThunk<Promise<PurchaseResult['status']>> =>
+  (dispatch, getState, { services, line }) => {
+    const accountId = requireAccount(getState()).id;
+    return line.inTurn(async () => {
+      const result = await askStore(services, async store => {
+        dispatch(purchaseBegun(accountId));
+        await dispatch(saveNow());
+        return buy(store, accountId);
+      });
+      await dispatch(settlePurchase(api, accountId, result));
+      return result.status;
+    });
+  };
+
+const createPurchaseThunk = (type: string, buy: Buy) =>
+  createCloudThunk<PurchaseOutcome>(
+    type,
+    async (_, { api, dispatch, getState }) => {
+      const status = await dispatch(purchase(api, buy));
+      if (status === 'cancelled') {
+        return status;
+      }
+      if (status !== 'purchased') {
+        throw new Refusal(REFUSALS[status]);
+      }
+      if (!selectSubscription(getState()).active) {
+        throw new Refusal(MESSAGES.subscriptionExpired);
+      }
+      dispatch(syncNow());
+      return 'subscribed';
+    },
+  );
+
+/**
+ * Buys the subscription, or restores one that the store already holds, so that
+ * nobody pays twice. The first sync goes on in the background.
+ */
+export const subscribe = createPurchaseThunk(
+  'subscription/subscribe',
+  async (store, accountId) =>
+    (await findPurchase(store, accountId)) ?? store.purchase(accountId),
+);
+
+export const restoreSubscription = createPurchaseThunk(
+  'subscription/restore',
+  (store, accountId) => store.restore(accountId),
+);
+
+/** The yearly price as the store words it. */
+export const getPrice = createCloudThunk(
+  'subscription/getPrice',
+  (_: void, { services }) => askStore(services, store => store.getPrice()),
+);
