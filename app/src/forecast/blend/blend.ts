@@ -6,12 +6,18 @@ import { isScattered, slowMembersOf } from './intermittent';
 import { memberSteps } from './members';
 import { seasonSteps } from './season';
 
+const firstSaleOf = (values: readonly number[]) =>
+  Math.max(
+    0,
+    values.findIndex(value => value > 0),
+  );
+
 /**
  * Drops the zeros before a launch. They are told from an idle season, and from
  * the gaps of a slow seller, by a first year of sales that has no zero in it.
  */
 const sinceLaunch = (values: readonly number[]): readonly number[] => {
-  const launch = values.findIndex(value => value > 0);
+  const launch = firstSaleOf(values);
   const firstYear = values.slice(launch, launch + PERIOD);
   const launched =
     Math.min(launch, firstYear.length) >= MIN_ACTUALS && !firstYear.includes(0);
@@ -32,9 +38,14 @@ const meanPathOf = (paths: readonly number[][]): number[] =>
 export function* blendSteps(history: CleanHistory): Steps<Model> {
   const values = sinceLaunch(history.values);
   const intermittent = history.intermittent && values.includes(0);
+  const spare = values.length - MIN_SEASONAL_ACTUALS;
+  // A season is looked for from the first sale, or as near it as two years allow.
   const season =
-    history.seasonBar === null && values.length >= MIN_SEASONAL_ACTUALS
-      ? yield* seasonSteps(values, intermittent)
+    history.seasonBar === null && spare >= 0
+      ? yield* seasonSteps(
+          values.slice(Math.min(firstSaleOf(values), spare)),
+          intermittent,
+        )
       : null;
   yield;
   const adjusted = {

@@ -1,7 +1,8 @@
 import { PERIOD } from '../constants';
 import { meanOf } from '../numbers';
 import type { Steps } from '../types';
-import { driftOf, jumpLimitOf, withoutJump } from './drift';
+import { jumpLimitOf, withoutJump } from './jumps';
+import { type Line, lineOf } from './line';
 import {
   type Adjusted,
   LEVEL_SMOOTHERS,
@@ -13,14 +14,30 @@ import {
 /** What is left of a good or bad spell after a month. */
 const SPELL_FADE = 0.92;
 
+/** Only a line that is all but exact survives this power of its belief. */
+const EXACT_POWER = 8;
+
+const driftOf = ({ slope, belief }: Line) => slope * belief;
+const exactnessOf = ({ belief }: Line) => belief ** EXACT_POWER;
+
+/** A trend that is learnt from recent months and dies away, unless it is exact. */
+const dampedTrendSteps = (adjusted: Adjusted, line: Line) =>
+  smoothingSteps(adjusted, TREND_SMOOTHERS, line.slope * exactnessOf(line));
+
+/** Theta is exponential smoothing that drifts along the history's line. */
+const thetaSteps = (adjusted: Adjusted, line: Line) =>
+  smoothingSteps(adjusted, LEVEL_SMOOTHERS, driftOf(line));
+
 /** Theta that takes the latest level for a spell, and returns to the year's. */
-function* revertingThetaSteps(adjusted: Adjusted): Steps<Projection> {
+function* revertingThetaSteps(
+  adjusted: Adjusted,
+  line: Line,
+): Steps<Projection> {
   const { values } = adjusted;
-  const drift = driftOf(values);
-  const theta = yield* smoothingSteps(adjusted, LEVEL_SMOOTHERS, drift);
+  const theta = yield* thetaSteps(adjusted, line);
   const months = Math.min(PERIOD, values.length);
   const yearLevel =
-    meanOf(values, values.length - months) + (drift * (months - 1)) / 2;
+    meanOf(values, values.length - months) + (driftOf(line) * (months - 1)) / 2;
   const spell = withoutJump(theta.level - yearLevel, jumpLimitOf(values));
   return {
     ...theta,
@@ -31,33 +48,35 @@ function* revertingThetaSteps(adjusted: Adjusted): Steps<Projection> {
 }
 
 /**
- * Theta on logarithms, where growth compounds and a decline flattens out. As in
- * the classic method, half of the drift is carried on. A zero has no logarithm,
- * so a history with one is smoothed as it stands.
+ * Theta on logarithms, where a decline flattens out short of 0. Growth is not
+ * compounded, or a few good months would run away within the horizon.
  */
-function* growthThetaSteps(adjusted: Adjusted): Steps<Projection> {
-  const theta = (series: Adjusted) =>
-    smoothingSteps(series, LEVEL_SMOOTHERS, driftOf(series.values) / 2);
-  const { values, unseen } = adjusted;
-  if (values.includes(0) || unseen.includes(0)) {
-    return yield* theta(adjusted);
-  }
-  const { level, ahead, fitted } = yield* theta({
-    values: values.map(Math.log),
-    unseen: unseen.map(Math.log),
-  });
+function* logThetaSteps({ values, unseen }: Adjusted): Steps<Projection> {
+  const logs = { values: values.map(Math.log), unseen: unseen.map(Math.log) };
+  const line = lineOf(logs.values);
+  yield;
+  const theta = yield* thetaSteps(logs, line);
+  const level = Math.exp(theta.level);
   return {
-    level: Math.exp(level),
-    ahead: ahead.map(Math.exp),
-    fitted: fitted.map(Math.exp),
+    level,
+    ahead: theta.ahead.map(log =>
+      log > theta.level ? level * (1 + log - theta.level) : Math.exp(log),
+    ),
+    fitted: theta.fitted.map(Math.exp),
   };
 }
 
 /** Three views of a recent change: it goes on, it stays, or it passes. */
 export function* memberSteps(adjusted: Adjusted): Steps<Projection[]> {
+  const line = lineOf(adjusted.values);
+  // A zero has no logarithm, and an exact line would be bent by them.
+  const plain =
+    adjusted.values.includes(0) ||
+    adjusted.unseen.includes(0) ||
+    exactnessOf(line) > 0.5;
   return [
-    yield* smoothingSteps(adjusted, TREND_SMOOTHERS, 0),
-    yield* growthThetaSteps(adjusted),
-    yield* revertingThetaSteps(adjusted),
+    yield* dampedTrendSteps(adjusted, line),
+    yield* plain ? thetaSteps(adjusted, line) : logThetaSteps(adjusted),
+    yield* revertingThetaSteps(adjusted, line),
   ];
 }

@@ -1,6 +1,7 @@
 import { PERIOD, ROUNDING } from '../constants';
 import { meanOf } from '../numbers';
 import type { Steps } from '../types';
+import { withoutShifts } from './jumps';
 import { MONTH_WEIGHT, YEAR_WEIGHT } from './recency';
 
 const HALF_YEAR = PERIOD / 2;
@@ -30,7 +31,7 @@ export interface Season extends Adjustment {
 }
 
 /** The centred 2 × 12 moving average, run to both ends at half its growth. */
-const yearlyLevelsOf = (values: readonly number[]): number[] => {
+const movingAverageOf = (values: readonly number[]): number[] => {
   const centred: number[] = [];
   let earlier = meanOf(values, 0, PERIOD);
   for (let from = 1; from + PERIOD <= values.length; from++) {
@@ -47,6 +48,18 @@ const yearlyLevelsOf = (values: readonly number[]): number[] => {
     .reverse()
     .concat(centred, beyond(centred[count - 1], centred[count - PERIOD]));
 };
+
+/** A moving average would smear a step over a year, and pass it for a season. */
+function* levelSteps(values: readonly number[]): Steps<number[]> {
+  if (values.includes(0)) {
+    return movingAverageOf(values);
+  }
+  const levelled = withoutShifts(values);
+  yield;
+  return movingAverageOf(levelled).map(
+    (level, month) => (level / levelled[month]) * values[month],
+  );
+}
 
 /** Each calendar month's mean over the years, the recent ones weighted more. */
 const averageByMonth = (ratios: readonly number[]) => {
@@ -109,7 +122,7 @@ export function* seasonSteps(
   values: readonly number[],
   onlyIfStrong: boolean,
 ): Steps<Season | null> {
-  const levels = yearlyLevelsOf(values);
+  const levels = yield* levelSteps(values);
   yield;
   const ratios = values.map((value, month) =>
     levels[month] > 0 ? Math.sqrt(value / levels[month]) : 1,

@@ -1,0 +1,41 @@
+import { jumpLimitOf, withoutJump } from './jumps';
+
+/** At this length a line is believed in proportion to its R². */
+const CREDIBLE_MONTHS = 180;
+
+export interface Line {
+  /** Per month. */
+  slope: number;
+  /** The share of the slope that can be counted on, from 0 to 1. */
+  belief: number;
+}
+
+/**
+ * The least-squares line, believed by its R² to the power 180 / months: a short
+ * history must be very straight. Jumps are taken out first, since a step to a
+ * new level is not a slope.
+ */
+export const lineOf = (values: readonly number[]): Line => {
+  const count = values.length;
+  const limit = jumpLimitOf(values);
+  const middle = (count - 1) / 2;
+  let height = 0;
+  let sum = 0;
+  let squares = 0;
+  let products = 0;
+  for (let month = 1; month < count; month++) {
+    height += withoutJump(values[month] - values[month - 1], limit);
+    sum += height;
+    squares += height * height;
+    products += height * (month - middle);
+  }
+  const variation = squares - (sum * sum) / count;
+  if (variation <= 0) {
+    return { slope: 0, belief: 0 };
+  }
+  const slope = (12 * products) / (count * (count * count - 1));
+  const straightness = Math.min(1, (slope * products) / variation);
+  // Three or four small counts can fall in line by chance.
+  const support = Math.min(1, (count - 2) / 3);
+  return { slope, belief: support * straightness ** (CREDIBLE_MONTHS / count) };
+};
