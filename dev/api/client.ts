@@ -131,9 +131,10 @@ export type User = ReturnType<typeof createUser>;
 export const signIn = async (
   url: string,
   email: string,
-  codeFor: (email: string) => string | Promise<string>,
+  codeFor: (email: string) => string,
+  headers?: Record<string, string>,
 ): Promise<User> => {
-  const { askForCode, enterCode } = createCaller(url);
+  const { askForCode, enterCode } = createCaller(url, headers);
   const { challengeId } = await askForCode(email);
-  return createUser(url, await enterCode(challengeId, await codeFor(email)));
+  return createUser(url, await enterCode(challengeId, codeFor(email)));
 };
