@@ -68,7 +68,7 @@ const initialState: SyncState = {
     cursor: START_CURSOR,
     lastSyncAt: null,
     cloudIds: {},
-    receipts: {},
+    buyerIds: [],
     unreadableCount: 0,
     removalNotices: [],
     signedOutNotice: false,
