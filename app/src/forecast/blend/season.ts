@@ -10,7 +10,7 @@ const HALF_YEAR = PERIOD / 2;
 const NOISE_MARGIN = 1.6;
 
 /** A season is strong when at least this share of it survives shrinking. */
-const STRONG_SHARE = 0.75;
+const STRONG_SHARE = 0.85;
 
 /** Below this index, a month says less and less about the level. */
 const QUIET_INDEX = 0.25;

@@ -1,3 +1,4 @@
+import { monthsBetween } from '@monthcast/domain';
 import type { CleanHistory, Model } from '../model';
 
 /**
@@ -13,6 +14,7 @@ export const RECENT_MONTHS = 48;
 export interface Miss {
   /** The position in the history. */
   month: number;
+  forecast: number;
   size: number;
 }
 
@@ -29,9 +31,22 @@ export const recentMissesOf = (
     month--
   ) {
     if (actuals[month] !== null) {
-      const size = rootMiss(values[month], fitted[month - first]);
-      misses.push({ month, size });
+      const forecast = fitted[month - first];
+      misses.push({ month, forecast, size: rootMiss(values[month], forecast) });
     }
   }
   return misses;
+};
+
+/** Reads a month as it was typed, or its baseline for a gap or an event. */
+export const withoutEvents = ({
+  start,
+  actuals,
+  values,
+  baselines,
+}: CleanHistory): ((month: number) => number) => {
+  const tagged = new Set(
+    baselines.map(({ month }) => monthsBetween(start, month)),
+  );
+  return month => (tagged.has(month) ? null : actuals[month]) ?? values[month];
 };

@@ -8,10 +8,11 @@ type PlannedMonth = Omit<PlanRow, 'month' | 'range'>;
  * amounts, and a range of nothing else is null.
  *
  * The square root of month h is off by the sum of four independent errors,
- * whose 80% half-widths are the spread: noise of its own, an error in the level
+ * whose 80% half-widths open the spread: noise of its own, a shift of the level
  * that all months share, h steps of a random walk, and h times an error in the
  * slope. Noise cancels over a total and the others do not, so the total's range
- * is not the sum of the monthly bounds.
+ * is not the sum of the monthly bounds. The spread's last two numbers say which
+ * months are quiet, and what their errors are multiplied by.
  */
 export const rangeOf = (
   spread: readonly number[] | null,
@@ -21,7 +22,8 @@ export const rangeOf = (
   if (spread === null || months.every(({ override }) => override !== null)) {
     return null;
   }
-  const [noise, level, walk, slope] = spread.map(width => width * width);
+  const [noise, shift, walk, slope] = spread.map(width => width * width);
+  const [, , , , quietBelow, quietFactor] = spread;
   let open = 0;
   let size = 0;
   let weights = 0;
@@ -33,10 +35,12 @@ export const rangeOf = (
     if (override === null) {
       const ahead = firstStep + index + 1;
       const factor = 1 + (upliftPct ?? 0) / 100;
+      const scale = generated < quietBelow ? quietFactor : 1;
       // The error's own square keeps a forecast of 0 from weighing nothing.
       const expected =
-        generated + (noise + level + ahead * (walk + ahead * slope)) / 4;
-      const weight = factor * Math.sqrt(expected);
+        generated +
+        (scale * scale * (noise + shift + ahead * (walk + ahead * slope))) / 4;
+      const weight = factor * scale * Math.sqrt(expected);
       open += final;
       size += factor * expected;
       weights += weight;
@@ -45,7 +49,7 @@ export const rangeOf = (
     }
     variance += walk * weights * weights;
   }
-  variance += (level + firstStep * walk) * weights ** 2 + slope * leverage ** 2;
+  variance += (shift + firstStep * walk) * weights ** 2 + slope * leverage ** 2;
   const width = size > 0 ? Math.sqrt(variance / size) : 0;
   const root = Math.sqrt(open);
   const total = months.reduce((sum, { final }) => sum + final, 0);

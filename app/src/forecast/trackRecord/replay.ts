@@ -2,6 +2,7 @@ import { addMonths, type ForecastSettings } from '@monthcast/domain';
 import { MIN_SEASONAL_ACTUALS, PERIOD } from '../constants';
 import type { CleanHistory } from '../model';
 import { cleanHistorySteps, fitSteps } from '../pipeline';
+import { withoutEvents } from '../range/misses';
 import type { ForecastRequest, Steps } from '../types';
 import { requestBefore } from './earlier';
 import { isScored } from './score';
@@ -110,14 +111,9 @@ export function* techniqueMonthsSteps(
   return months;
 }
 
-/** Last year's actual, or its baseline where it was a gap or had an event. */
-const lastYearAt = (history: CleanHistory, step: number) => {
-  const position = history.values.length + step - PERIOD;
-  const month = addMonths(history.start, position);
-  const hadEvent = history.baselines.some(other => other.month === month);
-  const actual = hadEvent ? null : history.actuals[position];
-  return actual ?? history.values[position];
-};
+/** Last year's promotions are not copied, as no other technique repeats them. */
+const lastYearAt = (history: CleanHistory, step: number) =>
+  withoutEvents(history)(history.values.length + step - PERIOD);
 
 export const lastYearMonthsOf = ({ rounds }: Replay): TrackMonth[] | null =>
   rounds[0].history.values.length < PERIOD
