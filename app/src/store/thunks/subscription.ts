@@ -6,7 +6,7 @@ import { selectSubscription } from '../selectors/sync';
 import { purchaseBegun } from '../slices/syncSlice';
 import type { AppThunk } from '../types';
 import { createCloudThunk, requireAccount } from './cloud/connection';
-import { askStore, findPurchase, settlePurchase } from './cloud/entitlement';
+import { askStore, settlePurchase } from './cloud/entitlement';
 import { saveNow } from './storage';
 import { syncNow } from './sync';
 
@@ -58,14 +58,10 @@ const createPurchaseThunk = (type: string, buy: Buy) =>
     },
   );
 
-/**
- * Buys the subscription, or restores one that the store already holds, so that
- * nobody pays twice. The first sync goes on in the background.
- */
+/** Buys the subscription. The first sync goes on in the background. */
 export const subscribe = createPurchaseThunk(
   'subscription/subscribe',
-  async (store, accountId) =>
-    (await findPurchase(store, accountId)) ?? store.purchase(accountId),
+  (store, accountId) => store.purchase(accountId),
 );
 
 export const restoreSubscription = createPurchaseThunk(

@@ -24,7 +24,7 @@ export const askStore = async <Answer>(
 };
 
 /** The subscription that the store already holds for the account, if any. */
-export const findPurchase = async (
+const findPurchase = async (
   store: BillingService,
   accountId: string,
 ): Promise<PurchaseResult | null> =>
