@@ -5,6 +5,8 @@ import type { Steps } from '../types';
 import { isScattered, slowMembersOf } from './intermittent';
 import { memberSteps } from './members';
 import { seasonSteps } from './season';
+import type { Adjusted, Projection } from './smoothing';
+import { repeatsYearly, yearMeanOf } from './yearMean';
 
 const firstSaleOf = (values: readonly number[]) =>
   Math.max(
@@ -34,28 +36,37 @@ const meanPathOf = (paths: readonly number[][]): number[] =>
     return sum / paths.length;
   });
 
+function* projectionSteps(
+  adjusted: Adjusted,
+  intermittent: boolean,
+): Steps<Projection[]> {
+  return intermittent && isScattered(adjusted.values)
+    ? slowMembersOf(adjusted)
+    : yield* memberSteps(adjusted);
+}
+
 /** Takes the season out, averages a few simple models, and puts it back. */
 export function* blendSteps(history: CleanHistory): Steps<Model> {
   const values = sinceLaunch(history.values);
   const intermittent = history.intermittent && values.includes(0);
   const spare = values.length - MIN_SEASONAL_ACTUALS;
+  const maySeason = history.seasonBar === null && spare >= 0;
   // A season is looked for from the first sale, or as near it as two years allow.
-  const season =
-    history.seasonBar === null && spare >= 0
-      ? yield* seasonSteps(
-          values.slice(Math.min(firstSaleOf(values), spare)),
-          intermittent,
-        )
-      : null;
+  const season = maySeason
+    ? yield* seasonSteps(
+        values.slice(Math.min(firstSaleOf(values), spare)),
+        intermittent,
+      )
+    : null;
   yield;
   const adjusted = {
     values: season?.adjusted ?? values,
     unseen: season?.unseen.adjusted ?? values,
   };
   const members =
-    intermittent && isScattered(adjusted.values)
-      ? slowMembersOf(adjusted)
-      : yield* memberSteps(adjusted);
+    !maySeason && repeatsYearly(values)
+      ? [yearMeanOf(values)]
+      : yield* projectionSteps(adjusted, intermittent);
   yield;
   const level = meanOf(members.map(member => Math.max(0, member.level)));
   const ahead = meanPathOf(members.map(member => member.ahead));
@@ -73,9 +84,15 @@ export function* blendSteps(history: CleanHistory): Steps<Model> {
     generated: ahead.map(
       (value, step) => value * (indices?.[step % PERIOD] ?? 1),
     ),
-    fitted: fitted.map(
-      (value, before) => value * (season?.unseen.indices[before + 1] ?? 1),
-    ),
+    // As with Holt-Winters, a season's first year only starts the model.
+    fitted:
+      season === null
+        ? fitted
+        : fitted
+            .slice(PERIOD - 1)
+            .map(
+              (value, later) => value * season.unseen.indices[PERIOD + later],
+            ),
     level,
     trendPerYear: ahead[PERIOD - 1] - level,
     season: indices?.map(index => level * (index - 1)) ?? null,

@@ -39,3 +39,6 @@ export const lineOf = (values: readonly number[]): Line => {
   const support = Math.min(1, (count - 2) / 3);
   return { slope, belief: support * straightness ** (CREDIBLE_MONTHS / count) };
 };
+
+/** The monthly growth that can be counted on. */
+export const driftOf = ({ slope, belief }: Line): number => slope * belief;

@@ -2,7 +2,7 @@ import { PERIOD } from '../constants';
 import { meanOf } from '../numbers';
 import type { Steps } from '../types';
 import { jumpLimitOf, withoutJump } from './jumps';
-import { type Line, lineOf } from './line';
+import { driftOf, type Line, lineOf } from './line';
 import {
   type Adjusted,
   LEVEL_SMOOTHERS,
@@ -17,7 +17,6 @@ const SPELL_FADE = 0.92;
 /** Only a line that is all but exact survives this power of its belief. */
 const EXACT_POWER = 8;
 
-const driftOf = ({ slope, belief }: Line) => slope * belief;
 const exactnessOf = ({ belief }: Line) => belief ** EXACT_POWER;
 
 /** A trend that is learnt from recent months and dies away, unless it is exact. */

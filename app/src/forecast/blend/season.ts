@@ -150,8 +150,12 @@ export function* seasonSteps(
   const scale = meanOf(shrunk);
   const indices = values.map((_, month) => shrunk[month % PERIOD] / scale);
   const unseenIndices = fromOtherYears.map(mean => shrink(mean) / scale);
+  const pastLevels = levels.map(
+    (_, month) => levels[Math.max(0, month - HALF_YEAR)],
+  );
+  yield;
   return {
     ...adjust(values, levels, indices),
-    unseen: adjust(values, levels, unseenIndices),
+    unseen: adjust(values, pastLevels, unseenIndices),
   };
 }

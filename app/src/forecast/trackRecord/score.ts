@@ -2,7 +2,7 @@ import { meanOf, roundingErrorOf } from '../numbers';
 import type { BlendOffer, Lean, TrackMonth, TrackScore } from './types';
 
 /** A bias under this share of the typical miss is chance. */
-const CHANCE_SHARE = 0.4;
+const CHANCE_SHARE = 0.5;
 
 /** A bias under this share of the mean actual is slight. */
 const SLIGHT_SHARE = 0.05;
