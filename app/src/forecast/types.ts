@@ -115,7 +115,10 @@ export type Family = 'sma' | 'holt' | 'seasonal';
 export interface AutoChoice {
   family: Family;
   heldOutMonths: number;
-  /** Each family's lowest MAE on the held-out months; null if not allowed. */
+  /**
+   * Each family's lowest MAE, over trial forecasts that run through the
+   * held-out months; null if it was not allowed.
+   */
   heldOutMae: { sma: number; holt: number; seasonal: number | null };
   /**
    * `tie`: a more complex family did just as well. `intermittent`: one did

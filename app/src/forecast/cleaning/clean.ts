@@ -9,7 +9,7 @@ import type {
   ForecastRequest,
   Steps,
 } from '../types';
-import { replacementSteps } from './outliers';
+import { replacementSteps } from './replacements';
 
 /** Positions in the history of the events' months that have an actual. */
 const pastMonthsOf = (

@@ -1,47 +1,109 @@
-import { PERIOD, ROUNDING } from '../constants';
+import { ROUNDING } from '../constants';
 import type { History } from '../history';
-import { medianOf } from '../numbers';
+import { inSlices } from '../steps';
 import type { Steps } from '../types';
+import { baselineAt, type Sales, YEAR_OFFSETS } from './baseline';
+import { type BaselineFit, limitOf, residualOf } from './residuals';
+import { peersOf, unexplainedOf } from './witnesses';
 
-/** Fitted values by position in the history. */
-export interface Replacements {
-  outliers: Map<number, number>;
-  baselines: Map<number, number>;
-}
+/** It takes two sales to outvote a third, and one more to measure a MAD. */
+const MIN_SALES = 3;
+/** Five times what any witness says is a spike, whatever the MAD. */
+const SPIKE = Math.log(5) + ROUNDING;
+/** However noisy the series, a value half as high again does not agree. */
+const WIDEST_AGREEMENT = Math.log(1.5) + ROUNDING;
+/** However exact the series, a witness may leave this share unexplained. */
+const SHORTFALL = 0.3;
+const SUSPECTS_PER_SLICE = 20;
 
-export function* replacementSteps(
-  { actuals }: History,
-  tagged: ReadonlySet<number>,
-  flagOutliers: boolean,
-): Steps<Replacements> {
-  const logs = actuals.map(value => Math.log(value ?? 0));
-  const trusted = (month: number) =>
-    isFinite(logs[month]) && !tagged.has(month);
-  const near = (month: number, offsets: number[]) =>
-    offsets
-      .map(offset => month + offset)
-      .filter(trusted)
-      .map(other => logs[other]);
-  const fitted = logs.map((_, month) =>
-    medianOf(near(month, [-3, -2, -1, 1, 2, 3])),
+/**
+ * Of two months a year apart that disagree, each is as far from its baseline
+ * as the other. The one that is also far from its neighbours is the worse.
+ */
+const badnessOf = (
+  sales: Sales,
+  { shape }: BaselineFit,
+  month: number,
+  actual: number,
+): number =>
+  Math.abs(residualOf(actual, baselineAt(sales, shape, month))) +
+  Math.abs(residualOf(actual, baselineAt(sales, 'none', month)));
+
+const exceeds = (residual: number, limit: number) =>
+  residual > limit || residual < -limit || residual > SPIKE;
+
+/** The baseline follows a month that a witness agrees with. */
+const isOutlier = (
+  sales: Sales,
+  { shape }: BaselineFit,
+  month: number,
+  actual: number,
+  limit: number,
+): boolean => {
+  const residual = residualOf(actual, baselineAt(sales, shape, month));
+  const agreement = Math.max(
+    Math.min(limit, WIDEST_AGREEMENT),
+    SHORTFALL * Math.abs(residual) + ROUNDING,
   );
+  return (
+    exceeds(residual, limit) &&
+    exceeds(unexplainedOf(sales, shape, month, actual), agreement)
+  );
+};
+
+/**
+ * Flags the months whose residual exceeds 3 × MAD, and takes them out of
+ * `sales`. The worst goes first and each later one is fitted afresh without
+ * it, so that one spike cannot accuse its neighbours or other years.
+ */
+export function* outlierSteps(
+  { actuals, intermittent }: History,
+  sales: number[],
+  fit: BaselineFit,
+  loneZeros: readonly number[],
+): Steps<number[]> {
+  const { months, residuals } = fit;
+  if (months.length < MIN_SALES) {
+    return [];
+  }
+  const limit =
+    months.length > MIN_SALES ? limitOf(residuals, intermittent) : Infinity;
   yield;
-  const misses = logs.map((log, month) => Math.abs(log - fitted[month]));
-  const limit = 3 * 1.4826 * medianOf(misses.filter(isFinite)) + ROUNDING;
-  const found: Replacements = { outliers: new Map(), baselines: new Map() };
-  fitted.forEach((log, month) => {
-    if (tagged.has(month) && isFinite(log)) {
-      found.baselines.set(month, Math.exp(log));
-    } else if (
-      flagOutliers &&
-      trusted(month) &&
-      misses[month] > limit &&
-      near(month, [-PERIOD, -1, 1, PERIOD]).every(
-        other => Math.abs(other - logs[month]) > limit,
-      )
-    ) {
-      found.outliers.set(month, Math.exp(log));
+  let plainLimit: number | undefined;
+  // A month with no peer has no season in its baseline, which fits less well.
+  // If its peers were flagged or tagged, it may well be a yearly peak.
+  const limitAt = (month: number): number => {
+    if (peersOf(sales, month).length > 0) {
+      return limit;
+    }
+    plainLimit ??= limitOf(fit.plainResiduals, intermittent);
+    const lostPeer = YEAR_OFFSETS.some(
+      offset => (actuals[month + offset] ?? 0) > 0,
+    );
+    return Math.max(limit, plainLimit, lostPeer ? SPIKE : 0);
+  };
+
+  const suspects = months
+    .filter((_, index) => exceeds(residuals[index], limit))
+    .concat(loneZeros)
+    .map(month => ({ month, actual: actuals[month] ?? 0, badness: 0 }));
+  yield* inSlices(suspects.length, SUSPECTS_PER_SLICE, (from, to) => {
+    for (const suspect of suspects.slice(from, to)) {
+      const badness = badnessOf(sales, fit, suspect.month, suspect.actual);
+      // Rounded, so that equal suspects keep their order in any unit.
+      suspect.badness = Math.round(badness / ROUNDING);
     }
   });
-  return found;
+  suspects.sort((a, b) => b.badness - a.badness || b.month - a.month);
+
+  const flagged: number[] = [];
+  yield* inSlices(suspects.length, SUSPECTS_PER_SLICE, (from, to) => {
+    for (const { month, actual } of suspects.slice(from, to)) {
+      if (isOutlier(sales, fit, month, actual, limitAt(month))) {
+        flagged.push(month);
+        sales[month] = 0;
+      }
+    }
+  });
+  return flagged;
 }

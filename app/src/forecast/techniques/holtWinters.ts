@@ -2,6 +2,7 @@ import { LIMITS } from '@monthcast/domain';
 import { PERIOD } from '../constants';
 import type { Model } from '../model';
 import { meanOf } from '../numbers';
+import { emptyTrace, type Trace } from './trace';
 
 export interface Smoothing {
   alpha: number;
@@ -9,20 +10,9 @@ export interface Smoothing {
   gamma: number;
 }
 
-/**
- * The model's state at each origin: `levels[t]` and `trends[t]` have seen the
- * months before `t`, and `seasonals[t]` is the effect expected in month `t`.
- * A search reuses one trace, as `smooth` never writes over the initial state.
- */
-export interface Trace {
-  seasonal: boolean;
-  firstOrigin: number;
-  levels: number[];
-  trends: number[];
-  seasonals: number[];
-}
-
-const zeros = (count: number) => new Array<number>(count).fill(0);
+/** How many months set the first level. A season always has twelve. */
+export const startingMonthsOf = (count: number): number =>
+  Math.min(PERIOD, Math.floor(count / 2));
 
 /** A trace that holds only the initial state. */
 export const startTrace = (
@@ -30,9 +20,8 @@ export const startTrace = (
   seasonal: boolean,
 ): Trace => {
   const count = values.length;
-  const levels = zeros(count + 1);
-  const trends = zeros(count + 1);
-  const seasonals = zeros(count + PERIOD);
+  const trace = emptyTrace(count, seasonal);
+  const { levels, trends, seasonals } = trace;
   if (seasonal) {
     // Under two years, the trend comes from the months that both years have.
     const paired = Math.min(PERIOD, count - PERIOD);
@@ -44,39 +33,50 @@ export const startTrace = (
       seasonals[PERIOD + month] = values[month] - levels[PERIOD];
     }
   } else {
-    levels[0] = meanOf(values, 0, Math.min(PERIOD, Math.floor(count / 2)));
+    levels[0] = meanOf(values, 0, startingMonthsOf(count));
   }
-  const firstOrigin = seasonal ? PERIOD : 0;
-  return { seasonal, firstOrigin, levels, trends, seasonals };
+  return trace;
 };
 
 /**
  * Additive Holt-Winters in its error-correction form, which is the textbook
  * recurrence rearranged. With e = y − (L + T + S):
  * L ← L + T + αe, T ← T + αβe, S ← S + γ(1 − α)e.
+ *
+ * It leaves the initial state alone, so a search can reuse one trace, and it
+ * records levels and trends only from `firstOrigin` on.
  */
 export const smooth = (
   values: readonly number[],
-  { seasonal, firstOrigin, levels, trends, seasonals }: Trace,
+  { seasonal, levels, trends, seasonals }: Trace,
   { alpha, beta, gamma }: Smoothing,
+  firstOrigin = 0,
 ): void => {
+  // Hermes would look an import or a length up again on every turn of the loop.
+  const period = PERIOD;
+  const count = values.length;
   const trendGain = alpha * beta;
   const seasonGain = seasonal ? gamma * (1 - alpha) : 0;
-  let level = levels[firstOrigin];
-  let trend = trends[firstOrigin];
-  for (let month = firstOrigin; month < values.length; month++) {
+  let month = seasonal ? period : 0;
+  let level = levels[month];
+  let trend = trends[month];
+  while (month < count) {
     const effect = seasonals[month];
-    const error = values[month] - effect - level - trend;
-    level += trend + alpha * error;
+    level += trend;
+    const error = values[month] - effect - level;
+    level += alpha * error;
     trend += trendGain * error;
-    levels[month + 1] = level;
-    trends[month + 1] = trend;
-    seasonals[month + PERIOD] = effect + seasonGain * error;
+    seasonals[month + period] = effect + seasonGain * error;
+    month++;
+    if (month >= firstOrigin) {
+      levels[month] = level;
+      trends[month] = trend;
+    }
   }
 };
 
 /** F = L + hT + S, where past a year the season wraps round. */
-export const forecastFrom = (
+const forecastFrom = (
   { levels, trends, seasonals }: Trace,
   origin: number,
   monthsAhead: number,
@@ -94,7 +94,7 @@ export const fitHoltWinters = (
   const trace = startTrace(values, seasonal);
   smooth(values, trace, smoothing);
   const fitted: number[] = [];
-  for (let month = Math.max(1, trace.firstOrigin); month < count; month++) {
+  for (let month = seasonal ? PERIOD : 1; month < count; month++) {
     fitted.push(forecastFrom(trace, month, 1));
   }
   return {

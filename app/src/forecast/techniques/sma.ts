@@ -1,21 +1,32 @@
 import { LIMITS } from '@monthcast/domain';
 import type { Model } from '../model';
 import { meanOf } from '../numbers';
+import { emptyTrace, type Trace } from './trace';
 
-/** The mean of the `window` months before `origin`, or of all there are. */
-export const movingAverageAt = (
+export const SMA_WINDOWS: readonly number[] = Array.from(
+  { length: LIMITS.maxSmaWindow - LIMITS.minSmaWindow + 1 },
+  (_, step) => LIMITS.minSmaWindow + step,
+);
+
+/** The level is the mean of the last `window` months, or of all there are. */
+export const smaTrace = (
   values: readonly number[],
-  origin: number,
   window: number,
-): number => meanOf(values, Math.max(0, origin - window), origin);
+  firstOrigin = 1,
+): Trace => {
+  const trace = emptyTrace(values.length, false);
+  for (let origin = firstOrigin; origin <= values.length; origin++) {
+    const from = origin > window ? origin - window : 0;
+    trace.levels[origin] = meanOf(values, from, origin);
+  }
+  return trace;
+};
 
 export const fitSma = (values: readonly number[], smaWindow: number): Model => {
   const count = values.length;
-  const fitted: number[] = [];
-  for (let month = Math.min(smaWindow, count - 1); month < count; month++) {
-    fitted.push(movingAverageAt(values, month, smaWindow));
-  }
-  const level = movingAverageAt(values, count, smaWindow);
+  const { levels } = smaTrace(values, smaWindow);
+  const fitted = levels.slice(Math.min(smaWindow, count - 1), count);
+  const level = levels[count];
   return {
     parameters: {
       technique: 'sma',

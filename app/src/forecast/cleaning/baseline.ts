@@ -1,0 +1,196 @@
+import { PERIOD, ROUNDING } from '../constants';
+import { medianOf } from '../numbers';
+
+/**
+ * The history as the baseline may use it. A month that is idle, missing,
+ * tagged or already flagged is 0, so sales are judged against other sales.
+ */
+export type Sales = readonly number[];
+
+/** Whether a season grows with the level or adds a fixed amount to it. */
+export type SeasonShape = 'none' | 'proportional' | 'fixed';
+
+/** The same month in other years, nearest first. */
+export const YEAR_OFFSETS = [-1, 1, -2, 2, -3, 3].map(years => years * PERIOD);
+
+/** The nearest sale before (−1) or after (+1) a month; −1 if there is none. */
+const nextSale = (sales: Sales, month: number, direction: number): number => {
+  const count = sales.length;
+  let other = month + direction;
+  while (other >= 0 && other < count && sales[other] === 0) {
+    other += direction;
+  }
+  return other < count ? other : -1;
+};
+
+const medianOfThree = (a: number, b: number, c: number): number => {
+  const low = a < b ? a : b;
+  const high = a < b ? b : a;
+  if (c < low) {
+    return low;
+  }
+  return c > high ? high : c;
+};
+
+const medianOfFour = (a: number, b: number, c: number, d: number): number => {
+  const lowAB = a < b ? a : b;
+  const highAB = a < b ? b : a;
+  const lowCD = c < d ? c : d;
+  const highCD = c < d ? d : c;
+  return (
+    ((lowAB > lowCD ? lowAB : lowCD) + (highAB < highCD ? highAB : highCD)) / 2
+  );
+};
+
+/**
+ * What one neighbour says that a month should be: its own sale, moved by the
+ * median of how the two months compared in up to four other years.
+ */
+const readingOf = (
+  sales: Sales,
+  shape: SeasonShape,
+  month: number,
+  neighbour: number,
+): number => {
+  const sale = sales[neighbour];
+  if (shape === 'none') {
+    return sale;
+  }
+  const fixed = shape === 'fixed';
+  const earliest = month < neighbour ? -month : -neighbour;
+  const latest = sales.length - 1 - (month < neighbour ? neighbour : month);
+  // The engine's hottest median is kept in variables, to allocate nothing.
+  let years = 0;
+  let a = sale;
+  let b = sale;
+  let c = sale;
+  for (let index = 0; index < YEAR_OFFSETS.length; index++) {
+    const offset = YEAR_OFFSETS[index];
+    if (offset < earliest || offset > latest) {
+      continue;
+    }
+    const from = sales[neighbour + offset];
+    const to = sales[month + offset];
+    if (from > 0 && to > 0) {
+      const shifted = fixed ? sale - from + to : 0;
+      const reading = shifted > ROUNDING * to ? shifted : (sale / from) * to;
+      if (years === 3) {
+        return medianOfFour(a, b, c, reading);
+      }
+      years++;
+      c = b;
+      b = a;
+      a = reading;
+    }
+  }
+  if (years === 3) {
+    return medianOfThree(a, b, c);
+  }
+  return years === 2 ? (a + b) / 2 : a;
+};
+
+/** What the nearest sales on one side say about a month, nearest first. */
+interface Side {
+  readings: number[];
+  distances: number[];
+}
+
+export const sideOf = (
+  sales: Sales,
+  shape: SeasonShape,
+  month: number,
+  direction: number,
+  count: number,
+): Side => {
+  const readings: number[] = [];
+  const distances: number[] = [];
+  let other = nextSale(sales, month, direction);
+  while (other >= 0 && readings.length < count) {
+    readings.push(readingOf(sales, shape, month, other));
+    distances.push(direction * (other - month));
+    other = nextSale(sales, other, direction);
+  }
+  return { readings, distances };
+};
+
+/** A trend is not carried across an idle season or a long gap. */
+const TREND_REACH = 3;
+
+/**
+ * Where three or more readings that all rise, or all fall, lead: from the one
+ * at `anchor`, by equal steps and at an equal rate. Empty for any other side.
+ * The steepest step is passed over, since it may be a spike.
+ */
+export const continuationsOf = (
+  { readings, distances }: Side,
+  anchor: number,
+): number[] => {
+  const sign = readings[0] > readings[1] ? 1 : -1;
+  const steps: number[] = [];
+  const rates: number[] = [];
+  for (let index = 1; index < readings.length; index++) {
+    const months = sign * (distances[index] - distances[index - 1]);
+    const rate = Math.log(readings[index - 1] / readings[index]) / months;
+    if (rate <= ROUNDING) {
+      return [];
+    }
+    rates.push(rate);
+    steps.push((readings[index - 1] - readings[index]) / months);
+  }
+  if (steps.length < 2 || distances[0] > TREND_REACH) {
+    return [];
+  }
+  const reach = sign * distances[anchor];
+  const step = medianOfThree(steps[0], steps[1], steps[2] ?? 0);
+  const rate = medianOfThree(rates[0], rates[1], rates[2] ?? 0);
+  return [
+    readings[anchor] + reach * step,
+    readings[anchor] * Math.exp(reach * rate),
+  ];
+};
+
+const END_READINGS = 4;
+
+/** Near an end a median lags behind a trend, so a steady run is continued. */
+const baselineNearEnd = (
+  sales: Sales,
+  shape: SeasonShape,
+  month: number,
+): number => {
+  const before = sideOf(sales, shape, month, -1, END_READINGS);
+  const after = sideOf(sales, shape, month, 1, END_READINGS);
+  const inner = before.readings.length < after.readings.length ? after : before;
+  const outer = (inner === before ? after : before).readings;
+  const { readings } = inner;
+  const leads = continuationsOf(inner, 1);
+  if (leads.length === 0) {
+    return readings.length > 0 ? medianOf(readings.concat(outer)) : 0;
+  }
+  // The more cautious of the two: steps upward, and a rate downward.
+  const continued = medianOfThree(readings[1], leads[0], leads[1]);
+  return medianOfThree(readings[0], continued, outer[0] ?? continued);
+};
+
+/**
+ * A month's fitted value, which its own actual has no part in: the median
+ * reading of the two sales on each side. It is 0 only with no other sale.
+ */
+export const baselineAt = (
+  sales: Sales,
+  shape: SeasonShape,
+  month: number,
+): number => {
+  const before = nextSale(sales, month, -1);
+  const after = nextSale(sales, month, 1);
+  const earlier = before < 0 ? -1 : nextSale(sales, before, -1);
+  const later = after < 0 ? -1 : nextSale(sales, after, 1);
+  if (earlier < 0 || later < 0) {
+    return baselineNearEnd(sales, shape, month);
+  }
+  return medianOfFour(
+    readingOf(sales, shape, month, earlier),
+    readingOf(sales, shape, month, before),
+    readingOf(sales, shape, month, after),
+    readingOf(sales, shape, month, later),
+  );
+};
