@@ -18,10 +18,13 @@ export interface SheetReading {
   splits: string[];
 }
 
+// A comment, a rule, a code fence, or the line that tells Excel the separator.
+const MARKUP = /^([`#=*-]|sep=)/;
+
 const titleOf = (titles: readonly Row[]): string | undefined =>
   loneTexts(titles)
     .map(asName)
-    .filter(name => /^[^`#=*-]/.test(name))
+    .filter(name => name && !MARKUP.test(name))
     .pop();
 
 // A full table within the size limits has fewer cells than this.
@@ -56,8 +59,8 @@ export function* readSheet(sheet: Sheet, answers: Answers): Work<SheetReading> {
   yield* settleDecimalMark(
     tables
       .flatMap(table => table.lines)
-      .flatMap(({ figures, summing }) =>
-        [figures, summing?.quantities ?? []].flat(),
+      .flatMap(({ figures, quantities }) =>
+        quantities ? [figures, quantities] : figures,
       ),
     sheet.commaSeparated,
     answers,

@@ -33,7 +33,10 @@ const readDigits = (digits: string, exponent: string): Amount | null => {
     const fraction = single[3];
     return fraction.length === 3 && !exponent && /^[1-9]\d{0,2}$/.test(whole)
       ? amountOf(Number(whole + fraction), null, mark)
-      : amountOf(Number(`${whole}.${fraction}${exponent}`), mark);
+      : amountOf(
+          Number(`${whole}.${fraction}${exponent}`),
+          exponent ? null : mark,
+        );
   }
   if (WHOLE.test(digits)) {
     return amountOf(Number(digits + exponent));
@@ -57,7 +60,8 @@ interface Dressing {
 }
 
 // "12,-" for a round sum, a statistical flag ("136.4 p"), or a bank's CR or DR.
-const SUFFIX_NOISE = /^[.,][-–]*|\s[bcdefnprsuz]{1,2}$|\s?(?:C[Rr]|D[Rr])$/g;
+const SUFFIX_NOISE =
+  /^[.,][-–]*|\s(?:[bdefprsuEP]|[bde][ep])$|\s?(?:C[Rr]|D[Rr])$/g;
 
 const readDressing = (before: string, after: string): Dressing | null => {
   const around = `${before} ${after.replace(SUFFIX_NOISE, '')}`;

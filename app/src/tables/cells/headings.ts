@@ -53,6 +53,8 @@ const PARTY =
 export const isItemHeading = being(
   `(?:${ITEM})(?: ?(?:${CODE}|nummer|name|title))?|id|code|name`,
 );
+/** A plain "ID" or "Name" may be the sale's or the customer's. */
+export const holdsItemWord = matching(ITEM);
 export const isDescriptionHeading = being(
   `(?:(?:${ITEM}) ?)?(?:description|name|title|bezeichnung|beschreibung|designation|libelle|descripcion|descrizione|descricao|omschrijving|nazwa)|product|item`,
 );
@@ -68,15 +70,25 @@ const endsAsCode = matching(
 );
 // "No. of orders" and "Número de pedidos" count things; a singular names one.
 const startsAsCode = matching(`^(?:${CODE}) (?!of |sold).*[^si]$`);
-const namesAThing = being(
-  `${ITEM}|${PARTY}|${MONTH}|${DAY}|week|weekday|kw|quarter|qtr|hour|time|row|line`,
+const isCalendarHeading = being(
+  `${MONTH}|${DAY}|week|weekday|kw|quarter|qtr|hour|row|line`,
+);
+
+/** "Shop" may head the numbers of shops, or the takings of one. */
+export const mayHeadEither = being(`${ITEM}|${PARTY}|number|no|time`);
+
+// "Expiry year", but not "Sales last year".
+const endsAsDatePart = matching(
+  '(?:exp[a-z]*|birth|order|invoice|model|of) (?:year|month|week)$',
 );
 
 /** Numbers that name something, and so are never added up. */
 export const isIdentifierHeading = (heading: string): boolean =>
   endsAsCode(heading) ||
   startsAsCode(heading) ||
-  namesAThing(heading) ||
+  mayHeadEither(heading) ||
+  isCalendarHeading(heading) ||
+  endsAsDatePart(heading) ||
   isYearHeading(heading);
 
 export const isQuantityHeading = holding(
@@ -130,13 +142,34 @@ const holdsFlowWord = holding('new|added|lost|gained|change|sold|received');
 export const isLevelHeading = (heading: string): boolean =>
   holdsLevelWord(heading) && !holdsFlowWord(heading);
 
-export const isQuarter = matching(
+const isQuarter = matching(
   '^(?:(?:fy ?)?\\d{2,4} ?)?(?:(?:q|t|qtr|quarter|quartal|trimestre|kwartaal|kvartal) ?[1-4]|[1-4](?:st|nd|rd|th|er|e)? ?(?:q|t|qtr|quarter|quartal|trimestre|kwartaal|kvartal)|jan[a-z]* mar[a-z]*|apr[a-z]* june?|july? sep[a-z]*|o[ck]t[a-z]* de[a-z]+)(?: ?(?:fy ?)?\\d{2,4})?$',
 );
-export const isHalfYear = being('(?:\\d{4} ?)?[hs][12](?: \\d{2,4})?');
-export const isWeekNumber = being(
+const isHalfYear = being('(?:\\d{4} ?)?[hs][12](?: \\d{2,4})?');
+const isWeekNumber = being(
   '(?:\\d{4} ?)?(?:w|wk|week|kw|semaine|semana) ?\\d\\d?(?: \\d{2,4})?',
 );
 
 export const isSubtotalLabel = (text: string): boolean =>
   isSummary(text) || isQuarter(text) || isHalfYear(text) || isYear(text);
+
+const isQuarterHeading = being('(?:year )?(?:quarter|qtr|quartal|trimestre)');
+const isWeekHeading = being(
+  '(?:year |iso )?(?:week|wk|kw|semaine|semana)(?: no| number)?',
+);
+
+/** The period, other than a month or a day, that a heading or a cell names. */
+export const cadenceOfHeading = (text: string): string | null => {
+  if (isQuarter(text) || isQuarterHeading(text)) {
+    return 'quarterly';
+  }
+  if (isWeekNumber(text) || isWeekHeading(text)) {
+    return 'weekly';
+  }
+  return isHalfYear(text) ? 'half-yearly' : null;
+};
+
+export const isStatusHeading = holding('status|state|statut|estado|stato');
+export const isVoidStatus = being(
+  'failed|cancell?ed|void|voided|declined|deleted|draft|storniert|annulee?',
+);

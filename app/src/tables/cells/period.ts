@@ -47,7 +47,9 @@ const monthAndYear = (monthNumber: number, year: string) => {
 };
 
 const THREE_NUMBERS = /^(\d{1,4})([-/._ ]) ?(\d{1,2})\2 ?(\d{1,4})[.z]?$/;
-const TWO_NUMBERS = /^(\d{1,4})(?: ?[-/_] ?| |[ -]?m)(\d{1,4})$/;
+// A space counts only beside a full year: "29 001" is a figure.
+const TWO_NUMBERS =
+  /^(\d\d?|\d{4})(?: ?[-/_] ?|[ -]?m| (?=\d{4}))(\d\d?|\d{4})$/;
 
 const readNumbers = (text: string): Period | null => {
   const three = THREE_NUMBERS.exec(text);
@@ -62,7 +64,7 @@ const readNumbers = (text: string): Period | null => {
           yearFirst,
         );
   }
-  const two = TWO_NUMBERS.exec(text);
+  const two = TWO_NUMBERS.exec(text.replace(/^(\d{4}) (?=\d)/, '$1-'));
   if (two) {
     const [, first, last] = two;
     if (Number(first) > 12) {
@@ -92,7 +94,8 @@ const readWords = (text: string): Period | null => {
       ? { kind: 'bareMonth', monthNumber, numbered: false }
       : monthAndYear(monthNumber, first);
   }
-  const [year, day] = first.length === 4 ? [first, second] : [second, first];
+  const startsWithYear = first.length === 4 && nameAt === 1;
+  const [year, day] = startsWithYear ? [first, second] : [second, first];
   return certainDate(stampOf(fullYear(year), monthNumber, Number(day)));
 };
 

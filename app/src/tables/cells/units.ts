@@ -8,6 +8,12 @@ const MEASURE =
 export const isUnit = (text: string): boolean =>
   CURRENCY.test(text) || MEASURE.test(text);
 
+/** A currency's code in capitals, and anything else as it is. */
+export const spellUnit = (unit: string): string =>
+  /^[a-z]{3}$/.test(unit) && unit !== 'lei' && CURRENCY.test(unit)
+    ? unit.toUpperCase()
+    : unit;
+
 /** The unit of "Sales (EUR)" or "Umsatz in €", or a unit on its own. */
 export const unitInHeading = (heading: string): string => {
   const words = heading.split(/[\s,()[\]]+/).filter(Boolean);

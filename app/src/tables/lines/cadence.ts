@@ -1,8 +1,9 @@
+import { cadenceOfHeading } from '../cells/headings';
 import { dayOf, daysBetween, monthOf, type Stamp } from '../cells/stamp';
 import { refuse, type Halt } from '../halt';
 import { countOf } from '../lists';
 import type { Place } from '../types';
-import { spellDate, spellMonth } from '../wording';
+import { quote, spellDate, spellMonth } from '../wording';
 
 export const refuseCadence = (cadence: string, evidence: string): Halt =>
   refuse(
@@ -36,7 +37,8 @@ const checkNotCoarse = (months: number[]): void => {
 const notesOnDays = (days: Stamp[]): string[] => {
   const gaps = days.slice(1).map((day, at) => daysBetween(days[at], day));
   const step = [1, 7].find(
-    length => countOf(gaps, gap => gap === length) > 3 + gaps.length * 0.7,
+    length =>
+      countOf(gaps, gap => gap === length) > Math.max(3, gaps.length * 0.7),
   );
   if (!step) {
     return [];
@@ -53,25 +55,54 @@ const notesOnDays = (days: Stamp[]): string[] => {
   ].filter(note => note !== false);
 };
 
-export interface Cadence {
+const LONGEST_USUAL_GAP = 36;
+
+/** A mistyped year shows as a long stretch of nothing. */
+const notesOnGaps = (months: number[]): string[] =>
+  months.flatMap((month, at) =>
+    month - months[at - 1] > LONGEST_USUAL_GAP
+      ? `Nothing is dated between ${spellMonth(months[at - 1])} and ${spellMonth(month)}. Check those two years.`
+      : [],
+  );
+
+/** The first or last (working) day of each month, or always the same day. */
+const standForMonths = (days: number[]): boolean =>
+  days.every(day => day <= 1 || day >= 28) ||
+  (days.length >= 3 &&
+    (days.every(day => day <= 4) ||
+      days.every(day => day >= 26) ||
+      days.every(day => day === days[0])));
+
+interface Cadence {
   /** Each date stands for its whole month, and not for a day in it. */
   monthly: boolean;
+  datesRepeat: boolean;
   notes: string[];
 }
 
-export const cadenceOf = (stamps: readonly Stamp[]): Cadence => {
-  const days = [...new Set(stamps)].sort((a, b) => a - b);
-  const months = [...new Set(days.map(monthOf))];
-  if (months.length < days.length) {
-    return { monthly: false, notes: notesOnDays(days) };
+export const cadenceOf = (stamps: readonly Stamp[], heading = ''): Cadence => {
+  const dates = [...new Set(stamps)].sort((a, b) => a - b);
+  const months = [...new Set(dates.map(monthOf))];
+  const notes = notesOnGaps(months);
+  const datesRepeat = dates.length < stamps.length;
+  if (months.length < dates.length) {
+    return {
+      monthly: false,
+      datesRepeat,
+      notes: [...notes, ...notesOnDays(dates)],
+    };
   }
-  const onOneDay =
-    days.every(day => dayOf(day) <= 1 || dayOf(day) >= 28) ||
-    days.every(day => dayOf(day) === dayOf(days[0]));
+  // Under "Week" or "Quarter", 2024-03 is not March.
+  const named = cadenceOfHeading(heading);
+  if (named && !dates.some(dayOf)) {
+    throw refuseCadence(named, `its dates are headed ${quote(heading)}`);
+  }
+  const areMonths = standForMonths(dates.map(dayOf));
   // Three sales may fall a quarter apart by chance; five bills do not.
-  if (onOneDay || months.length >= 5) {
+  if (areMonths || months.length >= 5) {
     checkNotCoarse(months);
   }
   const span = months[months.length - 1] - months[0] + 1;
-  return { monthly: onOneDay || months.length === span, notes: [] };
+  const isOneRowAMonth = !datesRepeat && months.length === span;
+  return { monthly: areMonths || isOneRowAMonth, datesRepeat, notes };
 };

@@ -52,3 +52,12 @@ export const cautionOfColumn = (
     ? 'level'
     : cautionOfHeading(heading);
 };
+
+/**
+ * With one figure a month nothing is added up, so a level, a rate or a price on
+ * its own is a series like any other. A price beside its quantity is not.
+ */
+export const cautionByMonth = (
+  caution: Caution | null,
+  hasQuantity: boolean,
+): Caution | null => (hasQuantity && caution === 'unitPrice' ? caution : null);

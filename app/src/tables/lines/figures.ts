@@ -18,6 +18,7 @@ export interface Figures {
   /** Where "1.234" or "1,234" stands, held as 1234 until the mark is settled. */
   doubts: { at: number; mark: DecimalMark }[];
   proved: DecimalMark[];
+  proofCount: number;
   /** A number from 1 to 999 is written with no mark at all. */
   hasSmallWhole: boolean;
 }
@@ -34,6 +35,7 @@ export function* readFigures(
     firstText: null,
     doubts: [],
     proved: [],
+    proofCount: 0,
     hasSmallWhole: false,
   };
   const { values, units, doubts, proved } = figures;
@@ -57,8 +59,11 @@ export function* readFigures(
       doubts.push({ at, mark: doubt });
     } else if (!proves) {
       figures.hasSmallWhole ||= value > 0 && value < 1000;
-    } else if (!proved.includes(proves)) {
-      proved.push(proves);
+    } else {
+      figures.proofCount++;
+      if (!proved.includes(proves)) {
+        proved.push(proves);
+      }
     }
   });
   return figures;
@@ -122,9 +127,10 @@ export function* settleDecimalMark(
   const commasGroup = commaSeparated && !proved.includes(',');
 
   for (const line of lines.filter(({ doubts }) => doubts.length > 0)) {
+    // A stray cell does not outweigh the rest of the table.
+    const own = line.proofCount >= line.doubts.length ? line.proved : [];
     const decimalMark =
-      onlyMark(line.proved.length > 0 ? line.proved : impliedMarks(line)) ??
-      ofTable;
+      onlyMark(line.proofCount > 0 ? own : impliedMarks(line)) ?? ofTable;
     line.doubts.forEach(({ at, mark }) => {
       if (mark === decimalMark) {
         line.values[at] /= 1000;

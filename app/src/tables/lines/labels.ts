@@ -1,5 +1,6 @@
 import { sameName, tidy } from '../cells/cell';
 import {
+  holdsItemWord,
   holdsTotalWord,
   isBareTotal,
   isDescriptionHeading,
@@ -74,7 +75,12 @@ export const cross = (
 export const itemLabels = (columns: readonly Labels[]): Labels | undefined =>
   bestOf(
     columns.filter(({ heading }) => isItemHeading(heading)),
-    ({ count, heading }) => [count, !isDescriptionHeading(heading)],
+    ({ count, heading, texts }) => [
+      holdsItemWord(heading),
+      count > 1 || texts[0] !== '',
+      !isDescriptionHeading(heading),
+      count,
+    ],
   );
 
 const MOST_KEY_COLUMNS = 4;

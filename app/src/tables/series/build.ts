@@ -1,4 +1,5 @@
 import { LIMITS } from '@monthcast/domain';
+import { spellUnit } from '../cells/units';
 import { refuse } from '../halt';
 import type { FaultCode, FoundSeries, SetAsideReason } from '../types';
 import { quote, shorten } from '../wording';
@@ -48,7 +49,7 @@ export function* buildSeries(
     series.push({
       name: names[at],
       unit: shorten(
-        line.unit || line.figures.units[0] || '',
+        line.unit || spellUnit(line.figures.units[0] ?? ''),
         LIMITS.unitLength,
       ),
       start: choices[0].start,

@@ -54,19 +54,15 @@ const findOverlap = (lines: readonly Line[]) => {
 };
 
 const joined = (lines: readonly Line[]): Line => {
-  const summing = lines.find(line => line.summing)?.summing;
-  const quantities = lines.flatMap(line => line.summing?.quantities ?? []);
+  const quantities = lines.flatMap(line => line.quantities ?? []);
   return {
     ...lines[0],
     stamps: lines.flatMap(line => line.stamps),
     figures: concatenate(lines.map(line => line.figures)),
-    summing: summing
-      ? {
-          caution: summing.caution,
-          quantities:
-            quantities.length === lines.length ? concatenate(quantities) : null,
-        }
-      : null,
+    summed: lines.some(line => line.summed),
+    until: Math.max(...lines.map(line => line.until ?? -Infinity)),
+    quantities:
+      quantities.length === lines.length ? concatenate(quantities) : null,
   };
 };
 
@@ -79,26 +75,27 @@ export function* joinStretches(
   lines: readonly Line[],
   within: 'table' | 'file',
 ): Work<Line[]> {
-  const result: Line[] = [];
-  const namesakes = groupBy(lines, ({ item, measure }) =>
-    sameName(`${item}\n${measure}`),
-  ).flatMap(group =>
-    group.length === 1
-      ? [group]
-      : groupBy(group, line => line.scopes.map(withoutPeriods).join('\n')),
-  );
+  const several = (group: Line[]) => group.length > 1;
+  const namesakes = groupBy(lines, line =>
+    sameName(`${line.item}\n${line.measure}`),
+  )
+    .filter(several)
+    .flatMap(group =>
+      groupBy(group, line => line.scopes.map(withoutPeriods).join('\n')),
+    )
+    .filter(several);
+  const replacements = new Map<Line, Line[]>();
   for (const group of namesakes) {
-    if (group.length === 1) {
-      result.push(group[0]);
-      continue;
-    }
     const overlap = findOverlap(group);
     const staggered = group.some(line => line.stamps[0] !== group[0].stamps[0]);
-    if (overlap && staggered && within === 'table') {
+    if (!overlap) {
+      group.forEach((line, at) =>
+        replacements.set(line, at === 0 ? [joined(group)] : []),
+      );
+    } else if (staggered && within === 'table') {
       throw overlap;
     }
-    result.push(...(overlap ? group : [joined(group)]));
     yield 0;
   }
-  return result;
+  return lines.flatMap(line => replacements.get(line) ?? line);
 }

@@ -2,14 +2,14 @@ import { indexToMonth, LIMITS, type Month } from '@monthcast/domain';
 import { monthOf } from '../cells/stamp';
 import { bestOf, upTo } from '../lists';
 import { trimmed } from '../monthlyValues';
-import type { Choice, Method, SetAsideReason } from '../types';
+import type { Choice, Method, Place, SetAsideReason } from '../types';
 import { quote, spellMonth, spellPlace } from '../wording';
 import type { Caution, Line } from './line';
 import type { Tally } from './tally';
 
 const CAUTIONS: Record<Caution, string> = {
-  unitPrice: 'Looks like an amount per unit, which means nothing added up.',
-  rate: 'Looks like a rate or an average, which means nothing added up.',
+  unitPrice: 'Looks like an amount per unit, and not a monthly sum.',
+  rate: 'Looks like a rate or an average, and not a monthly sum.',
   level:
     'Looks like a running level, such as a balance, and not a monthly sum.',
 };
@@ -21,6 +21,9 @@ const SUGGESTIONS: Partial<Record<SetAsideReason['code'], Method[]>> = {
   level: ['last'],
   allNegative: ['negatives'],
 };
+
+export const notANumber = (place: Place): string =>
+  `${spellPlace(place)} is not a number. Write it in plain digits, or empty the cell.`;
 
 /** The cell that does most to put a month out of range. */
 const culpritOf = ({ stamps, figures }: Line, month: number, sign: 1 | -1) =>
@@ -36,7 +39,7 @@ const reasonOf = (line: Line, tally: Tally): SetAsideReason | null => {
   if (firstText) {
     return {
       code: 'notANumber',
-      message: `${spellPlace(firstText)} is not a number. Correct it, or empty the cell.`,
+      message: notANumber(firstText),
     };
   }
   if (new Set(units.map(unit => unit.toLowerCase())).size > 1) {
@@ -45,8 +48,7 @@ const reasonOf = (line: Line, tally: Tally): SetAsideReason | null => {
       message: `Mixes ${units[0]} and ${units[1]}. Nothing is converted.`,
     };
   }
-  const caution =
-    line.summing && (units[0] === '%' ? 'rate' : line.summing.caution);
+  const caution = line.summed && units[0] === '%' ? 'rate' : line.caution;
   if (caution) {
     return { code: caution, message: CAUTIONS[caution] };
   }
@@ -105,7 +107,7 @@ export interface Verdict {
 export const judge = (line: Line, tally: Tally): Verdict => {
   const reason = reasonOf(line, tally);
   const readings: Tally['others'] = {
-    [line.summing ? 'sum' : 'asWritten']: tally.plain,
+    [line.summed ? 'sum' : 'asWritten']: tally.plain,
     ...tally.others,
   };
   const methods = new Set([

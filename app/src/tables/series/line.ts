@@ -21,8 +21,13 @@ export interface Line {
   peers: string;
   stamps: Stamp[];
   figures: Figures;
-  /** Null when each figure is a whole month's. */
-  summing: { caution: Caution | null; quantities: Figures | null } | null;
+  /** The figures are days or sales, and not whole months. */
+  summed: boolean;
+  /** The end of a list of sales: an item that stopped selling is 0 up to it. */
+  until?: Stamp;
+  caution: Caution | null;
+  /** What to multiply a unit price by. */
+  quantities: Figures | null;
 }
 
 /** One table of a sheet. */

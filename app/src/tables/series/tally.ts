@@ -20,9 +20,9 @@ const dusted = (sum: number): number => {
     : Number(sum.toPrecision(12));
 };
 
-const spanOf = ({ stamps, figures }: Line) => {
+const spanOf = ({ stamps, figures, until = -Infinity }: Line) => {
   let first = Infinity;
-  let last = -Infinity;
+  let last = until;
   for (let at = 0; at < stamps.length; at++) {
     if (!Number.isNaN(figures.values[at])) {
       first = stamps[at] < first ? stamps[at] : first;
@@ -33,11 +33,10 @@ const spanOf = ({ stamps, figures }: Line) => {
 };
 
 function* tallyRows(
-  { stamps, figures, summing }: Line,
+  { stamps, figures, quantities }: Line,
   firstMonth: number,
   filled: (value: number) => number[],
 ): Work<Tally> {
-  const quantities = summing?.quantities?.values;
   const sums = filled(0);
   const counts = filled(0);
   const outgoings = filled(0);
@@ -66,7 +65,7 @@ function* tallyRows(
       outgoings[month] -= value;
     }
     if (quantities) {
-      products[month] += value * (quantities[at] || 0);
+      products[month] += value * (quantities.values[at] || 0);
     }
     if (
       stamp > lastStamps[month] ||
@@ -91,6 +90,32 @@ function* tallyRows(
   return { firstMonth, plain: sums.map(dusted), others };
 }
 
+function* tallyMonths(
+  { stamps, figures, quantities }: Line,
+  firstMonth: number,
+  filled: (value: number) => number[],
+): Work<Tally> {
+  const plain = filled(NaN);
+  const others: Tally['others'] = quantities
+    ? { timesQuantity: filled(NaN) }
+    : {};
+  const products = others.timesQuantity;
+  yield* inBatches(stamps.length, at => {
+    const value = figures.values[at];
+    if (!Number.isNaN(value)) {
+      const month = monthOf(stamps[at]) - firstMonth;
+      plain[month] = value;
+      if (products && quantities) {
+        products[month] = dusted(value * quantities.values[at]);
+      }
+    }
+  });
+  if (!plain.some(value => value > 0) && plain.some(Boolean)) {
+    others.negatives = plain.map(Math.abs);
+  }
+  return { firstMonth, plain, others };
+}
+
 /** Null for a line without a single figure. */
 export function* tally(line: Line): Work<Tally | null> {
   const [firstMonth, lastMonth] = spanOf(line);
@@ -100,19 +125,9 @@ export function* tally(line: Line): Work<Tally | null> {
   checkMonthSpan(firstMonth, lastMonth);
   const filled = (value: number) =>
     new Array<number>(lastMonth - firstMonth + 1).fill(value);
-  if (line.summing) {
-    return yield* tallyRows(line, firstMonth, filled);
-  }
-  const plain = filled(NaN);
-  yield* inBatches(line.stamps.length, at => {
-    if (!Number.isNaN(line.figures.values[at])) {
-      plain[monthOf(line.stamps[at]) - firstMonth] = line.figures.values[at];
-    }
-  });
-  const isOutgoing = !plain.some(value => value > 0) && plain.some(Boolean);
-  return {
+  return yield* (line.summed ? tallyRows : tallyMonths)(
+    line,
     firstMonth,
-    plain,
-    others: isOutgoing ? { negatives: plain.map(Math.abs) } : {},
-  };
+    filled,
+  );
 }

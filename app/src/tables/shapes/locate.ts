@@ -9,11 +9,9 @@ import {
   type Row,
 } from '../cells/cell';
 import {
+  cadenceOfHeading,
   isDateHeading,
-  isHalfYear,
-  isQuarter,
   isSideDateHeading,
-  isWeekNumber,
   wordsOf,
 } from '../cells/headings';
 import type { Period } from '../cells/period';
@@ -24,6 +22,7 @@ import { isDate } from '../lines/dates';
 import { periodReaderFor, type PeriodReader } from '../lines/periodReader';
 import { bestOf, countOf, upTo } from '../lists';
 import { refuseWithoutFigures } from '../series/build';
+import { notANumber } from '../series/judge';
 import { quote } from '../wording';
 import type { Work } from '../work';
 import { readMonthHeadings } from './monthHeadings';
@@ -119,26 +118,14 @@ const chooseDates = (columns: readonly DateColumn[]) => {
   ]);
 };
 
-const COARSER_PERIODS = [
-  {
-    cadence: 'quarterly',
-    names: isQuarter,
-    heading: /^(quarter|qtr|quartal)$/,
-  },
-  { cadence: 'half-yearly', names: isHalfYear, heading: /^half$/ },
-  { cadence: 'weekly', names: isWeekNumber, heading: /^(week|wk|kw)( no)?$/ },
-];
-
 /** Says what the table has in place of months. */
 const refuseUndated = (top: readonly Row[]): Halt => {
   const lines = top.map(row => filledTexts(row).slice(0, LEFT_COLUMNS));
   const texts = lines.flat();
-  for (const { cadence, names, heading } of COARSER_PERIODS) {
-    const found = texts.find(
-      text => names(text) || heading.test(wordsOf(text)),
-    );
-    if (found) {
-      return refuseCadence(cadence, `it has ${quote(found)} and no months`);
+  for (const text of texts) {
+    const cadence = cadenceOfHeading(text);
+    if (cadence) {
+      return refuseCadence(cadence, `it has ${quote(text)} and no months`);
     }
   }
   const years = [...lines, lines.map(line => line[0])]
@@ -149,8 +136,13 @@ const refuseUndated = (top: readonly Row[]): Halt => {
   if (years) {
     return refuseCadence('yearly', `it has ${quote(years[0])} and no months`);
   }
-  if (countOf(texts, periodReaderFor([]).read) > 1) {
-    return refuseWithoutFigures();
+  const { read } = periodReaderFor([]);
+  if (countOf(texts, read) > 1) {
+    const at = lines.findIndex(line => line.length > 1 && line.some(read));
+    const text = lines[at]?.find(one => /\d/.test(one) && !read(one));
+    return text && !isFigure(text)
+      ? refuse('notANumber', notANumber({ row: top[at].number, text }))
+      : refuseWithoutFigures();
   }
   return refuse(
     'noDates',

@@ -75,7 +75,9 @@ export function* readOwnExport(sheet: Sheet, answers: Answers): Work<Line[]> {
         at => cellAt(rows[picks[at]], actual),
         at => rows[picks[at]].number,
       ),
-      summing: null,
+      summed: false,
+      caution: null,
+      quantities: null,
     });
   }
   // Commas mean that no spreadsheet with a decimal comma has saved it since.

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { isFigure } from '../cells/amount';
 import { readPeriod } from '../cells/period';
 import { isExportHeader } from '../exportFormat';
-import { bestOf } from '../lists';
+import { bestOf, countOf } from '../lists';
 
 /** One way in which text can be a table. */
 interface Separator {
@@ -54,28 +54,29 @@ const SAMPLE_CHARACTERS = 200_000;
 const SAMPLE_ROWS = 40;
 const SAMPLE_ROW_LENGTH = 500;
 
-/** The dates that a separator sets apart, and the characters it leaves whole. */
 const tryOn = (sample: string[], separator: Separator) => {
   const { delimiter, prepare } = separator;
-  const data = sample.flatMap(
-    line =>
-      Papa.parse<string[]>(prepare(line), { delimiter, newline: '\n' }).data,
-  );
-  let whole = data.some(isExportHeader) ? Infinity : 0;
-  let dates = 0;
-  for (const padded of data.filter(cells => cells.length > 1).flat()) {
-    const cell = padded.trim();
-    if (cell.includes('\t')) {
-      continue;
-    }
-    if (isFigure(cell)) {
-      whole += cell.length;
-    } else if (readPeriod(cell)) {
-      whole += cell.length;
-      dates++;
-    }
-  }
-  return { separator, whole, dates };
+  const rows = sample
+    .flatMap(
+      line =>
+        Papa.parse<string[]>(prepare(line), { delimiter, newline: '\n' }).data,
+    )
+    .filter(cells => cells.length > 1)
+    .map(cells =>
+      cells.map(cell => cell.trim()).filter(cell => !cell.includes('\t')),
+    );
+  return {
+    separator,
+    isExport: rows.some(isExportHeader),
+    splitRows: rows.length,
+    datedRows: countOf(rows, cells =>
+      cells.some(cell => !isFigure(cell) && readPeriod(cell)),
+    ),
+    wholeCharacters: rows
+      .flat()
+      .filter(cell => isFigure(cell) || readPeriod(cell))
+      .join('').length,
+  };
 };
 
 /**
@@ -89,12 +90,18 @@ export const chooseSeparator = (text: string): Separator => {
     .split(/\n+/, SAMPLE_ROWS)
     .map(line => line.slice(0, SAMPLE_ROW_LENGTH));
   const trials = DELIMITED.map(separator => tryOn(sample, separator));
-  const best = bestOf(trials, trial => [trial.whole]) ?? trials[0];
-  if (best.dates > 0) {
+  const best =
+    bestOf(trials, trial => [
+      trial.isExport,
+      trial.wholeCharacters,
+      trial.splitRows,
+    ]) ?? trials[0];
+  if (best.datedRows > 0) {
     return best.separator;
   }
   const spaced = tryOn(sample, SPACED);
-  return spaced.dates > 1 && spaced.whole > best.whole * 1.5
-    ? SPACED
-    : best.separator;
+  const isSpaced =
+    spaced.datedRows > (best.wholeCharacters > 0 ? 1 : 0) &&
+    spaced.wholeCharacters > best.wholeCharacters * 1.5;
+  return isSpaced ? SPACED : best.separator;
 };

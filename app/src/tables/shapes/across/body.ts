@@ -3,11 +3,13 @@ import { cellAt, filledTexts, textAt, tidy, type Row } from '../../cells/cell';
 import {
   isIdentifierHeading,
   isItemHeading,
+  isSubtotalLabel,
   isSummary,
 } from '../../cells/headings';
 import { findYear } from '../../cells/year';
 import { periodReaderFor } from '../../lines/periodReader';
 import { countOf, upTo } from '../../lists';
+import { quote } from '../../wording';
 import { inBatches, type Work } from '../../work';
 import { isQuantity } from '../locate';
 import { readMonthHeadings } from '../monthHeadings';
@@ -28,6 +30,10 @@ export interface AcrossBody {
 
 const isTitle = (row: Row): boolean =>
   !row.cells.some(isQuantity) && countOf(row.cells, isFigure) <= 1;
+
+/** Dashes without a label are a ruled line, and not a row of zeros. */
+const isRule = (row: Row): boolean =>
+  row.cells.every(cell => cell === '' || cell === '-');
 
 /** Sorts the rows under the months, up to the next row of months. */
 export function* readAcrossBody(
@@ -53,6 +59,9 @@ export function* readAcrossBody(
   const sections: string[] = [];
   yield* inBatches(endAt - bodyAt, at => {
     const row = rows[bodyAt + at];
+    if (isRule(row)) {
+      return;
+    }
     if (
       columns.some(({ column }) => isFigure(cellAt(row, column))) ||
       countOf(columns, ({ column }) => /\d/.test(textAt(row, column))) >
@@ -74,16 +83,24 @@ const sampleOf = (items: readonly ItemRow[], column: number): string[] =>
     .map(({ row }) => textAt(row, column))
     .filter(text => text && !isSummary(text));
 
-/** The columns that name the rows; those of text come first. */
-export const findLabelColumns = (
+const otherColumns = (
   { columns, headings }: AcrossHeader,
   items: readonly ItemRow[],
 ): number[] => {
   const months = new Set(columns.map(({ column }) => column));
-  const others = upTo(headings.length).filter(
+  return upTo(headings.length).filter(
     column =>
       !months.has(column) && items.some(({ row }) => cellAt(row, column)),
   );
+};
+
+/** The columns that name the rows; those of text come first. */
+export const findLabelColumns = (
+  header: AcrossHeader,
+  items: readonly ItemRow[],
+): number[] => {
+  const { columns, headings } = header;
+  const others = otherColumns(header, items);
   const ofText = others.filter(column => {
     const sample = sampleOf(items, column);
     return countOf(sample, isText) * 2 >= sample.length;
@@ -92,7 +109,9 @@ export const findLabelColumns = (
     column =>
       !ofText.includes(column) &&
       (isIdentifierHeading(headings[column]) ||
-        (column === others[0] && column < columns[0].column)),
+        (column === others[0] &&
+          column < columns[0].column &&
+          !isSummary(headings[column]))),
   );
   return [...ofText, ...ofCodes];
 };
@@ -109,3 +128,23 @@ export const findYearColumn = (
       countOf(sample, findYear) > sample.length * 0.6
     );
   });
+
+/** Names the columns of figures that are neither months nor their subtotals. */
+export const noteOtherColumns = (
+  labelColumns: readonly number[],
+  header: AcrossHeader,
+  items: readonly ItemRow[],
+): string[] => {
+  const names = otherColumns(header, items)
+    .filter(column => !labelColumns.includes(column))
+    .map(column => header.headings[column])
+    .filter(
+      heading =>
+        heading &&
+        !isSubtotalLabel(heading) &&
+        !header.columns.some(({ measure }) => measure === heading),
+    );
+  return names.length > 0
+    ? [`Not months, so left out: ${names.map(quote).join(', ')}.`]
+    : [];
+};

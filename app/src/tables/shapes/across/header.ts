@@ -49,28 +49,43 @@ const holdsMeasures = (row: Row | undefined, months: readonly MonthHeading[]) =>
   ) >
   months.length / 2;
 
-/** A month heads the empty cells after it, as a merged cell does. */
+/** A month heads the empty cells beside it, as a merged cell does. */
 const spreadOver = (
   header: Row,
   below: Row,
   months: readonly MonthHeading[],
 ): MonthHeading[] => {
-  const spread = months.map(month => {
-    const columns = [month];
+  const isOpen = (column: number) =>
+    !cellAt(header, column) && Boolean(cellAt(below, column));
+  const [{ column: first }, second] = months;
+  // The span starts before the month if the same measure precedes each one.
+  let lead = 0;
+  while (
+    second &&
+    isOpen(first - lead - 1) &&
+    isOpen(second.column - lead - 1) &&
+    textAt(below, first - lead - 1) ===
+      textAt(below, second.column - lead - 1) &&
+    !isOpen(months[months.length - 1].column + second.column - first - lead - 1)
+  ) {
+    lead++;
+  }
+  const widest = Math.max(
+    ...months.slice(1).map(({ column }, at) => column - months[at].column),
+  );
+  return months.flatMap((month, at) => {
+    const next =
+      months[at + 1]?.column ?? (second ? month.column + widest : Infinity);
+    const columns = [];
     for (
-      let column = month.column + 1;
-      !cellAt(header, column) && cellAt(below, column);
+      let column = month.column - lead;
+      column < next - lead && (column <= month.column || isOpen(column));
       column++
     ) {
       columns.push({ ...month, column });
     }
     return columns;
   });
-  // Whatever the last month spans beyond the others is not a part of it.
-  const span = Math.max(...spread.slice(0, -1).map(({ length }) => length));
-  return spread.flatMap(columns =>
-    span > 0 ? columns.slice(0, span) : columns,
-  );
 };
 
 const monthIndexOf = ({ period }: MonthHeading): number =>

@@ -45,10 +45,7 @@ export function* nameRows(
 ): Work<(at: number) => Pick<Line, 'item' | 'unit' | 'total'>> {
   const leftToRight = [...labelColumns].sort((a, b) => a - b);
   const written = items.map(({ row }) =>
-    leftToRight.map(column => {
-      const text = textAt(row, column);
-      return column === yearColumn ? (findYear(text)?.rest ?? '') : text;
-    }),
+    leftToRight.map(column => textAt(row, column)),
   );
   const filled = fillOutline(written);
   const columns: Labels[] = [];
@@ -57,15 +54,24 @@ export function* nameRows(
     const labels = yield* readLabels(
       { column, heading: headings[column] },
       items.length,
-      at => filled[at][place],
+      at =>
+        column === yearColumn
+          ? (findYear(filled[at][place])?.rest ?? '')
+          : filled[at][place],
     );
     columns.push(...(labels.texts.some(Boolean) ? [labels] : []));
   }
   const units = columns.find(
     ({ heading }) => isUnitHeading(heading) || isCurrencyHeading(heading),
   );
+  // A remark beside each year of a pivot must not make a series of each.
   const first =
-    itemLabels(columns) ?? columns.find(labels => labels !== units) ?? units;
+    itemLabels(columns) ??
+    columns.find(labels =>
+      yearColumn === undefined
+        ? labels !== units || columns.length === 1
+        : labels.column === yearColumn,
+    );
   const key = withDescription(
     yield* extendKey(first ? [first] : [], columns, slots),
     columns,
@@ -84,6 +90,6 @@ export function* nameRows(
   return at => ({
     item: joinParts(key.map(labels => labelAt(labels, at))),
     unit: units && units !== first ? labelAt(units, at) : '',
-    total: first ? totalOf(written[at].filter(Boolean)) : 'none',
+    total: key.length > 0 ? totalOf(written[at].filter(Boolean)) : 'none',
   });
 }

@@ -1,11 +1,11 @@
 import { cellAt, placeAt, textAt, type Sheet } from '../../cells/cell';
-import { isSummary } from '../../cells/headings';
+import { isQuantityHeading, isSummary } from '../../cells/headings';
 import type { Stamp } from '../../cells/stamp';
 import { unitInBrackets, unitInHeading } from '../../cells/units';
 import { findYear, isYear, type YearLabel } from '../../cells/year';
 import { checkSeriesCount } from '../../limits';
 import { cadenceOf, refuseRepeat } from '../../lines/cadence';
-import { cautionOfHeading } from '../../lines/caution';
+import { cautionByMonth, cautionOfHeading } from '../../lines/caution';
 import { settleDates } from '../../lines/dates';
 import { readFigures } from '../../lines/figures';
 import { areBareMonths, dateMonths, yearOfTitles } from '../../lines/years';
@@ -18,6 +18,7 @@ import { checkRowWidths } from '../rowWidth';
 import {
   findLabelColumns,
   findYearColumn,
+  noteOtherColumns,
   readAcrossBody,
   type ItemRow,
 } from './body';
@@ -59,9 +60,14 @@ const measuresOf = (columns: readonly MonthColumn[]) => {
   const banded = hasRepeats(columns);
   const nameOf = ({ band, measure }: MonthColumn) =>
     joinParts([banded ? band : '', measure]);
-  return groupBy(columns, column => nameOf(column).toLowerCase()).map(
-    group => ({ name: nameOf(group[0]), columns: group }),
-  );
+  const groups = groupBy(columns, column => nameOf(column).toLowerCase());
+  const names = groups.map(([first]) => nameOf(first));
+  const hasQuantity = names.some(isQuantityHeading);
+  return names.map((name, at) => ({
+    name,
+    columns: groups[at],
+    caution: cautionByMonth(cautionOfHeading(name), hasQuantity),
+  }));
 };
 
 /** A row for each item or year, and a column for each month or day. */
@@ -80,8 +86,8 @@ export function* readAcross(
     );
   }
 
-  const notes: string[] = [];
   const labelColumns = findLabelColumns(header, body.items);
+  const notes = noteOtherColumns(labelColumns, header, body.items);
   const needsYear = header.columns.every(
     ({ period, year }) => period.kind === 'bareMonth' && !year,
   );
@@ -133,7 +139,7 @@ export function* readAcross(
   const axes = new Map<string, ReturnType<typeof readAxis>>();
   const lines: Line[] = [];
   for (const [at, { row, section, year }] of items.entries()) {
-    for (const { name, columns } of measures) {
+    for (const { name, columns, caution } of measures) {
       const peers = `${name} ${year?.year}`;
       const axis = axes.get(peers) ?? readAxis(columns, year);
       axes.set(peers, axis);
@@ -151,9 +157,9 @@ export function* readAcross(
           place => cellAt(row, columns[place].column),
           () => row.number,
         ),
-        summing: axis.monthly
-          ? null
-          : { caution: cautionOfHeading(name || item), quantities: null },
+        summed: !axis.monthly,
+        caution: axis.monthly ? caution : cautionOfHeading(name || item),
+        quantities: null,
       });
     }
   }

@@ -1,4 +1,4 @@
-import { isFigure } from '../../cells/amount';
+import { isFigure, roughValue } from '../../cells/amount';
 import {
   cellAt,
   filledTexts,
@@ -90,36 +90,55 @@ export function* readDownBody(
   return body;
 }
 
+/** Whether a row's figure is the sum of the unbroken run of rows above it. */
+const totalsRowsAbove = (
+  row: Row,
+  column: number,
+  dated: ReadonlyMap<number, Row>,
+): boolean => {
+  let rest = roughValue(cellAt(row, column));
+  for (let number = row.number - 1; dated.has(number); number--) {
+    rest -= roughValue(cellAt(dated.get(number), column));
+  }
+  return Math.abs(rest) < 0.005;
+};
+
 /**
  * Totals and headings may lack a date. Any other row of figures refuses the
- * table if it stands among the dated ones, and gets a note if outside them.
+ * table, unless it is a footer, which gets a note.
  */
 export const checkUndatedRows = (
   { rows, undated }: DownBody,
   dateColumn: number,
   figureColumns: readonly number[],
-): string[] =>
-  undated.flatMap(row => {
+): string[] => {
+  let dated: Map<number, Row> | undefined;
+  return undated.flatMap(row => {
     const date = placeAt(row, dateColumn);
     const texts = filledTexts(row);
     const words = texts.filter(text => !isFigure(text));
+    const column = figureColumns.find(one => isFigure(cellAt(row, one)));
     if (
-      !figureColumns.some(column => isFigure(cellAt(row, column))) ||
+      column === undefined ||
       words.some(isSubtotalLabel) ||
       isYear(texts[0])
     ) {
       return [];
     }
-    const isInside =
-      row.number > rows[0].number && row.number < rows[rows.length - 1].number;
-    if (isInside ? date.text : /\d/.test(date.text)) {
+    const isFooter = row.number > rows[rows.length - 1].number;
+    if (isFooter ? /\d/.test(date.text) : date.text) {
       throw refuseBadDate(date);
     }
-    if (isInside) {
-      throw refuse(
-        'badDate',
-        `Row ${row.number} has figures but no date. Fill in its date, label it Total, or delete it.`,
-      );
+    dated ??= new Map(rows.map(one => [one.number, one]));
+    if (words.length === 0 && totalsRowsAbove(row, column, dated)) {
+      return [];
     }
-    return `Row ${row.number} has no date, so it is left out.`;
+    if (isFooter) {
+      return `Row ${row.number} has no date, so it is left out.`;
+    }
+    throw refuse(
+      'badDate',
+      `Row ${row.number} has figures but no date. Fill in its date, label it Total, or delete it.`,
+    );
   });
+};

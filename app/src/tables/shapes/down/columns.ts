@@ -1,8 +1,12 @@
-import { isFigure, isText, roughValue } from '../../cells/amount';
+import { isFigure, isText, readAmount, roughValue } from '../../cells/amount';
 import { cellAt, textOf, type Cell, type Row } from '../../cells/cell';
-import { isIdentifierHeading, isQuantityHeading } from '../../cells/headings';
-import { cautionOfColumn } from '../../lines/caution';
-import { bestOf, countOf } from '../../lists';
+import {
+  isIdentifierHeading,
+  isQuantityHeading,
+  mayHeadEither,
+} from '../../cells/headings';
+import { cautionByMonth, cautionOfColumn } from '../../lines/caution';
+import { bestOf, changesIn, countOf } from '../../lists';
 import type { Caution } from '../../series/line';
 import type { Work } from '../../work';
 
@@ -31,36 +35,68 @@ export const sampleColumn = (rows: readonly Row[], column: number): Cell[] => {
   return sample;
 };
 
+const countsByOne = ({ sample }: Column): boolean =>
+  countOf(
+    sample.slice(1),
+    (cell, at) => Math.abs(roughValue(cell) - roughValue(sample[at])) === 1,
+  ) >
+  sample.length / 2;
+
 const isRowCounter = ({ heading, sample }: Column): boolean =>
   /^(index|unnamed.*)?$/i.test(heading) &&
   roughValue(sample[0]) <= 1 &&
   sample.every((cell, at) => roughValue(cell) === roughValue(sample[0]) + at);
 
 /** Codes have no decimals and no currency, whatever their heading says. */
-const holdsCodes = (column: Column): boolean => {
-  const texts = column.sample.filter(isFigure).map(textOf);
-  const areBare = texts.every(text => /^[#'="]*\d+(\.0)?"?$/.test(text));
+const couldBeCode = (cell: Cell): boolean => {
+  const amount = readAmount(cell);
   return (
-    (areBare && texts.some(text => /^\D*0\d/.test(text))) ||
-    (isIdentifierHeading(column.heading) &&
-      (areBare || /version/i.test(column.heading)))
+    typeof amount === 'string' ||
+    (Number.isInteger(amount.value) &&
+      !amount.unit &&
+      !/[.,]\d\d$/.test(textOf(cell)))
   );
 };
+
+const holdsCodes = (column: Column, datesRepeat: boolean): boolean => {
+  const { heading, sample } = column;
+  if (
+    sample.some(cell => /^['="]*0\d+"?$/.test(textOf(cell))) ||
+    /\bversion/i.test(heading)
+  ) {
+    return true;
+  }
+  return (
+    isIdentifierHeading(heading) &&
+    sample.every(couldBeCode) &&
+    (!mayHeadEither(heading) ||
+      datesRepeat ||
+      countsByOne(column) ||
+      changesIn(sample.map(textOf)) === 0)
+  );
+};
+
+// Not read, but meant as figures: their column must be reported, not ignored.
+const SCALED = /^\W*\d+[.,]\d+ ?(?:k|m|mn|bn|mio)\W*$|^\W*\d+ ?k\W*$/i;
 
 /** Tells the columns of figures from those that name or number the rows. */
 export function* sortColumns(
   rows: readonly Row[],
   headings: readonly string[],
   dateColumns: readonly number[],
+  datesRepeat: boolean,
 ): Work<DownColumns> {
   const measures: Column[] = [];
   const labels: Column[] = [];
   for (const [at, heading] of headings.entries()) {
     const sample = dateColumns.includes(at) ? [] : sampleColumn(rows, at);
     const column = { column: at, heading, sample };
-    const figures = countOf(sample, isFigure);
+    const figures = countOf(
+      sample,
+      cell => isFigure(cell) || SCALED.test(textOf(cell)),
+    );
     const texts = figures === sample.length ? 0 : countOf(sample, isText);
-    if (figures > 0 && figures >= texts && !holdsCodes(column)) {
+    if (figures > 0 && figures >= texts && !holdsCodes(column, datesRepeat)) {
       measures.push(column);
     } else if (figures + texts > 0) {
       labels.push(column);
@@ -84,13 +120,18 @@ export const cautionOfMeasure = (
   rows: readonly Row[],
   measure: Column,
   quantity: Column | undefined,
+  summed: boolean,
 ): Caution | null => {
+  if (!summed && !quantity) {
+    return null;
+  }
   const top = rows.slice(0, CAUTION_ROWS);
   const valuesOf = ({ column }: Column) =>
     top.map(row => roughValue(cellAt(row, column)));
-  return cautionOfColumn(
+  const caution = cautionOfColumn(
     measure.heading,
     valuesOf(measure),
     quantity ? valuesOf(quantity) : [],
   );
+  return summed ? caution : cautionByMonth(caution, measure !== quantity);
 };

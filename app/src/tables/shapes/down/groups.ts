@@ -1,5 +1,9 @@
 import { placeAt, textAt, textOf, type Row } from '../../cells/cell';
-import { isDescriptionHeading, isItemHeading } from '../../cells/headings';
+import {
+  isDescriptionHeading,
+  isItemHeading,
+  isStatusHeading,
+} from '../../cells/headings';
 import type { Stamp } from '../../cells/stamp';
 import { refuseRepeat } from '../../lines/cadence';
 import {
@@ -62,10 +66,12 @@ export const rowsByKey = (
 
 /** Remarks are mostly empty, and invoice numbers never come again. */
 const namesSeries = (labels: Labels, dateCount: number): boolean => {
-  const { ofRow, texts, count } = labels;
+  const { ofRow, texts, count, heading } = labels;
+  const isOfItems =
+    isItemHeading(heading) && Math.max(dateCount, count) < ofRow.length;
   return (
     countOf(ofRow, number => !texts[number]) <= ofRow.length / 4 &&
-    (dateCount === 1 || count <= ofRow.length * 0.7)
+    (isOfItems || dateCount === 1 || count <= ofRow.length * 0.7)
   );
 };
 
@@ -162,6 +168,7 @@ export const splitsOf = (labels: readonly Column[]): string[] =>
       const different = new Set(sample.map(textOf)).size;
       return (
         isItemHeading(heading) ||
+        isStatusHeading(heading) ||
         (heading && different > 1 && different <= sample.length / 2)
       );
     })

@@ -1,6 +1,7 @@
 import { cellAt, type Row } from '../../cells/cell';
 import { isBareTotal, isProfitLine } from '../../cells/headings';
 import type { Stamp } from '../../cells/stamp';
+import { spellUnit } from '../../cells/units';
 import { checkSeriesCount } from '../../limits';
 import { readFigures, type Figures } from '../../lines/figures';
 import { labelAt, totalSignOf, type Labels } from '../../lines/labels';
@@ -44,9 +45,9 @@ const splitByUnit = (group: number[], units: Labels | undefined) =>
   units && units.texts.filter(Boolean).length > 1
     ? groupBy(group, at => units.ofRow[at]).map(picks => ({
         picks,
-        unit: labelAt(units, picks[0]),
+        unit: spellUnit(labelAt(units, picks[0])),
       }))
-    : [{ picks: group, unit: units?.texts.find(Boolean) ?? '' }];
+    : [{ picks: group, unit: spellUnit(units?.texts.find(Boolean) ?? '') }];
 
 /** A line for each item and measure. */
 export function* readDownLines(plan: Plan): Work<Line[]> {
@@ -71,6 +72,10 @@ export function* readDownLines(plan: Plan): Work<Line[]> {
       at => rows[picks[at]].number,
     );
 
+  const until =
+    summed && items.length > 1
+      ? measures[0].stamps.reduce((last, stamp) => Math.max(last, stamp))
+      : undefined;
   const lines: Line[] = [];
   for (const { group, name, total } of items) {
     // The one item of a report about it adds nothing to its measures' names.
@@ -97,7 +102,10 @@ export function* readDownLines(plan: Plan): Work<Line[]> {
           peers: items.length > 1 ? String(measure.column) : '',
           stamps: picks.map(at => measure.stamps[at]),
           figures: yield* read(picks, measure),
-          summing: summed ? { caution, quantities } : null,
+          summed,
+          until,
+          caution,
+          quantities,
         });
       }
     }

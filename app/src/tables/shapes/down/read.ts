@@ -1,13 +1,10 @@
 import { isFigure } from '../../cells/amount';
 import { cellAt, type Row, type Sheet } from '../../cells/cell';
-import { isSummary } from '../../cells/headings';
 import { findYear } from '../../cells/year';
 import { cadenceOf } from '../../lines/cadence';
-import { isDate } from '../../lines/dates';
 import { refuseWithoutFigures } from '../../series/build';
 import type { Table } from '../../series/line';
 import type { Answers } from '../../types';
-import { quote } from '../../wording';
 import type { Work } from '../../work';
 import type { DownLayout } from '../locate';
 import { checkRowWidths } from '../rowWidth';
@@ -17,6 +14,7 @@ import { findDating } from './dating';
 import { groupRows, readLabelColumns, rowsByKey, splitsOf } from './groups';
 import { readDownHeader, type DownHeader } from './header';
 import { readDownLines } from './lines';
+import { noteCodes, noteDateColumn, noteVoidRows, noteYearless } from './notes';
 import { findDatedTotals } from './subtotals';
 import { holdsUnits, unitColumnOf } from './units';
 
@@ -74,43 +72,28 @@ export function* readDown(
     sheetName: sheet.name,
     answers,
   });
-  const columns = yield* sortColumns(rows, headings, dating.columns);
   const yearOf = (heading: string) =>
     dating.yearsAcross ? findYear(heading) : null;
+  const stamps = dating.stampsFor(headings.map(yearOf).find(Boolean) ?? null);
+  yield 0;
+  const cadence = cadenceOf(stamps, headings[dateColumn]);
+  const columns = yield* sortColumns(
+    rows,
+    headings,
+    dating.columns,
+    cadence.datesRepeat,
+  );
   const measures = columns.measures.filter(
     ({ heading }) => !dating.yearsAcross || yearOf(heading),
   );
   if (measures.length === 0) {
     throw refuseWithoutFigures();
   }
-  const notes = [
-    ...checkUndatedRows(
-      body,
-      dateColumn,
-      measures.map(({ column }) => column),
-    ),
-    ...columns.measures
-      .filter(
-        one =>
-          dating.yearsAcross && !yearOf(one.heading) && !isSummary(one.heading),
-      )
-      .map(
-        ({ heading }) =>
-          `Column ${quote(heading)} has no year, so it is left out.`,
-      ),
-  ];
-
-  const stamps = dating.stampsFor(yearOf(measures[0].heading));
-  const cadence = cadenceOf(stamps);
-  notes.push(...cadence.notes);
-  if (
-    headings[dateColumn] &&
-    layout.otherDates.some(({ sample }) => sample.some(isDate))
-  ) {
-    notes.push(`Rows are dated by the column ${quote(headings[dateColumn])}.`);
-  }
-  yield 0;
-
+  const notes = checkUndatedRows(
+    body,
+    dateColumn,
+    measures.map(({ column }) => column),
+  );
   const { labels } = columns;
   const dated = { rows, stamps, dateColumn, labels };
   const grouping = yield* groupRows(dated, cadence.monthly, answers.splitBy);
@@ -136,11 +119,22 @@ export function* readDown(
         name: year?.rest ?? measure.heading,
         unit: header.units[measure.column],
         units: unitColumnOf(measure, measures.length, unitColumns),
-        caution: summed ? cautionOfMeasure(rows, measure, quantity) : null,
+        caution: cautionOfMeasure(rows, measure, quantity, summed),
         stamps: year ? dating.stampsFor(year) : stamps,
       };
     }),
   });
+  notes.push(
+    ...cadence.notes,
+    ...noteDateColumn(layout, headings),
+    ...noteCodes(labels, key),
+    ...noteYearless(
+      columns.measures.filter(
+        one => dating.yearsAcross && !yearOf(one.heading),
+      ),
+    ),
+    ...(summed ? yield* noteVoidRows(rows, labels, key) : []),
+  );
   const splits = summed ? splitsOf(labels) : [];
   return { lines, titles, notes, splits, rest: [body.rest] };
 }

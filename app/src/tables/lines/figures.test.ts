@@ -1,0 +1,44 @@
+import { read } from '../../../../test/support/tables';
+
+const table = (...cells) =>
+  cells.map((cell, at) => `2024-0${at + 1}\t${cell}`).join('\n');
+
+const valuesOf = (text, answers) => read(text, answers).series[0].values;
+
+test('asks about a mark that could set off thousands or decimals', () => {
+  const doubtful = table('1.234', '2.345');
+  const { topic, example, options } = read(doubtful).question;
+  expect({ topic, example }).toEqual({
+    topic: 'decimalMark',
+    example: { row: 1, text: '1.234' },
+  });
+  expect(options.map(({ answer }) => valuesOf(doubtful, answer))).toEqual([
+    [1234, 2345],
+    [1.234, 2.345],
+  ]);
+});
+
+test('still asks when a whole number stands beside it', () => {
+  expect(read(table('1,204', '812')).status).toBe('ask');
+});
+
+test.each([
+  ['a shorter fraction', ['1.234', '2.5'], [1.234, 2.5]],
+  ['the other mark', ['1.234', '2,5'], [1234, 2.5]],
+  ['two groups', ['1,234', '1,000,000'], [1234, 1_000_000]],
+  ['another column', ['1.234\t9,50', '2.345\t9,50'], [1234, 2345]],
+  ['a trailing zero beside a whole number', ['1.200', '812'], [1200, 812]],
+  ['a dollar sign', ['$1,234', '$2,345'], [1234, 2345]],
+])('lets %s settle the mark', (_, cells, values) => {
+  expect(valuesOf(table(...cells))).toEqual(values);
+});
+
+test('asks when the other columns disagree', () => {
+  expect(read(table('1.234\t9,5\t9.5', '2.345\t9,5\t9.5')).status).toBe('ask');
+});
+
+test('asks when one stray cell contradicts the rest of the table', () => {
+  expect(read(table('804.0\t9,50', '1.046\t9,50', '1.272\t9,50')).status).toBe(
+    'ask',
+  );
+});
