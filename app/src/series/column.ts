@@ -100,8 +100,17 @@ export const withCells = (
 };
 
 /** Drops the gaps at both ends. Records, even cleared ones, stay. */
-export const withoutOuterGaps = (column: MonthColumn): MonthColumn =>
-  withCells(emptyColumn(column.start), cellsOf(column));
+export const withoutOuterGaps = (column: MonthColumn): MonthColumn => {
+  const isRecord = column.stamps.map(stamp => stamp !== GAP_STAMP);
+  const from = Math.max(0, isRecord.indexOf(true));
+  const to = isRecord.lastIndexOf(true) + 1;
+  return {
+    start: addMonths(column.start, from),
+    values: column.values.slice(from, to),
+    stamps: column.stamps.slice(from, to),
+    marks: column.marks.slice(from, to),
+  };
+};
 
 export const lastActualOf = (column: MonthColumn): Actual | null => {
   for (let at = column.values.length - 1; at >= 0; at--) {
@@ -111,4 +120,11 @@ export const lastActualOf = (column: MonthColumn): Actual | null => {
     }
   }
   return null;
+};
+
+/** Months from the first actual to the last, the missing ones included. */
+export const historyLengthOf = ({ values }: MonthColumn): number => {
+  const isActual = values.map(value => value !== null);
+  const first = isActual.indexOf(true);
+  return first < 0 ? 0 : isActual.lastIndexOf(true) - first + 1;
 };

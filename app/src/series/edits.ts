@@ -3,10 +3,12 @@ import {
   DEFAULT_SETTINGS,
   LIMITS,
   isMonth,
+  type EventKind,
   type Month,
   type Series,
   type SeriesEvent,
 } from '@monthcast/domain';
+import { v4 as uuid } from 'uuid';
 import {
   Mark,
   type Cell,
@@ -14,7 +16,7 @@ import {
   type SeriesDoc,
 } from '../types/seriesDoc';
 import { Refusal } from '../utils/refusal';
-import { cellAt, emptyColumn, extendedTo, withCells } from './column';
+import { cellAt, emptyColumn, extendedTo, withCells, withoutOuterGaps } from './column';
 
 /**
  * A user's change, made at `now`. It stamps what it changes and marks it
@@ -125,8 +127,12 @@ export const reachMonth =
   doc => {
     checkMonth(month);
     const grid = extendedTo(doc.observations, [doc.series.startMonth, month]);
-    return withColumn(doc, 'observations', grid);
+    const grew = grid.values.length > doc.observations.values.length;
+    return grew ? withColumn(doc, 'observations', grid) : doc;
   };
+
+export const dropOuterGaps = (doc: SeriesDoc): SeriesDoc =>
+  withColumn(doc, 'observations', withoutOuterGaps(doc.observations));
 
 export const liveEventsOf = (doc: SeriesDoc): SeriesDoc['events'] =>
   doc.events.filter(event => !event.deleted);
@@ -156,3 +162,6 @@ export const putEvent =
     const others = doc.events.filter(other => other !== old);
     return { ...doc, events: [...others, event] };
   };
+
+export const addEvent = (month: Month, kind: EventKind, label: string): Edit =>
+  putEvent({ id: uuid(), month, kind, label, upliftPct: null, deleted: false });

@@ -1,4 +1,5 @@
-import type { MonthColumn, SeriesDoc } from '../types/seriesDoc';
+import type { MarkedEvent, MonthColumn, SeriesDoc } from '../types/seriesDoc';
+import { withFields } from '../utils/withFields';
 import { cellAt, cellsOf, withCells } from './column';
 
 const mergeColumns = (ours: MonthColumn, theirs: MonthColumn): MonthColumn =>
@@ -9,21 +10,27 @@ const mergeColumns = (ours: MonthColumn, theirs: MonthColumn): MonthColumn =>
     ),
   );
 
+const mergeEvents = (
+  ours: MarkedEvent[],
+  theirs: MarkedEvent[],
+): MarkedEvent[] => {
+  const byId = new Map(ours.map(event => [event.id, event]));
+  const later = theirs.filter(
+    event => event.updatedAt > (byId.get(event.id)?.updatedAt ?? 0),
+  );
+  later.forEach(event => byId.set(event.id, event));
+  return later.length > 0 ? [...byId.values()] : ours;
+};
+
 /** Two copies of one series, record by record. On a tie ours stays. */
 export const mergeDocs = (ours: SeriesDoc, theirs: SeriesDoc): SeriesDoc => {
-  const events = new Map(ours.events.map(event => [event.id, event]));
-  for (const event of theirs.events) {
-    if (event.updatedAt > (events.get(event.id)?.updatedAt ?? 0)) {
-      events.set(event.id, event);
-    }
-  }
   const later = theirs.series.updatedAt > ours.series.updatedAt ? theirs : ours;
-  return {
+  return withFields(ours, {
     series: later.series,
     seriesMark: later.seriesMark,
     observations: mergeColumns(ours.observations, theirs.observations),
     overrides: mergeColumns(ours.overrides, theirs.overrides),
-    events: [...events.values()],
+    events: mergeEvents(ours.events, theirs.events),
     link: ours.link ?? theirs.link,
-  };
+  });
 };

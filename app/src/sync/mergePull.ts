@@ -8,7 +8,8 @@ import type {
 import { cellsOf, emptyColumn, withCells } from '../series/column';
 import { refusedCountOf } from '../series/marks';
 import { Mark, type MonthColumn, type SeriesDoc } from '../types/seriesDoc';
-import { isAcknowledged, isOfOtherAccount, withFields } from './link';
+import { withFields } from '../utils/withFields';
+import { isAcknowledged, isOfOtherAccount } from './link';
 import { queueRefused } from './remark';
 import { departureOf, type Revised, type Revision } from './revision';
 import { mergeChildren, mergeSeries } from './serverCopies';

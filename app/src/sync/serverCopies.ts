@@ -15,7 +15,7 @@ import {
   type MonthColumn,
   type SeriesDoc,
 } from '../types/seriesDoc';
-import { withFields } from './link';
+import { withFields } from '../utils/withFields';
 import { departureOf, type Departure } from './revision';
 
 export type Children = Omit<RecordBatch, 'series'>;

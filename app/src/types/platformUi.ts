@@ -15,7 +15,7 @@ export interface MonthPickerProps {
 }
 
 export interface ChartTarget {
-  /** Wraps the canvas, which draws its own background, title and legend. */
+  /** The whole picture: the canvas with its title, labels and legend. */
   view: View;
   canvas: CanvasRef;
 }

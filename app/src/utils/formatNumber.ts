@@ -15,6 +15,8 @@ const everyDigit = formatterOf({ maximumSignificantDigits: 15 });
 
 export const formatCount = whole;
 
+export const formatHundredths = formatterOf({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
+
 /** Up to two decimals, and more for a value under 1. */
 export const formatValue = (value: number): string =>
   Math.abs(value) < 1
@@ -41,14 +43,21 @@ export const formatCompact = (value: number, digits = 3): string => {
   return everyDigit(rounded / scale) + suffix;
 };
 
+const TOO_LONG = 1e8;
+
+/** A value where room is short: in full, unless it is very large. */
+export const formatBrief = (value: number): string =>
+  Math.abs(value) < TOO_LONG ? formatValue(value) : formatCompact(value, 4);
+
 /** An estimate at a glance: no decimals that its size makes meaningless. */
-export const formatRounded = (value: number): string => {
-  const size = Math.abs(value);
-  if (size >= 1e8) {
-    return formatCompact(value, 4);
-  }
-  return size >= 1000 ? whole(value) : formatValue(value);
-};
+export const formatRounded = (value: number): string =>
+  formatBrief(Math.abs(value) < 100 ? Number(value.toPrecision(3)) : Math.round(value));
+
+export const formatRange = (range: { low: number; high: number }): string =>
+  [...new Set([range.low, range.high].map(formatRounded))].join('–');
+
+export const withUnit = (figure: string, unit: string): string =>
+  `${figure} ${unit}`.trim();
 
 export const formatPercent = (pct: number): string =>
   `${Math.abs(pct) >= 1e4 ? formatCompact(pct) : oneDecimal(pct)}%`;

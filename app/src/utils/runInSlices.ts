@@ -1,6 +1,8 @@
+import { createQueue } from './queue';
+
 const SLICE_MS = 6;
 
-interface SliceOptions<Progress> {
+export interface SliceOptions<Progress> {
   signal?: Pick<AbortSignal, 'aborted'>;
   onProgress?: (progress: Progress) => void;
 }
@@ -9,8 +11,11 @@ export class Cancelled extends Error {
   override name = 'Cancelled';
 }
 
+// React Native fires every due timer in one go, so jobs queue for their timers.
+const inTurn = createQueue();
+
 export const nextTask = (): Promise<void> =>
-  new Promise(resolve => setTimeout(resolve, 0));
+  inTurn(() => new Promise(resolve => setTimeout(resolve, 0)));
 
 /**
  * Runs a generator a few milliseconds at a time, so that taps and frames get
@@ -36,3 +41,27 @@ export const runInSlices = async <Progress, Result>(
     onProgress?.(step.value);
   }
 };
+
+/** `Array.map` a step at a time, yielding the share that is done. */
+export function* mapInSteps<Item, Result>(
+  items: readonly Item[],
+  map: (item: Item) => Result,
+): Generator<number, Result[], void> {
+  const results: Result[] = [];
+  for (const item of items) {
+    yield results.push(map(item)) / items.length;
+  }
+  return results;
+}
+
+/** The same steps, with their progress told as part of a larger job's. */
+export function* withProgress<Own, Result>(
+  steps: Generator<Own, Result, void>,
+  overall: (own: Own) => number,
+): Generator<number, Result, void> {
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) {
+    yield overall(step.value);
+  }
+  return step.value;
+}

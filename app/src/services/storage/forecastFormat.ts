@@ -1,18 +1,7 @@
 import { TECHNIQUES, monthSchema } from '@monthcast/domain';
 import { z } from 'zod';
-import type { Forecast, Review } from '../../forecast/types';
+import type { CachedForecast } from '../../types/cachedForecast';
 import { versionedFormat } from './format';
-
-/** A series' forecast. It is disposable: it can always be computed again. */
-export interface CachedForecast {
-  seriesId: string;
-  /** What it was computed from; see `inputKeyOf`. */
-  inputKey: string;
-  computedAt: number;
-  forecast: Forecast;
-  /** Absent until the background pass has reached the series. */
-  review?: Review | null;
-}
 
 const optionalNumber = z.number().nullable();
 

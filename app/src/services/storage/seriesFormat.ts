@@ -46,7 +46,7 @@ const columnSchema = z
     };
   });
 
-const docSchema = z.object({
+export const docSchema = z.object({
   series: seriesSchema,
   seriesMark: z.enum(Mark),
   observations: columnSchema,
@@ -62,8 +62,10 @@ const docSchema = z.object({
     .nullable(),
 });
 
-export const seriesFormat = versionedFormat<SeriesDoc>(1, docSchema, doc => ({
+export const packDoc = (doc: SeriesDoc) => ({
   ...doc,
   observations: packColumn(doc.observations),
   overrides: packColumn(doc.overrides),
-}));
+});
+
+export const seriesFormat = versionedFormat<SeriesDoc>(1, docSchema, packDoc);

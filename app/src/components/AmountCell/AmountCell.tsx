@@ -1,0 +1,133 @@
+import React, { useEffect, useRef, useState, type Ref } from 'react';
+import { View, type TextInput } from 'react-native';
+import { useAppStateChange } from '../../hooks/useAppStateChange';
+import { formatExact } from '../../utils/formatNumber';
+import { toTyped, typedValueSchema } from '../../utils/parseTyped';
+import { AppText } from '../AppText';
+import { Input } from '../Input';
+import { useStyles } from './styles';
+
+interface AmountCellProps {
+  label: string;
+  value: number | null;
+  /** Null clears the month. Called only when the value has changed. */
+  onSave: (value: number | null) => void;
+  /** With the message for text that was not saved, or null once it is mended. */
+  onError: (message: string | null) => void;
+  onNext: () => void;
+  /** Takes a paste of several figures, which then stays out of the cell. */
+  onPasteMany?: (text: string) => void;
+  editable?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+const SEVERAL_FIGURES = /\d[^\d\s]*[ \t\r\n]\D*\d/;
+
+/**
+ * A month's value. What is typed is saved on Next, on blur, and on leaving the
+ * screen or the app. Text that is no value leaves the old one as it was.
+ */
+export const AmountCell: React.FC<AmountCellProps> = ({
+  label,
+  value,
+  onSave,
+  onError,
+  onNext,
+  onPasteMany = () => onError('Paste one value at a time here.'),
+  editable = true,
+  ref,
+}) => {
+  const styles = useStyles();
+  const [draft, setDraft] = useState<string | null>(null);
+  const [focused, setFocused] = useState(false);
+  // Next and the blur that it causes arrive before the cell renders again.
+  const unsaved = useRef<string>(null);
+  const text = draft ?? toTyped(value);
+
+  const hold = (typed: string | null) => {
+    unsaved.current = typed;
+    setDraft(typed);
+  };
+
+  const save = (): boolean => {
+    if (unsaved.current === null) {
+      return true;
+    }
+    const { data, error } = typedValueSchema.safeParse(unsaved.current);
+    if (error) {
+      onError(
+        `“${unsaved.current.slice(0, 24)}” isn’t saved. ${error.issues[0].message}`,
+      );
+      return false;
+    }
+    hold(null);
+    if (data !== value) {
+      onSave(data);
+    }
+    return true;
+  };
+
+  const latestSave = useRef(save);
+  useEffect(() => {
+    latestSave.current = save;
+  });
+  useEffect(
+    () => () => {
+      latestSave.current();
+    },
+    [],
+  );
+  useAppStateChange(save, draft !== null);
+
+  const handleChange = (typed: string) => {
+    onError(null);
+    const keystroke = typed.slice(0, -1) === text || SEVERAL_FIGURES.test(text);
+    if (SEVERAL_FIGURES.test(typed) && !keystroke) {
+      hold(null);
+      onPasteMany(typed);
+    } else {
+      hold(typed);
+    }
+  };
+
+  const grouped = value === null ? '' : formatExact(value);
+
+  return (
+    <View style={[styles.cell, grouped.length > 13 && styles.wide]}>
+      <Input
+        ref={ref}
+        label={label}
+        value={text}
+        placeholder="No data"
+        editable={editable}
+        keyboardType="decimal-pad"
+        returnKeyType="next"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        selectTextOnFocus
+        autoComplete="off"
+        onChangeText={handleChange}
+        onSubmitEditing={() => save() && onNext()}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          save();
+          hold(null);
+          setFocused(false);
+        }}
+        style={styles.input}
+      />
+      {/* Digits are grouped only at rest: deleting from 1,234 would leave 1,23. */}
+      {!focused && draft === null && grouped !== text && (
+        <View aria-hidden style={styles.cover}>
+          <AppText
+            variant="value"
+            align="right"
+            numberOfLines={1}
+            adjustsFontSizeToFit>
+            {grouped}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+};

@@ -1,0 +1,48 @@
+import React from 'react';
+import { TECHNIQUE_NAMES } from '../../config/labels';
+import { blendOfferSteps, type TypicalMiss } from '../../forecast';
+import { useEdit } from '../../hooks/useEdit';
+import { useSteps } from '../../hooks/useSteps';
+import { changeSeries } from '../../series/edits';
+import { requestOf } from '../../series/forecastInput';
+import { isOwner } from '../../series/rights';
+import type { SeriesProps } from '../../types/navigation';
+import {
+  formatPercent,
+  formatRounded,
+  withUnit,
+} from '../../utils/formatNumber';
+import { Notice } from '../Notice';
+import { Pill } from '../Pill';
+
+export const formatMiss = (
+  { miss, missPct }: TypicalMiss,
+  unit: string,
+): string =>
+  missPct === null
+    ? withUnit(formatRounded(miss), unit)
+    : formatPercent(missPct);
+
+/** Shown only where Blend did clearly better on the series' own recent past. */
+export const BlendOffer: React.FC<SeriesProps> = ({ doc }) => {
+  const { id, technique, unit } = doc.series;
+  const edit = useEdit(id);
+  const offer = useSteps(
+    blendOfferSteps,
+    isOwner(doc) && technique !== 'blend' ? requestOf(doc) : null,
+  );
+  if (!offer) {
+    return null;
+  }
+  const accept = () =>
+    edit(changeSeries({ technique: 'blend' }), {
+      message: 'This series now uses Blend',
+      undo: changeSeries({ technique }),
+    });
+  return (
+    <Notice
+      message={`Blend did better on your recent months: it usually missed by ${formatMiss(offer.blend, unit)}, and ${TECHNIQUE_NAMES[technique]} by ${formatMiss(offer.current, unit)}.`}>
+      <Pill label="Use Blend" icon="wand-magic-sparkles" onPress={accept} />
+    </Notice>
+  );
+};

@@ -1,0 +1,62 @@
+import React, { memo } from 'react';
+import { View, type TextProps } from 'react-native';
+import { AppText } from '../AppText';
+import { monthTicks } from './axes';
+import type { ChartMonth } from './chartMonths';
+import type { Geometry } from './geometry';
+import { MONTH_LABEL_WIDTH, useStyles } from './styles';
+
+interface ValueLabelsProps {
+  geometry: Geometry;
+}
+
+interface MonthLabelsProps extends ValueLabelsProps {
+  months: readonly ChartMonth[];
+}
+
+// Labels are text views, not Skia text, so that the system supplies the
+// scripts that our typeface lacks.
+const Label: React.FC<TextProps> = props => (
+  <AppText
+    variant="chip"
+    tone="muted"
+    numberOfLines={1}
+    maxFontSizeMultiplier={1.4}
+    {...props}
+  />
+);
+
+export const ValueLabels: React.FC<ValueLabelsProps> = memo(({ geometry }) => {
+  const styles = useStyles();
+  return (
+    <View>
+      {geometry.gridLines.map(({ y, label }) => (
+        <Label key={y} style={[styles.valueLabel, { top: y }]}>
+          {label}
+        </Label>
+      ))}
+    </View>
+  );
+});
+
+export const MonthLabels: React.FC<MonthLabelsProps> = memo(
+  ({ geometry, months }) => {
+    const styles = useStyles();
+    const ticks = monthTicks(
+      months.map(({ month }) => month),
+      geometry.width / MONTH_LABEL_WIDTH,
+    );
+    return (
+      <View style={styles.monthLabels}>
+        {geometry.width > 0 &&
+          ticks.map(({ at, label }) => (
+            <Label
+              key={at}
+              style={[styles.monthLabel, { left: geometry.xOf(at) }]}>
+              {label}
+            </Label>
+          ))}
+      </View>
+    );
+  },
+);

@@ -1,0 +1,5 @@
+import { makeStyles } from '../../styles';
+
+export const useStyles = makeStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.canvas },
+}));

@@ -1,0 +1,32 @@
+import React, { type PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../AppText';
+import { useStyles } from './styles';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** A control with its label above, and its hint or error below. */
+export const Field: React.FC<PropsWithChildren<FieldProps>> = ({
+  label,
+  hint,
+  error,
+  children,
+}) => (
+  <View style={useStyles().field}>
+    <AppText variant="label">{label}</AppText>
+    {children}
+    {error || hint ? (
+      <AppText
+        role={error ? 'alert' : undefined}
+        aria-live="polite"
+        variant="caption"
+        tone={error ? 'red' : 'muted'}>
+        {error ?? hint}
+      </AppText>
+    ) : null}
+  </View>
+);

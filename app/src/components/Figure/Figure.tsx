@@ -1,0 +1,37 @@
+import React, { type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../AppText';
+import { Wrap } from '../Wrap';
+import { useStyles } from './styles';
+
+interface FigureProps {
+  label: string;
+  figure: string;
+  unit?: string;
+  aside?: ReactNode;
+}
+
+/** A header's one large number. */
+export const Figure: React.FC<FigureProps> = ({
+  label,
+  figure,
+  unit,
+  aside,
+}) => (
+  <View>
+    <AppText variant="emphasis" tone="soft" numberOfLines={2}>
+      {label}
+    </AppText>
+    <Wrap spread>
+      <Wrap style={useStyles().amount}>
+        <AppText variant="figure">{figure}</AppText>
+        {unit ? (
+          <AppText variant="value" tone="soft">
+            {unit}
+          </AppText>
+        ) : null}
+      </Wrap>
+      {aside}
+    </Wrap>
+  </View>
+);

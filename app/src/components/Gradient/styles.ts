@@ -1,0 +1,5 @@
+import { makeStyles } from '../../styles';
+
+export const useStyles = makeStyles(() => ({
+  behind: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+}));

@@ -1,0 +1,28 @@
+import { FontAwesomeFreeSolid } from '@react-native-vector-icons/fontawesome-free-solid/static';
+import React from 'react';
+import { colorOf, useTheme, type Tone } from '../../styles';
+import { useStyles } from './styles';
+
+export type IconName = React.ComponentProps<
+  typeof FontAwesomeFreeSolid
+>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}
+
+export const Icon: React.FC<IconProps> = ({
+  name,
+  size = 16,
+  tone = 'ink',
+}) => (
+  <FontAwesomeFreeSolid
+    aria-hidden
+    name={name}
+    size={size}
+    color={colorOf(useTheme(), tone)}
+    style={useStyles().icon}
+  />
+);

@@ -1,0 +1,5 @@
+import { makeStyles } from '../../styles';
+
+export const useStyles = makeStyles(() => ({
+  icon: { textAlign: 'center' },
+}));

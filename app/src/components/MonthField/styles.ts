@@ -1,0 +1,5 @@
+import { makeStyles, radius } from '../../styles';
+
+export const useStyles = makeStyles(() => ({
+  target: { borderRadius: radius.sm },
+}));

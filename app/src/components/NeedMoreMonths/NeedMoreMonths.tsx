@@ -1,0 +1,35 @@
+import React from 'react';
+import { statisticsOf } from '../../forecast';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { canEdit } from '../../series/rights';
+import type { SeriesProps } from '../../types/navigation';
+import { countOf } from '../../utils/formatNumber';
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+
+interface NeedMoreMonthsProps extends SeriesProps {
+  needed: number;
+}
+
+export const NeedMoreMonths: React.FC<NeedMoreMonthsProps> = ({
+  doc,
+  needed,
+}) => {
+  const navigation = useAppNavigation();
+  const { actualCount } = statisticsOf(doc.observations.values);
+  return (
+    <EmptyState
+      icon="calendar-plus"
+      title={`Need at least ${needed} months`}
+      hint={`This series has ${countOf(actualCount, 'month')} with a value so far.`}>
+      {canEdit(doc) && (
+        <Button
+          label="Enter values"
+          onPress={() =>
+            navigation.navigate('DataEntry', { seriesId: doc.series.id })
+          }
+        />
+      )}
+    </EmptyState>
+  );
+};

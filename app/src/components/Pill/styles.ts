@@ -1,0 +1,16 @@
+import { makeStyles, radius, space } from '../../styles';
+
+export const useStyles = makeStyles(({ colors }) => ({
+  target: { maxWidth: '100%' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: 40,
+    paddingHorizontal: 14,
+    borderRadius: radius.sheet,
+  },
+  header: { backgroundColor: colors.veil },
+  card: { minHeight: 36, backgroundColor: colors.fill },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,7 @@
+import { GUTTER, makeStyles, space } from '../../styles';
+
+export const useStyles = makeStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.canvas },
+  body: { flex: 1 },
+  footer: { gap: space.sm, paddingHorizontal: GUTTER, paddingVertical: 10 },
+}));

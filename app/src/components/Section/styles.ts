@@ -1,0 +1,5 @@
+import { makeStyles, space } from '../../styles';
+
+export const useStyles = makeStyles(() => ({
+  section: { gap: space.md, marginTop: space.sm },
+}));

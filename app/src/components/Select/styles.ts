@@ -1,0 +1,7 @@
+import { fonts, makeStyles, TOUCH } from '../../styles';
+
+export const useStyles = makeStyles(({ colors }) => ({
+  target: { minHeight: TOUCH, maxWidth: '100%', justifyContent: 'center' },
+  unseen: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  wheelItem: { fontFamily: fonts.medium, color: colors.ink },
+}));

@@ -1,0 +1,21 @@
+import React, { type PropsWithChildren, type ReactNode } from 'react';
+import { accentOfSeries } from '../../styles';
+import type { SeriesProps } from '../../types/navigation';
+import { InnerHeader } from '../InnerHeader';
+
+interface SeriesHeaderProps extends PropsWithChildren<SeriesProps> {
+  title: string;
+  aside?: ReactNode;
+}
+
+/** The header of a screen about one series: in its colour, with its name. */
+export const SeriesHeader: React.FC<SeriesHeaderProps> = ({
+  doc,
+  ...headerProps
+}) => (
+  <InnerHeader
+    subtitle={doc.series.name}
+    accent={accentOfSeries(doc.series.id)}
+    {...headerProps}
+  />
+);

@@ -1,0 +1,14 @@
+import { makeStyles, space } from '../../styles';
+
+export const useStyles = makeStyles(() => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  lines: { flex: 1, gap: space.xs },
+  nameRoom: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
+  underFigure: { marginLeft: 'auto' },
+}));

@@ -1,0 +1,37 @@
+import React, {
+  useCallback,
+  useRef,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+import { SnackbarContext, type ShowSnackbar } from '../../hooks/useSnackbar';
+import { Snackbar } from './Snackbar';
+
+interface Snack {
+  id: number;
+  message: string;
+  onUndo?: () => void;
+}
+
+export const SnackbarHost: React.FC<PropsWithChildren> = ({ children }) => {
+  const lastId = useRef(0);
+  const [snack, setSnack] = useState<Snack | null>(null);
+  const show = useCallback<ShowSnackbar>(
+    (message, onUndo) => setSnack({ id: ++lastId.current, message, onUndo }),
+    [],
+  );
+  const hide = useCallback(() => setSnack(null), []);
+  return (
+    <SnackbarContext value={show}>
+      {children}
+      {snack && (
+        <Snackbar
+          key={snack.id}
+          message={snack.message}
+          onUndo={snack.onUndo}
+          onHide={hide}
+        />
+      )}
+    </SnackbarContext>
+  );
+};

@@ -1,0 +1,120 @@
+import Slider from '@react-native-community/slider';
+import React from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useScrub } from '../../hooks/useScrub';
+import { useWidth } from '../../hooks/useWidth';
+import { useTheme } from '../../styles';
+import { clamp } from '../../utils/clamp';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Wrap } from '../Wrap';
+import { useStyles } from './styles';
+
+interface StepSliderProps {
+  label: string;
+  hint: string;
+  value: number;
+  valueText: string;
+  min: number;
+  max: number;
+  step: number;
+  disabled: boolean;
+  /** While the thumb is held. */
+  onSlide: (value: number) => void;
+  onChange: (value: number) => void;
+}
+
+/** The thumb's centre stops this far short of each end. */
+const THUMB_INSET = 12;
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/**
+ * Touch goes through the gesture handler, not the slider: the whole strip is
+ * then the target, and scrolling across it changes nothing.
+ */
+export const StepSlider: React.FC<StepSliderProps> = ({
+  label,
+  hint,
+  value,
+  valueText,
+  min,
+  max,
+  step,
+  disabled,
+  onSlide,
+  onChange,
+}) => {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const [width, onLayout] = useWidth();
+
+  const snap = (near: number) =>
+    clamp(Math.round(near / step) / (1 / step), min, max);
+  const valueAt = (x: number) =>
+    snap(min + ((x - THUMB_INSET) / (width - 2 * THUMB_INSET)) * (max - min));
+  const nudge = (steps: number) => onChange(snap(value + steps * step));
+  const gesture = useScrub(
+    x => onSlide(valueAt(x)),
+    x => onChange(valueAt(x)),
+    !disabled,
+  );
+  const ink = disabled ? colors.edge : colors.ink;
+
+  return (
+    <View>
+      <Wrap spread>
+        <AppText variant="rowTitle">{label}</AppText>
+        <AppText variant="value" tone={disabled ? 'muted' : 'ink'}>
+          {valueText}
+        </AppText>
+      </Wrap>
+      <AppText variant="caption" tone="muted">
+        {hint}
+      </AppText>
+      <View style={styles.controls}>
+        <IconButton
+          icon="minus"
+          label={`Decrease ${label}`}
+          disabled={disabled || value <= min}
+          onPress={() => nudge(-1)}
+        />
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View
+            accessible
+            role="slider"
+            aria-label={label}
+            aria-disabled={disabled}
+            aria-valuemin={Math.round(min / step)}
+            aria-valuemax={Math.round(max / step)}
+            aria-valuenow={Math.round(value / step)}
+            aria-valuetext={valueText}
+            accessibilityActions={disabled ? [] : ACTIONS}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nudge(nativeEvent.actionName === 'increment' ? 1 : -1)
+            }
+            onLayout={onLayout}
+            style={styles.strip}>
+            <View aria-hidden style={styles.untouched}>
+              <Slider
+                value={value}
+                minimumValue={min}
+                maximumValue={max}
+                step={step}
+                minimumTrackTintColor={ink}
+                maximumTrackTintColor={colors.divider}
+                thumbTintColor={ink}
+              />
+            </View>
+          </View>
+        </GestureDetector>
+        <IconButton
+          icon="plus"
+          label={`Increase ${label}`}
+          disabled={disabled || value >= max}
+          onPress={() => nudge(1)}
+        />
+      </View>
+    </View>
+  );
+};

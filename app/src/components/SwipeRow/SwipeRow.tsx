@@ -1,0 +1,111 @@
+import React, { useRef, useState, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { SPRING } from '../../styles';
+import { clamp } from '../../utils/clamp';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { ACTION_WIDTH, useStyles } from './styles';
+
+interface SwipeRowProps extends PropsWithChildren {
+  /** What a screen reader says for the row. */
+  label: string;
+  onPress: () => void;
+  onLongPress?: () => void;
+  /** The destructive action that a swipe to the left reveals. */
+  actionLabel: string;
+  onAction: () => void;
+}
+
+const LATCH = 40;
+
+export const SwipeRow: React.FC<SwipeRowProps> = ({
+  label,
+  onPress,
+  onLongPress,
+  actionLabel,
+  onAction,
+  children,
+}) => {
+  const styles = useStyles();
+  const offset = useSharedValue(0);
+  const [position, setPosition] = useState<'closed' | 'moving' | 'open'>(
+    'closed',
+  );
+  const swipe = useRef({ from: 0, duringPress: false }).current;
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: offset.get() }],
+  }));
+
+  const settle = (open: boolean) => {
+    offset.set(
+      withSpring(open ? -ACTION_WIDTH : 0, {
+        ...SPRING,
+        overshootClamping: true,
+      }),
+    );
+    setPosition(open ? 'open' : 'closed');
+  };
+
+  const gesture = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-10, 10],
+    failOffsetY: [-10, 10],
+    onActivate: () => {
+      swipe.from = offset.get();
+      swipe.duringPress = true;
+      setPosition('moving');
+    },
+    onUpdate: ({ translationX }) =>
+      offset.set(clamp(swipe.from + translationX, -ACTION_WIDTH, 0)),
+    onDeactivate: ({ translationX }) =>
+      settle(swipe.from + translationX < -LATCH),
+  });
+
+  /** A touch that became a swipe is no tap, and a tap closes an open row. */
+  const unlessSwiped = (handler: () => void) => () => {
+    if (!swipe.duringPress) {
+      (position === 'open' ? () => settle(false) : handler)();
+    }
+  };
+
+  return (
+    <View style={styles.frame}>
+      {position !== 'closed' && (
+        <Touchable
+          label={actionLabel}
+          onPress={() => {
+            settle(false);
+            onAction();
+          }}
+          style={styles.action}>
+          <Icon name="trash" tone="white" />
+          <AppText variant="chip" tone="white">
+            {actionLabel}
+          </AppText>
+        </Touchable>
+      )}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={[styles.front, slide]}>
+          <Touchable
+            label={label}
+            onPressIn={() => {
+              swipe.duringPress = position === 'moving';
+            }}
+            onPress={unlessSwiped(onPress)}
+            onLongPress={onLongPress && unlessSwiped(onLongPress)}
+            accessibilityActions={[{ name: 'remove', label: actionLabel }]}
+            onAccessibilityAction={onAction}>
+            {children}
+          </Touchable>
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+};

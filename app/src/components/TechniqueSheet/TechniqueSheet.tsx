@@ -1,0 +1,39 @@
+import type { Technique } from '@monthcast/domain';
+import React, { useState } from 'react';
+import { TECHNIQUE_HINTS, TECHNIQUE_OPTIONS } from '../../config/labels';
+import { useLayer } from '../../hooks/useLayer';
+import { Button } from '../Button';
+import { Field } from '../Field';
+import { Select } from '../Select';
+import { Sheet } from '../Sheet';
+
+interface TechniqueSheetProps {
+  title: string;
+  initial: Technique;
+  onSave: (technique: Technique) => void;
+}
+
+export const TechniqueSheet: React.FC<TechniqueSheetProps> = ({
+  title,
+  initial,
+  onSave,
+}) => {
+  const { close } = useLayer();
+  const [technique, setTechnique] = useState(initial);
+  const save = () => {
+    onSave(technique);
+    close();
+  };
+  return (
+    <Sheet title={title} footer={<Button label="Save" onPress={save} />}>
+      <Field label="Technique" hint={TECHNIQUE_HINTS[technique]}>
+        <Select
+          label="Technique"
+          options={TECHNIQUE_OPTIONS}
+          value={technique}
+          onChange={setTechnique}
+        />
+      </Field>
+    </Sheet>
+  );
+};

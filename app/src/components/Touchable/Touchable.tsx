@@ -1,0 +1,36 @@
+import React from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useStyles } from './styles';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  /** What a screen reader says. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a role, a label, a full target, press feedback. */
+export const Touchable: React.FC<TouchableProps> = ({
+  label,
+  style,
+  ...pressableProps
+}) => {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+};

@@ -1,0 +1,5 @@
+import { Platform } from 'react-native';
+
+/** Digits, a decimal mark and a minus. iOS's number pads have no minus. */
+export const SIGNED_KEYPAD =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';

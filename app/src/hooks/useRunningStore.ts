@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+import type { Services } from '../services/types';
+import { createStore, type AppStore } from '../store/createStore';
+import { connectivityChanged } from '../store/slices/syncSlice';
+import { openStorage } from '../store/thunks/storage';
+import { appBecameActive } from '../store/thunks/sync';
+import { useAppStateChange } from './useAppStateChange';
+
+/** Makes the app's store, opens its storage and ties it to the device. */
+export const useRunningStore = (services: Services): AppStore => {
+  const [store] = useState(() => createStore(services));
+
+  useEffect(() => {
+    const stopWork = store.startBackgroundWork();
+    const stopWatching = services.connectivity.subscribe(online =>
+      store.dispatch(connectivityChanged(online)),
+    );
+    store.dispatch(openStorage());
+    return () => {
+      stopWork();
+      stopWatching();
+    };
+  }, [services, store]);
+
+  useAppStateChange(
+    inForeground => inForeground && store.dispatch(appBecameActive()),
+  );
+
+  return store;
+};

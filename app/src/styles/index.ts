@@ -1,0 +1,5 @@
+export * from './fieldBox';
+export * from './makeStyles';
+export * from './measures';
+export * from './theme';
+export * from './typography';

@@ -1,0 +1,49 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { SeriesDoc } from './seriesDoc';
+
+/** What every screen about one series is given. */
+export interface SeriesProps {
+  doc: SeriesDoc;
+}
+
+interface SeriesParams {
+  seriesId: string;
+}
+
+export type SeriesRoute =
+  | 'SeriesDetail'
+  | 'DataEntry'
+  | 'Events'
+  | 'Forecast'
+  | 'Tuning'
+  | 'TrackRecord'
+  | 'WhyForecast'
+  | 'ShareSeries';
+
+export type SeriesStackParams = Record<SeriesRoute, SeriesParams> & {
+  SeriesList: undefined;
+  CloseMonth: undefined;
+  ImportPreview: undefined;
+};
+
+export type SyncStackParams = {
+  Sync: undefined;
+  JoinSeries: undefined;
+};
+
+export type TabParams = {
+  SeriesTab: NavigatorScreenParams<SeriesStackParams> | undefined;
+  SyncTab: NavigatorScreenParams<SyncStackParams> | undefined;
+  AccountTab: undefined;
+};
+
+export type RootStackParams = {
+  Tabs: undefined;
+  SignIn: undefined;
+};
+
+/** A route that a screen's own stack lacks is passed up to the navigators above. */
+export type AppParams = SeriesStackParams &
+  SyncStackParams &
+  TabParams &
+  RootStackParams;
