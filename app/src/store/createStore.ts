@@ -8,6 +8,7 @@ import {
   forecastInBackground,
 } from './listeners/forecasting';
 import { retryFailedSaves, saveEveryChange } from './listeners/saving';
+import { syncAtStart } from './listeners/syncing';
 import { rootReducer } from './rootReducer';
 import { createSaver } from './saver';
 import { createServerLine } from './serverLine';
@@ -53,6 +54,7 @@ export const createStore = (services: Services) => {
   const startBackgroundWork = (): (() => void) => {
     const stops = [
       retryFailedSaves,
+      syncAtStart,
       forecastCurrentSeries,
       forecastInBackground,
       dropForecastsOfRemovedSeries,

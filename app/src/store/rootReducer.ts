@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { forecastsSlice } from './slices/forecastsSlice';
+import { importSlice } from './slices/importSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { seriesSlice } from './slices/seriesSlice';
 import { storageSlice } from './slices/storageSlice';
@@ -8,6 +9,7 @@ import { syncSlice } from './slices/syncSlice';
 export const rootReducer = combineSlices(
   seriesSlice,
   forecastsSlice,
+  importSlice,
   preferencesSlice,
   storageSlice,
   syncSlice,

@@ -1,11 +1,12 @@
 import { reviewSteps } from '../../forecast';
 import type { Steps } from '../../forecast/types';
 import { requestOf } from '../../series/forecastInput';
-import type { CachedForecast } from '../../services/storage/forecastFormat';
+import type { CachedForecast } from '../../types/cachedForecast';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { runInSlices } from '../../utils/runInSlices';
 import { KEYS } from '../saver';
-import { selectCurrentDoc, selectDocs } from '../selectors/series';
+import { selectCurrentDoc } from '../selectors/series';
+import { selectDocsByName } from '../selectors/seriesList';
 import { seriesRemoved } from '../slices/seriesSlice';
 import { storageOpened } from '../slices/storageSlice';
 import { reportError } from '../thunks/errors';
@@ -71,7 +72,7 @@ export const forecastInBackground = (startListening: StartListening) => {
       await api.delay(QUIET_MS);
       storedForecasts ??= api.dispatch(loadStoredForecasts());
       await storedForecasts;
-      const docs = selectDocs(api.getState());
+      const docs = selectDocsByName(api.getState());
       const results: CachedForecast[] = [];
       try {
         await runInSlices(reviewAll(docs, results, api.dispatch), api);

@@ -1,5 +1,5 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import type { CachedForecast } from '../../services/storage/forecastFormat';
+import type { CachedForecast } from '../../types/cachedForecast';
 import { emptyTable, tableTools } from '../table';
 import { seriesRemoved } from './seriesSlice';
 

@@ -11,6 +11,7 @@ interface Opened {
 interface StorageState extends Opened {
   status: 'loading' | 'ready' | 'failed';
   saveFailed: boolean;
+  unreadableSeen: boolean;
 }
 
 const initialState: StorageState = {
@@ -18,6 +19,7 @@ const initialState: StorageState = {
   saveFailed: false,
   freshInstall: false,
   unreadable: [],
+  unreadableSeen: false,
 };
 
 export const storageSlice = createSlice({
@@ -35,7 +37,7 @@ export const storageSlice = createSlice({
       state.saveFailed = payload.failed;
     },
     unreadableDismissed: state => {
-      state.unreadable = [];
+      state.unreadableSeen = true;
     },
   },
 });

@@ -1,10 +1,8 @@
 import { forecastSteps } from '../../forecast';
 import type { Steps } from '../../forecast/types';
 import { inputKeyOf, requestOf } from '../../series/forecastInput';
-import {
-  forecastFormat,
-  type CachedForecast,
-} from '../../services/storage/forecastFormat';
+import { forecastFormat } from '../../services/storage/forecastFormat';
+import type { CachedForecast } from '../../types/cachedForecast';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { runInSlices } from '../../utils/runInSlices';
 import { KEYS } from '../saver';

@@ -25,7 +25,8 @@ export const stampTime =
 export const checkRoomFor =
   (newSeriesCount: number): AppThunk =>
   (_dispatch, getState) => {
-    if (selectSeriesCount(getState()) + newSeriesCount > LIMITS.series) {
+    const total = selectSeriesCount(getState()) + newSeriesCount;
+    if (newSeriesCount > 0 && total > LIMITS.series) {
       throw new Refusal(
         `Monthcast holds at most ${formatCount(LIMITS.series)} series.`,
       );

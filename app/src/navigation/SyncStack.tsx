@@ -1,0 +1,14 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import React from 'react';
+import { JoinSeriesScreen } from '../screens/JoinSeriesScreen';
+import { SyncScreen } from '../screens/SyncScreen';
+import type { SyncStackParams } from '../types/navigation';
+
+const Stack = createNativeStackNavigator<SyncStackParams>();
+
+export const SyncStack: React.FC = () => (
+  <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Screen name="Sync" component={SyncScreen} />
+    <Stack.Screen name="JoinSeries" component={JoinSeriesScreen} />
+  </Stack.Navigator>
+);

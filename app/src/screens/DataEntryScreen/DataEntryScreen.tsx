@@ -1,0 +1,147 @@
+import { addMonths } from '@monthcast/domain';
+import React, { useMemo, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ListCard } from '../../components/ListCard';
+import { Pill } from '../../components/Pill';
+import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
+import { Screen } from '../../components/Screen';
+import { ScrollArea } from '../../components/ScrollArea';
+import { Section } from '../../components/Section';
+import { SeriesHeader } from '../../components/SeriesHeader';
+import { useOverlay } from '../../hooks/useOverlay';
+import { valueAt } from '../../series/column';
+import { liveEventsOf } from '../../series/edits';
+import { canEdit } from '../../series/rights';
+import type { SeriesProps } from '../../types/navigation';
+import { MonthRow } from './MonthRow';
+import { OtherMonthSheet } from './OtherMonthSheet';
+import { useGridEdits } from './useGridEdits';
+import { useMonthGrid } from './useMonthGrid';
+
+export const DataEntryScreen: React.FC<SeriesProps> = ({ doc }) => {
+  const open = useOverlay();
+  const scrollRef = useRef<ScrollView>(null);
+  const opened = useRef(false);
+  const grid = useMonthGrid(doc);
+  const edits = useGridEdits(doc.series.id);
+  const editable = canEdit(doc);
+  const eventKinds = useMemo(
+    () => new Map(liveEventsOf(doc).map(({ month, kind }) => [month, kind])),
+    [doc],
+  );
+
+  const startAtNewestMonth = () => {
+    if (!opened.current) {
+      opened.current = true;
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+  };
+  const pickMonth = () =>
+    open(
+      <OtherMonthSheet
+        initial={addMonths(grid.first, -1)}
+        onPick={grid.goTo}
+      />,
+    );
+
+  return (
+    <Screen
+      footer={
+        editable && (
+          <Button
+            label="Add next month"
+            icon="plus"
+            onPress={() => grid.goAfter(grid.last)}
+          />
+        )
+      }>
+      <SeriesHeader
+        doc={doc}
+        title="Data Entry"
+        aside={
+          editable && (
+            <Pill
+              label="Other month"
+              icon="calendar-plus"
+              onPress={pickMonth}
+            />
+          )
+        }
+      />
+      <ScrollArea
+        scrollRef={scrollRef}
+        onContentSizeChange={startAtNewestMonth}>
+        {grid.showEarlier ? (
+          <Button
+            variant="quiet"
+            icon="chevron-up"
+            label="Show earlier years"
+            onPress={grid.showEarlier}
+          />
+        ) : (
+          editable && (
+            <Button
+              variant="quiet"
+              icon="plus"
+              label="Add earlier month"
+              onPress={() => grid.goTo(addMonths(grid.first, -1))}
+            />
+          )
+        )}
+        {grid.years.map(({ year, months }) => (
+          <Section
+            key={year}
+            title={String(year)}
+            aside={
+              <AppText variant="caption" tone="muted">
+                {doc.series.unit}
+              </AppText>
+            }>
+            <ListCard>
+              {months.map(month => (
+                <MonthRow
+                  key={month}
+                  seriesId={doc.series.id}
+                  month={month}
+                  value={valueAt(doc.observations, month)}
+                  eventKind={eventKinds.get(month)}
+                  editable={editable}
+                  focusRequest={
+                    grid.focusRequest?.month === month
+                      ? grid.focusRequest
+                      : null
+                  }
+                  onSave={edits.save}
+                  onPaste={edits.paste}
+                  onNext={grid.goAfter}
+                />
+              ))}
+            </ListCard>
+          </Section>
+        ))}
+        {grid.showLater && (
+          <Button
+            variant="quiet"
+            icon="chevron-down"
+            label="Show later years"
+            onPress={grid.showLater}
+          />
+        )}
+        <AppText variant="caption" tone="muted" align="center">
+          Enter 0 for a month with no activity. An empty month counts as
+          missing.
+        </AppText>
+        {editable && grid.removeEmptyMonths && (
+          <Button
+            variant="quiet"
+            label="Remove empty months"
+            onPress={grid.removeEmptyMonths}
+          />
+        )}
+        <ReadOnlyNotice doc={doc} />
+      </ScrollArea>
+    </Screen>
+  );
+};

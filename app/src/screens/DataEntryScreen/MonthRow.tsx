@@ -1,0 +1,84 @@
+import type { EventKind, Month } from '@monthcast/domain';
+import React, { memo, useLayoutEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+import { AmountCell } from '../../components/AmountCell';
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { EntryRow } from '../../components/EntryRow';
+import { Wrap } from '../../components/Wrap';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { selectCorrectedValue } from '../../store/selectors/forecasts';
+import { formatMonth, formatMonthName } from '../../utils/formatDate';
+import { formatValue } from '../../utils/formatNumber';
+import type { FocusRequest } from './useMonthGrid';
+
+interface MonthRowProps {
+  seriesId: string;
+  month: Month;
+  value: number | null;
+  eventKind: EventKind | undefined;
+  editable: boolean;
+  focusRequest: FocusRequest | null;
+  onSave: (month: Month, value: number | null, before: number | null) => void;
+  onPaste: (month: Month, text: string) => void;
+  onNext: (month: Month) => void;
+}
+
+export const MonthRow: React.FC<MonthRowProps> = memo(
+  ({
+    seriesId,
+    month,
+    value,
+    eventKind,
+    editable,
+    focusRequest,
+    onSave,
+    onPaste,
+    onNext,
+  }) => {
+    const input = useRef<TextInput>(null);
+    const [error, setError] = useState<string | null>(null);
+    const corrected = useAppSelector(state =>
+      selectCorrectedValue(state, seriesId, month),
+    );
+
+    useLayoutEffect(() => {
+      if (focusRequest) {
+        input.current?.focus();
+      }
+    }, [focusRequest]);
+
+    return (
+      <EntryRow
+        error={error}
+        title={
+          <Wrap>
+            <AppText variant="rowTitle">{formatMonthName(month)}</AppText>
+            {corrected !== undefined && <Chip label="Outlier" accent="red" />}
+            {eventKind === 'special' && <Chip label="Event" accent="cyan" />}
+            {eventKind && eventKind !== 'special' && (
+              <Chip label="Promo" accent="amber" />
+            )}
+          </Wrap>
+        }
+        cell={
+          <AmountCell
+            ref={input}
+            label={formatMonth(month)}
+            value={value}
+            editable={editable}
+            onSave={typed => onSave(month, typed, value)}
+            onError={setError}
+            onNext={() => onNext(month)}
+            onPasteMany={text => onPaste(month, text)}
+          />
+        }>
+        {corrected !== undefined && (
+          <AppText variant="caption" tone="muted" align="right">
+            Corrected to the fitted value, {formatValue(corrected)}
+          </AppText>
+        )}
+      </EntryRow>
+    );
+  },
+);

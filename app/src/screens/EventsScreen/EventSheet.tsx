@@ -1,0 +1,135 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { EventKind, Month } from '@monthcast/domain';
+import React from 'react';
+import { useForm } from 'react-hook-form';
+import { v4 as uuid } from 'uuid';
+import { Button } from '../../components/Button';
+import { MonthField } from '../../components/MonthField';
+import { Notice } from '../../components/Notice';
+import { Segments } from '../../components/Segments';
+import { Sheet } from '../../components/Sheet';
+import { TextField } from '../../components/TextField';
+import { SIGNED_KEYPAD } from '../../config/keypads';
+import { useLayer } from '../../hooks/useLayer';
+import { useSheetSubmit } from '../../hooks/useSheetSubmit';
+import type { EventFields } from '../../series/edits';
+import { kindToday } from '../../series/eventTiming';
+import { formatMonth } from '../../utils/formatDate';
+import { formatChange } from '../../utils/formatNumber';
+import { toTyped } from '../../utils/parseTyped';
+import { eventFormSchema, monthSuiting } from './eventForm';
+
+interface EventSheetProps {
+  /** Without one, the sheet adds an event of `newKind`. */
+  event?: EventFields;
+  newKind: EventKind;
+  firstFutureMonth: Month;
+  liftPct: number | null;
+  onSave: (event: EventFields) => void;
+  onDelete: (event: EventFields) => void;
+}
+
+const KINDS = [
+  { value: 'pastPromo', label: 'Past promo' },
+  { value: 'futurePromo', label: 'Future promo' },
+  { value: 'special', label: 'Special event' },
+] as const;
+
+const upliftHint = (kind: EventKind, liftPct: number | null): string => {
+  if (kind === 'special') {
+    return 'Use a minus for a drop. Left empty, the forecast stays as it is.';
+  }
+  return liftPct === null
+    ? 'There is no past lift to go by, so left empty it changes nothing.'
+    : `Left empty, it takes the average past lift, ${formatChange(liftPct)}.`;
+};
+
+export const EventSheet: React.FC<EventSheetProps> = ({
+  event,
+  newKind,
+  firstFutureMonth,
+  liftPct,
+  onSave,
+  onDelete,
+}) => {
+  const { close } = useLayer();
+  const storedUplift = toTyped(event?.upliftPct ?? null);
+  const form = useForm({
+    resolver: zodResolver(eventFormSchema),
+    defaultValues: {
+      kind: event?.kind ?? newKind,
+      month:
+        event?.month ??
+        monthSuiting(newKind, firstFutureMonth, firstFutureMonth),
+      label: event?.label ?? '',
+      upliftPct: storedUplift,
+    },
+  });
+  const { submit, error } = useSheetSubmit(form, fields =>
+    onSave({ ...fields, id: event?.id ?? uuid(), deleted: false }),
+  );
+  const [kind, month] = form.watch(['kind', 'month']);
+
+  // A promotion's kind and month decide each other, so each follows the other.
+  const choose = (chosenKind: EventKind, chosenMonth: Month) => {
+    form.setValue('kind', chosenKind, { shouldDirty: true });
+    form.setValue('month', chosenMonth, { shouldDirty: true });
+    if (chosenMonth < firstFutureMonth) {
+      form.setValue('upliftPct', storedUplift, { shouldDirty: true });
+    }
+  };
+
+  return (
+    <Sheet
+      title={event ? 'Edit event' : 'Add event'}
+      dirty={form.formState.isDirty}
+      footer={<Button label="Save" onPress={submit} />}>
+      <Segments
+        label="Kind"
+        options={KINDS}
+        value={kind}
+        onChange={next =>
+          choose(next, monthSuiting(next, month, firstFutureMonth))
+        }
+      />
+      <MonthField
+        label="Month"
+        hint={`The future starts with ${formatMonth(firstFutureMonth)}, the first forecast month.`}
+        value={month}
+        onChange={next =>
+          choose(kindToday({ kind, month: next }, firstFutureMonth), next)
+        }
+      />
+      <TextField
+        control={form.control}
+        name="label"
+        label="Label"
+        placeholder="Optional"
+        returnKeyType="done"
+      />
+      {month >= firstFutureMonth && (
+        <TextField
+          control={form.control}
+          name="upliftPct"
+          label="Uplift %"
+          hint={upliftHint(kind, liftPct)}
+          keyboardType={SIGNED_KEYPAD}
+          returnKeyType="done"
+          onSubmitEditing={submit}
+        />
+      )}
+      <Notice kind="error" message={error} />
+      {event && (
+        <Button
+          variant="secondary"
+          icon="trash"
+          label="Delete event"
+          onPress={() => {
+            close();
+            onDelete(event);
+          }}
+        />
+      )}
+    </Sheet>
+  );
+};

@@ -1,0 +1,128 @@
+import React, { useState } from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Fab } from '../../components/Fab';
+import { Figure } from '../../components/Figure';
+import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
+import { Screen } from '../../components/Screen';
+import { ScrollArea } from '../../components/ScrollArea';
+import { SeriesHeader } from '../../components/SeriesHeader';
+import { TextTabs } from '../../components/TextTabs';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useEdit } from '../../hooks/useEdit';
+import { useForecast } from '../../hooks/useForecast';
+import { useOverlay } from '../../hooks/useOverlay';
+import { liveEventsOf, putEvent, type EventFields } from '../../series/edits';
+import { firstFutureMonthOf, kindToday } from '../../series/eventTiming';
+import { canEdit } from '../../series/rights';
+import { editSeries } from '../../store/thunks/series';
+import type { SeriesProps } from '../../types/navigation';
+import { formatChange } from '../../utils/formatNumber';
+import { effectOf } from './effect';
+import { EventRow } from './EventRow';
+import { EventSheet } from './EventSheet';
+import { useStyles } from './styles';
+
+type Time = 'past' | 'future';
+
+const HINTS: Record<Time, string> = {
+  past: 'Tag a promotion or a special event, and its month won’t bend the forecast.',
+  future:
+    'Enter a planned promotion, and its uplift is added to that month’s forecast.',
+};
+
+export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const open = useOverlay();
+  const edit = useEdit(doc.series.id);
+  const { ready } = useForecast(doc);
+  const firstFutureMonth = firstFutureMonthOf(doc);
+  const timeOf = ({ month }: EventFields): Time =>
+    month < firstFutureMonth ? 'past' : 'future';
+
+  const byMonth = liveEventsOf(doc)
+    .map(event => ({ ...event, kind: kindToday(event, firstFutureMonth) }))
+    .sort((one, other) => one.month.localeCompare(other.month));
+  const events = {
+    past: byMonth.filter(event => timeOf(event) === 'past').reverse(),
+    future: byMonth.filter(event => timeOf(event) === 'future'),
+  };
+  const [time, setTime] = useState<Time>(
+    events.past.length === 0 && events.future.length > 0 ? 'future' : 'past',
+  );
+
+  const save = (event: EventFields) => {
+    dispatch(editSeries(doc.series.id, putEvent(event)));
+    setTime(timeOf(event));
+  };
+  const remove = (event: EventFields) =>
+    edit(putEvent({ ...event, deleted: true }), {
+      message: 'Event deleted',
+      undo: putEvent(event),
+    });
+  const openSheet = (event?: EventFields) =>
+    open(
+      <EventSheet
+        event={event}
+        newKind={time === 'past' ? 'pastPromo' : 'futurePromo'}
+        firstFutureMonth={firstFutureMonth}
+        liftPct={ready?.liftPct ?? null}
+        onSave={save}
+        onDelete={remove}
+      />,
+    );
+
+  return (
+    <Screen>
+      <SeriesHeader doc={doc} title="Events">
+        {typeof ready?.liftPct === 'number' && (
+          <Figure
+            label="Average lift of past promotions"
+            figure={formatChange(ready.liftPct)}
+          />
+        )}
+      </SeriesHeader>
+      <ScrollArea contentContainerStyle={styles.content}>
+        <ReadOnlyNotice doc={doc} />
+        <Card style={styles.card}>
+          <View style={styles.tabs}>
+            <TextTabs
+              label="Events"
+              options={[
+                { value: 'past', label: `Past · ${events.past.length}` },
+                { value: 'future', label: `Future · ${events.future.length}` },
+              ]}
+              value={time}
+              onChange={setTime}
+            />
+          </View>
+          {events[time].map((event, at, { length }) => (
+            <EventRow
+              key={event.id}
+              event={event}
+              effect={effectOf(event, time === 'past', doc, ready)}
+              first={at === 0}
+              last={at === length - 1}
+              editable={canEdit(doc)}
+              onEdit={() => openSheet(event)}
+              onDelete={() => remove(event)}
+            />
+          ))}
+          {events[time].length === 0 && (
+            <View style={styles.empty}>
+              <AppText variant="label" align="center">
+                No {time} events
+              </AppText>
+              <AppText tone="muted" align="center">
+                {HINTS[time]}
+              </AppText>
+            </View>
+          )}
+        </Card>
+      </ScrollArea>
+      {canEdit(doc) && <Fab label="Add event" onPress={openSheet} />}
+    </Screen>
+  );
+};

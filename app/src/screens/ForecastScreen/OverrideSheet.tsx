@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import React from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Button } from '../../components/Button';
+import { Sheet } from '../../components/Sheet';
+import { TextField } from '../../components/TextField';
+import type { PlanRow } from '../../forecast';
+import { useSheetSubmit } from '../../hooks/useSheetSubmit';
+import { formatMonth } from '../../utils/formatDate';
+import { formatValue, withUnit } from '../../utils/formatNumber';
+import { toTyped, typedValueSchema } from '../../utils/parseTyped';
+
+interface OverrideSheetProps {
+  row: PlanRow;
+  unit: string;
+  /** Null clears the override. */
+  onSave: (value: number | null) => void;
+}
+
+const formSchema = z.object({ value: typedValueSchema });
+
+export const OverrideSheet: React.FC<OverrideSheetProps> = ({
+  row,
+  unit,
+  onSave,
+}) => {
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { value: toTyped(row.override) },
+  });
+  const { submit } = useSheetSubmit(form, ({ value }) => onSave(value));
+  const clear = () => {
+    form.setValue('value', '');
+    return submit();
+  };
+  return (
+    <Sheet
+      title={formatMonth(row.month)}
+      dirty={form.formState.isDirty}
+      footer={<Button label="Save" onPress={submit} />}>
+      <TextField
+        control={form.control}
+        name="value"
+        label="Override"
+        hint={`Replaces the generated ${withUnit(formatValue(row.generated), unit)}, and stays when the forecast is recomputed.`}
+        keyboardType="decimal-pad"
+        returnKeyType="done"
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={submit}
+      />
+      {row.override !== null && (
+        <Button variant="secondary" label="Clear override" onPress={clear} />
+      )}
+    </Sheet>
+  );
+};

@@ -1,0 +1,103 @@
+import React from 'react';
+import { BlendOffer } from '../../components/BlendOffer';
+import { Button } from '../../components/Button';
+import { ChangeLine } from '../../components/ChangeLine';
+import { EmptyState } from '../../components/EmptyState';
+import { Figure } from '../../components/Figure';
+import { IconButton } from '../../components/IconButton';
+import { IconDisc } from '../../components/IconDisc';
+import { InnerHeader } from '../../components/InnerHeader';
+import { ListCard } from '../../components/ListCard';
+import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { ScrollArea } from '../../components/ScrollArea';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useForecast } from '../../hooks/useForecast';
+import { lastActualOf } from '../../series/column';
+import { changeOnLastYear } from '../../series/lastYear';
+import { accentOfSeries } from '../../styles';
+import type { SeriesProps, SeriesRoute } from '../../types/navigation';
+import { formatMonth } from '../../utils/formatDate';
+import { formatBrief } from '../../utils/formatNumber';
+import { Actions } from './Actions';
+import { ChartCard } from './ChartCard';
+import { StatsCard } from './StatsCard';
+import { useChartSpan } from './useChartSpan';
+import { useSeriesMenu } from './useSeriesMenu';
+
+export const SeriesDetailScreen: React.FC<SeriesProps> = ({ doc }) => {
+  const { id, name, unit } = doc.series;
+  const navigation = useAppNavigation();
+  const { ready, tooFewMonths, plan } = useForecast(doc);
+  const span = useChartSpan(doc, ready, plan);
+  const openMenu = useSeriesMenu(doc, span.months);
+  const last = lastActualOf(doc.observations);
+  const goTo = (route: SeriesRoute) =>
+    navigation.navigate(route, { seriesId: id });
+
+  return (
+    <Screen>
+      <InnerHeader
+        title={name}
+        accent={accentOfSeries(id)}
+        aside={
+          <IconButton
+            icon="ellipsis"
+            label="More actions"
+            on="header"
+            onPress={openMenu}
+          />
+        }>
+        {last && (
+          <Figure
+            label={`Last actual · ${formatMonth(last.month)}`}
+            figure={formatBrief(last.value)}
+            unit={unit}
+            aside={
+              <ChangeLine
+                change={changeOnLastYear(doc, [last.month], last.value)}
+              />
+            }
+          />
+        )}
+      </InnerHeader>
+      <ScrollArea>
+        <ReadOnlyNotice doc={doc} />
+        {last ? (
+          <>
+            <ChartCard span={span} />
+            <StatsCard doc={doc} forecast={ready} tooFewMonths={tooFewMonths} />
+          </>
+        ) : (
+          <EmptyState
+            icon="chart-line"
+            title="No values yet"
+            hint="Three months give a first forecast. With two years it finds your season.">
+            <Button label="Enter values" onPress={() => goTo('DataEntry')} />
+          </EmptyState>
+        )}
+        <Actions onPress={goTo} />
+        {ready && (
+          <>
+            <BlendOffer doc={doc} />
+            <ListCard>
+              <Row
+                leading={<IconDisc icon="bullseye" accent="green" />}
+                title="Track record"
+                caption="How close past forecasts came"
+                onPress={() => goTo('TrackRecord')}
+              />
+              <Row
+                leading={<IconDisc icon="lightbulb" accent="amber" />}
+                title="Why this forecast"
+                caption="Level, trend, season and corrections"
+                onPress={() => goTo('WhyForecast')}
+              />
+            </ListCard>
+          </>
+        )}
+      </ScrollArea>
+    </Screen>
+  );
+};

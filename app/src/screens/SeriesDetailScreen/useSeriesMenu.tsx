@@ -1,0 +1,61 @@
+import React from 'react';
+import type { ChartMonth } from '../../components/Chart';
+import { ExportSheet } from '../../components/ExportSheet';
+import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
+import { RemoveDialog, removalVerbOf } from '../../components/RemoveDialog';
+import { SeriesSheet } from '../../components/SeriesSheet';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useOverlay } from '../../hooks/useOverlay';
+import { changeSeries } from '../../series/edits';
+import { isOwner } from '../../series/rights';
+import { editSeries } from '../../store/thunks/series';
+import type { SeriesDoc } from '../../types/seriesDoc';
+import { ChartImageSheet } from './ChartImageSheet';
+
+/** Gives the function that opens the header's menu. */
+export const useSeriesMenu = (
+  doc: SeriesDoc,
+  months: readonly ChartMonth[],
+) => {
+  const dispatch = useAppDispatch();
+  const open = useOverlay();
+  const { id, name, unit, startMonth } = doc.series;
+
+  const rename: MenuItem = {
+    icon: 'pen',
+    title: 'Edit name and unit',
+    onPress: () =>
+      open(
+        <SeriesSheet
+          mode="edit"
+          initial={{ name, unit, startMonth }}
+          onSave={fields => dispatch(editSeries(id, changeSeries(fields)))}
+        />,
+      ),
+  };
+  const sendOut: MenuItem[] = [
+    {
+      icon: 'image',
+      title: 'Share chart',
+      onPress: () => open(<ChartImageSheet doc={doc} months={months} />),
+    },
+    {
+      icon: 'file-export',
+      title: 'Export CSV',
+      onPress: () => open(<ExportSheet ids={[id]} />),
+    },
+  ];
+  const remove: MenuItem = {
+    icon: isOwner(doc) ? 'trash' : 'right-from-bracket',
+    title: `${removalVerbOf(doc)} series`,
+    destructive: true,
+    onPress: () => open(<RemoveDialog docs={[doc]} />),
+  };
+  const items = [
+    ...(isOwner(doc) ? [rename] : []),
+    ...(months.length > 0 ? sendOut : []),
+    remove,
+  ];
+
+  return () => open(<MenuSheet title={name} items={items} />);
+};

@@ -1,0 +1,84 @@
+import React, { startTransition, useState } from 'react';
+import { View } from 'react-native';
+import { Input } from '../../components/Input';
+import { Segments } from '../../components/Segments';
+import { Select } from '../../components/Select';
+import { Wrap } from '../../components/Wrap';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useScreenSelector } from '../../hooks/useScreenSelector';
+import {
+  selectNeedingAttention,
+  type ListQuery,
+} from '../../store/selectors/seriesList';
+import { preferencesChanged } from '../../store/slices/preferencesSlice';
+import { formatCount } from '../../utils/formatNumber';
+import { useStyles } from './styles';
+
+export type Filter = Pick<ListQuery, 'search' | 'onlyNeedingAttention'>;
+
+interface ListToolsProps {
+  query: ListQuery;
+  count: number;
+  onFilter: (change: (filter: Filter) => Filter) => void;
+}
+
+const SORT_OPTIONS = [
+  { value: 'name', label: 'Name' },
+  { value: 'recent', label: 'Recently changed' },
+  { value: 'miss', label: 'Largest miss' },
+] as const;
+
+export const ListTools: React.FC<ListToolsProps> = ({
+  query,
+  count,
+  onFilter,
+}) => {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const [initialSearch] = useState(query.search);
+  const needing = useScreenSelector(
+    state => selectNeedingAttention(state, query.lastMonth).size,
+  );
+  // As a transition, so that drawing the new rows never holds up a keystroke.
+  const change = (changes: Partial<Filter>) =>
+    startTransition(() => onFilter(filter => ({ ...filter, ...changes })));
+
+  return (
+    <View style={styles.tools}>
+      <Wrap style={styles.searchLine}>
+        <Input
+          label="Search"
+          placeholder="Search"
+          defaultValue={initialSearch}
+          returnKeyType="search"
+          clearButtonMode="while-editing"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onChangeText={search => change({ search })}
+          style={styles.search}
+        />
+        <Select
+          label="Sort by"
+          icon="arrow-down-wide-short"
+          options={SORT_OPTIONS}
+          value={query.sortOrder}
+          onChange={sortOrder => dispatch(preferencesChanged({ sortOrder }))}
+        />
+      </Wrap>
+      <Segments
+        label="Show"
+        options={[
+          { value: 'all', label: `All · ${formatCount(count)}` },
+          {
+            value: 'attention',
+            label: `Needs attention · ${formatCount(needing)}`,
+          },
+        ]}
+        value={query.onlyNeedingAttention ? 'attention' : 'all'}
+        onChange={shown =>
+          change({ onlyNeedingAttention: shown === 'attention' })
+        }
+      />
+    </View>
+  );
+};

@@ -1,0 +1,92 @@
+import type { Technique } from '@monthcast/domain';
+import React from 'react';
+import { shallowEqual } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { ExportSheet } from '../../components/ExportSheet';
+import { Pill } from '../../components/Pill';
+import { RemoveDialog } from '../../components/RemoveDialog';
+import { TechniqueSheet } from '../../components/TechniqueSheet';
+import { Wrap } from '../../components/Wrap';
+import { TECHNIQUE_NAMES } from '../../config/labels';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useOverlay } from '../../hooks/useOverlay';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { changeSeries, type Edit } from '../../series/edits';
+import { isOwner } from '../../series/rights';
+import { selectDoc } from '../../store/selectors/series';
+import { editSeries } from '../../store/thunks/series';
+import { formatCount } from '../../utils/formatNumber';
+
+interface SelectionBarProps {
+  ids: ReadonlySet<string>;
+  onDone: () => void;
+}
+
+export const SelectionBar: React.FC<SelectionBarProps> = ({ ids, onDone }) => {
+  const dispatch = useAppDispatch();
+  const open = useOverlay();
+  const showSnackbar = useSnackbar();
+  const docs = useAppSelector(
+    state => [...ids].flatMap(id => selectDoc(state, id) ?? []),
+    shallowEqual,
+  );
+  const owned = docs.filter(isOwner);
+  const joinedCount = docs.length - owned.length;
+
+  const changeTechnique = (technique: Technique) => {
+    const before = Object.fromEntries(
+      owned.map(({ series }) => [series.id, series.technique]),
+    );
+    const ownedIds = Object.keys(before);
+    const undo: Edit = (doc, now) =>
+      changeSeries({ technique: before[doc.series.id] })(doc, now);
+    dispatch(editSeries(ownedIds, changeSeries({ technique })));
+    showSnackbar(
+      `${formatCount(owned.length)} series set to ${TECHNIQUE_NAMES[technique]}`,
+      () => dispatch(editSeries(ownedIds, undo)),
+    );
+    onDone();
+  };
+
+  return (
+    <>
+      <AppText variant="emphasis" aria-live="polite">
+        {formatCount(docs.length)} selected
+        {joinedCount > 0 &&
+          ` · ${formatCount(joinedCount)} joined can only be exported`}
+      </AppText>
+      <Wrap>
+        <Pill
+          label="Export"
+          icon="file-export"
+          on="card"
+          disabled={docs.length === 0}
+          onPress={() => open(<ExportSheet ids={[...ids]} />)}
+        />
+        <Pill
+          label="Technique"
+          icon="sliders"
+          on="card"
+          disabled={owned.length === 0}
+          onPress={() =>
+            open(
+              <TechniqueSheet
+                title="Change technique"
+                initial={owned[0].series.technique}
+                onSave={changeTechnique}
+              />,
+            )
+          }
+        />
+        <Pill
+          label="Delete"
+          icon="trash"
+          on="card"
+          disabled={owned.length === 0}
+          onPress={() => open(<RemoveDialog docs={owned} onRemoved={onDone} />)}
+        />
+      </Wrap>
+    </>
+  );
+};

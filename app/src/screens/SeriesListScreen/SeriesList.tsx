@@ -1,0 +1,165 @@
+import React, { useCallback, useState } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { CardSlice } from '../../components/CardSlice';
+import { EmptyState } from '../../components/EmptyState';
+import { Fab } from '../../components/Fab';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { StatusBarCover } from '../../components/StatusBarCover';
+import { SyncNotices } from '../../components/SyncNotices';
+import { Wrap } from '../../components/Wrap';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useCalendar } from '../../hooks/useCalendar';
+import { useScreenSelector } from '../../hooks/useScreenSelector';
+import {
+  selectListedIds,
+  type ListQuery,
+} from '../../store/selectors/seriesList';
+import { CloseMonthCard } from './CloseMonthCard';
+import { ListHeader } from './ListHeader';
+import { ListTools, type Filter } from './ListTools';
+import { SelectionBar } from './SelectionBar';
+import { SeriesRow } from './SeriesRow';
+import { ROW_HEIGHT, useStyles } from './styles';
+import { UnreadableNotice } from './UnreadableNotice';
+import { useNewSeries } from './useNewSeries';
+
+interface SeriesListProps {
+  count: number;
+}
+
+/** About what the header, the section title and the tab bar take. */
+const AROUND_THE_ROWS = 340;
+const FEWEST_ROWS_A_SCREEN = 5;
+const NO_FILTER: Filter = { search: '', onlyNeedingAttention: false };
+
+export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
+  const styles = useStyles();
+  const { create, startImport, openingFile } = useNewSeries();
+  const { thisMonth, lastMonth } = useCalendar();
+  const rowsAScreen = Math.max(
+    FEWEST_ROWS_A_SCREEN,
+    Math.floor((useWindowDimensions().height - AROUND_THE_ROWS) / ROW_HEIGHT),
+  );
+  const long = count > rowsAScreen;
+
+  const [filter, setFilter] = useState(NO_FILTER);
+  const sortOrder = useAppSelector(state => state.preferences.sortOrder);
+  const query: ListQuery = long
+    ? { ...filter, sortOrder, lastMonth }
+    : { ...NO_FILTER, sortOrder: 'name', lastMonth };
+  const ids = useScreenSelector(
+    state => selectListedIds(state, query),
+    shallowEqual,
+  );
+
+  const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
+  const endSelection = () => setSelection(null);
+  const toggle = useCallback(
+    (id: string) =>
+      setSelection(selected => {
+        const next = new Set(selected);
+        return next.delete(id) ? next : next.add(id);
+      }),
+    [],
+  );
+  useBackButton(endSelection, selection !== null);
+
+  const titleAside = selection ? (
+    <Wrap>
+      <Button
+        variant="quiet"
+        label="Select all"
+        onPress={() => setSelection(new Set(ids))}
+      />
+      <Button variant="quiet" label="Cancel" onPress={endSelection} />
+    </Wrap>
+  ) : long ? (
+    <Button
+      variant="quiet"
+      label="Select"
+      onPress={() => setSelection(new Set())}
+    />
+  ) : (
+    <AppText variant="caption" tone="muted">
+      Last actual
+    </AppText>
+  );
+
+  const header = (
+    <>
+      <ListHeader
+        thisMonth={thisMonth}
+        importing={openingFile}
+        onImport={startImport}
+      />
+      <View style={styles.aboveRows}>
+        <UnreadableNotice />
+        <SyncNotices />
+        <CloseMonthCard month={lastMonth} />
+        <Section title="Your series" aside={titleAside} />
+        {long && <ListTools query={query} count={count} onFilter={setFilter} />}
+      </View>
+    </>
+  );
+
+  const nothingFound = (
+    <View style={styles.aboveRows}>
+      {query.search === '' ? (
+        <EmptyState
+          icon="check"
+          title="Nothing needs attention"
+          hint="Every series is up to date and on course."
+        />
+      ) : (
+        <EmptyState
+          icon="magnifying-glass"
+          title="No series found"
+          hint="Try another part of its name or unit."
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen
+      footer={
+        selection && <SelectionBar ids={selection} onDone={endSelection} />
+      }>
+      <StatusBarCover>
+        {scrollProps => (
+          <FlatList
+            data={ids}
+            keyExtractor={id => id}
+            initialNumToRender={rowsAScreen + 1}
+            maxToRenderPerBatch={4}
+            updateCellsBatchingPeriod={16}
+            windowSize={5}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.list}
+            ListHeaderComponent={header}
+            ListEmptyComponent={nothingFound}
+            renderItem={({ item, index }) => (
+              <CardSlice first={index === 0} last={index === ids.length - 1}>
+                <SeriesRow
+                  seriesId={item}
+                  lastMonth={lastMonth}
+                  showReasons={query.onlyNeedingAttention}
+                  showMiss={query.sortOrder === 'miss'}
+                  selected={selection?.has(item)}
+                  onToggle={toggle}
+                />
+              </CardSlice>
+            )}
+            {...scrollProps}
+          />
+        )}
+      </StatusBarCover>
+      {!selection && <Fab label="Create Series" onPress={create} />}
+    </Screen>
+  );
+};

@@ -1,0 +1,90 @@
+import type { Month } from '@monthcast/domain';
+import React, { memo } from 'react';
+import { shallowEqual } from 'react-redux';
+import type { ChipProps } from '../../components/Chip';
+import { RemoveDialog, removalVerbOf } from '../../components/RemoveDialog';
+import { SeriesSummary, spokenSummary } from '../../components/SeriesSummary';
+import { SwipeRow } from '../../components/SwipeRow';
+import { Touchable } from '../../components/Touchable';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useOverlay } from '../../hooks/useOverlay';
+import { useScreenSelector } from '../../hooks/useScreenSelector';
+import { expectedOf, reasonsOf } from '../../series/attention';
+import { lastActualOf } from '../../series/column';
+import { selectCachedForecast } from '../../store/selectors/forecasts';
+import { selectDoc } from '../../store/selectors/series';
+import { selectBadges } from '../../store/selectors/sync';
+import { accentOfSeries } from '../../styles';
+import { formatMonth } from '../../utils/formatDate';
+import { formatBrief, formatRounded } from '../../utils/formatNumber';
+import { badgeChipsOf, reasonChipOf } from './chips';
+
+interface SeriesRowProps {
+  seriesId: string;
+  lastMonth: Month;
+  showReasons: boolean;
+  showMiss: boolean;
+  /** Undefined unless series are being selected. */
+  selected: boolean | undefined;
+  onToggle: (seriesId: string) => void;
+}
+
+export const SeriesRow: React.FC<SeriesRowProps> = memo(
+  ({ seriesId, lastMonth, showReasons, showMiss, selected, onToggle }) => {
+    const navigation = useAppNavigation();
+    const open = useOverlay();
+    const row = useScreenSelector(state => {
+      const doc = selectDoc(state, seriesId);
+      const cached =
+        showReasons || showMiss
+          ? selectCachedForecast(state, seriesId)
+          : undefined;
+      return doc && { doc, cached, badges: selectBadges(state, doc) };
+    }, shallowEqual);
+    if (!row) {
+      return null;
+    }
+
+    const { doc, cached, badges } = row;
+    const { name, unit } = doc.series;
+    const last = lastActualOf(doc.observations);
+    const expected = showMiss ? expectedOf(doc, cached) : null;
+    const chips: ChipProps[] = [
+      ...(unit === '' ? [] : [{ label: unit }]),
+      ...badgeChipsOf(badges),
+      ...(expected === null
+        ? []
+        : [{ label: `Forecast was ${formatRounded(expected)}` }]),
+      ...(showReasons
+        ? reasonsOf(doc, cached, lastMonth).map(reasonChipOf)
+        : []),
+    ];
+    const summary = {
+      name,
+      chips,
+      values: doc.observations.values,
+      accent: accentOfSeries(seriesId),
+      figure: last ? formatBrief(last.value) : '',
+      caption: last ? formatMonth(last.month) : 'No values yet',
+    };
+
+    return selected === undefined ? (
+      <SwipeRow
+        label={spokenSummary(summary)}
+        onPress={() => navigation.navigate('SeriesDetail', { seriesId })}
+        onLongPress={() => onToggle(seriesId)}
+        actionLabel={removalVerbOf(doc)}
+        onAction={() => open(<RemoveDialog docs={[doc]} />)}>
+        <SeriesSummary {...summary} />
+      </SwipeRow>
+    ) : (
+      <Touchable
+        role="checkbox"
+        aria-checked={selected}
+        label={spokenSummary(summary)}
+        onPress={() => onToggle(seriesId)}>
+        <SeriesSummary {...summary} ticked={selected} />
+      </Touchable>
+    );
+  },
+);

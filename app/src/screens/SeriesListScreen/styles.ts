@@ -1,0 +1,29 @@
+import {
+  FAB_CLEARANCE,
+  GUTTER,
+  makeStyles,
+  radius,
+  shadows,
+  space,
+} from '../../styles';
+
+/** At ordinary text size. */
+export const ROW_HEIGHT = 71;
+
+export const useStyles = makeStyles(({ colors }) => ({
+  list: { paddingBottom: FAB_CLEARANCE },
+  aboveRows: { gap: space.sm, paddingHorizontal: GUTTER, paddingTop: space.lg },
+  monthTile: {
+    minWidth: 60,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.sm,
+    backgroundColor: colors.plum,
+    boxShadow: shadows.raised,
+  },
+  tools: { gap: space.sm },
+  searchLine: { columnGap: space.sm, rowGap: space.sm },
+  search: { flexGrow: 1, flexBasis: 100, minWidth: 0 },
+}));

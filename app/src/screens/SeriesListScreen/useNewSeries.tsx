@@ -1,0 +1,76 @@
+import React from 'react';
+import { MenuSheet } from '../../components/MenuSheet';
+import { SeriesSheet } from '../../components/SeriesSheet';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCalendar } from '../../hooks/useCalendar';
+import { useOverlay } from '../../hooks/useOverlay';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { useTask } from '../../hooks/useTask';
+import { exampleSeries } from '../../series/example';
+import { sourceChosen } from '../../store/slices/importSlice';
+import { pickTable } from '../../store/thunks/importing';
+import { createSeries } from '../../store/thunks/series';
+import { openText } from '../../tables';
+import { PasteSheet } from './PasteSheet';
+
+/** The three ways to a new series. */
+export const useNewSeries = () => {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const open = useOverlay();
+  const { lastMonth } = useCalendar();
+  const { run, busy } = useTask(useSnackbar());
+
+  const create = () =>
+    open(
+      <SeriesSheet
+        mode="create"
+        initial={{ name: '', unit: '', startMonth: lastMonth }}
+        onSave={fields => {
+          const seriesId = dispatch(createSeries(fields));
+          navigation.navigate('SeriesDetail', { seriesId });
+          navigation.navigate('DataEntry', { seriesId });
+        }}
+      />,
+    );
+
+  const tryExample = () => {
+    const { fields, edits } = exampleSeries(lastMonth);
+    navigation.navigate('SeriesDetail', {
+      seriesId: dispatch(createSeries(fields, edits)),
+    });
+  };
+
+  const importFile = () =>
+    run(
+      async () =>
+        (await dispatch(pickTable())) && navigation.navigate('ImportPreview'),
+    );
+  const importCells = (text: string) => {
+    dispatch(sourceChosen(openText(text)));
+    navigation.navigate('ImportPreview');
+  };
+  const startImport = () =>
+    open(
+      <MenuSheet
+        title="Import"
+        items={[
+          {
+            icon: 'file-import',
+            title: 'Choose a file',
+            caption: 'CSV, TSV, text or Excel',
+            onPress: importFile,
+          },
+          {
+            icon: 'paste',
+            title: 'Paste cells',
+            caption: 'Copied from any spreadsheet',
+            onPress: () => open(<PasteSheet onRead={importCells} />),
+          },
+        ]}
+      />,
+    );
+
+  return { create, tryExample, startImport, openingFile: busy };
+};

@@ -1,0 +1,45 @@
+import {
+  selectAccount,
+  selectCloudReset,
+  selectLastSyncAt,
+  selectOnline,
+  selectPendingCount,
+  selectSubscription,
+  selectSyncFailure,
+  selectSyncing,
+} from '../../store/selectors/sync';
+import type { SyncProgress } from '../../store/slices/syncSlice';
+import type { RootState } from '../../store/types';
+import { countOf, formatCount } from '../../utils/formatNumber';
+
+/** The first that holds is the header's word for where sync stands. */
+const STATUSES: [(state: RootState) => boolean, string][] = [
+  [state => selectSubscription(state).lapsed, 'Stopped'],
+  [state => !selectAccount(state) || !selectSubscription(state).active, 'Off'],
+  [selectSyncing, 'Syncing…'],
+  [selectCloudReset, 'Paused'],
+  [state => !selectOnline(state), 'Offline'],
+  [
+    state =>
+      selectSyncFailure(state) !== null || selectLastSyncAt(state) === null,
+    'Not synced',
+  ],
+  [state => selectPendingCount(state) > 0, 'Changes waiting'],
+];
+
+export const selectStatus = (state: RootState): string =>
+  STATUSES.find(([holds]) => holds(state))?.[1] ?? 'Up to date';
+
+export const describeProgress = (progress: SyncProgress) =>
+  progress.phase === 'push'
+    ? {
+        label: `Sent ${formatCount(progress.sent)} of ${countOf(progress.total, 'change')}`,
+        fraction: progress.sent / Math.max(1, progress.total),
+      }
+    : {
+        label:
+          progress.seriesCount > 0
+            ? `Received ${formatCount(progress.seriesCount)} series`
+            : 'Looking for changes',
+        fraction: 0,
+      };

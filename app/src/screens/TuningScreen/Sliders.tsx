@@ -1,0 +1,97 @@
+import { LIMITS } from '@monthcast/domain';
+import React from 'react';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { StepSlider } from '../../components/StepSlider';
+import { TECHNIQUE_NAMES } from '../../config/labels';
+import { countOf, formatHundredths } from '../../utils/formatNumber';
+import type { Tuning } from './useTuning';
+
+interface SlidersProps {
+  tuning: Tuning;
+  seasonal: boolean;
+  locked: boolean;
+}
+
+const GROUPS = [
+  {
+    technique: 'hw',
+    scale: { min: LIMITS.minSmoothing, max: LIMITS.maxSmoothing, step: 0.01 },
+    format: formatHundredths,
+    sliders: [
+      {
+        name: 'alpha',
+        label: 'Alpha',
+        hint: 'Level. Higher follows the latest months sooner.',
+      },
+      {
+        name: 'beta',
+        label: 'Beta',
+        hint: 'Trend. Higher lets the slope turn sooner.',
+      },
+      {
+        name: 'gamma',
+        label: 'Gamma',
+        hint: 'Seasonality. Higher favours the latest year’s pattern.',
+      },
+    ],
+  },
+  {
+    technique: 'sma',
+    scale: { min: LIMITS.minSmaWindow, max: LIMITS.maxSmaWindow, step: 1 },
+    format: (months: number) => countOf(months, 'month'),
+    sliders: [
+      {
+        name: 'smaWindow',
+        label: 'SMA window',
+        hint: 'How many of the latest months are averaged.',
+      },
+    ],
+  },
+] as const;
+
+export const Sliders: React.FC<SlidersProps> = ({
+  tuning,
+  seasonal,
+  locked,
+}) => {
+  const { settings, forecast, slide, change } = tuning;
+  const auto = settings.technique === 'auto';
+  return GROUPS.filter(
+    ({ technique }) => auto || technique === settings.technique,
+  ).map(({ technique, scale, format, sliders }) => (
+    <Card key={technique}>
+      {forecast?.fit.exact && forecast.fit.technique === technique && (
+        <Notice message="The model fits this history exactly, so these settings change nothing." />
+      )}
+      {sliders.map(({ name, label, hint }) => {
+        const unused = name === 'gamma' && !seasonal;
+        return (
+          <StepSlider
+            key={name}
+            label={label}
+            hint={
+              unused ? 'Seasonality. Used only while Seasonal is on.' : hint
+            }
+            value={settings[name]}
+            valueText={format(settings[name])}
+            disabled={locked || unused}
+            onSlide={value =>
+              value !== settings[name] && slide({ technique, [name]: value })
+            }
+            onChange={value => change({ technique, [name]: value })}
+            {...scale}
+          />
+        );
+      })}
+      {!locked && (
+        <AppText variant="caption" tone="muted">
+          {auto
+            ? `A change here switches to ${TECHNIQUE_NAMES[technique]}.`
+            : 'Reset returns to Auto.'}
+        </AppText>
+      )}
+    </Card>
+  ));
+};

@@ -1,0 +1,125 @@
+import type { Month, Series } from '@monthcast/domain';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { lacksMonth, missShareOf, reasonsOf } from '../../series/attention';
+import { valueAt } from '../../series/column';
+import type { CachedForecast } from '../../types/cachedForecast';
+import type { SeriesDoc } from '../../types/seriesDoc';
+import { foldText } from '../../utils/foldText';
+import { memoizeWeakly } from '../../utils/memoizeWeakly';
+import type { SortOrder } from '../slices/preferencesSlice';
+import { rowOf } from '../table';
+import type { RootState } from '../types';
+import { selectDocs } from './series';
+
+export interface ListQuery {
+  search: string;
+  onlyNeedingAttention: boolean;
+  sortOrder: SortOrder;
+  lastMonth: Month;
+}
+
+/** Numbers are padded, so that "Item 9" comes before "Item 10". */
+const sortKeyOf = memoizeWeakly(({ name }: Series) =>
+  foldText(name).replace(/\d+/g, digits => digits.padStart(12, '0')),
+);
+
+const searchTextOf = memoizeWeakly(({ name, unit }: Series) =>
+  foldText(`${name} ${unit}`),
+);
+
+const lastChangeOf = memoizeWeakly((doc: SeriesDoc) =>
+  Math.max(
+    doc.series.updatedAt,
+    ...doc.observations.stamps,
+    ...doc.overrides.stamps,
+    ...doc.events.map(event => event.updatedAt),
+  ),
+);
+
+const sortedBy = <Key extends string | number>(
+  docs: readonly SeriesDoc[],
+  keyOf: (doc: SeriesDoc) => Key,
+): SeriesDoc[] =>
+  docs
+    .map(doc => ({ doc, key: keyOf(doc) }))
+    .sort(
+      (one, other) => Number(one.key > other.key) - Number(one.key < other.key),
+    )
+    .map(({ doc }) => doc);
+
+export const selectDocsByName = createSelector([selectDocs], docs =>
+  sortedBy(docs, doc => sortKeyOf(doc.series)),
+);
+
+const selectMonth = (_state: RootState, month: Month) => month;
+const selectForecasts = (state: RootState) => state.forecasts;
+
+export const selectDocsLacking = createSelector(
+  [selectDocsByName, selectMonth],
+  (docs, month) => docs.filter(doc => lacksMonth(doc, month)),
+);
+
+/** How many of these series have a value for the month. */
+export const selectFilledCount = createSelector(
+  [
+    (state: RootState) => state.series,
+    (_state: RootState, ids: readonly string[]) => ids,
+    (_state: RootState, _ids: readonly string[], month: Month) => month,
+  ],
+  (series, ids, month) =>
+    ids.filter(id => {
+      const doc = rowOf(series, id);
+      return doc && valueAt(doc.observations, month) !== null;
+    }).length,
+);
+
+/** Each series remembers its last verdict, so a new forecast redoes only one. */
+const needsAttention = memoizeWeakly((doc: SeriesDoc) =>
+  lruMemoize(
+    (
+      cached: CachedForecast | undefined,
+      lastMonth: Month,
+    ) => reasonsOf(doc, cached, lastMonth).length > 0,
+  ),
+);
+
+export const selectNeedingAttention = createSelector(
+  [selectDocs, selectForecasts, selectMonth],
+  (docs, forecasts, lastMonth) =>
+    new Set(
+      docs.filter(doc =>
+        needsAttention(doc)(rowOf(forecasts, doc.series.id), lastMonth),
+      ),
+    ),
+);
+
+const SELECT_SORTED: Record<SortOrder, (state: RootState) => SeriesDoc[]> = {
+  name: selectDocsByName,
+  recent: createSelector([selectDocsByName], docs =>
+    sortedBy(docs, doc => -lastChangeOf(doc)),
+  ),
+  miss: createSelector([selectDocsByName, selectForecasts], (docs, forecasts) =>
+    sortedBy(
+      docs,
+      doc => -(missShareOf(doc, rowOf(forecasts, doc.series.id)) ?? -1),
+    ),
+  ),
+};
+
+/** A series is found when its name or unit holds every word of the search. */
+export const selectListedIds = (
+  state: RootState,
+  query: ListQuery,
+): string[] => {
+  const words = foldText(query.search).split(' ').filter(Boolean);
+  const wanted = query.onlyNeedingAttention
+    ? selectNeedingAttention(state, query.lastMonth)
+    : null;
+  return SELECT_SORTED[query.sortOrder](state)
+    .filter(
+      doc =>
+        (!wanted || wanted.has(doc)) &&
+        words.every(word => searchTextOf(doc.series).includes(word)),
+    )
+    .map(doc => doc.series.id);
+};

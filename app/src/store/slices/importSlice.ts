@@ -1,0 +1,22 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { TableSource } from '../../tables';
+
+interface ImportState {
+  /** The table that the preview shows. */
+  source: TableSource | null;
+}
+
+const initialState: ImportState = { source: null };
+
+export const importSlice = createSlice({
+  name: 'import',
+  initialState,
+  reducers: {
+    sourceChosen: (_state, { payload }: PayloadAction<TableSource | null>) => ({
+      // Frozen here, so that Immer does not walk every cell of a workbook.
+      source: Object.freeze(payload),
+    }),
+  },
+});
+
+export const { sourceChosen } = importSlice.actions;

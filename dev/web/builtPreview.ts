@@ -1,0 +1,22 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { build, mergeConfig, preview } from 'vite';
+import { previewConfig } from './viteConfig';
+
+/** Builds the preview for production and serves it on a free port. */
+export const serveBuiltPreview = async (apiUrl?: string) => {
+  const outDir = await mkdtemp(join(tmpdir(), 'monthcast-preview-'));
+  const config = mergeConfig(previewConfig({ mode: 'production', apiUrl }), {
+    build: { outDir },
+  });
+  await build(config);
+  const server = await preview(config);
+  return {
+    url: server.resolvedUrls?.local[0] ?? '',
+    close: async () => {
+      await server.close();
+      await rm(outDir, { recursive: true });
+    },
+  };
+};

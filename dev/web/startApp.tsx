@@ -1,0 +1,39 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../app/App';
+import { createConnectivity } from '../../app/src/services/connectivity';
+import { createDeviceStorage } from '../../app/src/services/deviceStorage';
+import { systemClock } from '../../app/src/services/systemClock';
+import type { Services } from '../../app/src/services/types';
+import {
+  createBillingStandIn,
+  setBillingOutcome,
+  type BillingOutcome,
+} from '../standIns/billing';
+import { captureChart } from './standIns/captureChart';
+import { filePicker } from './standIns/filePicker';
+import { MonthPicker } from './standIns/MonthPicker';
+import { sharing } from './standIns/sharing';
+import { createTokenStore } from './standIns/tokenStore';
+
+const query = new URLSearchParams(window.location.search);
+const device = `monthcast-${query.get('device') ?? 'a'}`;
+
+// All devices in one browser share an app store, as one person's phones do.
+const appStore = createDeviceStorage('app-store');
+setBillingOutcome(appStore, query.get('billing') as BillingOutcome | null);
+
+const services: Services = {
+  apiUrl: '/api',
+  storage: createDeviceStorage(device),
+  tokenStore: createTokenStore(device),
+  billing: createBillingStandIn(appStore, systemClock),
+  sharing,
+  filePicker,
+  crashReporter: { record: error => console.error('Crash report:', error) },
+  connectivity: createConnectivity(),
+  clock: systemClock,
+};
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <App services={services} ui={{ MonthPicker, captureChart }} />,
+);
