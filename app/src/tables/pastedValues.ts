@@ -70,7 +70,7 @@ export const readPastedValues = (
       at => at + 1,
     ),
   );
-  finish(settleDecimalMark([figures], false, { decimalMark: deviceMark }));
+  finish(settleDecimalMark([figures], {}, { decimalMark: deviceMark }));
   const { values } = figures;
   const badAt = values.findIndex(value => value < 0 || value > LIMITS.value);
   if (badAt >= 0) {

@@ -1,6 +1,13 @@
-import { loneTexts, widthOf, type Row, type Sheet } from './cells/cell';
+import {
+  filledTexts,
+  loneTexts,
+  widthOf,
+  type Row,
+  type Sheet,
+} from './cells/cell';
 import { refuse } from './halt';
-import { settleDecimalMark } from './lines/figures';
+import { checkFilledMonths } from './lines/cadence';
+import { settleDecimalMark, type Habits } from './lines/figures';
 import { joinStretches } from './series/join';
 import type { Line } from './series/line';
 import { asName } from './series/names';
@@ -42,6 +49,22 @@ const checkExtent = (rows: readonly Row[]): void => {
   }
 };
 
+const SAMPLE_ROWS = 20;
+
+/**
+ * Where commas separate the cells, they are not the decimal mark. If the dates
+ * are ISO too, a program wrote the file, and programs do not group by points.
+ */
+const habitsOf = ({ rows, commaSeparated }: Sheet): Habits => ({
+  commasGroup: commaSeparated,
+  pointsDivide:
+    commaSeparated &&
+    rows
+      .slice(0, SAMPLE_ROWS)
+      .flatMap(filledTexts)
+      .some(text => /^\d{4}-\d\d-\d\d/.test(text)),
+});
+
 /** Reads every table of a sheet, be they stacked or side by side. */
 export function* readSheet(sheet: Sheet, answers: Answers): Work<SheetReading> {
   checkExtent(sheet.rows);
@@ -62,7 +85,7 @@ export function* readSheet(sheet: Sheet, answers: Answers): Work<SheetReading> {
       .flatMap(({ figures, quantities }) =>
         quantities ? [figures, quantities] : figures,
       ),
-    sheet.commaSeparated,
+    habitsOf(sheet),
     answers,
   );
 
@@ -70,6 +93,7 @@ export function* readSheet(sheet: Sheet, answers: Answers): Work<SheetReading> {
   let title = '';
   for (const table of tables) {
     title = titleOf(table.titles) ?? title;
+    checkFilledMonths(table.lines);
     yield* settleTotals(table.lines);
     for (const line of yield* joinStretches(table.lines, 'table')) {
       lines.push({ ...line, scopes: [sheet.name, title, ...line.scopes] });

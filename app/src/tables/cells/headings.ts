@@ -56,10 +56,10 @@ export const isItemHeading = being(
 /** A plain "ID" or "Name" may be the sale's or the customer's. */
 export const holdsItemWord = matching(ITEM);
 export const isDescriptionHeading = being(
-  `(?:(?:${ITEM}) ?)?(?:description|name|title|bezeichnung|beschreibung|designation|libelle|descripcion|descrizione|descricao|omschrijving|nazwa)|product|item`,
+  `(?:(?:${ITEM}) ?)?(?:description|name|title|bezeichnung|beschreibung|designation|libelle|descripcion|descrizione|descricao|omschrijving|nazwa)|product|item|account`,
 );
 export const isUnitHeading = being(
-  'units?|uom|unit of measure|einheit|unite|unidad|unita|eenheid',
+  'units?|uo ?m|unit of measure|einheit|unite|unidad|unita|eenheid',
 );
 export const isCurrencyHeading = holding(
   '[a-z]*currency|wahrung|devise|moneda|moeda|divisa|valuta|waluta',
@@ -118,7 +118,7 @@ export const isProfitLine = being(
 
 /** A line that is worked out from the months, and is not one of them. */
 export const isSummary = holding(
-  `${TOTAL}|ytd|average|avg|mean|median|min|max|minimum|maximum|count|change|growth|variance|var|diff|vs|%|durchschnitt|mittelwert|moyenne|promedio|media|gemiddelde?|balance|saldo|solde`,
+  `${TOTAL}|ytd|average|avg|mean|median|min|max|minimum|maximum|count|records|rows|m13|change|growth|variance|var|diff|vs|%|durchschnitt|mittelwert|moyenne|promedio|media|gemiddelde?|balance|saldo|solde`,
 );
 
 const holdsPriceWord = holding(
@@ -169,7 +169,15 @@ export const cadenceOfHeading = (text: string): string | null => {
   return isHalfYear(text) ? 'half-yearly' : null;
 };
 
-export const isStatusHeading = holding('status|state|statut|estado|stato');
+export const isStatusHeading = matching(
+  'status|statut|^(?:state|estado|stato|type?)$',
+);
 export const isVoidStatus = being(
   'failed|cancell?ed|void|voided|declined|deleted|draft|storniert|annulee?',
 );
+
+/** The two sides of a ledger whose amounts carry no sign. */
+export const isDirection = being(
+  'debit|credit|d|c|dr|cr|in|out|income|expenses?|s|h|soll|haben|einnahmen?|ausgaben?|af|bij|recettes?|depenses?|ingresos?|gastos?',
+);
+export const isRefund = being('refund|return|credit (?:note|memo)|gutschrift');

@@ -90,7 +90,10 @@ const readWords = (text: string): Period | null => {
   }
   const [first, second] = numbers;
   if (second === undefined) {
-    return first === undefined
+    // "03 - Mar" is numbered to make it sort.
+    const isNumbered =
+      Number(first) === monthNumber && /^\d+(?: -|\.) /.test(text);
+    return first === undefined || isNumbered
       ? { kind: 'bareMonth', monthNumber, numbered: false }
       : monthAndYear(monthNumber, first);
   }

@@ -40,11 +40,11 @@ export const stampOfSerial = (serial: number): Stamp => {
   );
 };
 
-/** Two digits mean 1950 to 2049. */
+/** Two digits mean 1940 to 2039. */
 export const fullYear = (digits: string): number => {
   const year = Number(digits);
   if (digits.length !== 2) {
     return year;
   }
-  return year + (year < 50 ? 2000 : 1900);
+  return year + (year < 40 ? 2000 : 1900);
 };

@@ -2,6 +2,7 @@ import { cadenceOfHeading } from '../cells/headings';
 import { dayOf, daysBetween, monthOf, type Stamp } from '../cells/stamp';
 import { refuse, type Halt } from '../halt';
 import { countOf } from '../lists';
+import type { Line } from '../series/line';
 import type { Place } from '../types';
 import { quote, spellDate, spellMonth } from '../wording';
 
@@ -102,7 +103,28 @@ export const cadenceOf = (stamps: readonly Stamp[], heading = ''): Cadence => {
   if (areMonths || months.length >= 5) {
     checkNotCoarse(months);
   }
-  const span = months[months.length - 1] - months[0] + 1;
-  const isOneRowAMonth = !datesRepeat && months.length === span;
-  return { monthly: areMonths || isOneRowAMonth, datesRepeat, notes };
+  return { monthly: areMonths, datesRepeat, notes };
+};
+
+/** A table that lists every month may still fill in only every third. */
+export const checkFilledMonths = (lines: readonly Line[]): void => {
+  const filled = new Set<number>();
+  const phases = new Set<number>();
+  for (const { stamps, figures, summed } of lines) {
+    if (summed) {
+      return;
+    }
+    figures.values.forEach((value, at) => {
+      if (!Number.isNaN(value)) {
+        filled.add(monthOf(stamps[at]));
+        phases.add(monthOf(stamps[at]) % 3);
+      }
+    });
+    if (phases.size > 1) {
+      return;
+    }
+  }
+  if (filled.size > 3) {
+    checkNotCoarse([...filled].sort((a, b) => a - b));
+  }
 };

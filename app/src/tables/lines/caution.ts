@@ -9,11 +9,11 @@ import { countOf, groupBy, upTo } from '../lists';
 import type { Caution } from '../series/line';
 
 export const cautionOfHeading = (heading: string): Caution | null => {
-  if (isRateHeading(heading)) {
-    return 'rate';
-  }
   if (isPriceHeading(heading)) {
     return 'unitPrice';
+  }
+  if (isRateHeading(heading)) {
+    return 'rate';
   }
   return isLevelHeading(heading) ? 'level' : null;
 };
@@ -55,9 +55,9 @@ export const cautionOfColumn = (
 
 /**
  * With one figure a month nothing is added up, so a level, a rate or a price on
- * its own is a series like any other. A price beside its quantity is not.
+ * its own is a series like any other. A price or rate beside a quantity is not.
  */
 export const cautionByMonth = (
   caution: Caution | null,
   hasQuantity: boolean,
-): Caution | null => (hasQuantity && caution === 'unitPrice' ? caution : null);
+): Caution | null => (hasQuantity && caution !== 'level' ? caution : null);

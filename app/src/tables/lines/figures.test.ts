@@ -42,3 +42,10 @@ test('asks when one stray cell contradicts the rest of the table', () => {
     'ask',
   );
 });
+
+test('takes three decimals as such only in a file that a program wrote', () => {
+  expect(valuesOf('2024-01-01,1.091\n2024-02-01,1.079')).toEqual([
+    1.091, 1.079,
+  ]);
+  expect(read('Jan 24,1.091\nFeb 24,1.079').status).toBe('ask');
+});

@@ -110,21 +110,30 @@ const askForMark = (line: Figures, at: number, mark: DecimalMark) => {
   });
 };
 
+/** What the way that a file is written suggests, short of proof. */
+export interface Habits {
+  commasGroup?: boolean;
+  pointsDivide?: boolean;
+}
+
 /**
  * Gives each doubtful figure its value, by its own line if that shows the
  * decimal mark, then by the table, then by the user's answer.
  */
 export function* settleDecimalMark(
   lines: readonly Figures[],
-  commaSeparated: boolean,
+  habits: Habits,
   answers: Answers,
 ): Work<void> {
   const proved = lines.flatMap(line => line.proved);
   const ofTable =
     onlyMark(proved.length > 0 ? proved : lines.flatMap(impliedMarks)) ??
     answers.decimalMark;
-  // Where commas separate the cells, nobody's default is a decimal comma.
-  const commasGroup = commaSeparated && !proved.includes(',');
+  const isHabitual = (line: Figures, mark: DecimalMark) =>
+    proved.length === 0 &&
+    (mark === ','
+      ? habits.commasGroup
+      : habits.pointsDivide && !line.hasSmallWhole && line.units.length === 0);
 
   for (const line of lines.filter(({ doubts }) => doubts.length > 0)) {
     // A stray cell does not outweigh the rest of the table.
@@ -132,10 +141,11 @@ export function* settleDecimalMark(
     const decimalMark =
       onlyMark(line.proofCount > 0 ? own : impliedMarks(line)) ?? ofTable;
     line.doubts.forEach(({ at, mark }) => {
-      if (mark === decimalMark) {
-        line.values[at] /= 1000;
-      } else if (!decimalMark && !(commasGroup && mark === ',')) {
+      if (!decimalMark && !isHabitual(line, mark)) {
         throw askForMark(line, at, mark);
+      }
+      if (mark === (decimalMark ?? '.')) {
+        line.values[at] /= 1000;
       }
     });
     yield 0;

@@ -14,7 +14,7 @@ import {
   isSideDateHeading,
   wordsOf,
 } from '../cells/headings';
-import type { Period } from '../cells/period';
+import { readPeriod, type Period } from '../cells/period';
 import { isYear } from '../cells/year';
 import { refuse, type Halt } from '../halt';
 import { refuseCadence } from '../lines/cadence';
@@ -63,13 +63,26 @@ const differentIn = (periods: readonly Period[]): number =>
     ),
   ).size;
 
+const startsWithDate = (row: Row): boolean => {
+  const [first] = filledTexts(row);
+  return isDate(readPeriod(first)) && !isYear(first);
+};
+
 /** How many different months of a row have figures beneath, and not dates. */
 const monthsOverFigures = (rows: readonly Row[], at: number): number => {
   const cells = rows[at].cells.slice(0, LEFT_COLUMNS);
   const headings = readMonthHeadings({ ...rows[at], cells });
-  const beneath = rows
-    .slice(at + 1, at + 1 + ROWS_BENEATH)
-    .flatMap(row => headings.map(({ column }) => cellAt(row, column)));
+  const next = rows.slice(at + 1, at + 1 + ROWS_BENEATH);
+  // Over rows that start with a date, April, May and June are people.
+  if (
+    !headings.some(({ period }) => isDate(period)) &&
+    next.slice(0, 2).every(startsWithDate)
+  ) {
+    return 0;
+  }
+  const beneath = next.flatMap(row =>
+    headings.map(({ column }) => cellAt(row, column)),
+  );
   return beneath.some(isFigure)
     ? differentIn(headings.map(({ period }) => period))
     : 0;

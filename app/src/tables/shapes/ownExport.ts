@@ -83,7 +83,7 @@ export function* readOwnExport(sheet: Sheet, answers: Answers): Work<Line[]> {
   // Commas mean that no spreadsheet with a decimal comma has saved it since.
   yield* settleDecimalMark(
     lines.map(line => line.figures),
-    sheet.commaSeparated,
+    {},
     sheet.commaSeparated ? { decimalMark: '.' } : answers,
   );
   return lines;

@@ -2,7 +2,9 @@ import Papa from 'papaparse';
 import { isFigure } from '../cells/amount';
 import { readPeriod } from '../cells/period';
 import { isExportHeader } from '../exportFormat';
+import { refuse } from '../halt';
 import { bestOf, countOf } from '../lists';
+import { quote } from '../wording';
 
 /** One way in which text can be a table. */
 interface Separator {
@@ -34,6 +36,12 @@ const splitAfterDate = (line: string): string => {
         .slice(count)
         .join(' ')
         .replace(/^[:=] /, '');
+      if (/^[\d ]+ \d{3}$/.test(rest) && isFigure(rest)) {
+        throw refuse(
+          'brokenRow',
+          `In ${quote(line)}, the spaces could separate thousands or columns. Put a semicolon or a tab between the columns.`,
+        );
+      }
       return `${date}\t${isFigure(rest) ? rest : rest.replace(/ /g, '\t')}`;
     }
   }

@@ -10,7 +10,7 @@ import {
 const MONTHS =
   'jan feb mar|mrz apr may|mai jun jul aug sep oct|okt nov dec|dez'.split(' ');
 
-const dateCell = (year, month, day = 1, z = 'mmm yy') => ({
+const dateCell = (year, month, day = 1, z = 'mmm\\-yy') => ({
   t: 'n',
   v: Date.UTC(year, month - 1, day) / 86_400_000 + 25_569,
   z,

@@ -30,11 +30,15 @@ interface LabelLayout {
 
 /** An outline writes a group once, and leaves it out of the rows below. */
 const fillOutline = (rows: string[][]): string[][] => {
-  let above: string[] = [];
+  let groups: string[] = [];
   return rows.map(texts => {
     const first = texts.findIndex(Boolean);
-    above = texts.map((text, at) => (at < first ? (above[at] ?? '') : text));
-    return above;
+    const filled = texts.map((text, at) =>
+      at < first ? (groups[at] ?? '') : text,
+    );
+    // The innermost label is the row's own, and no group for those below.
+    groups = filled.slice(0, filled.map(Boolean).lastIndexOf(true));
+    return filled;
   });
 };
 
@@ -88,7 +92,11 @@ export function* nameRows(
   };
 
   return at => ({
-    item: joinParts(key.map(labels => labelAt(labels, at))),
+    item:
+      joinParts(key.map(labels => labelAt(labels, at))) ||
+      (yearColumn === undefined
+        ? joinParts(columns.map(labels => labelAt(labels, at)))
+        : ''),
     unit: units && units !== first ? labelAt(units, at) : '',
     total: key.length > 0 ? totalOf(written[at].filter(Boolean)) : 'none',
   });

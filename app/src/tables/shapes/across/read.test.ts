@@ -179,3 +179,13 @@ test('skips a ruled line of dashes', () => {
     'Tea: 2024-01 0,0',
   ]);
 });
+
+test('names accounts that are indented by columns', () => {
+  expect(
+    seriesIn(',,Jan 25,,Feb 25\n,Sales,8,,9\nTotal Income,,8,,9\n,Rent,5,,5'),
+  ).toEqual([
+    'Sales: 2025-01 8,9',
+    'Total Income (total): 2025-01 8,9',
+    'Rent: 2025-01 5,5',
+  ]);
+});

@@ -109,6 +109,9 @@ export function* sortColumns(
   return { measures, labels };
 }
 
+export const areUnsigned = (measures: readonly Column[]): boolean =>
+  measures.every(({ sample }) => sample.every(cell => roughValue(cell) >= 0));
+
 /** "Quantity" before "Refunded quantity". */
 export const quantityColumnOf = (measures: readonly Column[]) =>
   bestOf(

@@ -5,7 +5,7 @@ import {
   isFiscalHeading,
   isYearHeading,
 } from '../../cells/headings';
-import type { Stamp } from '../../cells/stamp';
+import { fullYear, type Stamp } from '../../cells/stamp';
 import { findYear, isYear, type YearLabel } from '../../cells/year';
 import { isDate, settleDates } from '../../lines/dates';
 import { areBareMonths, dateMonths, yearOfTitles } from '../../lines/years';
@@ -24,6 +24,10 @@ export interface Dating {
   stampsFor: (headingYear: YearLabel | null) => Stamp[];
 }
 
+/** Under the heading Year, two digits are enough. */
+const readYearCell = (text: string): YearLabel | null =>
+  findYear(/^\d\d$/.test(text) ? String(fullYear(text)) : text);
+
 const findYearColumn = (
   { rows }: DownBody,
   { headings }: DownHeader,
@@ -36,7 +40,9 @@ const findYearColumn = (
       return false;
     }
     const sample = sampleColumn(rows, column).map(textOf);
-    return sample.length > 0 && sample[isUnheaded ? 'every' : 'some'](isYear);
+    return isUnheaded
+      ? sample.length > 0 && sample.every(isYear)
+      : sample.some(readYearCell);
   });
   return bestOf(candidates, column => [!isFiscalHeading(headings[column])]);
 };
@@ -48,7 +54,7 @@ const yearsIn = (
 ): (YearLabel | null)[] => {
   const isFiscal = isFiscalHeading(heading);
   return fillForward(rows.map(row => textAt(row, column))).map(text => {
-    const year = findYear(text);
+    const year = readYearCell(text);
     return isFiscal && year?.kind === 'plain'
       ? { ...year, kind: 'fiscal' }
       : year;

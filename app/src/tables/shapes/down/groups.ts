@@ -1,6 +1,7 @@
-import { placeAt, textAt, textOf, type Row } from '../../cells/cell';
+import { cellAt, placeAt, textAt, textOf, type Row } from '../../cells/cell';
 import {
   isDescriptionHeading,
+  isDirection,
   isItemHeading,
   isStatusHeading,
 } from '../../cells/headings';
@@ -16,13 +17,14 @@ import {
 } from '../../lines/labels';
 import { changesIn, countOf, groupBy, upTo } from '../../lists';
 import type { Work } from '../../work';
-import type { Column } from './columns';
+import { areUnsigned, type Column } from './columns';
 
 export interface DatedRows {
   rows: readonly Row[];
   stamps: readonly Stamp[];
   dateColumn: number;
   labels: readonly Column[];
+  measures: readonly Column[];
 }
 
 export interface Grouping {
@@ -37,17 +39,23 @@ export interface Grouping {
 const MOST_DIMENSIONS = 5;
 const FULL_PANEL = 0.8;
 
+/** Left of `outlineBefore`, a mostly empty column names the rows below too. */
 export function* readLabelColumns(
   rows: readonly Row[],
   columns: readonly Column[],
+  outlineBefore = 0,
 ): Work<Labels[]> {
   const read: Labels[] = [];
-  for (const column of columns) {
-    read.push(
-      yield* readLabels(column, rows.length, at =>
-        textAt(rows[at], column.column),
-      ),
-    );
+  for (const labels of columns) {
+    const { column } = labels;
+    const isOutline =
+      column < outlineBefore &&
+      cellAt(rows[0], column) &&
+      countOf(rows, row => cellAt(row, column)) <= rows.length / 2;
+    let latest = '';
+    const textOfRow = (at: number) =>
+      (latest = textAt(rows[at], column) || (isOutline ? latest : ''));
+    read.push(yield* readLabels(labels, rows.length, textOfRow));
   }
   return read;
 }
@@ -89,7 +97,16 @@ const checkRepeatsAreMeant = (
     ([first, second]) => contentOf(first) === contentOf(second),
   );
   const startsOver = labels.length === 0 && changesIn(stamps) >= slots.length;
+  const areItemised = labels.some(
+    ({ column }) =>
+      rows.every(row => cellAt(row, column)) &&
+      repeated.every(
+        ([first, second]) =>
+          textAt(rows[first], column) !== textAt(rows[second], column),
+      ),
+  );
   const isStray =
+    !areItemised &&
     labels.length <= MOST_DIMENSIONS &&
     (repeated.length * 2 < slots.length ||
       (repeated.length === 1 && repeated[0].length === 2));
@@ -102,7 +119,7 @@ const checkRepeatsAreMeant = (
 function* groupMonths(dated: DatedRows, splitBy?: Column): Work<Grouping> {
   const { rows, stamps } = dated;
   const dateCount = new Set(stamps).size;
-  const columns = yield* readLabelColumns(rows, dated.labels);
+  const columns = yield* readLabelColumns(rows, dated.labels, dated.dateColumn);
   const candidates = columns.filter(labels => namesSeries(labels, dateCount));
   const item = itemLabels(candidates);
   // One row a month whose item keeps changing is one series with a remark.
@@ -150,16 +167,26 @@ function* groupDays(dated: DatedRows, splitBy?: Column): Work<Grouping> {
   return { key: withDescription(key, columns), summed: true };
 }
 
+/** Income and expenses that differ only by a label must not be added up. */
+const directionColumnOf = ({ labels, measures }: DatedRows) =>
+  labels.find(({ sample }) => {
+    const texts = [...new Set(sample.map(textOf))];
+    return (
+      texts.length === 2 && texts.every(isDirection) && areUnsigned(measures)
+    );
+  });
+
 /** Decides which rows make up a series. */
 export const groupRows = (
   dated: DatedRows,
   monthly: boolean,
   splitBy: string | undefined,
-): Work<Grouping> =>
-  (monthly ? groupMonths : groupDays)(
-    dated,
-    dated.labels.find(({ heading }) => heading === splitBy),
-  );
+): Work<Grouping> => {
+  const chosen = dated.labels.find(({ heading }) => heading === splitBy);
+  return monthly
+    ? groupMonths(dated, chosen)
+    : groupDays(dated, chosen ?? directionColumnOf(dated));
+};
 
 /** The headings worth splitting by: items, and labels that come again. */
 export const splitsOf = (labels: readonly Column[]): string[] =>

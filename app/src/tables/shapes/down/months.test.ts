@@ -3,6 +3,14 @@ import { read, refusedFor, seriesIn } from '../../../../../test/support/tables';
 test.each([
   ['newest first', 'Month,Tea\n2025-01,3\n2024-12,2\n2024-11,1'],
   ['in the last column', 'Tea,Month\n1,2024M11\n2,2024M12\n3,2025M01'],
+  [
+    'numbered to sort',
+    'Year,Month,Tea\n24,11 - Nov,1\n24,12 - Dec,2\n25,01 - Jan,3',
+  ],
+  [
+    'under a print date',
+    '2026-01-12,Page,1\nMonth,Tea\nNov 24,1\nDec 24,2\nJan 25,3',
+  ],
   ['as digits', 'Period,Tea\n202411,1\n202412,2\n202501,3'],
   ['as serial numbers', 'Date,Tea\n45597,1\n45627,2\n45658,3'],
   ['as year and number', 'Year,Month,Tea\n2024,11,1\n2024,12,2\n2025,1,3'],
@@ -198,6 +206,12 @@ test.each([
     'notMonthly',
     /yearly/,
   ],
+  [
+    'figures for every third month',
+    'Mar 24,1\nApr 24,\nJun 24,2\nSep 24,3\nDec 24,4',
+    'notMonthly',
+    /quarterly/,
+  ],
   ['years', '2021,1\n2022,2', 'notMonthly', /yearly/],
   ['quarters', '2024-Q1,1\n2024-Q2,2', 'notMonthly', /quarterly/],
   ['week numbers', '2024-W01,1\n2024-W02,2', 'notMonthly', /weekly/],
@@ -210,5 +224,35 @@ test.each([
 test('does not take the third week for March', () => {
   expect(read('Week,Tea\n2024-02,1\n2024-03,2')).toEqual(
     refusedFor('notMonthly', /weekly/),
+  );
+});
+
+test('does not take people for months', () => {
+  expect(seriesIn('Month,April,May,June\nJan 24,1,2,3\nFeb 24,4,5,6')).toEqual([
+    'April: 2024-01 1,4',
+    'May: 2024-01 2,5',
+    'June: 2024-01 3,6',
+  ]);
+});
+
+test('carries an item that is written once down its months', () => {
+  expect(
+    seriesIn(
+      'Product,Month,Sold\nTea,Jan 24,1\n,Feb 24,2\nJam,Jan 24,3\n,Feb 24,4',
+    ),
+  ).toEqual(['Tea: 2024-01 1,2', 'Jam: 2024-01 3,4']);
+});
+
+test('sums an itemised list that is dated by month', () => {
+  expect(
+    seriesIn(
+      'Month,For,Spent\nJan 24,Ink,1\nJan 24,Taxi,2\nFeb 24,Lunch,4\nMar 24,Stamps,8',
+    ),
+  ).toEqual(['Spent: 2024-01 3,4,8']);
+});
+
+test('refuses spaces that could separate thousands or columns', () => {
+  expect(read('2024-01 120 340\n2024-02 130 350')).toEqual(
+    refusedFor('brokenRow', /120 340/),
   );
 });

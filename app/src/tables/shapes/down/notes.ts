@@ -1,13 +1,17 @@
 import { isFigure } from '../../cells/amount';
-import type { Row } from '../../cells/cell';
-import { isStatusHeading, isSummary, isVoidStatus } from '../../cells/headings';
+import {
+  isRefund,
+  isStatusHeading,
+  isSummary,
+  isVoidStatus,
+} from '../../cells/headings';
 import { isDate } from '../../lines/dates';
 import type { Labels } from '../../lines/labels';
 import { quote } from '../../wording';
 import type { Work } from '../../work';
 import type { DownLayout } from '../locate';
-import type { Column } from './columns';
-import { readLabelColumns } from './groups';
+import { areUnsigned, type Column } from './columns';
+import { readLabelColumns, type DatedRows } from './groups';
 
 export const noteDateColumn = (
   { dates, otherDates }: DownLayout,
@@ -42,8 +46,7 @@ export const noteCodes = (
 
 /** Whether a cancelled order counts is for its owner to say. */
 export function* noteVoidRows(
-  rows: readonly Row[],
-  labels: readonly Column[],
+  { rows, labels, measures }: DatedRows,
   key: readonly Labels[],
 ): Work<string[]> {
   const statuses = yield* readLabelColumns(
@@ -51,7 +54,9 @@ export function* noteVoidRows(
     outside(key, labels).filter(({ heading }) => isStatusHeading(heading)),
   );
   return statuses.flatMap(({ heading, texts }) => {
-    const status = texts.find(isVoidStatus);
+    const status = texts.find(
+      text => isVoidStatus(text) || (isRefund(text) && areUnsigned(measures)),
+    );
     return status
       ? `Rows marked ${quote(status)} are counted too. Split by ${quote(heading)} to leave them out.`
       : [];

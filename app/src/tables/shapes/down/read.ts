@@ -51,13 +51,24 @@ export function* readDown(
   const dateColumn = layout.dates.column;
   const header = readDownHeader(sheet.rows, layout.dates);
   const { titles, headings } = header;
+  const passingOn = (rest: Row[][]): Table => ({
+    lines: [],
+    titles,
+    notes: [],
+    splits: [],
+    rest,
+  });
   const halves = splitSideBySide(sheet.rows, layout, header);
   if (halves) {
-    return { lines: [], titles, notes: [], splits: [], rest: halves };
+    return passingOn(halves);
   }
 
   const body = yield* readDownBody(sheet.rows, layout.dates, header);
   const { rows } = body;
+  // One dated line above another table's headings is its print date.
+  if (!header.row && rows.length === 1 && body.rest.length > 0) {
+    return passingOn([body.rest]);
+  }
   if (sheet.commaSeparated) {
     checkRowWidths(
       rows,
@@ -95,10 +106,10 @@ export function* readDown(
     measures.map(({ column }) => column),
   );
   const { labels } = columns;
-  const dated = { rows, stamps, dateColumn, labels };
+  const dated = { rows, stamps, dateColumn, labels, measures };
   const grouping = yield* groupRows(dated, cadence.monthly, answers.splitBy);
   const { key, summed } = grouping;
-  const totals = summed ? yield* findDatedTotals(dated, measures) : new Set();
+  const totals = summed ? yield* findDatedTotals(dated) : new Set();
   const unitColumns = yield* readLabelColumns(rows, labels.filter(holdsUnits));
   const quantity = quantityColumnOf(measures);
 
@@ -133,7 +144,7 @@ export function* readDown(
         one => dating.yearsAcross && !yearOf(one.heading),
       ),
     ),
-    ...(summed ? yield* noteVoidRows(rows, labels, key) : []),
+    ...(summed ? yield* noteVoidRows(dated, key) : []),
   );
   const splits = summed ? splitsOf(labels) : [];
   return { lines, titles, notes, splits, rest: [body.rest] };

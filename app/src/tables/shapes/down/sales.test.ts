@@ -218,3 +218,18 @@ describe('the order of day and month', () => {
     );
   });
 });
+
+test('keeps the two sides of an unsigned ledger apart', () => {
+  expect(
+    seriesIn('Date,Kind,Amount\n2025-01-03,Expense,4\n2025-01-20,Income,9'),
+  ).toEqual(['Expense: 2025-01 4', 'Income: 2025-01 9']);
+});
+
+test('says that refunds without a minus sign are counted', () => {
+  expect(
+    read('Date,Type,Amount\n2025-01-03,Sale,9\n2025-01-05,Refund,2'),
+  ).toMatchObject({
+    notes: [expect.stringContaining('“Refund”')],
+    splits: ['Type'],
+  });
+});

@@ -3,7 +3,6 @@ import { cellAt, textAt } from '../../cells/cell';
 import { holdsTotalWord } from '../../cells/headings';
 import { monthOf } from '../../cells/stamp';
 import { inBatches, type Work } from '../../work';
-import type { Column } from './columns';
 import type { DatedRows } from './groups';
 
 // Spares nearly every label of a long list the search for a whole word.
@@ -13,10 +12,12 @@ const MAY_HOLD_TOTAL = /tota|s[ou]m|gesamt|razem/i;
  * The dated rows that total other rows, and would count them twice. The figure
  * has to agree with the label, since a payee can be called Total.
  */
-export function* findDatedTotals(
-  { rows, stamps, labels }: DatedRows,
-  measures: readonly Column[],
-): Work<Set<number>> {
+export function* findDatedTotals({
+  rows,
+  stamps,
+  labels,
+  measures,
+}: DatedRows): Work<Set<number>> {
   const suspects = new Set<number>();
   for (const { column } of labels) {
     yield* inBatches(rows.length, at => {
