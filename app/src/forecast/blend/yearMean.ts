@@ -1,5 +1,4 @@
 import { PERIOD } from '../constants';
-import { roundingErrorOf } from '../numbers';
 import { fitSma } from '../techniques/sma';
 import { driftOf, lineOf } from './line';
 import type { Projection } from './smoothing';
@@ -9,13 +8,21 @@ const MIN_REPEATED_CHANGES = 3;
 /** Unrelated changes differ by about 0.7 of their summed sizes. */
 const REPEAT_SHARE = 0.35;
 
-/** Whether each month rose or fell much as it did the year before. */
+/**
+ * Whether each month rose or fell much as it did the year before, in a year that
+ * came back round rather than moving to a new level.
+ */
 export const repeatsYearly = (values: readonly number[]): boolean => {
   const count = values.length;
   if (count <= PERIOD + MIN_REPEATED_CHANGES) {
     return false;
   }
-  const slope = (values[count - 1] - values[count - 1 - PERIOD]) / PERIOD;
+  const year = values.slice(-1 - PERIOD);
+  const growth = year[PERIOD] - year[0];
+  if (2 * Math.abs(growth) >= Math.max(...year) - Math.min(...year)) {
+    return false;
+  }
+  const slope = growth / PERIOD;
   let differences = 0;
   let sizes = 0;
   for (let month = PERIOD + 1; month < count; month++) {
@@ -24,7 +31,7 @@ export const repeatsYearly = (values: readonly number[]): boolean => {
     differences += Math.abs(change - earlier);
     sizes += Math.abs(change) + Math.abs(earlier);
   }
-  return differences + roundingErrorOf(values) < REPEAT_SHARE * sizes;
+  return differences < REPEAT_SHARE * sizes;
 };
 
 /**
