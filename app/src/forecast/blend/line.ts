@@ -6,6 +6,8 @@ const CREDIBLE_MONTHS = 180;
 export interface Line {
   /** Per month. */
   slope: number;
+  /** R², from 0 to 1. */
+  straightness: number;
   /** The share of the slope that can be counted on, from 0 to 1. */
   belief: number;
 }
@@ -31,13 +33,17 @@ export const lineOf = (values: readonly number[]): Line => {
   }
   const variation = squares - (sum * sum) / count;
   if (variation <= 0) {
-    return { slope: 0, belief: 0 };
+    return { slope: 0, straightness: 0, belief: 0 };
   }
   const slope = (12 * products) / (count * (count * count - 1));
   const straightness = Math.min(1, (slope * products) / variation);
   // Three or four small counts can fall in line by chance.
   const support = Math.min(1, (count - 2) / 3);
-  return { slope, belief: support * straightness ** (CREDIBLE_MONTHS / count) };
+  return {
+    slope,
+    straightness,
+    belief: support * straightness ** (CREDIBLE_MONTHS / count),
+  };
 };
 
 /** The monthly growth that can be counted on. */

@@ -35,8 +35,10 @@ function* revertingThetaSteps(
   const { values } = adjusted;
   const theta = yield* thetaSteps(adjusted, line);
   const months = Math.min(PERIOD, values.length);
+  // The year's mean is brought up to date, so that a climb is not a spell.
   const yearLevel =
-    meanOf(values, values.length - months) + (driftOf(line) * (months - 1)) / 2;
+    meanOf(values, values.length - months) +
+    (line.slope * line.straightness * (months - 1)) / 2;
   const spell = withoutJump(theta.level - yearLevel, jumpLimitOf(values));
   return {
     ...theta,
@@ -47,7 +49,7 @@ function* revertingThetaSteps(
 }
 
 /**
- * Theta on logarithms, where a decline flattens out short of 0. Growth is not
+ * Theta on logarithms, where a high month pulls the level less. Growth is not
  * compounded, or a few good months would run away within the horizon.
  */
 function* logThetaSteps({ values, unseen }: Adjusted): Steps<Projection> {
@@ -65,17 +67,26 @@ function* logThetaSteps({ values, unseen }: Adjusted): Steps<Projection> {
   };
 }
 
+/** A fall slows as it goes: it keeps its percentage pace, not its units. */
+const easeDecline = ({ level, ahead, fitted }: Projection): Projection => ({
+  level,
+  ahead: ahead.map(value =>
+    value < level && level > 0 ? level * Math.exp(value / level - 1) : value,
+  ),
+  fitted,
+});
+
 /** Three views of a recent change: it goes on, it stays, or it passes. */
 export function* memberSteps(adjusted: Adjusted): Steps<Projection[]> {
   const line = lineOf(adjusted.values);
-  // A zero has no logarithm, and an exact line would be bent by them.
+  // Logarithms and easing would bend an exact line, and 0 has no logarithm.
+  const exact = exactnessOf(line) > 0.5;
   const plain =
-    adjusted.values.includes(0) ||
-    adjusted.unseen.includes(0) ||
-    exactnessOf(line) > 0.5;
-  return [
+    exact || adjusted.values.includes(0) || adjusted.unseen.includes(0);
+  const members = [
     yield* dampedTrendSteps(adjusted, line),
     yield* plain ? thetaSteps(adjusted, line) : logThetaSteps(adjusted),
     yield* revertingThetaSteps(adjusted, line),
   ];
+  return exact ? members : members.map(easeDecline);
 }

@@ -3,7 +3,7 @@ import type { Steps } from '../types';
 import { MONTH_WEIGHT } from './recency';
 
 const ALPHAS = [0.05, 0.12, 0.22, 0.35, 0.5, 0.7, 0.95];
-const BETAS = [0.02, 0.1, 0.3];
+const BETAS = [0.03, 0.2];
 
 /** What is left of a trend after a month. */
 const DAMPING = 0.97;
