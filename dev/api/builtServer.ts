@@ -1,7 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { build } from 'esbuild';
@@ -13,8 +12,14 @@ import { signIn } from './client';
 
 const run = promisify(execFile);
 const ROOT = join(__dirname, '../..');
+/** Inside the project, where a build finds its packages. */
+const BUILDS = join(ROOT, '.cache');
 
 type Settings = Record<string, string>;
+
+/** Loaded before the server, to say at its exit how much memory it took. */
+const MEMORY_PROBE = `process.on('exit', () =>
+  console.log('Peak KB', process.resourceUsage().maxRSS))`;
 
 const buildInto = (folder: string) =>
   Promise.all([
@@ -28,13 +33,11 @@ const buildInto = (folder: string) =>
       platform: 'node',
       format: 'esm',
     }),
+    writeFile(join(folder, 'probe.js'), MEMORY_PROBE),
   ]);
 
-/** Loaded before the server, to say at its exit how much memory it took. */
-const MEMORY_PROBE = `data:text/javascript,process.on('exit', () => console.log('Peak KB', process.resourceUsage().maxRSS))`;
-
 const startProcess = async (cwd: string, env: Settings) => {
-  const child = spawn(process.execPath, ['--import', MEMORY_PROBE, 'main.js'], {
+  const child = spawn(process.execPath, ['-r', './probe.js', 'main.js'], {
     cwd,
     env,
   });
@@ -75,12 +78,13 @@ const startProcess = async (cwd: string, env: Settings) => {
 export type ServerProcess = Awaited<ReturnType<typeof startProcess>>;
 
 /**
- * The production build in a folder of its own, away from node_modules, with a
- * scratch database, a mailbox and the pretend store to run against.
+ * The production build in a folder of its own, with a scratch database, a
+ * mailbox and the pretend store to run against.
  */
 export const deployServer = async () => {
   const database = await createScratchDatabase();
-  const folder = await mkdtemp(join(tmpdir(), 'monthcast-server-'));
+  await mkdir(BUILDS, { recursive: true });
+  const folder = await mkdtemp(join(BUILDS, 'server-'));
   await buildInto(folder);
   const mailbox = await startMailbox();
   const settings: Settings = {

@@ -23,7 +23,6 @@ export const createSequelize = ({
 }: DatabaseOptions): Sequelize =>
   new Sequelize(url, {
     dialect: 'postgres',
-    dialectModule: pg,
     logging: false,
     pool: { max: poolSize, acquire: 10_000, idle: 60_000 },
     dialectOptions: {

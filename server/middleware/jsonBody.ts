@@ -1,7 +1,8 @@
 import { isUtf8 } from 'node:buffer';
-import { json, type RequestHandler } from 'express';
+import { raw, type RequestHandler } from 'express';
 import { ApiError } from '../services/apiError';
 
+const JSON_TYPE = 'application/json';
 const SMALL_BODY_BYTES = 4 * 1024;
 /** No request needs more than three. */
 const MAX_DEPTH = 8;
@@ -29,46 +30,57 @@ const isTooDeep = (bytes: Buffer): boolean => {
   return depth > MAX_DEPTH;
 };
 
-/** Runs before parsing, so that nothing ever walks a deep value. */
-const inspect = (bytes: Buffer, charset: string) => {
-  if (charset !== 'utf-8' || !isUtf8(bytes)) {
+/** Depth is checked on the bytes, so that nothing ever walks a deep value. */
+export const parseJson = (bytes: Buffer): unknown => {
+  if (!isUtf8(bytes)) {
     throw badBody('The body is not UTF-8.');
   }
   if (isTooDeep(bytes)) {
     throw badBody(`The body is nested more than ${MAX_DEPTH} levels deep.`);
   }
+  try {
+    return JSON.parse(bytes.toString());
+  } catch {
+    throw badBody('The body is not valid JSON.');
+  }
 };
 
-const REASONS: Record<string, string> = {
-  'entity.parse.failed': 'The body is not a valid JSON object.',
-  'charset.unsupported': 'The body is not UTF-8.',
-  'encoding.unsupported': 'The body must not be compressed.',
-};
-
-/** Reads a JSON body, or refuses it with the cause. */
-export const jsonBody = (limit = SMALL_BODY_BYTES): RequestHandler => {
-  const parse = json({
-    limit,
-    inflate: false,
-    verify: (_request, _response, bytes, charset) => inspect(bytes, charset),
-  });
+/** Reads a JSON body and leaves it as bytes, for `parseJson`. */
+export const jsonBytes = (limit: number): RequestHandler => {
+  const read = raw({ type: JSON_TYPE, limit, inflate: false });
   const tooLarge = () =>
     new ApiError('TOO_LARGE', `The body is larger than ${limit} bytes.`);
-  const explain = ({ type = '' }: { type?: string }) =>
-    type === 'entity.too.large'
-      ? tooLarge()
-      : badBody(REASONS[type] ?? 'The body did not arrive whole.');
+  const explain = ({ type }: { type?: string }) => {
+    switch (type) {
+      case 'entity.too.large':
+        return tooLarge();
+      case 'encoding.unsupported':
+        return badBody('The body must not be compressed.');
+      default:
+        return badBody('The body did not arrive whole.');
+    }
+  };
 
   return (request, response, next) => {
-    // The parser would wait for all of it before saying so.
+    // The reader would wait for all of it before saying so.
     if (Number(request.get('Content-Length')) > limit) {
       throw tooLarge();
     }
-    if (!request.is('application/json')) {
-      throw badBody('Send a body of type application/json.');
+    if (!request.is(JSON_TYPE)) {
+      throw badBody(`Send a body of type ${JSON_TYPE}.`);
     }
-    parse(request, response, error =>
-      next(!error || error instanceof ApiError ? error : explain(error)),
+    read(request, response, error =>
+      // A caller who has already hung up leaves neither an error nor a body.
+      next(error || !request.body ? explain(error ?? {}) : undefined),
     );
   };
 };
+
+/** Reads and parses a JSON body, or refuses it with the cause. */
+export const jsonBody = (limit = SMALL_BODY_BYTES): RequestHandler[] => [
+  jsonBytes(limit),
+  (request, _response, next) => {
+    request.body = parseJson(request.body);
+    next();
+  },
+];

@@ -1,4 +1,4 @@
-import { Router } from 'express';
+import { Router, type RequestHandler } from 'express';
 import { ipKeyGenerator } from 'express-rate-limit';
 import {
   challengeRequestSchema,
@@ -23,12 +23,11 @@ export const authRoutes = (context: Context, { signedIn }: Guards): Router => {
   const secondStep = answer<SignInReply>(context, ({ body }) =>
     signIn(context, parseRequest(signInRequestSchema, body)),
   );
+  const eitherStep: RequestHandler = (request, ...rest) =>
+    (request.body?.challengeId ? secondStep : firstStep)(request, ...rest);
 
   return Router()
-    .post('/auth/signin', jsonBody(), (request, response, next) => {
-      const step = request.body?.challengeId ? secondStep : firstStep;
-      return step(request, response, next);
-    })
+    .post('/auth/signin', jsonBody(), eitherStep)
     .post(
       '/auth/signout',
       signedIn,

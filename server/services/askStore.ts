@@ -29,14 +29,17 @@ export const askStore = async (
   if (!verifier) {
     throw billingUnavailable();
   }
-  const signal = AbortSignal.timeout(TIMEOUT_MS);
-  const timeout = new Promise<never>((_, reject) =>
-    signal.addEventListener('abort', () => reject(signal.reason)),
-  );
-  const verify = async () => verifier.verify({ platform, receipt, accountId });
+  let timer: NodeJS.Timeout | undefined;
+  const timeout = new Promise<never>((_, reject) => {
+    const late = Object.assign(new Error('No answer.'), { code: 'ETIMEDOUT' });
+    timer = setTimeout(() => reject(late), TIMEOUT_MS);
+  });
   try {
-    return answerSchema.parse(await Promise.race([verify(), timeout]));
+    const answer = verifier.verify({ platform, receipt, accountId });
+    return answerSchema.parse(await Promise.race([answer, timeout]));
   } catch (cause) {
     throw billingUnavailable(cause);
+  } finally {
+    clearTimeout(timer);
   }
 };

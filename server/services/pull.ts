@@ -134,12 +134,18 @@ export const pull = async (
   const { since, page } = request;
   const start = page ? fromPageToken(page) : positionAfter(since);
 
-  return repository.snapshot(async store => {
+  const versionIn = async (store: Store) => {
     const account = requireAccount((await store.accounts.find([accountId]))[0]);
     requireSameCloud(account, request);
-    if (since === account.version) {
-      return { changes: [], removed: [], nextPage: null, cursor: since };
-    }
+    return account.version;
+  };
+
+  // Most pulls find nothing new, which takes no transaction to see.
+  if ((await repository.run(versionIn)) === since) {
+    return { changes: [], removed: [], nextPage: null, cursor: since };
+  }
+  return repository.snapshot(async store => {
+    const version = await versionIn(store);
     const { items, nextPage } = await planPage(store, accountId, start, since);
     return {
       changes: await loadChanges(store, items, clock.now()),
@@ -147,7 +153,7 @@ export const pull = async (
         endReason ? { seriesId, reason: endReason } : [],
       ),
       nextPage,
-      cursor: nextPage ? since : account.version,
+      cursor: nextPage ? since : version,
     };
   });
 };

@@ -65,6 +65,11 @@ export class SeriesWrite {
     return this.series.get(seriesId);
   }
 
+  /** Added by this write, and so without stored children. */
+  isNew(seriesId: string): boolean {
+    return this.added.has(seriesId);
+  }
+
   /** The caller's membership, which may have ended. */
   ownMembership(seriesId: string): MembershipRow | undefined {
     const { id } = this.caller;

@@ -74,8 +74,11 @@ export const entitlementOf = async (
   const stored = await context.repository.run(store =>
     store.subscriptions.ofAccount(accountId),
   );
+  // A call that would otherwise be refused does not wait for the next check.
+  const covered = stored.some(row => isActive(row, now));
   const isDue = (row: SubscriptionRow) =>
-    (row.nextCheckAt ?? Infinity) <= now || mayHaveRenewed(row, now);
+    (row.nextCheckAt ?? Infinity) <= now ||
+    (!covered && mayHaveRenewed(row, now));
   const rows = await Promise.all(
     stored.map(row => (isDue(row) ? recheck(context, row) : row)),
   );

@@ -138,8 +138,8 @@ export const serverForEachTest = (backend, overrides = {}) => {
   beforeAll(async () => {
     server = await startTestServer(backend, overrides);
   });
-  // Without a server the test has already failed, and with the reason.
-  beforeEach(() => server?.reset());
+  beforeEach(() => server.reset());
+  // Without a server the tests have already failed, and with the reason.
   afterAll(() => server?.close());
   return new Proxy({}, { get: (_, name) => server[name] });
 };

@@ -27,7 +27,9 @@ export const pushChildren = async <Kind extends ChildKind>(
   const allowed = entries.records.filter(
     ({ seriesId }) => !refusalFor(write, seriesId),
   );
-  const matching = await table.findMatching(allowed);
+  const matching = await table.findMatching(
+    allowed.filter(({ seriesId }) => !write.isNew(seriesId)),
+  );
   const stored = new Map(matching.map(record => [keyOf(record), record]));
 
   const growing = distinct(

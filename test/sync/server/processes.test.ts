@@ -10,7 +10,7 @@ import { createReader, holdLock, latestValues } from './races';
 describe('two processes of the production build', () => {
   let deployment;
   let link;
-  let processes;
+  let processes = [];
   /** One account, through each of the processes. */
   let devices;
   let series;
