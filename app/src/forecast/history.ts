@@ -4,6 +4,8 @@ import { statisticsOf } from './statistics';
 import type { ForecastRequest, SeasonBar } from './types';
 
 const INTERMITTENT_ZERO_PCT = 30;
+/** Less than this counts as 0, so that no ratio of two actuals overflows. */
+const SMALLEST_ACTUAL = 1e-30;
 
 /** The months from the first actual to the last, as they were typed. */
 export interface History {
@@ -18,9 +20,12 @@ export interface History {
 /** Null when there are too few actuals to forecast from. */
 export const historyOf = ({
   start,
-  values,
+  values: typed,
   settings,
 }: ForecastRequest): History | null => {
+  const values = typed.map(value =>
+    value !== null && value < SMALLEST_ACTUAL ? 0 : value,
+  );
   const { actualCount, zeroCount } = statisticsOf(values);
   if (actualCount < MIN_ACTUALS) {
     return null;

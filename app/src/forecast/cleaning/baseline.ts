@@ -42,6 +42,31 @@ const medianOfFour = (a: number, b: number, c: number, d: number): number => {
   );
 };
 
+/** Noise can take a fixed shift to zero or below, so it has a floor. */
+const floored = (shifted: number, scaled: number) =>
+  shifted > scaled / 2 ? shifted : scaled / 2;
+
+/**
+ * Where two years meet, no other year has both the month and its neighbour.
+ * The month's own other year then serves, moved by the neighbour's growth.
+ */
+const unpairedReadingOf = (
+  sales: Sales,
+  fixed: boolean,
+  month: number,
+  neighbour: number,
+): number => {
+  const sale = sales[neighbour];
+  const offset = neighbour > month ? PERIOD : -PERIOD;
+  const peer = sales[month + offset] ?? 0;
+  const beyond = sales[neighbour - offset] ?? 0;
+  if (peer === 0 || beyond === 0) {
+    return sale;
+  }
+  const scaled = (peer / sale) * beyond;
+  return fixed ? floored(peer - sale + beyond, scaled) : scaled;
+};
+
 /**
  * What one neighbour says that a month should be: its own sale, moved by the
  * median of how the two months compared in up to four other years.
@@ -61,19 +86,20 @@ const readingOf = (
   const latest = sales.length - 1 - (month < neighbour ? neighbour : month);
   // The engine's hottest median is kept in variables, to allocate nothing.
   let years = 0;
-  let a = sale;
-  let b = sale;
-  let c = sale;
-  for (let index = 0; index < YEAR_OFFSETS.length; index++) {
-    const offset = YEAR_OFFSETS[index];
+  let a = 0;
+  let b = 0;
+  let c = 0;
+  const offsets = YEAR_OFFSETS;
+  for (let index = 0, count = offsets.length; index < count; index++) {
+    const offset = offsets[index];
     if (offset < earliest || offset > latest) {
       continue;
     }
     const from = sales[neighbour + offset];
     const to = sales[month + offset];
     if (from > 0 && to > 0) {
-      const shifted = fixed ? sale - from + to : 0;
-      const reading = shifted > ROUNDING * to ? shifted : (sale / from) * to;
+      const scaled = (sale / from) * to;
+      const reading = fixed ? floored(sale - from + to, scaled) : scaled;
       if (years === 3) {
         return medianOfFour(a, b, c, reading);
       }
@@ -82,6 +108,9 @@ const readingOf = (
       b = a;
       a = reading;
     }
+  }
+  if (years === 0) {
+    return unpairedReadingOf(sales, fixed, month, neighbour);
   }
   if (years === 3) {
     return medianOfThree(a, b, c);
@@ -137,7 +166,7 @@ export const continuationsOf = (
     rates.push(rate);
     steps.push((readings[index - 1] - readings[index]) / months);
   }
-  if (steps.length < 2 || distances[0] > TREND_REACH) {
+  if (steps.length < 2 || distances[anchor] > TREND_REACH) {
     return [];
   }
   const reach = sign * distances[anchor];

@@ -14,7 +14,17 @@ const SPIKE = Math.log(5) + ROUNDING;
 const WIDEST_AGREEMENT = Math.log(1.5) + ROUNDING;
 /** However exact the series, a witness may leave this share unexplained. */
 const SHORTFALL = 0.3;
+/** Scattered orders are too few for a MAD, and one unit or four is ordinary. */
+const ORDINARY_ORDER = Math.log(4) + ROUNDING;
+const SHORTEST_SELLING_SEASON = 4;
 const SUSPECTS_PER_SLICE = 20;
+
+const areScattered = (months: readonly number[]): boolean => {
+  const runs = months.filter(
+    (month, at) => months[at + 1] !== month + 1,
+  ).length;
+  return months.length < SHORTEST_SELLING_SEASON * runs;
+};
 
 /**
  * Of two months a year apart that disagree, each is as far from its baseline
@@ -66,8 +76,9 @@ export function* outlierSteps(
   if (months.length < MIN_SALES) {
     return [];
   }
+  const floor = intermittent && areScattered(months) ? ORDINARY_ORDER : 0;
   const limit =
-    months.length > MIN_SALES ? limitOf(residuals, intermittent) : Infinity;
+    months.length > MIN_SALES ? Math.max(limitOf(residuals), floor) : Infinity;
   yield;
   let plainLimit: number | undefined;
   // A month with no peer has no season in its baseline, which fits less well.
@@ -76,7 +87,7 @@ export function* outlierSteps(
     if (peersOf(sales, month).length > 0) {
       return limit;
     }
-    plainLimit ??= limitOf(fit.plainResiduals, intermittent);
+    plainLimit ??= limitOf(fit.plainResiduals);
     const lostPeer = YEAR_OFFSETS.some(
       offset => (actuals[month + offset] ?? 0) > 0,
     );

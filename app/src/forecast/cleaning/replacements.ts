@@ -1,14 +1,11 @@
 import type { History } from '../history';
 import { inSlices } from '../steps';
 import type { Steps } from '../types';
-import { baselineAt } from './baseline';
 import { outlierSteps } from './outliers';
-import { baselineFitSteps } from './residuals';
-import { hasIdleSeason, isLoneZero, wouldBeIdle } from './zeros';
+import { type BaselineFit, baselineFitSteps, replacementAt } from './residuals';
+import { hasIdleSeason, loneZerosOf, wouldBeIdle } from './zeros';
 
-/** A large outlier can hide a smaller one, and the shape of the season. */
-const PASSES = 2;
-const EVENTS_PER_SLICE = 100;
+const MONTHS_PER_SLICE = 10;
 
 /** Fitted values, by position in the history. */
 interface Replacements {
@@ -16,57 +13,69 @@ interface Replacements {
   baselines: Map<number, number>;
 }
 
-/** Finds the outliers, and the baseline of each of them and of tagged months. */
+/** Takes the outliers out of `sales`, and returns them with the last fit. */
+function* passSteps(
+  history: History,
+  sales: number[],
+  loneZeros: readonly number[],
+): Steps<{ fit: BaselineFit; flagged: number[] }> {
+  const firstFit = yield* baselineFitSteps(sales);
+  const first = new Set(
+    yield* outlierSteps(history, sales, firstFit, loneZeros),
+  );
+  if (first.size === 0) {
+    return { fit: firstFit, flagged: [] };
+  }
+  // A large outlier can hide a smaller one, and the shape of the season.
+  const fit = yield* baselineFitSteps(sales);
+  const zeros = loneZeros.filter(month => !first.has(month));
+  const second = yield* outlierSteps(history, sales, fit, zeros);
+  return { fit, flagged: [...first, ...second] };
+}
+
+function* fittedSteps(
+  months: readonly number[],
+  fittedAt: (month: number) => number,
+): Steps<Map<number, number>> {
+  const fitted = new Map<number, number>();
+  yield* inSlices(months.length, MONTHS_PER_SLICE, (from, to) =>
+    months.slice(from, to).forEach(month => fitted.set(month, fittedAt(month))),
+  );
+  return fitted;
+}
+
+/**
+ * The fitted values of the outliers and of the tagged months. Outliers are kept
+ * out of a tagged month's baseline even when they are not to be corrected.
+ */
 export function* replacementSteps(
   history: History,
   tagged: ReadonlySet<number>,
   outlierCorrection: boolean,
 ): Steps<Replacements> {
-  const found: Replacements = { outliers: new Map(), baselines: new Map() };
-  if (!outlierCorrection && tagged.size === 0) {
-    return found;
-  }
   const { actuals, intermittent } = history;
   const untagged = actuals.slice();
   tagged.forEach(month => {
     untagged[month] = null;
   });
-  const sales = untagged.map(actual => actual ?? 0);
-  const loneZeros: number[] = [];
-  for (let month = 0; month < sales.length && !intermittent; month++) {
-    if (isLoneZero(untagged, month)) {
-      loneZeros.push(month);
-    }
+  const wanted = outlierCorrection || tagged.size > 0;
+  // With every month tagged, there is nothing to measure an event against.
+  if (!wanted || untagged.every(actual => actual === null)) {
+    return { outliers: new Map(), baselines: new Map() };
   }
+  const sales = untagged.map(actual => actual ?? 0);
+  const loneZeros = intermittent ? [] : loneZerosOf(untagged);
+  const idleSeason = tagged.size > 0 && hasIdleSeason(untagged);
   yield;
 
-  let fit = yield* baselineFitSteps(sales);
-  const outliers = new Set<number>();
-  for (let pass = 1; outlierCorrection && pass <= PASSES; pass++) {
-    const zeros = loneZeros.filter(month => !outliers.has(month));
-    const flagged = yield* outlierSteps(history, sales, fit, zeros);
-    flagged.forEach(month => outliers.add(month));
-    if (flagged.length === 0 || pass === PASSES) {
-      break;
-    }
-    fit = yield* baselineFitSteps(sales);
-  }
-  const { shape } = fit;
-  outliers.forEach(month => {
-    found.outliers.set(month, baselineAt(sales, shape, month));
-  });
-
-  // With every month tagged, there is nothing to measure an event against.
-  if (tagged.size > 0 && untagged.some(actual => actual !== null)) {
-    const idleSeason = hasIdleSeason(untagged);
-    const months = [...tagged];
-    yield* inSlices(months.length, EVENTS_PER_SLICE, (from, to) => {
-      for (const month of months.slice(from, to)) {
-        const sold = actuals[month] !== 0;
-        const idle = wouldBeIdle(untagged, month, { idleSeason, sold });
-        found.baselines.set(month, idle ? 0 : baselineAt(sales, shape, month));
-      }
-    });
-  }
-  return found;
+  const { fit, flagged } = yield* passSteps(history, sales, loneZeros);
+  const fittedAt = (month: number) => replacementAt(sales, fit, month);
+  return {
+    outliers: yield* fittedSteps(outlierCorrection ? flagged : [], fittedAt),
+    baselines: yield* fittedSteps([...tagged], month =>
+      wouldBeIdle(untagged, month, { idleSeason, sold: actuals[month] !== 0 })
+        ? 0
+        : fittedAt(month),
+    ),
+  };
 }

@@ -8,10 +8,10 @@ const MADS = 3;
 /** These make each deviation estimate a normal standard deviation. */
 const MEDIAN_FACTOR = 1.4826;
 const MEAN_FACTOR = 1.2533;
-/** Where most orders are for one unit, an order for four is still ordinary. */
-const LUMPY_LIMIT = Math.log(4);
 /** People round what they type, so a smaller residual is rounding error. */
 const TYPED_ROUNDING = 0.01;
+const SEASONS = ['proportional', 'fixed'] as const;
+const SHAPE_SALES = 5 * PERIOD;
 const MONTHS_PER_SLICE = 150;
 
 /**
@@ -27,73 +27,73 @@ export interface BaselineFit {
   months: number[];
   /** One for each of `months`. */
   residuals: number[];
-  /** The same, from the baseline without a season. */
+  /** Those of the recent months, from the baseline without a season. */
   plainResiduals: number[];
 }
 
-/** Stops early, with the total so far, once that passes `ceiling`. */
-function* residualSteps(
+const residualsOf = (
   sales: Sales,
-  months: readonly number[],
   shape: SeasonShape,
-  ceiling: number,
-): Steps<{ residuals: number[]; total: number }> {
-  const residuals: number[] = [];
-  let total = 0;
-  yield* inSlices(months.length, MONTHS_PER_SLICE, (from, to) => {
-    for (let index = from; index < to && total <= ceiling; index++) {
-      const month = months[index];
-      const residual = residualOf(
-        sales[month],
-        baselineAt(sales, shape, month),
-      );
-      residuals.push(residual);
-      total += residual < 0 ? -residual : residual;
-    }
-  });
-  return { residuals, total };
-}
+  months: readonly number[],
+): number[] =>
+  months.map(month =>
+    residualOf(sales[month], baselineAt(sales, shape, month)),
+  );
 
-/** Fits the baseline with the shape of season that leaves the least over. */
+const meanSizeOf = (residuals: readonly number[]) =>
+  meanOf(residuals.map(Math.abs));
+
+/** Fits the baseline with the shape of season that suits the recent sales. */
 export function* baselineFitSteps(sales: Sales): Steps<BaselineFit> {
   const months = sales
     .map((_, month) => month)
     .filter(month => sales[month] > 0);
-  const plain = yield* residualSteps(sales, months, 'none', Infinity);
-  const seasons: SeasonShape[] =
-    sales.length > PERIOD ? ['proportional', 'fixed'] : [];
+  const recent = months.slice(-SHAPE_SALES);
+  const plainResiduals = residualsOf(sales, 'none', recent);
   let shape: SeasonShape = 'none';
-  let best = plain;
-  for (const season of seasons) {
-    const ceiling = best.total - ROUNDING;
-    const fit = yield* residualSteps(sales, months, season, ceiling);
-    if (fit.total < ceiling) {
+  let best = plainResiduals;
+  for (const season of sales.length > PERIOD ? SEASONS : []) {
+    yield;
+    const residuals = residualsOf(sales, season, recent);
+    if (meanSizeOf(residuals) < meanSizeOf(best) - ROUNDING) {
       shape = season;
-      best = fit;
+      best = residuals;
     }
   }
-  return {
-    shape,
-    months,
-    residuals: best.residuals,
-    plainResiduals: plain.residuals,
-  };
+  const older: number[] = [];
+  yield* inSlices(months.length - recent.length, MONTHS_PER_SLICE, (from, to) =>
+    older.push(...residualsOf(sales, shape, months.slice(from, to))),
+  );
+  return { shape, months, residuals: older.concat(best), plainResiduals };
 }
 
 /**
  * 3 × MAD. When most residuals are alike, MAD is 0 and would flag every month
  * that differs at all, so the mean deviation stands in for the median one.
  */
-export const limitOf = (
-  residuals: readonly number[],
-  intermittent: boolean,
-): number => {
+export const limitOf = (residuals: readonly number[]): number => {
   const centre = medianOf(residuals);
   const deviations = residuals.map(residual => Math.abs(residual - centre));
   const mad = MEDIAN_FACTOR * medianOf(deviations);
-  if (mad <= ROUNDING && intermittent) {
-    return LUMPY_LIMIT + ROUNDING;
-  }
   const deviation = mad > ROUNDING ? mad : MEAN_FACTOR * meanOf(deviations);
   return Math.max(MADS * deviation, TYPED_ROUNDING);
+};
+
+/**
+ * What replaces a month that has left `sales`. A season of one peak loses its
+ * evidence with that month, so other years are heard if they differ enough.
+ */
+export const replacementAt = (
+  sales: Sales,
+  { shape, plainResiduals }: BaselineFit,
+  month: number,
+): number => {
+  const fitted = baselineAt(sales, shape, month);
+  if (shape !== 'none' || plainResiduals.length <= PERIOD) {
+    return fitted;
+  }
+  const seasonal = baselineAt(sales, 'proportional', month);
+  const differs =
+    Math.abs(residualOf(seasonal, fitted)) > limitOf(plainResiduals);
+  return differs ? seasonal : fitted;
 };

@@ -1,3 +1,4 @@
+import { ROUNDING } from '../constants';
 import {
   baselineAt,
   continuationsOf,
@@ -9,6 +10,7 @@ import {
 import { residualOf } from './residuals';
 
 const WITNESS_YEARS = 2;
+const STEEPEST_FALL = 0.25 + ROUNDING;
 
 /** The same month of other years, where it has a sale. Nearest first. */
 export const peersOf = (sales: Sales, month: number): number[] =>
@@ -32,7 +34,11 @@ export const unexplainedOf = (
     fitted,
     ...[-1, 1].flatMap(direction => {
       const side = sideOf(sales, shape, month, direction, 3);
-      return [...side.readings.slice(0, 1), ...continuationsOf(side, 0)];
+      // A decline that runs out speaks for a zero, not for every small sale.
+      const leads = continuationsOf(side, 0).filter(
+        lead => actual === 0 || lead > side.readings[0] * STEEPEST_FALL,
+      );
+      return side.readings.slice(0, 1).concat(leads);
     }),
     ...peersOf(sales, month)
       .slice(0, WITNESS_YEARS)

@@ -4,13 +4,22 @@ import { YEAR_OFFSETS } from './baseline';
 /** The actuals, less the tagged ones. */
 type Untagged = readonly (number | null)[];
 
-const BESIDE = [-1, 1];
+const COMPANY = [-1, 1, ...YEAR_OFFSETS];
 const AROUND = [-2, -1, 1, 2];
 
 /** A zero that lasts two months, or returns in another year, is no outlier. */
-export const isLoneZero = (actuals: Untagged, month: number): boolean =>
-  actuals[month] === 0 &&
-  [...BESIDE, ...YEAR_OFFSETS].every(offset => actuals[month + offset] !== 0);
+export const loneZerosOf = (actuals: Untagged): number[] => {
+  const months: number[] = [];
+  actuals.forEach((actual, month) => {
+    if (
+      actual === 0 &&
+      COMPANY.every(offset => actuals[month + offset] !== 0)
+    ) {
+      months.push(month);
+    }
+  });
+  return months;
+};
 
 const mostlyZero = (actuals: Untagged, month: number, offsets: number[]) => {
   const others = offsets.map(offset => actuals[month + offset] ?? null);
