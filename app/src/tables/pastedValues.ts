@@ -2,7 +2,7 @@ import { LIMITS } from '@monthcast/domain';
 import { isText } from './cells/amount';
 import { refusal } from './halt';
 import { readFigures, settleDecimalMark } from './lines/figures';
-import { withUnixLineEnds } from './source/delimited';
+import { withLineFeeds } from './source/delimited';
 import type { DecimalMark, Refusal } from './types';
 import { quote, spellCount } from './wording';
 import { finish } from './work';
@@ -44,7 +44,7 @@ export const readPastedValues = (
   text: string,
   deviceMark: DecimalMark,
 ): PastedValues | Refusal => {
-  const lines = withUnixLineEnds(text).trimEnd().split('\n');
+  const lines = withLineFeeds(text).trimEnd().split('\n');
   const cells = (lines.length === 1 ? lines[0].split(/[\t;]/) : lines).map(
     cell => cell.trim(),
   );

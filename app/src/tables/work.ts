@@ -7,21 +7,38 @@ export type Work<Result> = Generator<number, Result, void>;
 const BATCH = 1000;
 
 // The loop lives outside the generator, which Babel makes a state machine of.
-const visitRange = (from: number, to: number, visit: (at: number) => void) => {
+const findInRange = (
+  from: number,
+  to: number,
+  test: (at: number) => unknown,
+) => {
   for (let at = from; at < to; at++) {
-    visit(at);
+    if (test(at) === true) {
+      return at;
+    }
   }
+  return -1;
 };
 
+/**
+ * Visits each index until `visit` returns true, and gives that index or -1.
+ * `cost` says how many cells' worth of work one visit is.
+ */
 export function* inBatches(
   count: number,
-  visit: (at: number) => void,
-): Work<void> {
-  for (let from = 0; from < count; from += BATCH) {
-    const to = Math.min(count, from + BATCH);
-    visitRange(from, to, visit);
+  visit: (at: number) => unknown,
+  cost = 1,
+): Work<number> {
+  const batch = Math.ceil(BATCH / cost);
+  for (let from = 0; from < count; from += batch) {
+    const to = Math.min(count, from + batch);
+    const found = findInRange(from, to, visit);
+    if (found >= 0) {
+      return found;
+    }
     yield to - from;
   }
+  return -1;
 }
 
 /** Shows `work`, of about `expected` units, as a stretch of a progress bar. */

@@ -92,6 +92,8 @@ const dressingOf = (before: string, after: string): Dressing | null => {
   return dressing;
 };
 
+// Most cells of a long list of sales, which one pattern reads in place of four.
+const PLAIN_MONEY = /^[$€£]?\d+\.\d\d?$/;
 const PARTS = /^(\D*)(\d(?:[\d.,'’\s]*\d)?)([eE][+-]?\d+)?(\D*|\s?m[23])$/;
 const LEADING_MARK = /(?:^|[^a-zA-Z])[.,]$/;
 const NO_VALUE =
@@ -125,6 +127,15 @@ export const readAmount = (cell: Cell): Amount | 'empty' | 'text' => {
   }
   if (WHOLE.test(cell)) {
     return amountOf(Number(cell));
+  }
+  if (PLAIN_MONEY.test(cell)) {
+    const unit = cell[0] >= '0' && cell[0] <= '9' ? '' : cell[0];
+    return {
+      value: Number(cell.slice(unit.length)),
+      unit,
+      proves: '.',
+      doubt: null,
+    };
   }
   const parts = PARTS.exec(cell);
   if (!parts) {

@@ -1,12 +1,22 @@
 import { fold } from './cell';
 import { isYear } from './year';
 
+// One label is put to several word lists in a row.
+let latest = { heading: '', words: '' };
+
 /** Lower-case words with single spaces, whatever joined them. */
-export const wordsOf = (heading: string): string =>
-  fold(heading.slice(0, 120).replace(/([a-z])([A-Z])/g, '$1 $2'))
-    .replace(/[%#]/g, ' $& ')
-    .replace(/[\s_.,:;*/\\()[\]'’°–-]+/g, ' ')
-    .trim();
+export const wordsOf = (heading: string): string => {
+  if (heading !== latest.heading) {
+    const words = fold(
+      heading.slice(0, 120).replace(/([a-z])([A-Z])/g, '$1 $2'),
+    )
+      .replace(/[%#]/g, ' $& ')
+      .replace(/[\s_.,:;*/\\()[\]'’°–-]+/g, ' ')
+      .trim();
+    latest = { heading, words };
+  }
+  return latest.words;
+};
 
 const matching = (source: string) => {
   const pattern = new RegExp(source);

@@ -137,9 +137,15 @@ export const withDescription = (
   );
 };
 
-export const totalSignOf = (labels: readonly string[]): TotalSign => {
-  if (labels.some(label => isBareTotal(label) || isProfitLine(label))) {
+const totalSignOfLabel = (label: string): TotalSign => {
+  if (isBareTotal(label) || isProfitLine(label)) {
     return 'certain';
   }
-  return labels.some(holdsTotalWord) ? 'ifItAddsUp' : 'none';
+  return holdsTotalWord(label) ? 'ifItAddsUp' : 'none';
 };
+
+export const totalSignOf = (labels: readonly string[]): TotalSign =>
+  bestOf(labels.map(totalSignOfLabel), sign => [
+    sign === 'certain',
+    sign !== 'none',
+  ]) ?? 'none';

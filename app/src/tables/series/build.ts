@@ -27,6 +27,7 @@ export function* buildSeries(
   lines: readonly Line[],
   sourceName: string,
 ): Work<{ series: FoundSeries[]; notes: string[] }> {
+  yield 0;
   const names = uniqueNames(lines, sourceName);
   // With nothing under them, the totals are what the user came for.
   const onlyTotals = lines.every(line => line.total === 'certain');

@@ -84,6 +84,7 @@ export function* joinStretches(
       groupBy(group, line => line.scopes.map(withoutPeriods).join('\n')),
     )
     .filter(several);
+  yield 0;
   const replacements = new Map<Line, Line[]>();
   for (const group of namesakes) {
     const overlap = findOverlap(group);

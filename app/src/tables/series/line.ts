@@ -19,7 +19,7 @@ export interface Line {
   total: TotalSign;
   /** Lines that a total among them could be the sum of share this. */
   peers: string;
-  stamps: Stamp[];
+  stamps: readonly Stamp[];
   figures: Figures;
   /** The figures are days or sales, and not whole months. */
   summed: boolean;

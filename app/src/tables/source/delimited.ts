@@ -6,8 +6,14 @@ import { chooseSeparator } from './separator';
 
 const CHUNK_CHARACTERS = 32 * 1024;
 
-export const withUnixLineEnds = (text: string): string =>
-  text.replace(/\r\n?/g, '\n');
+/** Makes every line end in LF. A CR before it goes when cells are trimmed. */
+export const withLineFeeds = (text: string): string => {
+  let at = text.indexOf('\r');
+  while (at >= 0 && text[at + 1] === '\n') {
+    at = text.indexOf('\r', at + 1);
+  }
+  return at < 0 ? text : text.replace(/\r\n?/g, '\n');
+};
 
 // A stray control character can be text, but a PDF or a picture has many.
 const isBinary = (text: string): boolean => {
@@ -24,8 +30,10 @@ export function* splitText(written: string): Work<Sheet> {
       'This file is neither text nor a workbook. Save or export the table as CSV (UTF-8) or .xlsx.',
     );
   }
-  const text = withUnixLineEnds(written);
+  const text = withLineFeeds(written);
+  yield 0;
   const { delimiter, prepare } = chooseSeparator(text);
+  yield 0;
   const rows: Row[] = [];
   const paused: Papa.Parser[] = [];
   let number = 0;

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { isFigure } from '../cells/amount';
+import { isFigure, isText } from '../cells/amount';
 import { readPeriod } from '../cells/period';
 import { isExportHeader } from '../exportFormat';
 import { refuse } from '../halt';
@@ -19,10 +19,10 @@ const delimitedBy = (delimiter: string): Separator => {
     `(^|[\\n${delimiter}]) *("[^"]*(?:""[^"]*)*")`,
     'g',
   );
-  const padded = new RegExp(`[${delimiter}] +"`);
   return {
     delimiter,
-    prepare: text => (padded.test(text) ? text.replace(quoted, '$1$2') : text),
+    prepare: text =>
+      text.includes(' "') ? text.replace(quoted, '$1$2') : text,
   };
 };
 
@@ -73,17 +73,16 @@ const tryOn = (sample: string[], separator: Separator) => {
     .map(cells =>
       cells.map(cell => cell.trim()).filter(cell => !cell.includes('\t')),
     );
+  const dates = rows.map(cells =>
+    cells.filter(cell => isText(cell) && readPeriod(cell)),
+  );
   return {
     separator,
     isExport: rows.some(isExportHeader),
     splitRows: rows.length,
-    datedRows: countOf(rows, cells =>
-      cells.some(cell => !isFigure(cell) && readPeriod(cell)),
-    ),
-    wholeCharacters: rows
-      .flat()
-      .filter(cell => isFigure(cell) || readPeriod(cell))
-      .join('').length,
+    datedRows: countOf(dates, ({ length }) => length),
+    wholeCharacters: [...dates.flat(), ...rows.flat().filter(isFigure)].join('')
+      .length,
   };
 };
 

@@ -103,6 +103,24 @@ test('keeps the first and last second of a month in that month', async () => {
   expect(outline(reading)).toEqual(['Sales: 2025-01 1,2']);
 });
 
+test('undoes a spreadsheet that took Nov-24 for the 24th of November', async () => {
+  const sheetOf = (...dates) => ({
+    Sheet1: [
+      ['Month', 'Sales'],
+      ...dates.map(([month, day]) => [
+        dateCell(2026, month, day, 'd-mmm'),
+        month,
+      ]),
+    ],
+  });
+  expect(outline(await readBook(sheetOf([11, 24], [12, 24], [1, 25])))).toEqual(
+    ['Sales: 2024-11 11,12,1'],
+  );
+  expect(outline(await readBook(sheetOf([1, 24], [2, 25], [3, 24])))).toEqual([
+    'Sales: 2026-01 1,2,3',
+  ]);
+});
+
 test('counts days from 1904 where the workbook does', async () => {
   const rows = salesOf(2024, 1, 2);
   rows.slice(1).forEach(([date]) => (date.v -= 1462));

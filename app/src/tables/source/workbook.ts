@@ -1,6 +1,7 @@
 import { read, SSF, type CellObject, type WorkBook } from '@e965/xlsx';
+import { isMonth, monthsBetween, yearOf } from '@monthcast/domain';
 import { unzipSync } from 'fflate';
-import type { Cell, Row, Sheet } from '../cells/cell';
+import { textOf, type Cell, type Row, type Sheet } from '../cells/cell';
 import { isUnit } from '../cells/units';
 import { refusal } from '../halt';
 import { checkUnpackedSize } from '../limits';
@@ -51,6 +52,32 @@ const readerOfFormat = (format: string, date1904: boolean): NumberReader => {
   };
 };
 
+/**
+ * An American spreadsheet stores a typed "Jan-24" as 24 January of this year,
+ * and shows it without the year. Dates like that which run on by one month when
+ * the day is taken for the year (24 December, 25 January) are given back as such.
+ */
+const restoreShortYears = (
+  data: CellObject[][],
+  rows: readonly Row[],
+): void => {
+  const yearless = rows.flatMap(({ number, cells }) =>
+    data[number - 1].flatMap((cell, column) =>
+      cell?.t === 'n' && cell.z === 'd-mmm' ? { cells, column } : [],
+    ),
+  );
+  const months = yearless.map(({ cells, column }) =>
+    textOf(cells[column]).replace(/^\d+-(\d\d)-(\d\d)$/, '20$2-$1'),
+  );
+  const run = [...new Set(months)].filter(isMonth).sort();
+  if (
+    new Set(run.map(yearOf)).size > 1 &&
+    monthsBetween(run[0], run[run.length - 1]) === run.length - 1
+  ) {
+    yearless.forEach(({ cells, column }, at) => (cells[column] = months[at]));
+  }
+};
+
 const sheetsOf = (book: WorkBook): Sheet[] => {
   const date1904 = Boolean(book.Workbook?.WBProps?.date1904);
   const readers = new Map<string, NumberReader>();
@@ -80,6 +107,7 @@ const sheetsOf = (book: WorkBook): Sheet[] => {
         rows.push({ number: at + 1, cells });
       }
     });
+    restoreShortYears(data, rows);
     return { name, rows, commaSeparated: false };
   });
 };

@@ -49,7 +49,10 @@ export function* readAcrossBody(
       readMonthHeadings(row).length >= Math.min(2, columns.length)
     );
   };
-  const nextAt = rows.findIndex((row, at) => at >= bodyAt && isHeader(row));
+  const nextAt = yield* inBatches(
+    rows.length,
+    at => at >= bodyAt && isHeader(rows[at]),
+  );
   let endAt = nextAt < 0 ? rows.length : nextAt;
   while (nextAt >= 0 && endAt > bodyAt && isTitle(rows[endAt - 1])) {
     endAt--;

@@ -70,9 +70,12 @@ const spreadOver = (
   ) {
     lead++;
   }
-  const widest = Math.max(
-    ...months.slice(1).map(({ column }, at) => column - months[at].column),
-  );
+  const widest = months
+    .slice(1)
+    .reduce(
+      (most, { column }, at) => Math.max(most, column - months[at].column),
+      1,
+    );
   return months.flatMap((month, at) => {
     const next =
       months[at + 1]?.column ?? (second ? month.column + widest : Infinity);

@@ -52,6 +52,7 @@ export function* nameRows(
     leftToRight.map(column => textAt(row, column)),
   );
   const filled = fillOutline(written);
+  yield 0;
   const columns: Labels[] = [];
   for (const column of labelColumns) {
     const place = leftToRight.indexOf(column);

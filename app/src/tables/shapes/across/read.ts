@@ -25,6 +25,8 @@ import {
 import { readAcrossHeader, type MonthColumn } from './header';
 import { nameRows } from './names';
 
+const NAMING_COST = 20;
+
 interface YearRow extends ItemRow {
   year: YearLabel | null;
 }
@@ -115,7 +117,11 @@ export function* readAcross(
     },
   );
   const described: ReturnType<typeof describe>[] = [];
-  yield* inBatches(items.length, at => described.push(describe(at)));
+  yield* inBatches(
+    items.length,
+    at => described.push(describe(at)),
+    NAMING_COST,
+  );
   const measures = measuresOf(header.columns);
   const parts = described.filter(({ total }) => total === 'none');
   checkSeriesCount(groupBy(parts, ({ item }) => item).length * measures.length);

@@ -66,9 +66,6 @@ export function* readDownBody(
   };
 
   yield* inBatches(rows.length - header.bodyAt, offset => {
-    if (body.rest.length > 0) {
-      return;
-    }
     const at = header.bodyAt + offset;
     const row = rows[at];
     const period = read(cellAt(row, column));
@@ -86,6 +83,7 @@ export function* readDownBody(
       }
       body.undated.push(row);
     }
+    return body.rest.length > 0;
   });
   return body;
 }

@@ -24,6 +24,8 @@ export interface DownHeader {
 
 const ROWS_ABOVE = 8;
 const SAMPLE_ROWS = 20;
+/** Enough for the longest monthly table, whose last column may start late. */
+const WIDTH_ROWS = 1300;
 
 const withoutBrackets = (text: string): string =>
   text.replace(/^[([]\s*|\s*[)\]]$/g, '');
@@ -80,7 +82,7 @@ export const readDownHeader = (
     ],
   );
 
-  const everyColumn = upTo(widthOf(rows));
+  const everyColumn = upTo(widthOf(rows.slice(0, WIDTH_ROWS)));
   if (headerAt === undefined) {
     const blank = everyColumn.map(() => '');
     const titles = rows.slice(0, firstAt);

@@ -76,6 +76,7 @@ export function* readDownLines(plan: Plan): Work<Line[]> {
     summed && items.length > 1
       ? measures[0].stamps.reduce((last, stamp) => Math.max(last, stamp))
       : undefined;
+  yield 0;
   const lines: Line[] = [];
   for (const { group, name, total } of items) {
     // The one item of a report about it adds nothing to its measures' names.
@@ -100,7 +101,10 @@ export function* readDownLines(plan: Plan): Work<Line[]> {
           unit: unit || measure.unit,
           total: total === 'none' ? totalSignOfMeasure(measure, summed) : total,
           peers: items.length > 1 ? String(measure.column) : '',
-          stamps: picks.map(at => measure.stamps[at]),
+          stamps:
+            picks.length === rows.length
+              ? measure.stamps
+              : picks.map(at => measure.stamps[at]),
           figures: yield* read(picks, measure),
           summed,
           until,

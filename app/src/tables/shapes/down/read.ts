@@ -100,7 +100,7 @@ export function* readDown(
   if (measures.length === 0) {
     throw refuseWithoutFigures();
   }
-  const notes = checkUndatedRows(
+  const footerNotes = checkUndatedRows(
     body,
     dateColumn,
     measures.map(({ column }) => column),
@@ -135,7 +135,8 @@ export function* readDown(
       };
     }),
   });
-  notes.push(
+  const notes = [
+    ...footerNotes,
     ...cadence.notes,
     ...noteDateColumn(layout, headings),
     ...noteCodes(labels, key),
@@ -145,7 +146,7 @@ export function* readDown(
       ),
     ),
     ...(summed ? yield* noteVoidRows(dated, key) : []),
-  );
+  ];
   const splits = summed ? splitsOf(labels) : [];
   return { lines, titles, notes, splits, rest: [body.rest] };
 }
