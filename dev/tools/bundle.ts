@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { dirname, join, relative, resolve, sep } from 'node:path';
 import { parseArgs } from 'node:util';
@@ -29,10 +29,14 @@ const { values: options } = parseArgs({
 });
 
 const run = (program: string, args: string[]): void => {
-  execFileSync(program, args, {
+  const { status, error } = spawnSync(program, args, {
     cwd: APP,
     stdio: ['ignore', 'ignore', 'inherit'],
   });
+  if (status !== 0) {
+    console.error(error?.message ?? `Failed: ${program} ${args.join(' ')}`);
+    process.exit(1);
+  }
 };
 
 const readSources = (sourceMap: string): string[] => {

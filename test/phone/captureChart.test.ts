@@ -1,15 +1,10 @@
 import { captureChart } from '../../app/src/native/captureChart';
-import { native, nativeError } from './support/nativeModules';
+import { giveViewsTag, native, nativeError } from './support/nativeModules';
 
 const { captureRef } = native.RNViewShot;
 const view = {};
 
-// The test renderer makes no native views, so they have no tags.
-beforeEach(() =>
-  jest
-    .spyOn(require('react-native'), 'findNodeHandle', 'get')
-    .mockReturnValue(target => (target === view ? 42 : null)),
-);
+beforeEach(() => giveViewsTag(42));
 
 test('gives the view as a PNG in base64', async () => {
   captureRef.mockResolvedValue('iVBORw0KGgo=');
@@ -28,5 +23,7 @@ test('fails when the capture does', async () => {
 });
 
 test('fails when the chart has left the screen', async () => {
-  await expect(captureChart({ view: {} })).rejects.toThrow('findNodeHandle');
+  giveViewsTag(null);
+
+  await expect(captureChart({ view })).rejects.toThrow('findNodeHandle');
 });

@@ -48,3 +48,9 @@ export const resetLibraries = () =>
 
 /** A rejection as React Native hands it to JavaScript. */
 export const nativeError = code => Object.assign(new Error(code), { code });
+
+/** The test renderer makes no native views, so they have no tags of their own. */
+export const giveViewsTag = tag =>
+  jest
+    .spyOn(require('react-native'), 'findNodeHandle', 'get')
+    .mockReturnValue(() => tag);

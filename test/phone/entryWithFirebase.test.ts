@@ -1,0 +1,29 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { linkFirebase } from './support/firebase';
+import { native } from './support/nativeModules';
+import { loadEntry } from './support/phoneApp';
+
+const crashlytics = linkFirebase();
+const launch = loadEntry();
+
+test('starts on the empty state, with nothing to report', async () => {
+  expect(await launch('No series yet')).toBeOnTheScreen();
+  expect(crashlytics.recordErrorPromise).not.toHaveBeenCalled();
+});
+
+test("shows an adapter's failure, and reports it without the file's name", async () => {
+  native.RNDocumentPicker.pick.mockRejectedValue(
+    new TypeError('Cannot open Lawn care.csv'),
+  );
+  await launch('No series yet');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Import' }));
+  fireEvent.press(screen.getByRole('button', { name: /^Choose a file/ }));
+
+  expect(await screen.findByText(/try again/i)).toBeOnTheScreen();
+  const reports = crashlytics.recordErrorPromise.mock.calls;
+  await waitFor(() => expect(reports).toHaveLength(1));
+  expect(reports[0][0].message).toBe('TypeError');
+  expect(JSON.stringify(reports)).not.toContain('Lawn care');
+});

@@ -1,0 +1,30 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AppRegistry } from 'react-native';
+
+/** Runs the real entry, and gives the way to launch what it registered. */
+export const loadEntry = () => {
+  // Timers then fire only while a test waits, however slow the machine is.
+  jest.useFakeTimers();
+  const register = jest.spyOn(AppRegistry, 'registerComponent');
+  require('../../../app/index');
+  // The name that MainActivity.kt and SceneDelegate.swift ask for.
+  const [, provide] = register.mock.calls.find(
+    ([name]) => name === 'Monthcast',
+  );
+  const PhoneApp = provide();
+
+  return async firstText => {
+    render(<PhoneApp />);
+    return screen.findByText(firstText);
+  };
+};
+
+/** Nothing has a size in Jest, and a chart draws only once it knows its width. */
+export const layOut = container =>
+  container
+    .findAll(node => node.type === 'View' && node.props.onLayout)
+    .forEach(view =>
+      fireEvent(view, 'layout', {
+        nativeEvent: { layout: { x: 0, y: 0, width: 320, height: 200 } },
+      }),
+    );
