@@ -4,7 +4,7 @@ import { meanOf } from '../numbers';
 import type { Steps } from '../types';
 import { isScattered, slowMembersOf } from './intermittent';
 import { memberSteps } from './members';
-import { seasonSteps } from './season';
+import { type Season, seasonSteps } from './season';
 import type { Adjusted, Projection } from './smoothing';
 import { repeatsYearly, yearMeanOf } from './yearMean';
 
@@ -35,6 +35,12 @@ const meanPathOf = (paths: readonly number[][]): number[] =>
     }
     return sum / paths.length;
   });
+
+/** As with Holt-Winters, a season's first year only starts the model. */
+const fittedInSeason = (fitted: readonly number[], { unseen }: Season) =>
+  unseen.indices
+    .slice(PERIOD)
+    .map((index, later) => index * fitted[PERIOD - 1 + later]);
 
 function* projectionSteps(
   adjusted: Adjusted,
@@ -84,15 +90,7 @@ export function* blendSteps(history: CleanHistory): Steps<Model> {
     generated: ahead.map(
       (value, step) => value * (indices?.[step % PERIOD] ?? 1),
     ),
-    // As with Holt-Winters, a season's first year only starts the model.
-    fitted:
-      season === null
-        ? fitted
-        : fitted
-            .slice(PERIOD - 1)
-            .map(
-              (value, later) => value * season.unseen.indices[PERIOD + later],
-            ),
+    fitted: season === null ? fitted : fittedInSeason(fitted, season),
     level,
     trendPerYear: ahead[PERIOD - 1] - level,
     season: indices?.map(index => level * (index - 1)) ?? null,

@@ -18,14 +18,19 @@ const smoothRate = (values: readonly number[], alpha: number) => {
   return { level, squares, fitted: fitted.slice(1) };
 };
 
+/** Last month was a far better guide to the next than a slow mean was. */
+const comesInRuns = (values: readonly number[]) =>
+  smoothRate(values, SLOW_ALPHAS[0]).squares >=
+  2 * smoothRate(values, 1).squares;
+
 /**
- * Whether sales come scattered among zeros. Where they come in one run, as with
- * a product that has died, last month is a far better guide than a slow mean.
+ * Whether sales come scattered among zeros. A product that has died has as many
+ * zeros, but its amounts, or at least its months with a sale, come in one run.
  */
 export const isScattered = (values: readonly number[]): boolean =>
   values.includes(0) &&
-  smoothRate(values, SLOW_ALPHAS[0]).squares <
-    2 * smoothRate(values, 1).squares;
+  !comesInRuns(values) &&
+  !comesInRuns(values.map(Math.sign));
 
 /**
  * Slow smoothers of the rate of sale. Such items tend to go out of use, so a

@@ -37,12 +37,10 @@ export const lineOf = (values: readonly number[]): Line => {
   }
   const slope = (12 * products) / (count * (count * count - 1));
   const straightness = Math.min(1, (slope * products) / variation);
-  // Three or four small counts can fall in line by chance.
-  const support = Math.min(1, (count - 2) / 3);
   return {
     slope,
     straightness,
-    belief: support * straightness ** (CREDIBLE_MONTHS / count),
+    belief: straightness ** (CREDIBLE_MONTHS / count),
   };
 };
 

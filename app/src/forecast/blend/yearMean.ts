@@ -1,4 +1,5 @@
 import { PERIOD } from '../constants';
+import { roundingErrorOf } from '../numbers';
 import { fitSma } from '../techniques/sma';
 import { driftOf, lineOf } from './line';
 import type { Projection } from './smoothing';
@@ -19,7 +20,8 @@ export const repeatsYearly = (values: readonly number[]): boolean => {
   }
   const year = values.slice(-1 - PERIOD);
   const growth = year[PERIOD] - year[0];
-  if (2 * Math.abs(growth) >= Math.max(...year) - Math.min(...year)) {
+  const swing = Math.max(...year) - Math.min(...year);
+  if (2 * Math.abs(growth) + roundingErrorOf(year) >= swing) {
     return false;
   }
   const slope = growth / PERIOD;

@@ -1,4 +1,4 @@
-import { MIN_ACTUALS, PERIOD } from '../constants';
+import { MIN_ACTUALS, PERIOD, ROUNDING } from '../constants';
 import type { CleanHistory, Model } from '../model';
 import { meanOf } from '../numbers';
 import {
@@ -15,8 +15,8 @@ const RECENCY = 0.95;
 /** Outliers will come again, but none counts for more than this many misses. */
 const OUTLIER_MISSES = 5;
 
-/** A month is quiet when it is forecast at under this share of the mean. */
-const QUIET_SHARE = 0.2;
+/** A month is quiet when it is forecast at clearly under a fifth of the mean. */
+const QUIET_SHARE = 0.2 - ROUNDING;
 
 /** Quiet months are given at most this many times the others' miss. */
 const MAX_QUIET_FACTOR = 4;

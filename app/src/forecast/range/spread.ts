@@ -5,7 +5,13 @@ import { evidenceOf } from './evidence';
 /** With fewer actuals there are too few misses to measure a range from. */
 export const MIN_RANGE_ACTUALS = 6;
 
-/** The six numbers that `rangeOf` reads; null with too little history. */
+/**
+ * The six numbers that `rangeOf` reads; null with too little history.
+ *
+ * The weights are empirical: one set for every technique, fitted so that 80% of
+ * the benchmark's months and totals fall inside their range. Check the coverage
+ * with `npm run bench:accuracy` after changing them, a technique or the cleaning.
+ */
 export const spreadOf = (
   history: CleanHistory,
   model: Model,
@@ -16,15 +22,13 @@ export const spreadOf = (
   }
   const { miss, level, move, trend, wander, quietBelow, quietFactor } =
     evidenceOf(history, model);
-  if (miss <= ROUNDING * level) {
-    return [0, 0, 0, 0, 0, 1];
-  }
   const years = count / PERIOD;
-  const noise = (2 + 1.6 / years) * miss ** 2;
-  const shift = 0.017 * miss * level;
-  const walk = (0.048 * miss * level + (2.4 * move ** 2) / years) / PERIOD;
-  const slope = (0.6 * trend ** 2 + 2.8 * wander ** 2) / PERIOD ** 2;
-  // The misses of one month ahead hold all four parts, so they bound each.
+  const noise = miss > ROUNDING * level ? (2 + 1 / years) * miss ** 2 : 0;
+  const shift = (0.052 * miss * level) / years;
+  const walk = (miss * (0.013 * level + 1.85 * Math.abs(move))) / PERIOD;
+  const slope = (0.55 * trend ** 2 + 3.4 * wander ** 2) / PERIOD ** 2;
+  // A one-month miss holds a month of every part, so none can exceed it. That
+  // also leaves an exact pattern with no range at all.
   const widths = [noise, shift, walk, slope].map(part =>
     Math.sqrt(Math.min(part, noise)),
   );

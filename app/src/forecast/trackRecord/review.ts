@@ -13,8 +13,8 @@ const NEGLIGIBLE_SHARE = 0.0025;
 
 /**
  * Counts back from the newest miss. The run ends at a miss on the other side,
- * at one no larger than the series' median miss, and at an intermittent series'
- * zero, which lies below any forecast and is no news.
+ * at one that is within the series' noise, and at an intermittent series' zero,
+ * which lies below any forecast and is no news.
  */
 const missRunOf = (
   history: CleanHistory,
@@ -23,7 +23,9 @@ const missRunOf = (
   expected: number,
 ): number => {
   const earlier = recentMissesOf(history, model);
-  const noise = medianOf(earlier.map(({ size }) => Math.abs(size)));
+  // Measured round the median miss, or a steady bias would pass for noise.
+  const bias = medianOf(earlier.map(({ size }) => size));
+  const noise = medianOf(earlier.map(({ size }) => Math.abs(size - bias)));
   const sideOf = (value: number, size: number) => {
     const trivial = Math.max(noise, NEGLIGIBLE_SHARE * Math.sqrt(value));
     const ordinaryZero = history.intermittent && value === 0;
