@@ -11,11 +11,11 @@ const outliersOf = (values, options = {}) =>
 const flaggedIn = (values, options) =>
   outliersOf(values, options).map(outlier => outlier.month);
 
-/** Every fourth month multiplied in turn, from a new one in each variation. */
+/** Every fourth sale multiplied in turn, from a new one in each variation. */
 const plantings = (year, months, factor) =>
   variationsOf(year, months).flatMap(({ values }, variation) =>
     [...values.keys()]
-      .filter(at => at % 4 === variation % 4)
+      .filter(at => values[at] > 0 && at % 4 === variation % 4)
       .map(position => {
         const original = values[position];
         const planted = values.with(position, original * factor);
@@ -47,7 +47,7 @@ describe.each([10, 0.1])(
       },
     );
 
-    it.each(Object.entries(YEARS))(
+    it.each(Object.entries({ ...YEARS, ...LAWN_YEARS }))(
       'is restored in the %s season',
       (_, year) => {
         const planted = [24, 36].flatMap(months =>
@@ -109,6 +109,7 @@ it('flags a lone zero among steady sales, but not a zero that lasts', () => {
 it.each([
   ['a new level of two months', [...FLAT_YEAR, 160, 150]],
   ['a high spell of two months', FLAT_YEAR.with(5, 300).with(6, 310)],
+  ['high and low months by turns', [99, 201, 100, 199, 101, 200, 100, 202, 99]],
   ['doubling sales', [1, 2, 4, 8, 16, 32, 64, 128]],
   ['a decline to zero', [60, 50, 40, 30, 20, 10, 0]],
   ['small orders among zeros', [0, 1, 0, 0, 1, 0, 3, 0, 1, 0, 0, 1, 1]],

@@ -2,7 +2,7 @@ import { ROUNDING } from '../constants';
 import type { History } from '../history';
 import { inSlices } from '../steps';
 import type { Steps } from '../types';
-import { baselineAt, type Sales, YEAR_OFFSETS } from './baseline';
+import { baselineAt, type Sales, sideOf, YEAR_OFFSETS } from './baseline';
 import { type BaselineFit, limitOf, residualOf } from './residuals';
 import { peersOf, unexplainedOf } from './witnesses';
 
@@ -35,9 +35,16 @@ const badnessOf = (
   { shape }: BaselineFit,
   month: number,
   actual: number,
-): number =>
-  Math.abs(residualOf(actual, baselineAt(sales, shape, month))) +
-  Math.abs(residualOf(actual, baselineAt(sales, 'none', month)));
+): number => {
+  const distanceTo = (other: number) => Math.abs(residualOf(actual, other));
+  const neighbours = [-1, 1].flatMap(
+    direction => sideOf(sales, 'none', month, direction, 1).readings,
+  );
+  return (
+    distanceTo(baselineAt(sales, shape, month)) +
+    Math.min(...neighbours.map(distanceTo))
+  );
+};
 
 const exceeds = (residual: number, limit: number) =>
   residual > limit || residual < -limit || residual > SPIKE;

@@ -68,12 +68,12 @@ export function* baselineFitSteps(sales: Sales): Steps<BaselineFit> {
 }
 
 /**
- * 3 × MAD. When most residuals are alike, MAD is 0 and would flag every month
- * that differs at all, so the mean deviation stands in for the median one.
+ * 3 × MAD. It is taken about 0: about their median, the residuals of sales that
+ * go up and down by turns would seem to have none. A MAD of 0 would flag every
+ * month that differs at all, so the mean deviation then stands in for it.
  */
 export const limitOf = (residuals: readonly number[]): number => {
-  const centre = medianOf(residuals);
-  const deviations = residuals.map(residual => Math.abs(residual - centre));
+  const deviations = residuals.map(Math.abs);
   const mad = MEDIAN_FACTOR * medianOf(deviations);
   const deviation = mad > ROUNDING ? mad : MEAN_FACTOR * meanOf(deviations);
   return Math.max(MADS * deviation, TYPED_ROUNDING);
