@@ -21,6 +21,15 @@ export const billingUnavailable = (cause?: unknown) =>
     { cause },
   );
 
+const withinTimeout = (answer: unknown) =>
+  new Promise((resolve, reject) => {
+    const late = Object.assign(new Error('No answer.'), { code: 'ETIMEDOUT' });
+    const timer = setTimeout(() => reject(late), TIMEOUT_MS);
+    Promise.resolve(answer)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+
 /** Anything but a timely, well-formed answer is BILLING_UNAVAILABLE. */
 export const askStore = async (
   verifier: ReceiptVerifier | null,
@@ -29,17 +38,10 @@ export const askStore = async (
   if (!verifier) {
     throw billingUnavailable();
   }
-  let timer: NodeJS.Timeout | undefined;
-  const timeout = new Promise<never>((_, reject) => {
-    const late = Object.assign(new Error('No answer.'), { code: 'ETIMEDOUT' });
-    timer = setTimeout(() => reject(late), TIMEOUT_MS);
-  });
   try {
     const answer = verifier.verify({ platform, receipt, accountId });
-    return answerSchema.parse(await Promise.race([answer, timeout]));
+    return answerSchema.parse(await withinTimeout(answer));
   } catch (cause) {
     throw billingUnavailable(cause);
-  } finally {
-    clearTimeout(timer);
   }
 };
