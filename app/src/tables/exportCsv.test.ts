@@ -155,3 +155,9 @@ test('is read back after a German spreadsheet has saved it', () => {
     ),
   ).toEqual(['Total [kg]: 2024-12 1.234,2.5']);
 });
+
+test('is not mistaken for a sheet that only starts the same way', () => {
+  expect(
+    seriesIn('Series,Unit,Month,Actual,Budget\nTea,kg,2025-01,1,2'),
+  ).toEqual(['Actual: 2025-01 1', 'Budget: 2025-01 2']);
+});

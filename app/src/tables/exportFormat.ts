@@ -1,4 +1,5 @@
 import { textOf, type Cell } from './cells/cell';
+import { countOf } from './lists';
 
 export const EXPORT_HEADINGS = [
   'Series',
@@ -25,11 +26,18 @@ export const columnOfHeading = (
     cell => textOf(cell).trim().toLowerCase() === heading.toLowerCase(),
   );
 
-/** The first four columns are enough, so that the others may be deleted. */
-export const isExportHeader = (cells: readonly Cell[]): boolean =>
-  EXPORT_HEADINGS.slice(0, 4).every(
-    heading => columnOfHeading(cells, heading) >= 0,
+/**
+ * An export, perhaps with its later columns deleted or with others added. A
+ * sheet of someone's own that starts the same way keeps all its columns.
+ */
+export const isExportHeader = (cells: readonly Cell[]): boolean => {
+  const has = (heading: ExportHeading) => columnOfHeading(cells, heading) >= 0;
+  return (
+    EXPORT_HEADINGS.slice(0, 4).every(has) &&
+    (has('Generated') ||
+      countOf(EXPORT_HEADINGS, has) === countOf(cells, Boolean))
   );
+};
 
 /**
  * Text that gets an apostrophe in front, so that no spreadsheet runs it. Text

@@ -21,6 +21,12 @@ const SPLITTING_SHARE = 0.25;
 /** A cell of figures is visited twice: to parse it, and to place it. */
 const PASSES = 2;
 
+/** Dashes without a label are a ruled line, and not a row of zeros. */
+const withoutRules = (sheet: Sheet): Sheet => ({
+  ...sheet,
+  rows: sheet.rows.filter(row => row.cells.some(cell => cell && cell !== '-')),
+});
+
 /** A sheet that cannot be read is noted, and blocks none of the others. */
 function* readSheets(sheets: Sheet[], answers: Answers): Work<SheetReading> {
   const readings: SheetReading[] = [];
@@ -117,7 +123,7 @@ export function* readTable(
               SPLITTING_SHARE,
             ]),
           ];
-    const sheets = all.filter(sheet => sheet.rows.length > 0);
+    const sheets = all.map(withoutRules).filter(sheet => sheet.rows.length > 0);
     const cellCount = sheets
       .flatMap(sheet => sheet.rows)
       .reduce((sum, row) => sum + row.cells.length, 0);

@@ -21,6 +21,6 @@ export const unitInHeading = (heading: string): string => {
   return isUnit(last) && !/^units?$/i.test(last) ? last : '';
 };
 
-/** In an item's name only brackets hold a unit: "Flour 5 kg" is sold by the bag. */
+/** In a name only brackets hold a unit: "Flour 5 kg" is sold by the bag. */
 export const unitInBrackets = (name: string): string =>
   unitInHeading(/[([][^\d([]*[)\]]$/.exec(name)?.[0] ?? '');

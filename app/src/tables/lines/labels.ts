@@ -12,7 +12,7 @@ import type { TotalSign } from '../series/line';
 import { inBatches, type Work } from '../work';
 
 /** Rows sorted into classes, numbered from 0 in order of first appearance. */
-export interface Classes {
+interface Classes {
   ofRow: number[];
   count: number;
 }

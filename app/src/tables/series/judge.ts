@@ -98,7 +98,7 @@ const choiceOf = (
   return kept && { ...kept, method, leftOut };
 };
 
-export interface Verdict {
+interface Verdict {
   reason: SetAsideReason | null;
   /** Empty when no reading leaves a value that can be stored. */
   choices: Choice[];

@@ -31,10 +31,6 @@ export interface AcrossBody {
 const isTitle = (row: Row): boolean =>
   !row.cells.some(isQuantity) && countOf(row.cells, isFigure) <= 1;
 
-/** Dashes without a label are a ruled line, and not a row of zeros. */
-const isRule = (row: Row): boolean =>
-  row.cells.every(cell => cell === '' || cell === '-');
-
 /** Sorts the rows under the months, up to the next row of months. */
 export function* readAcrossBody(
   rows: readonly Row[],
@@ -62,9 +58,7 @@ export function* readAcrossBody(
   const sections: string[] = [];
   yield* inBatches(endAt - bodyAt, at => {
     const row = rows[bodyAt + at];
-    if (isRule(row)) {
-      return;
-    }
+
     if (
       columns.some(({ column }) => isFigure(cellAt(row, column))) ||
       countOf(columns, ({ column }) => /\d/.test(textAt(row, column))) >

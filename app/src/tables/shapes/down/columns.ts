@@ -17,7 +17,7 @@ export interface Column {
   sample: Cell[];
 }
 
-export interface DownColumns {
+interface DownColumns {
   measures: Column[];
   labels: Column[];
 }

@@ -16,7 +16,7 @@ import type { DownBody } from './body';
 import { sampleColumn } from './columns';
 import type { DownHeader } from './header';
 
-export interface Dating {
+interface Dating {
   /** Every column that holds a date or a part of one. */
   columns: number[];
   /** The headings hold the years, as when months run down and years across. */

@@ -13,7 +13,7 @@ import type { Column } from './columns';
 import type { Grouping } from './groups';
 
 /** A column of figures, with all that the table says about it. */
-export interface Measure extends Column {
+interface Measure extends Column {
   name: string;
   unit: string;
   units: Labels | undefined;
