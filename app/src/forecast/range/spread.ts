@@ -23,10 +23,10 @@ export const spreadOf = (
   const { miss, level, move, trend, wander, quietBelow, quietFactor } =
     evidenceOf(history, model);
   const years = count / PERIOD;
-  const noise = miss > ROUNDING * level ? (2 + 1 / years) * miss ** 2 : 0;
-  const shift = (0.052 * miss * level) / years;
-  const walk = (miss * (0.013 * level + 1.85 * Math.abs(move))) / PERIOD;
-  const slope = (0.55 * trend ** 2 + 3.4 * wander ** 2) / PERIOD ** 2;
+  const noise = miss > ROUNDING * level ? (2 + 1.2 / years) * miss ** 2 : 0;
+  const shift = 0.3 * miss ** 2 + (0.03 * miss * level) / years;
+  const walk = (0.04 * wander * level + (1.6 * move ** 2) / years) / PERIOD;
+  const slope = (0.8 * trend ** 2 + 2.2 * wander ** 2) / PERIOD ** 2;
   // A one-month miss holds a month of every part, so none can exceed it. That
   // also leaves an exact pattern with no range at all.
   const widths = [noise, shift, walk, slope].map(part =>
