@@ -111,6 +111,11 @@ const answerNoSeries = (doc: SeriesDoc, lastTry: boolean): SeriesDoc => {
     : queueAll(doc);
 };
 
+const wasSent = ({ series }: SeriesDoc, sent: RecordBatch): boolean =>
+  sent.series.some(
+    ({ id, updatedAt }) => id === series.id && updatedAt === series.updatedAt,
+  );
+
 const answerGone = (
   doc: SeriesDoc,
   sent: RecordBatch,
@@ -123,11 +128,6 @@ const answerGone = (
     ? departureOf(doc, isOwner(doc) ? 'deleted' : 'revoked')
     : refusePending(doc);
 };
-
-const wasSent = ({ series }: SeriesDoc, sent: RecordBatch): boolean =>
-  sent.series.some(
-    ({ id, updatedAt }) => id === series.id && updatedAt === series.updatedAt,
-  );
 
 /** Once the server has the series, what it refused before gets another try. */
 const acknowledgeSeries = (
@@ -154,10 +154,12 @@ const applyAnswer = (
     return acknowledged;
   }
   const doc = markRefused(mergeChildren(acknowledged, stored), refused);
-  const turnedDown = missing !== null || doc.seriesMark === Mark.refused;
-  if (doc.series.deleted && turnedDown) {
-    // The server has nothing of this account's to delete.
-    return departureOf(doc, 'deleted');
+  if (doc.series.deleted) {
+    // A tombstone stays until it has had an answer of its own.
+    const turnedDown =
+      doc.seriesMark === Mark.refused ||
+      (missing === 'gone' && wasSent(doc, sent));
+    return turnedDown ? departureOf(doc, 'deleted') : doc;
   }
   if (missing === 'noSeries') {
     return answerNoSeries(doc, lastTry);

@@ -19,15 +19,6 @@ export const RECORD_KINDS: readonly RecordKind[] = [
   'events',
 ];
 
-// A place is one record's share of the byte limit, 524 bytes. A month takes
-// about 190; the longest text brings a series or an event to under 800.
-const PLACES: Record<RecordKind, number> = {
-  series: 2,
-  observations: 1,
-  overrides: 1,
-  events: 2,
-};
-
 export const emptyBatch = (): RecordBatch => ({
   series: [],
   observations: [],
@@ -88,30 +79,51 @@ const add = <Kind extends RecordKind>(
   batch[kind].push(record);
 };
 
-/**
- * The pending records, in pushes that fit the server's limits. It reads each
- * series only when its turn comes, so a long upload sends what is current.
- */
-export function* gatherPushes(
-  docs: Iterable<SeriesDoc>,
-): Generator<RecordBatch, void> {
-  let batch = emptyBatch();
-  let places = 0;
-  for (const doc of docs) {
-    const records = pendingRecordsOf(doc);
-    for (const kind of RECORD_KINDS) {
-      for (const record of records[kind]) {
-        if (places + PLACES[kind] > SYNC_LIMITS.pushRecords) {
-          yield batch;
-          batch = emptyBatch();
-          places = 0;
-        }
-        add(batch, kind, record);
-        places += PLACES[kind];
+export const sizeOf = (batch: RecordBatch): number =>
+  RECORD_KINDS.reduce((size, kind) => size + batch[kind].length, 0);
+
+// A place is one record's share of the byte limit, 524 bytes. A month takes
+// about 190. A series or an event with the longest text needs a second place.
+const isFull = (batch: RecordBatch): boolean =>
+  sizeOf(batch) + batch.series.length + batch.events.length >=
+  SYNC_LIMITS.pushRecords;
+
+/** Adds the records that are not yet taken. False if some did not fit. */
+const fill = (
+  batch: RecordBatch,
+  doc: SeriesDoc | undefined,
+  takenIds: Set<string>,
+): boolean => {
+  const records = doc ? pendingRecordsOf(doc) : emptyBatch();
+  for (const kind of RECORD_KINDS) {
+    for (const record of records[kind].filter(({ id }) => !takenIds.has(id))) {
+      if (isFull(batch)) {
+        return false;
       }
+      add(batch, kind, record);
+      takenIds.add(record.id);
     }
   }
-  if (places > 0) {
+  return true;
+};
+
+/**
+ * The series' pending records, in pushes that fit the server's limits. Each
+ * push reads its series anew, or it could send one that was deleted meanwhile.
+ */
+export function* gatherPushes(
+  seriesIds: readonly string[],
+  read: (seriesId: string) => SeriesDoc | undefined,
+): Generator<RecordBatch, void> {
+  let batch = emptyBatch();
+  for (const seriesId of seriesIds) {
+    const takenIds = new Set<string>();
+    while (!fill(batch, read(seriesId), takenIds)) {
+      yield batch;
+      batch = emptyBatch();
+    }
+  }
+  if (sizeOf(batch) > 0) {
     yield batch;
   }
 }

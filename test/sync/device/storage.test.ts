@@ -1,7 +1,7 @@
+import { toPortable } from '../../../app/src/series/backup';
 import { seriesPut } from '../../../app/src/store/slices/seriesSlice';
 import { revokeMember } from '../../../app/src/store/thunks/sharing';
 import { syncNow, uploadAgain } from '../../../app/src/store/thunks/sync';
-import { queueAll } from '../../../app/src/sync/remark';
 import { FEB, JAN } from '../support/phone';
 import { ANN, BEN, onEachBackend, share, syncAll } from '../support/world';
 
@@ -10,7 +10,7 @@ const DAMAGED = '{"version":1,"da';
 const cursorOf = phone => phone.store.getState().sync.saved.cursor;
 
 const restoreBackup = (phone, doc) =>
-  phone.dispatch(seriesPut([{ ...queueAll(doc), link: null }]));
+  phone.dispatch(seriesPut([toPortable(doc)]));
 
 onEachBackend(world => {
   /** The server has 11 for January, and `a` an unsent 21 for February. */
@@ -119,6 +119,23 @@ onEachBackend(world => {
     expect(a.values(id)).toEqual([11, 21]);
     expect(await world.storedValues()).toEqual([11, 21]);
     expect(a.services.storage.entries.get('sync')).toBe(DAMAGED);
+  });
+
+  test('fault 33: a sign-in lasts after the sync entry was unreadable for one start', async () => {
+    const { a } = await editsBothWays();
+    const { entries } = a.services.storage;
+    const sound = entries.get('sync');
+    entries.set('sync', DAMAGED);
+    await a.restart();
+    await a.save();
+    entries.set('sync', sound);
+
+    await a.restart();
+    await a.signIn(ANN);
+    await a.restart();
+
+    await syncAll(a);
+    expect(await world.storedValues()).toEqual([11, 21]);
   });
 
   describe('a series restored from a backup', () => {

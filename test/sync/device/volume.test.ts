@@ -114,6 +114,21 @@ onEachBackend(world => {
     expect(resultsOf(phone)).toEqual(range(2404).map(() => 'applied'));
   });
 
+  test('does not send a series that is deleted while it waits for the next push', async () => {
+    const phone = await world.subscribed(ANN);
+    // The first two fill a push exactly.
+    const ids = importSeries(phone, 3, () => range(998));
+    const syncing = phone.sync();
+    const push = await phone.network.holdReply(PUSH);
+    expect(push.body.series).toHaveLength(2);
+
+    phone.delete(ids[2]);
+    push.pass();
+
+    expect(await syncing).toBe('done');
+    expect((await world.server.dump()).series).toHaveLength(2);
+  });
+
   test('fits series at every limit, with the longest text, into pushes', async () => {
     const phone = await world.subscribed(ANN);
     const ids = range(4).map(() =>

@@ -81,6 +81,22 @@ const perform = async (run, device, task) => {
   await advance(run, device);
 };
 
+/** Each device types its own value into one cell, in the same millisecond. */
+const enter = ({ dice, unique }, devices, id) => {
+  const column = dice.percent(80) ? 'observations' : 'overrides';
+  const month = dice.pick(MONTHS);
+  for (const device of devices) {
+    const value = dice.percent(15) ? null : unique();
+    const type = () => device.phone.enter(id, month, value, column);
+    device.edit(keyOf(column, { month }), type, id);
+  }
+};
+
+const eventsOn = ({ eventIds }, { phone }, id) =>
+  eventIds.filter(eventId =>
+    phone.doc(id).events.some(event => event.id === eventId && !event.deleted),
+  );
+
 const changeEvent = (run, device, id, eventId, deleted) => {
   const event = { id: eventId, label: `Event ${run.unique()}`, deleted };
   device.edit(keyOf('events', event), () => device.phone.tag(id, event), id);
@@ -102,22 +118,19 @@ export const ACTIONS = {
     },
   ],
   enter: [
-    44,
-    onSeries(undefined, ({ dice, unique }, device, id) => {
-      const column = dice.percent(80) ? 'observations' : 'overrides';
-      const month = dice.pick(MONTHS);
-      const value = dice.percent(15) ? null : unique();
-      const enter = () => device.phone.enter(id, month, value, column);
-      device.edit(keyOf(column, { month }), enter, id);
-    }),
+    40,
+    onSeries(undefined, (run, device, id) => enter(run, [device], id)),
+  ],
+  enterAtOnce: [
+    4,
+    onSeries(undefined, (run, device, id) =>
+      enter(run, [device, run.dice.pick(run.devices)], id),
+    ),
   ],
   tag: [
     20,
     onSeries(undefined, (run, device, id) => {
-      const { events } = device.phone.doc(id);
-      const live = run.eventIds.filter(eventId =>
-        events.some(event => event.id === eventId && !event.deleted),
-      );
+      const live = eventsOn(run, device, id);
       if (live.length === 0 || run.dice.percent(15)) {
         run.eventIds.push(randomUUID());
         changeEvent(run, device, id, run.eventIds.at(-1), false);
@@ -210,9 +223,18 @@ export const ACTIONS = {
   pause: [2, run => passTime(run, run.dice.below(5 * 60_000))],
 };
 
+const deleteAnEvent = onSeries(undefined, (run, device, id) => {
+  const [oldestId] = eventsOn(run, device, id);
+  return oldestId && changeEvent(run, device, id, oldestId, true);
+});
+
 /** Long enough for every token to expire and every tombstone to be purged. */
 export const passHundredDays = async run => {
   const { server } = run.world;
+  // A last deletion, which the other devices will hear of only by its absence.
+  const device = run.dice.pick(run.devices);
+  deleteAnEvent(run, device);
+  await perform(run, device, device.phone.sync);
   await passTime(run, 100 * DAY_MS);
   const { series, events } = await server.dump();
   for (const { id } of series.filter(row => row.deleted)) {

@@ -24,11 +24,11 @@ export const createEditOracle = clock => {
   return {
     /** `seen` is the value on screen before; `believed`, the device's times. */
     made: ({ device, seriesId, key, value, seen, believed }) => {
-      // Values are unique, so only a null can have several authors.
+      // Values are unique: only a null, or an Undo, repeats another's.
       const authors = editsOf(seriesId, key).filter(old => old.value === seen);
       const own = lastBy(device, seriesId, key);
       const parents = [
-        ...(seen === null ? [] : authors),
+        ...(seen === null ? [] : authors.slice(0, 1)),
         ...(own && !own.excused ? [own] : []),
       ];
       const latest = Math.max(

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { PULL } from '../support/relay';
+import { PULL, PUSH } from '../support/relay';
 import { ANN, BEN } from '../support/world';
 import { createAccessOracle } from './accessOracle';
 import { ACTIONS, passHundredDays, passTime } from './actions';
@@ -39,21 +39,30 @@ const shareFirstSeries = async (run, [owner, ...editors]) => {
   }
 };
 
-/** One round sends, one spreads, and one spreads what that sent back. */
+const syncEachAccount = async device => {
+  const { phone, usedEmails } = device;
+  await device.unattended(phone.sync);
+  // A sign-in pulls from the start, which would hide a fault of the cursor.
+  const signedIn = phone.accountId() && device.email;
+  for (const email of [...usedEmails].filter(used => used !== signedIn)) {
+    await device.signIn(email);
+  }
+};
+
+/** Rounds on a sound network, until one in which nobody has anything to send. */
 const syncEverything = async ({ devices }) => {
+  const pushCount = () =>
+    devices.flatMap(({ phone }) => phone.network.callsTo(PUSH)).length;
   for (const device of devices) {
     while (device.call) {
       await device.loseCall();
     }
   }
-  for (const device of [...devices, ...devices, ...devices]) {
-    const { phone, usedEmails } = device;
-    await device.unattended(phone.sync);
-    // A sign-in pulls from the start, which would hide a fault of the cursor.
-    if (usedEmails.size > 1 || !phone.accountId()) {
-      for (const email of usedEmails) {
-        await device.signIn(email);
-      }
+  for (let round = 0, before; round < 2 || pushCount() > before; round++) {
+    assert(round < 4, 'The devices never stop sending.');
+    before = pushCount();
+    for (const device of devices) {
+      await syncEachAccount(device);
     }
   }
 };

@@ -5,11 +5,11 @@ import {
   gatherPushes,
   queuedCountOf,
   seriesIdOf,
+  sizeOf,
 } from '../../../sync/gatherPush';
-import { bindTo, isSendable } from '../../../sync/link';
+import { bindTo } from '../../../sync/link';
 import { needsWhole, revisionsOfPull } from '../../../sync/mergePull';
 import { lowerStamps } from '../../../sync/stamps';
-import type { SeriesDoc } from '../../../types/seriesDoc';
 import { Cancelled } from '../../../utils/runInSlices';
 import { selectPendingCount } from '../../selectors/sync';
 import {
@@ -109,21 +109,6 @@ const pushBatch =
     return reply.serverTime;
   };
 
-function* queuedDocs(
-  getState: () => RootState,
-  accountId: string,
-): Generator<SeriesDoc, void> {
-  const queued = getState().series.rows.filter(
-    doc => queuedCountOf(doc, accountId) > 0,
-  );
-  for (const { series } of queued) {
-    const doc = rowOf(getState().series, series.id);
-    if (doc && isSendable(doc, accountId)) {
-      yield doc;
-    }
-  }
-}
-
 const push =
   (
     session: Session,
@@ -135,15 +120,14 @@ const push =
     const total = selectPendingCount(getState());
     let sent = 0;
     let repliedAt = serverTime;
-    const docs = queuedDocs(getState, session.account.id);
-    for (const batch of gatherPushes(docs)) {
+    const queuedIds = getState()
+      .series.rows.filter(doc => queuedCountOf(doc, session.account.id) > 0)
+      .map(doc => doc.series.id);
+    const read = (id: string) => rowOf(getState().series, id);
+    for (const batch of gatherPushes(queuedIds, read)) {
       dispatch(syncProgressed({ phase: 'push', sent, total }));
       repliedAt = await dispatch(pushBatch(session, batch, lastTry));
-      const size = RECORD_KINDS.reduce(
-        (sum, kind) => sum + batch[kind].length,
-        0,
-      );
-      sent = Math.min(total, sent + size);
+      sent = Math.min(total, sent + sizeOf(batch));
     }
     return repliedAt;
   };
