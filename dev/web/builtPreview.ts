@@ -1,11 +1,12 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { build, mergeConfig, preview } from 'vite';
 import { previewConfig } from './viteConfig';
 
 /** Builds the preview for production and serves it on a free port. */
 export const serveBuiltPreview = async (apiUrl?: string) => {
+  // Vite copies its own functions into a build, so it must load untranspiled.
+  const { build, mergeConfig, preview } = await import('vite');
   const outDir = await mkdtemp(join(tmpdir(), 'monthcast-preview-'));
   const config = mergeConfig(previewConfig({ mode: 'production', apiUrl }), {
     build: { outDir },

@@ -37,3 +37,7 @@ const services: Services = {
 createRoot(document.getElementById('root') as HTMLElement).render(
   <App services={services} ui={{ MonthPicker, captureChart }} />,
 );
+
+// A phone has the workbook reader in its bundle; a browser must fetch it while
+// it is still online.
+setTimeout(() => import('../../app/src/tables/source/workbook'));

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { TextInput, type ScrollView, type ScrollViewProps } from 'react-native';
+import type { ScrollView, ScrollViewProps, TextInput } from 'react-native';
 
 /** Kept clear under the field, for its message and a glimpse of the next. */
 const ROOM_BELOW = 56;
@@ -39,7 +39,8 @@ export const useFieldInView = (getScrollView: () => ScrollView | null) => {
       scrolledBy.current = nativeEvent.contentOffset.y;
     },
     onFocus: ({ target }) => {
-      focused.current = target;
+      // A button can take focus too, and must not move from under the finger.
+      focused.current = 'isFocused' in target ? target : null;
       reveal();
     },
     onBlur: () => {

@@ -1,8 +1,6 @@
-import { LIMITS } from '@monthcast/domain';
 import { Mark, type MonthColumn, type SeriesDoc } from '../types/seriesDoc';
-import { Refusal } from '../utils/refusal';
 import { cellsOf, emptyColumn, withCells } from './column';
-import { changeSeries, liveEventsOf } from './edits';
+import { changeSeries, checkSpan, liveEventsOf } from './edits';
 import { mergeDocs } from './merge';
 import { canEdit, isOwner } from './rights';
 
@@ -49,13 +47,6 @@ export const withBackup = (
     ...theirs,
     series: { ...theirs.series, ownerId, shareCode },
   });
-  if (
-    merged.observations.values.length >
-    Math.max(LIMITS.monthsPerSeries, ours.observations.values.length)
-  ) {
-    throw new Refusal(
-      `With this backup “${ours.series.name}” would span over ${LIMITS.monthsPerSeries / 12} years. Nothing was restored.`,
-    );
-  }
+  checkSpan(ours, 'observations', merged.observations);
   return changeSeries({ deleted: false })(merged, now);
 };

@@ -16,7 +16,13 @@ import {
   type SeriesDoc,
 } from '../types/seriesDoc';
 import { Refusal } from '../utils/refusal';
-import { cellAt, emptyColumn, extendedTo, withCells, withoutOuterGaps } from './column';
+import {
+  cellAt,
+  emptyColumn,
+  extendedTo,
+  withCells,
+  withoutOuterGaps,
+} from './column';
 
 /**
  * A user's change, made at `now`. It stamps what it changes and marks it
@@ -54,17 +60,26 @@ const differs = <Fields extends object>(
     field => changes[field] !== record[field],
   );
 
+/** Refuses a column that has grown past the limit. */
+export const checkSpan = (
+  doc: SeriesDoc,
+  name: ColumnName,
+  column: MonthColumn,
+): void => {
+  const allowed = Math.max(LIMITS.monthsPerSeries, doc[name].values.length);
+  if (column.values.length > allowed) {
+    throw new Refusal(
+      `“${doc.series.name}” would be too long: a series spans at most ${LIMITS.monthsPerSeries / 12} years.`,
+    );
+  }
+};
+
 const withColumn = (
   doc: SeriesDoc,
   name: ColumnName,
   column: MonthColumn,
 ): SeriesDoc => {
-  const allowed = Math.max(LIMITS.monthsPerSeries, doc[name].values.length);
-  if (column.values.length > allowed) {
-    throw new Refusal(
-      `A series can span at most ${LIMITS.monthsPerSeries / 12} years.`,
-    );
-  }
+  checkSpan(doc, name, column);
   return column === doc[name] ? doc : { ...doc, [name]: column };
 };
 

@@ -55,7 +55,7 @@ export const lightTheme = {
     soft: '#252233BF',
     muted: '#6A6E74',
     focus: '#0FA466',
-    snackbar: '#252233F2',
+    snackbar: PLUM,
     band: '#9D97E938',
   },
   accents: {

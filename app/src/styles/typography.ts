@@ -28,3 +28,9 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+/** Large text grows no further than this, as headings are large already. */
+export const LARGEST_TEXT_SIZE = 44;
+
+/** A chart's labels grow at most this many times, to leave room for the chart. */
+export const AXIS_TEXT_GROWTH = 1.4;

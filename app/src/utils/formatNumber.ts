@@ -15,13 +15,25 @@ const everyDigit = formatterOf({ maximumSignificantDigits: 15 });
 
 export const formatCount = whole;
 
-export const formatHundredths = formatterOf({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
+export const formatHundredths = formatterOf({
+  minimumFractionDigits: 2,
+  maximumFractionDigits: 2,
+});
 
 /** Up to two decimals, and more for a value under 1. */
 export const formatValue = (value: number): string =>
   Math.abs(value) < 1
     ? threeDigits(Number(value.toFixed(9)) + 0)
     : twoDecimals(value);
+
+/** To the digits that a table shows: in the thousands, decimals are noise. */
+export const roundEstimate = (value: number): number =>
+  Number(
+    value < 1 ? value.toPrecision(3) : value.toFixed(value < 1000 ? 2 : 0),
+  );
+
+export const formatEstimate = (value: number): string =>
+  formatValue(roundEstimate(value));
 
 /** A value that the user typed, with none of it rounded away. */
 export const formatExact = everyDigit;
@@ -51,7 +63,9 @@ export const formatBrief = (value: number): string =>
 
 /** An estimate at a glance: no decimals that its size makes meaningless. */
 export const formatRounded = (value: number): string =>
-  formatBrief(Math.abs(value) < 100 ? Number(value.toPrecision(3)) : Math.round(value));
+  formatBrief(
+    Math.abs(value) < 100 ? Number(value.toPrecision(3)) : Math.round(value),
+  );
 
 export const formatRange = (range: { low: number; high: number }): string =>
   [...new Set([range.low, range.high].map(formatRounded))].join('–');

@@ -1,5 +1,5 @@
 import React, { useEffect, useRef, useState, type Ref } from 'react';
-import { View, type TextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { formatExact } from '../../utils/formatNumber';
 import { toTyped, typedValueSchema } from '../../utils/parseTyped';
@@ -17,9 +17,13 @@ interface AmountCellProps {
   onNext: () => void;
   /** Takes a paste of several figures, which then stays out of the cell. */
   onPasteMany?: (text: string) => void;
+  invalid: boolean;
   editable?: boolean;
   ref?: Ref<TextInput>;
 }
+
+const NARROW = 132;
+const WIDE = 210;
 
 const SEVERAL_FIGURES = /\d[^\d\s]*[ \t\r\n]\D*\d/;
 
@@ -34,10 +38,12 @@ export const AmountCell: React.FC<AmountCellProps> = ({
   onError,
   onNext,
   onPasteMany = () => onError('Paste one value at a time here.'),
+  invalid,
   editable = true,
   ref,
 }) => {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const [draft, setDraft] = useState<string | null>(null);
   const [focused, setFocused] = useState(false);
   // Next and the blur that it causes arrive before the cell renders again.
@@ -91,20 +97,22 @@ export const AmountCell: React.FC<AmountCellProps> = ({
   };
 
   const grouped = value === null ? '' : formatExact(value);
+  const width = grouped.length > 12 ? WIDE : NARROW;
 
   return (
-    <View style={[styles.cell, grouped.length > 13 && styles.wide]}>
+    <View style={[styles.cell, { flexBasis: width * fontScale }]}>
       <Input
         ref={ref}
         label={label}
         value={text}
         placeholder="No data"
         editable={editable}
+        invalid={invalid && draft !== null}
         keyboardType="decimal-pad"
         returnKeyType="next"
         submitBehavior="submit"
         blurOnSubmit={false}
-        selectTextOnFocus
+        selectAllOnFocus
         autoComplete="off"
         onChangeText={handleChange}
         onSubmitEditing={() => save() && onNext()}
@@ -114,7 +122,7 @@ export const AmountCell: React.FC<AmountCellProps> = ({
           hold(null);
           setFocused(false);
         }}
-        style={styles.input}
+        style={[styles.input, text !== '' && styles.filled]}
       />
       {/* Digits are grouped only at rest: deleting from 1,234 would leave 1,23. */}
       {!focused && draft === null && grouped !== text && (

@@ -1,9 +1,9 @@
 import { fonts, makeStyles, radius, space } from '../../styles';
 
 export const useStyles = makeStyles(({ colors }) => ({
-  cell: { flexGrow: 1, flexBasis: 132, maxWidth: '100%' },
-  wide: { flexBasis: 210 },
-  input: { width: '100%', fontFamily: fonts.semiBold, textAlign: 'right' },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+  input: { width: '100%', textAlign: 'right' },
+  filled: { fontFamily: fonts.semiBold },
   cover: {
     position: 'absolute',
     inset: 1,

@@ -2,6 +2,7 @@ import React from 'react';
 import { Text, type TextProps } from 'react-native';
 import {
   colorOf,
+  LARGEST_TEXT_SIZE,
   typography,
   useTheme,
   type TextVariant,
@@ -15,9 +16,6 @@ interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
 }
 
-/** Large text grows no further than this, as headings are large already. */
-const LARGEST_SIZE = 44;
-
 export const AppText: React.FC<AppTextProps> = ({
   variant = 'body',
   tone = 'ink',
@@ -29,7 +27,7 @@ export const AppText: React.FC<AppTextProps> = ({
   const color = colorOf(useTheme(), tone);
   return (
     <Text
-      maxFontSizeMultiplier={LARGEST_SIZE / typography[variant].fontSize}
+      maxFontSizeMultiplier={LARGEST_TEXT_SIZE / typography[variant].fontSize}
       style={[styles[variant], align && styles[align], { color }, style]}
       {...textProps}
     />

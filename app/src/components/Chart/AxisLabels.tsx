@@ -1,10 +1,11 @@
 import React, { memo } from 'react';
 import { View, type TextProps } from 'react-native';
+import { AXIS_TEXT_GROWTH } from '../../styles';
 import { AppText } from '../AppText';
 import { monthTicks } from './axes';
 import type { ChartMonth } from './chartMonths';
 import type { Geometry } from './geometry';
-import { MONTH_LABEL_WIDTH, useStyles } from './styles';
+import { LABEL_HEIGHT, MONTH_LABEL_WIDTH, useStyles } from './styles';
 
 interface ValueLabelsProps {
   geometry: Geometry;
@@ -21,16 +22,20 @@ const Label: React.FC<TextProps> = props => (
     variant="chip"
     tone="muted"
     numberOfLines={1}
-    maxFontSizeMultiplier={1.4}
+    maxFontSizeMultiplier={AXIS_TEXT_GROWTH}
+    testID="axis-label"
     {...props}
   />
 );
 
 export const ValueLabels: React.FC<ValueLabelsProps> = memo(({ geometry }) => {
   const styles = useStyles();
+  const [lowest, next] = geometry.gridLines;
+  const every = Math.ceil(LABEL_HEIGHT / (lowest.y - next.y));
+  const labelled = geometry.gridLines.filter((_, at) => at % every === 0);
   return (
     <View>
-      {geometry.gridLines.map(({ y, label }) => (
+      {labelled.map(({ y, label }) => (
         <Label key={y} style={[styles.valueLabel, { top: y }]}>
           {label}
         </Label>

@@ -4,11 +4,13 @@ import { formatCompact } from '../../utils/formatNumber';
 
 const ROUND_STEPS = [1, 2, 2.5, 5, 10];
 const INTERVALS = 4;
+const AS_GOOD_AS_ZERO = 1e-9;
 
 /** Round values that enclose `low` to `high`, and never go below zero. */
 export const valueTicks = (low: number, high: number) => {
   // A flat line gets room around it, rather than an axis of rounding error.
-  const margin = high - low > high / 1000 ? 0 : high / 10 || 1;
+  const flat = high - low <= high / 1000;
+  const margin = high < AS_GOOD_AS_ZERO ? 1 : flat ? high / 10 : 0;
   const from = Math.max(0, low - margin);
   const to = high + margin;
   const rough = (to - from) / INTERVALS;

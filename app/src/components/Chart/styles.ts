@@ -1,7 +1,7 @@
 import { makeStyles, radius, space } from '../../styles';
 
 export const MONTH_LABEL_WIDTH = 44;
-const LABEL_HEIGHT = 20;
+export const LABEL_HEIGHT = 20;
 
 export const useStyles = makeStyles(({ colors }) => ({
   chart: { gap: space.xs },

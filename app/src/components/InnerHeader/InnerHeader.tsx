@@ -1,4 +1,4 @@
-import React, { type PropsWithChildren, type ReactNode } from 'react';
+import React, { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -8,7 +8,7 @@ import { IconButton } from '../IconButton';
 import { Wrap } from '../Wrap';
 import { useStyles } from './styles';
 
-interface InnerHeaderProps extends PropsWithChildren {
+interface InnerHeaderProps {
   title: string;
   subtitle?: string;
   accent: AccentName;
@@ -20,7 +20,6 @@ export const InnerHeader: React.FC<InnerHeaderProps> = ({
   subtitle,
   accent,
   aside,
-  children,
 }) => {
   const styles = useStyles();
   const navigation = useAppNavigation();
@@ -49,7 +48,6 @@ export const InnerHeader: React.FC<InnerHeaderProps> = ({
           {aside}
         </Wrap>
       </View>
-      {children}
     </View>
   );
 };

@@ -2,9 +2,9 @@ import { GUTTER, makeStyles, radius, space } from '../../styles';
 
 export const useStyles = makeStyles(() => ({
   header: {
-    gap: space.sm,
+    zIndex: 1,
     paddingHorizontal: GUTTER,
-    paddingBottom: space.md,
+    paddingBottom: 10,
     borderBottomLeftRadius: radius.header,
     borderBottomRightRadius: radius.header,
   },

@@ -1,4 +1,4 @@
-import React, { useState, type Ref } from 'react';
+import React, { useEffect, useState, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useTheme } from '../../styles';
 import { useStyles } from './styles';
@@ -6,12 +6,15 @@ import { useStyles } from './styles';
 export interface InputProps extends TextInputProps {
   label: string;
   invalid?: boolean;
+  /** Unlike `selectTextOnFocus`, it cannot come late and take a typed digit. */
+  selectAllOnFocus?: boolean;
   ref?: Ref<TextInput>;
 }
 
 export const Input: React.FC<InputProps> = ({
   label,
   invalid,
+  selectAllOnFocus = false,
   style,
   onFocus,
   onBlur,
@@ -20,11 +23,17 @@ export const Input: React.FC<InputProps> = ({
   const styles = useStyles();
   const { colors } = useTheme();
   const [focused, setFocused] = useState(false);
+  // Held for one render only, so that the caret can then be moved.
+  const [selectingAll, setSelectingAll] = useState(false);
+  useEffect(() => setSelectingAll(false), [selectingAll]);
   return (
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.muted}
       maxFontSizeMultiplier={2}
+      selection={
+        selectingAll ? { start: 0, end: inputProps.value?.length } : undefined
+      }
       style={[
         styles.input,
         focused && styles.focused,
@@ -33,6 +42,7 @@ export const Input: React.FC<InputProps> = ({
       ]}
       onFocus={event => {
         setFocused(true);
+        setSelectingAll(selectAllOnFocus && Boolean(inputProps.value));
         onFocus?.(event);
       }}
       onBlur={event => {

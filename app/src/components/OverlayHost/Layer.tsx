@@ -4,7 +4,7 @@ import React, {
   useState,
   type PropsWithChildren,
 } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { LayerContext } from '../../hooks/useLayer';
 import { useStyles } from './styles';
@@ -38,13 +38,10 @@ export const Layer: React.FC<LayerProps> = ({
     return () => clearTimeout(timer);
   }, [closing, id, onGone, shown]);
 
-  const layer = useMemo(() => {
-    const close = () => {
-      Keyboard.dismiss();
-      setClosing(true);
-    };
-    return { shown, close };
-  }, [shown]);
+  const layer = useMemo(
+    () => ({ shown, close: () => setClosing(true) }),
+    [shown],
+  );
 
   return (
     <LayerContext value={layer}>

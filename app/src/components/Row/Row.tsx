@@ -51,8 +51,7 @@ export const Row: React.FC<RowProps> = ({
   );
   return onPress ? (
     <Touchable
-      label={title}
-      accessibilityHint={typeof caption === 'string' ? caption : undefined}
+      label={typeof caption === 'string' ? `${title}, ${caption}` : title}
       onPress={() => onPress()}
       style={styles.row}>
       {content}

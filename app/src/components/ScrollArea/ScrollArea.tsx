@@ -20,6 +20,7 @@ export const ScrollArea: React.FC<ScrollAreaProps> = ({
   return (
     <ScrollView
       ref={ref}
+      tabIndex={0}
       contentContainerStyle={[styles.content, contentContainerStyle]}
       {...keepFieldInView}
       {...scrollProps}

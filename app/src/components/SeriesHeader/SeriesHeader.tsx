@@ -1,9 +1,9 @@
-import React, { type PropsWithChildren, type ReactNode } from 'react';
+import React, { type ReactNode } from 'react';
 import { accentOfSeries } from '../../styles';
 import type { SeriesProps } from '../../types/navigation';
 import { InnerHeader } from '../InnerHeader';
 
-interface SeriesHeaderProps extends PropsWithChildren<SeriesProps> {
+interface SeriesHeaderProps extends SeriesProps {
   title: string;
   aside?: ReactNode;
 }

@@ -25,7 +25,7 @@ export const spokenSummary = ({
   caption,
   chips,
 }: SeriesSummaryProps): string =>
-  [name, figure, caption, ...chips.map(chip => chip.label)]
+  [name, figure, ...chips.map(chip => chip.label), caption]
     .filter(Boolean)
     .join(', ');
 

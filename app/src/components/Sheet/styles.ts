@@ -17,6 +17,11 @@ export const useStyles = makeStyles(({ colors }) => ({
     paddingRight: 14,
   },
   title: { flex: 1 },
-  fields: { gap: space.xl, paddingTop: space.md, paddingBottom: GUTTER },
-  footer: { gap: space.sm, paddingHorizontal: GUTTER, paddingBottom: space.lg },
+  fields: { gap: space.xl, paddingTop: space.md, paddingBottom: space.md },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+  },
 }));

@@ -8,8 +8,8 @@ import {
 import { useStyles } from './styles';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
-  /** What a screen reader says. */
-  label: string;
+  /** What a screen reader says. Null has it read the text inside. */
+  label: string | null;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,7 +23,7 @@ export const Touchable: React.FC<TouchableProps> = ({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={label ?? undefined}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -100,6 +100,7 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
             onSave={typed =>
               edit(setValues('observations', [{ month, value: typed }]))
             }
+            invalid={error !== null}
             onError={setError}
             onNext={() => onFocusRow(index + 1)}
           />

@@ -8,8 +8,8 @@ import { EntryRow } from '../../components/EntryRow';
 import { Wrap } from '../../components/Wrap';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCorrectedValue } from '../../store/selectors/forecasts';
-import { formatMonth, formatMonthName } from '../../utils/formatDate';
-import { formatValue } from '../../utils/formatNumber';
+import { formatMonth } from '../../utils/formatDate';
+import { formatEstimate } from '../../utils/formatNumber';
 import type { FocusRequest } from './useMonthGrid';
 
 interface MonthRowProps {
@@ -53,7 +53,7 @@ export const MonthRow: React.FC<MonthRowProps> = memo(
         error={error}
         title={
           <Wrap>
-            <AppText variant="rowTitle">{formatMonthName(month)}</AppText>
+            <AppText variant="rowTitle">{formatMonth(month)}</AppText>
             {corrected !== undefined && <Chip label="Outlier" accent="red" />}
             {eventKind === 'special' && <Chip label="Event" accent="cyan" />}
             {eventKind && eventKind !== 'special' && (
@@ -68,6 +68,7 @@ export const MonthRow: React.FC<MonthRowProps> = memo(
             value={value}
             editable={editable}
             onSave={typed => onSave(month, typed, value)}
+            invalid={error !== null}
             onError={setError}
             onNext={() => onNext(month)}
             onPasteMany={text => onPaste(month, text)}
@@ -75,7 +76,7 @@ export const MonthRow: React.FC<MonthRowProps> = memo(
         }>
         {corrected !== undefined && (
           <AppText variant="caption" tone="muted" align="right">
-            Corrected to the fitted value, {formatValue(corrected)}
+            Corrected to the fitted value, {formatEstimate(corrected)}
           </AppText>
         )}
       </EntryRow>

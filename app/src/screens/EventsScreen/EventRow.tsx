@@ -71,7 +71,7 @@ export const EventRow: React.FC<EventRowProps> = ({
 
   return editable ? (
     <SwipeRow
-      label={[title, kindName, month, effect.figure, effect.note]
+      label={[title, effect.figure, kindName, month, effect.note]
         .filter(Boolean)
         .join(', ')}
       onPress={onEdit}

@@ -4,9 +4,9 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Fab } from '../../components/Fab';
 import { Figure } from '../../components/Figure';
+import { FigureScroll } from '../../components/FigureScroll';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { Screen } from '../../components/Screen';
-import { ScrollArea } from '../../components/ScrollArea';
 import { SeriesHeader } from '../../components/SeriesHeader';
 import { TextTabs } from '../../components/TextTabs';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
@@ -76,15 +76,18 @@ export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
 
   return (
     <Screen>
-      <SeriesHeader doc={doc} title="Events">
-        {typeof ready?.liftPct === 'number' && (
-          <Figure
-            label="Average lift of past promotions"
-            figure={formatChange(ready.liftPct)}
-          />
-        )}
-      </SeriesHeader>
-      <ScrollArea contentContainerStyle={styles.content}>
+      <SeriesHeader doc={doc} title="Events" />
+      <FigureScroll
+        seriesId={doc.series.id}
+        figure={
+          typeof ready?.liftPct === 'number' && (
+            <Figure
+              label="Average lift of past promotions"
+              figure={formatChange(ready.liftPct)}
+            />
+          )
+        }
+        contentContainerStyle={styles.content}>
         <ReadOnlyNotice doc={doc} />
         <Card style={styles.card}>
           <View style={styles.tabs}>
@@ -121,7 +124,7 @@ export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
             </View>
           )}
         </Card>
-      </ScrollArea>
+      </FigureScroll>
       {canEdit(doc) && <Fab label="Add event" onPress={openSheet} />}
     </Screen>
   );

@@ -2,36 +2,51 @@ import React from 'react';
 import { AppText } from '../../components/AppText';
 import { BlendOffer } from '../../components/BlendOffer';
 import { Button } from '../../components/Button';
+import { FigureScroll } from '../../components/FigureScroll';
 import { NeedMoreMonths } from '../../components/NeedMoreMonths';
+import { Pill } from '../../components/Pill';
 import { Progress } from '../../components/Progress';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { Screen } from '../../components/Screen';
-import { ScrollArea } from '../../components/ScrollArea';
+import { SeriesHeader } from '../../components/SeriesHeader';
 import {
   MIN_ACTUALS,
   MIN_RANGE_ACTUALS,
   type Plan,
   type PlanRow,
 } from '../../forecast';
+import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useEdit } from '../../hooks/useEdit';
 import { useForecast } from '../../hooks/useForecast';
 import { useOverlay } from '../../hooks/useOverlay';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { useTask } from '../../hooks/useTask';
 import { valueAt } from '../../series/column';
 import { setValues, type MonthValue } from '../../series/edits';
 import { canEdit } from '../../series/rights';
+import { refreshForecast } from '../../store/thunks/forecasts';
 import type { SeriesProps } from '../../types/navigation';
 import { formatMonth } from '../../utils/formatDate';
 import { countOf } from '../../utils/formatNumber';
-import { ForecastHeader } from './ForecastHeader';
 import { OverrideSheet } from './OverrideSheet';
 import { PlanTable } from './PlanTable';
 import { StretchSheet } from './StretchSheet';
+import { Total } from './Total';
 
 export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
   const { id, unit } = doc.series;
+  const dispatch = useAppDispatch();
+  const showSnackbar = useSnackbar();
+  const { run, busy } = useTask(showSnackbar);
   const open = useOverlay();
   const edit = useEdit(id);
   const { ready, tooFewMonths, plan } = useForecast(doc);
+
+  const recompute = () =>
+    run(async () => {
+      await dispatch(refreshForecast(doc, { anew: true }));
+      showSnackbar('Forecast recomputed');
+    });
 
   const overrideWithUndo = (entries: MonthValue[], message: string) => {
     const before = entries.map(({ month }) => ({
@@ -74,8 +89,23 @@ export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
 
   return (
     <Screen>
-      <ForecastHeader doc={doc} plan={plan} />
-      <ScrollArea>
+      <SeriesHeader
+        doc={doc}
+        title="Forecast"
+        aside={
+          !tooFewMonths && (
+            <Pill
+              label="Recompute"
+              icon="rotate-right"
+              disabled={busy}
+              onPress={recompute}
+            />
+          )
+        }
+      />
+      <FigureScroll
+        seriesId={id}
+        figure={plan && <Total doc={doc} plan={plan} />}>
         <ReadOnlyNotice doc={doc} />
         {tooFewMonths && <NeedMoreMonths doc={doc} needed={MIN_ACTUALS} />}
         {!tooFewMonths && !plan && <Progress label="Forecasting…" />}
@@ -102,7 +132,7 @@ export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
             </AppText>
           </>
         )}
-      </ScrollArea>
+      </FigureScroll>
     </Screen>
   );
 };

@@ -8,7 +8,7 @@ import { TextField } from '../../components/TextField';
 import type { PlanRow } from '../../forecast';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import { formatMonth } from '../../utils/formatDate';
-import { formatValue, withUnit } from '../../utils/formatNumber';
+import { formatEstimate, withUnit } from '../../utils/formatNumber';
 import { toTyped, typedValueSchema } from '../../utils/parseTyped';
 
 interface OverrideSheetProps {
@@ -43,11 +43,11 @@ export const OverrideSheet: React.FC<OverrideSheetProps> = ({
         control={form.control}
         name="value"
         label="Override"
-        hint={`Replaces the generated ${withUnit(formatValue(row.generated), unit)}, and stays when the forecast is recomputed.`}
+        hint={`Replaces the generated ${withUnit(formatEstimate(row.generated), unit)}, and stays when the forecast is recomputed.`}
         keyboardType="decimal-pad"
         returnKeyType="done"
         autoFocus
-        selectTextOnFocus
+        selectAllOnFocus
         onSubmitEditing={submit}
       />
       {row.override !== null && (

@@ -4,7 +4,7 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { Wrap } from '../../components/Wrap';
-import { spokenRow, type PlanTexts } from './planTexts';
+import type { PlanTexts } from './planTexts';
 import { useStyles } from './styles';
 
 interface PlanTableRowProps {
@@ -56,6 +56,9 @@ export const PlanTableRow: React.FC<PlanTableRowProps> = ({
             </Wrap>
           ) : (
             <View key={heading} style={[styles.column, styles.figure]}>
+              {(heading !== 'Override' || overridden) && (
+                <AppText style={styles.spokenOnly}>{heading}</AppText>
+              )}
               {cell}
             </View>
           ),
@@ -81,14 +84,14 @@ export const PlanTableRow: React.FC<PlanTableRowProps> = ({
   ];
   return onPress ? (
     <Touchable
-      label={spokenRow(texts)}
+      label={null}
       accessibilityHint="Overrides this month"
       onPress={onPress}
       style={style}>
       {content}
     </Touchable>
   ) : (
-    <View accessible role="group" aria-label={spokenRow(texts)} style={style}>
+    <View accessible style={style}>
       {content}
     </View>
   );

@@ -3,6 +3,7 @@ import type { EventFields } from '../../series/edits';
 import { formatMonth } from '../../utils/formatDate';
 import {
   formatChange,
+  formatEstimate,
   formatRange,
   formatValue,
 } from '../../utils/formatNumber';
@@ -27,21 +28,9 @@ const eventNote = (
 
 export const planTextsOf = (row: PlanRow, events: readonly EventFields[]) => ({
   month: formatMonth(row.month),
-  generated: formatValue(row.generated),
+  generated: formatEstimate(row.generated),
   override: row.override === null ? null : formatValue(row.override),
-  final: formatValue(row.final),
+  final: (row.override === null ? formatEstimate : formatValue)(row.final),
   event: eventNote(row, events),
   range: row.range && `Likely ${formatRange(row.range)}`,
 });
-
-export const spokenRow = (texts: PlanTexts): string =>
-  [
-    texts.month,
-    `Generated ${texts.generated}`,
-    texts.event,
-    texts.override && `Override ${texts.override}`,
-    `Final ${texts.final}`,
-    texts.range,
-  ]
-    .filter(Boolean)
-    .join('; ');

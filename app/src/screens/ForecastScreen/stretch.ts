@@ -2,6 +2,7 @@ import { LIMITS, monthSchema } from '@monthcast/domain';
 import { z } from 'zod';
 import type { PlanRow } from '../../forecast';
 import type { MonthValue } from '../../series/edits';
+import { roundEstimate } from '../../utils/formatNumber';
 import { typedPercentSchema, typedValueSchema } from '../../utils/parseTyped';
 
 const months = z.object({ from: monthSchema, to: monthSchema });
@@ -20,16 +21,12 @@ export const stretchSchema = z.discriminatedUnion('mode', [
 
 type Stretch = z.output<typeof stretchSchema>;
 
-/** As the table shows it, so that the override is a figure one could have typed. */
-const asShown = (value: number): number =>
-  Number(value < 1 ? value.toPrecision(3) : value.toFixed(2));
-
 const overrideFor = (row: PlanRow, stretch: Stretch): number | null => {
   switch (stretch.mode) {
     case 'percent':
       return Math.min(
         LIMITS.value,
-        asShown(row.final * (1 + stretch.amount / 100)),
+        roundEstimate(row.final * (1 + stretch.amount / 100)),
       );
     case 'value':
       return stretch.amount;

@@ -76,7 +76,7 @@ export const MonthsSheet: React.FC<MonthsSheetProps> = ({
       {differences.length === 0 ? (
         <AppText tone="muted">There is nothing to add or change.</AppText>
       ) : (
-        <View tabIndex={0} style={styles.months}>
+        <View style={styles.months}>
           {differences.slice(0, MOST_ROWS).map(({ month, value, before }) => (
             <FactRow
               key={month}

@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { ChangeLine } from '../../components/ChangeLine';
 import { EmptyState } from '../../components/EmptyState';
 import { Figure } from '../../components/Figure';
+import { FigureScroll } from '../../components/FigureScroll';
 import { IconButton } from '../../components/IconButton';
 import { IconDisc } from '../../components/IconDisc';
 import { InnerHeader } from '../../components/InnerHeader';
@@ -11,7 +12,6 @@ import { ListCard } from '../../components/ListCard';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
-import { ScrollArea } from '../../components/ScrollArea';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForecast } from '../../hooks/useForecast';
 import { lastActualOf } from '../../series/column';
@@ -48,21 +48,24 @@ export const SeriesDetailScreen: React.FC<SeriesProps> = ({ doc }) => {
             on="header"
             onPress={openMenu}
           />
+        }
+      />
+      <FigureScroll
+        seriesId={id}
+        figure={
+          last && (
+            <Figure
+              label={`Last actual · ${formatMonth(last.month)}`}
+              figure={formatBrief(last.value)}
+              unit={unit}
+              aside={
+                <ChangeLine
+                  change={changeOnLastYear(doc, [last.month], last.value)}
+                />
+              }
+            />
+          )
         }>
-        {last && (
-          <Figure
-            label={`Last actual · ${formatMonth(last.month)}`}
-            figure={formatBrief(last.value)}
-            unit={unit}
-            aside={
-              <ChangeLine
-                change={changeOnLastYear(doc, [last.month], last.value)}
-              />
-            }
-          />
-        )}
-      </InnerHeader>
-      <ScrollArea>
         <ReadOnlyNotice doc={doc} />
         {last ? (
           <>
@@ -97,7 +100,7 @@ export const SeriesDetailScreen: React.FC<SeriesProps> = ({ doc }) => {
             </ListCard>
           </>
         )}
-      </ScrollArea>
+      </FigureScroll>
     </Screen>
   );
 };

@@ -41,7 +41,8 @@ export const ContenderRow: React.FC<ContenderRowProps> = ({
     <Touchable
       role="radio"
       aria-checked={shown}
-      label={`${name}${inUse ? ', in use' : ''}. ${verdictOf(score, unit)}`}
+      label={null}
+      accessibilityHint={verdictOf(score, unit)}
       onPress={onPress}
       style={styles.contender}>
       <Tick ticked={shown} />

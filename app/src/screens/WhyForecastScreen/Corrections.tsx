@@ -8,7 +8,7 @@ import type { Explanation } from '../../forecast';
 import { valueAt } from '../../series/column';
 import type { SeriesProps } from '../../types/navigation';
 import { formatMonth } from '../../utils/formatDate';
-import { formatBrief } from '../../utils/formatNumber';
+import { formatBrief, roundEstimate } from '../../utils/formatNumber';
 
 interface CorrectionsProps extends SeriesProps {
   explanation: Explanation;
@@ -45,7 +45,7 @@ export const Corrections: React.FC<CorrectionsProps> = ({
                 key={month}
                 title={formatMonth(month)}
                 chip={chip}
-                value={`Fitted ${formatBrief(corrected)}`}
+                value={`Fitted ${formatBrief(roundEstimate(corrected))}`}
                 caption={
                   actual === null ? 'No data' : `Actual ${formatBrief(actual)}`
                 }

@@ -2,6 +2,7 @@ import { monthsFrom } from '@monthcast/domain';
 import React from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { AXIS_TEXT_GROWTH } from '../../styles';
 import { formatMonthInitial, formatMonthName } from '../../utils/formatDate';
 import { formatRounded, withSign } from '../../utils/formatNumber';
 import { BARS_HEIGHT, useStyles } from './styles';
@@ -48,7 +49,8 @@ export const SeasonBars: React.FC<SeasonBarsProps> = ({ effects }) => {
               tone="muted"
               align="center"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}>
+              maxFontSizeMultiplier={AXIS_TEXT_GROWTH}
+              testID="axis-label">
               {formatMonthInitial(CALENDAR[at])}
             </AppText>
           </View>

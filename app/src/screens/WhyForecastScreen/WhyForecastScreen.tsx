@@ -25,7 +25,7 @@ export const WhyForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
   return (
     <Screen>
       <SeriesHeader doc={doc} title="Why this forecast" />
-      <ScrollArea tabIndex={0}>
+      <ScrollArea>
         {explanation === undefined && <Progress label="Forecasting…" />}
         {explanation === null && (
           <NeedMoreMonths doc={doc} needed={MIN_ACTUALS} />

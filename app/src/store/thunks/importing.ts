@@ -12,6 +12,7 @@ import type { SeriesDoc } from '../../types/seriesDoc';
 import { Refusal } from '../../utils/refusal';
 import type { SliceOptions } from '../../utils/runInSlices';
 import { sourceChosen } from '../slices/importSlice';
+import { preferencesChanged } from '../slices/preferencesSlice';
 import type { AppThunk } from '../types';
 import { changeInBulk, type BulkChange } from './bulk';
 import { checkRoomFor, deleteSeries } from './series';
@@ -93,6 +94,9 @@ export const importSeries =
       throw new Refusal(
         'This device couldn’t save the import, so nothing was imported. Free some space and try again.',
       );
+    }
+    if (added.length > 0) {
+      dispatch(preferencesChanged({ lastOpenedId: added[0] }));
     }
     return undo;
   };

@@ -1,0 +1,32 @@
+import React, { type ReactNode } from 'react';
+import { View, type ScrollViewProps } from 'react-native';
+import { accentOfSeries, useTheme } from '../../styles';
+import { ScrollArea } from '../ScrollArea';
+import { useStyles } from './styles';
+
+interface FigureScrollProps extends ScrollViewProps {
+  seriesId: string;
+  figure: ReactNode;
+}
+
+/**
+ * A screen's body under a series' header. The figure looks like part of that
+ * header but scrolls away, as at large text it could fill a small screen.
+ */
+export const FigureScroll: React.FC<FigureScrollProps> = ({
+  seriesId,
+  figure,
+  children,
+  ...scrollProps
+}) => {
+  const styles = useStyles();
+  const backgroundColor = useTheme().accents[accentOfSeries(seriesId)].header;
+  return (
+    <ScrollArea style={figure ? styles.underHeader : null} {...scrollProps}>
+      {figure ? (
+        <View style={[styles.figure, { backgroundColor }]}>{figure}</View>
+      ) : null}
+      {children}
+    </ScrollArea>
+  );
+};

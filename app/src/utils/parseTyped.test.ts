@@ -1,0 +1,78 @@
+import fc from 'fast-check';
+import {
+  parseTyped,
+  toTyped,
+  typedPercentSchema,
+  typedValueSchema,
+} from './parseTyped';
+
+test.each([
+  ['1234.5', 1234.5, 1234.5],
+  ['1234,5', 1234.5, 1234.5],
+  ['1,234', 1234, 1.234],
+  ['1.234', 1.234, 1234],
+  ['0,234', 0.234, 0.234],
+  ['1234,567', 1234.567, 1234.567],
+  ['1,234,567.8', 1234567.8, 1234567.8],
+  ['1.234.567,8', 1234567.8, 1234567.8],
+  ['12,34,567', 1234567, 1234567],
+  [' 1 234,5 ', 1234.5, 1234.5],
+  ["1'234.5", 1234.5, 1234.5],
+  [',5', 0.5, 0.5],
+  ['7.', 7, 7],
+  ['١٢٫٥', 12.5, 12.5],
+  ['-0', 0, 0],
+])(
+  'reads %j as %d where the mark is a point and %d where it is a comma',
+  (text, point, comma) => {
+    expect([parseTyped(text, '.'), parseTyped(text, ',')]).toEqual([
+      point,
+      comma,
+    ]);
+  },
+);
+
+test.each([
+  'lots',
+  '.',
+  '-',
+  '1e5',
+  '0x10',
+  '1,2,3',
+  '1.2.3',
+  '12 34',
+  '5kg',
+  'Infinity',
+])('takes %j for no number', text => expect(parseTyped(text, '.')).toBeNaN());
+
+test('reads back whatever it offers for editing', () => {
+  fc.assert(
+    fc.property(
+      fc.double({ min: 1e-6, max: 1e15, noNaN: true }),
+      fc.constantFrom('.', ','),
+      (value, mark) => {
+        expect(parseTyped(toTyped(value, mark), mark)).toBe(value);
+      },
+    ),
+    { seed: 1 },
+  );
+  expect(toTyped(1e-9, '.')).toBe('0.000000001');
+});
+
+test('tells an empty value from zero, and refuses one out of range', () => {
+  expect([' ', '0'].map(text => typedValueSchema.parse(text))).toEqual([
+    null,
+    0,
+  ]);
+  expect(
+    ['-1', '1000000000000001'].map(
+      text => typedValueSchema.safeParse(text).error.issues[0].message,
+    ),
+  ).toEqual(['Enter zero or more.', 'That number is too large.']);
+});
+
+test('takes a percentage with or without its signs', () => {
+  expect(
+    ['+20%', '−100', ''].map(text => typedPercentSchema.parse(text)),
+  ).toEqual([20, -100, null]);
+});
