@@ -1,4 +1,9 @@
+import { addMonths } from '@monthcast/domain';
+import { setValues } from '../../app/src/series/edits';
 import { createStore } from '../../app/src/store/createStore';
+import { selectDocsByName } from '../../app/src/store/selectors/seriesList';
+import { restoreBackup } from '../../app/src/store/thunks/backup';
+import { createSeries, editSeries } from '../../app/src/store/thunks/series';
 import { openStorage } from '../../app/src/store/thunks/storage';
 
 /** AsyncStorage in a Map. Set `beforeCall` to watch calls or to fail them. */
@@ -72,4 +77,36 @@ export const launch = async (services = createDeviceServices()) => {
   const store = createStore(services);
   await store.dispatch(openStorage());
   return { ...store, services };
+};
+
+/** Creates a series with these values from January 2024, and gives its id. */
+export const addSeries = (device, name, values, { unit = '' } = {}) => {
+  const startMonth = '2024-01';
+  const cells = values.map((value, at) => ({
+    month: addMonths(startMonth, at),
+    value,
+  }));
+  return device.dispatch(
+    createSeries({ name, unit, startMonth }, [
+      setValues('observations', cells),
+    ]),
+  );
+};
+
+export const setValue = (device, id, month, value) =>
+  device.dispatch(
+    editSeries(id, setValues('observations', [{ month, value }])),
+  );
+
+/** In name order. */
+export const docsOf = device => selectDocsByName(device.getState());
+
+export const restoreFrom = (device, text) => {
+  const bytes = Buffer.from(text);
+  device.services.filePicker.pick = async () => ({
+    name: 'backup.json',
+    sizeBytes: bytes.length,
+    read: async () => bytes,
+  });
+  return device.dispatch(restoreBackup());
 };

@@ -1,0 +1,163 @@
+import {
+  addSeries,
+  createDeviceServices,
+  createMemoryStorage,
+  docsOf,
+  launch,
+  setValue,
+} from '../../../../test/standIns/device';
+import { newDoc } from '../../series/edits';
+import { seriesPut } from '../slices/seriesSlice';
+import { deleteSeries } from './series';
+import { openStorage, saveNow } from './storage';
+
+const failing = (storage, when) => {
+  storage.beforeCall = (method, keys) => {
+    if (when(method, keys)) {
+      throw new Error('Disk full');
+    }
+  };
+};
+
+const restart = async device => {
+  device.services.storage.beforeCall = () => {};
+  return launch(device.services);
+};
+
+const launchWithTwo = async () => {
+  const device = await launch();
+  const ids = [
+    addSeries(device, 'Tea', [1, null, 0, 1e15]),
+    addSeries(device, 'Cake', [0.001]),
+  ];
+  await device.dispatch(saveNow());
+  return { device, ids, storage: device.services.storage };
+};
+
+test('every edit is stored unasked, and opens again as it was', async () => {
+  const { device, ids } = await launchWithTwo();
+  setValue(device, ids[0], '2023-10', 7.25);
+  await new Promise(setImmediate);
+  expect(docsOf(await restart(device))).toEqual(docsOf(device));
+});
+
+test('saving a value writes that series alone', async () => {
+  const { device, ids, storage } = await launchWithTwo();
+  storage.beforeCall = jest.fn();
+  setValue(device, ids[1], '2024-02', 5);
+  await device.dispatch(saveNow());
+  expect(storage.beforeCall.mock.calls).toEqual([
+    ['setMany', [`series:${ids[1]}`]],
+  ]);
+});
+
+test('a failed write is shown and reported once, and the next one covers it', async () => {
+  const { device, ids, storage } = await launchWithTwo();
+  failing(storage, method => method === 'setMany');
+  setValue(device, ids[0], '2024-02', 5);
+  expect(await device.dispatch(saveNow())).toBe(false);
+  expect(device.getState().storage.saveFailed).toBe(true);
+  expect(device.services.reports).toHaveLength(1);
+
+  failing(storage, () => false);
+  setValue(device, ids[1], '2024-02', 6);
+  expect(await device.dispatch(saveNow())).toBe(true);
+  expect(device.getState().storage.saveFailed).toBe(false);
+  expect(docsOf(await restart(device))).toEqual(docsOf(device));
+});
+
+test.each([
+  ['damaged', text => text.slice(0, -9)],
+  ['damaged', text => text.replace('[1,null', '[-1,null')],
+  ['damaged', () => ''],
+  ['newerVersion', text => text.replace('"version":1', '"version":2')],
+])(
+  'a %s entry is reported and never overwritten, and the others open',
+  async (reason, spoil) => {
+    const { device, ids, storage } = await launchWithTwo();
+    const [, tea] = docsOf(device);
+    const key = `series:${ids[0]}`;
+    const spoiled = spoil(storage.entries.get(key));
+    storage.entries.set(key, spoiled);
+
+    const reopened = await restart(device);
+    expect(reopened.getState().storage.unreadable).toEqual([reason]);
+    expect(docsOf(reopened).map(doc => doc.series.name)).toEqual(['Cake']);
+
+    // The series comes back, as from a backup, and is later deleted.
+    reopened.dispatch(seriesPut([tea]));
+    await reopened.dispatch(saveNow());
+    const recovered = await restart(device);
+    expect(docsOf(recovered)).toContainEqual(tea);
+    recovered.dispatch(deleteSeries([ids[0]]));
+    await recovered.dispatch(saveNow());
+    expect(docsOf(await restart(device))).toHaveLength(1);
+    expect(storage.entries.get(key)).toBe(spoiled);
+  },
+);
+
+test('an entry that fails to read spares the others, and is merged once it reads again', async () => {
+  const { device, ids, storage } = await launchWithTwo();
+  const [, olderCopy] = docsOf(device);
+  setValue(device, ids[0], '2024-02', 22);
+  await device.dispatch(saveNow());
+
+  failing(
+    storage,
+    (method, keys) => method === 'getMany' && keys.includes(`series:${ids[0]}`),
+  );
+  const hampered = await launch(device.services);
+  expect(docsOf(hampered)).toHaveLength(1);
+  hampered.dispatch(seriesPut([olderCopy]));
+  setValue(hampered, ids[0], '2024-05', 55);
+  await hampered.dispatch(saveNow());
+
+  expect(docsOf(await restart(device))[1].observations.values).toEqual([
+    1, 22, 0, 1e15, 55,
+  ]);
+});
+
+test('storage that cannot be opened is left alone until it can', async () => {
+  const { device, storage } = await launchWithTwo();
+  failing(storage, method => method === 'getAllKeys');
+  const hampered = await launch(device.services);
+  expect(hampered.getState().storage.status).toBe('failed');
+  failing(storage, () => false);
+  await hampered.dispatch(openStorage());
+  expect(docsOf(hampered)).toEqual(docsOf(device));
+});
+
+test('a write of more series than a batch holds is whole or absent, wherever it is killed', async () => {
+  const docs = Array.from({ length: 1100 }, (_, at) =>
+    newDoc(
+      {
+        id: crypto.randomUUID(),
+        name: `Item ${at}`,
+        unit: '',
+        startMonth: '2024-01',
+        technique: 'auto',
+      },
+      1,
+    ),
+  );
+  const counts = [];
+  for (let writesLeft = 0; writesLeft <= 5; writesLeft++) {
+    const storage = createMemoryStorage();
+    const device = await launch(createDeviceServices({ storage }));
+    let writes = 0;
+    failing(
+      storage,
+      (_method, keys) => keys.length > 999 || ++writes > writesLeft,
+    );
+    device.dispatch(seriesPut(docs));
+    await device.dispatch(saveNow());
+
+    const reopened = await restart(device);
+    counts.push(docsOf(reopened).length);
+    // A later edit must not be undone by what the killed write left behind.
+    reopened.dispatch(deleteSeries([docs[1099].series.id]));
+    await reopened.dispatch(saveNow());
+    expect(docsOf(await restart(device))).toHaveLength(docsOf(reopened).length);
+  }
+  expect(counts).toEqual([0, 1100, 1100, 1100, 1100, 1100]);
+});
