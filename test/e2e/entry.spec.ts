@@ -1,0 +1,127 @@
+import { expect, stat, test } from './fixtures';
+
+const valuesShown = phone =>
+  phone.page
+    .getByRole('textbox')
+    .evaluateAll(cells => cells.map(cell => cell.value));
+
+const paste = async (phone, text) => {
+  await phone.page.evaluate(
+    copied => navigator.clipboard.writeText(copied),
+    text,
+  );
+  await phone.page.keyboard.press('ControlOrMeta+V');
+};
+
+test('either decimal mark is taken, and 1,234 follows the locale', async ({
+  openPhone,
+}) => {
+  for (const [locale, expected] of [
+    ['en-US', ['1234.5', '1234.5', '1234', '1.234', '']],
+    ['de-DE', ['1234,5', '1234,5', '1,234', '1234', '']],
+  ]) {
+    const phone = await openPhone({ locale });
+    await phone.tap('Create');
+    await phone.field('Name').fill('Sales');
+    await phone.tap('Create');
+    await phone.settle();
+    await phone.typeValues(['1234.5', '1234,5', '1,234', '1.234']);
+    expect(await valuesShown(phone)).toEqual(expected);
+  }
+});
+
+test('a negative number or a word gets a message, and the old value stays', async ({
+  phone,
+}) => {
+  await phone.create('Sales', '', '2024-01');
+  await phone.typeValues([40]);
+  for (const [text, message] of [
+    ['-5', 'Enter zero or more'],
+    ['lots', 'Enter a number'],
+  ]) {
+    await phone.field('Jan 2024').fill(text);
+    await phone.field('Feb 2024').focus();
+    await expect(phone.text(message)).toBeVisible();
+    await expect(phone.field('Jan 2024')).toHaveValue('40');
+  }
+});
+
+test('an empty cell is missing, not zero, and clearing can be undone', async ({
+  phone,
+}) => {
+  await phone.create('Sales', '', '2024-01');
+  await phone.typeValues([10, 0, 30, 50]);
+  await phone.field('Mar 2024').fill('');
+  await phone.back();
+  await expect(stat(phone, 'Zero months', 1)).toBeVisible();
+  await expect(stat(phone, 'Mean', 20)).toBeVisible();
+  await phone.tap('Undo');
+  await expect(stat(phone, 'Mean', 22.5)).toBeVisible();
+});
+
+test('earlier and later months are added, with the gap left empty', async ({
+  phone,
+}) => {
+  await phone.create('Sales', '', '2024-03');
+  await phone.typeValues([30]);
+  await phone.tap('Add earlier month');
+  await phone.page.keyboard.type('20');
+  await phone.tap('Other month');
+  await phone.pickMonth('Month', '2024-07');
+  await phone.tap('Go to month');
+  await phone.settle();
+  await phone.page.keyboard.type('70');
+  await phone.tap('Add next month');
+  await phone.tap('Add next month');
+  expect(await valuesShown(phone)).toEqual([
+    '20',
+    '30',
+    '',
+    '',
+    '',
+    '70',
+    '',
+    '',
+  ]);
+  await phone.tap('Remove empty months');
+  expect(await valuesShown(phone)).toHaveLength(6);
+
+  await phone.tap('Other month');
+  await phone.pickMonth('Month', '1901-01');
+  await phone.tap('Go to month');
+  await expect(phone.text('at most 100 years')).toBeVisible();
+});
+
+test('a pasted column fills consecutive months', async ({ openPhone }) => {
+  const phone = await openPhone({
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await phone.create('Sales', '', '2024-01');
+  await paste(phone, '$ 1,200.50\n300\n\n400\n');
+  await expect
+    .poll(() => valuesShown(phone))
+    .toEqual(['1200.5', '300', '', '400']);
+  await phone.tap('Undo');
+  await expect.poll(() => valuesShown(phone)).toEqual(['', '', '', '']);
+});
+
+test('a column is not run together where the clipboard cannot be read', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ permissions: ['clipboard-write'] });
+  await phone.create('Sales', '', '2024-01');
+  await paste(phone, '100\n200\n300');
+  await expect.poll(() => valuesShown(phone)).toEqual(['100', '200', '300']);
+});
+
+test('months are the same in Los Angeles and Auckland', async ({
+  openPhone,
+}) => {
+  for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
+    const phone = await openPhone({ timezoneId });
+    await phone.addSeries('Sales', '', '2023-11', [5, 5, 5]);
+    await expect(phone.control('img', /^Chart/)).toHaveAccessibleName(
+      /Actual from 5 in Nov 2023 to 5 in Jan 2024.*Forecast from 5 in Feb 2024 to 5 in Jan 2025/,
+    );
+  }
+});

@@ -1,0 +1,187 @@
+import { monthLabel } from '../../dev/driver/phone';
+import {
+  itemNames,
+  monthAt,
+  plannerSheet,
+  salesOf,
+} from '../../dev/driver/sheets';
+import { expect, importSheet, readForecast, test } from './fixtures';
+
+const LAST_MONTH = monthAt(-1);
+
+const namesListed = phone =>
+  phone
+    .button(/^(Item \d+|Crème brûlée),/)
+    .evaluateAll(rows => rows.map(row => row.ariaLabel.split(',')[0]));
+
+test('closing a month for 20 series takes one tap, then digits and Next', async ({
+  phone,
+}) => {
+  const names = itemNames(20);
+  await importSheet(phone, plannerSheet(names, 36, monthAt(-2)));
+  await expect(phone.text('20 series have no value for it yet')).toBeVisible();
+
+  await phone.tap(/^Close /);
+  await expect(phone.field('Item 1')).toBeFocused();
+  await expect(phone.text(/^Forecast [\d,]+$/).first()).toBeVisible();
+  const values = names.map((_, at) => salesOf(at + 1, LAST_MONTH));
+  await phone.typeValues(values);
+  await expect(phone.text('20 of 20 entered')).toBeVisible();
+
+  await phone.tap('Done');
+  await expect(phone.button(/^Close /)).toBeHidden();
+  await phone.previewFile('check.csv', plannerSheet(names, 37, LAST_MONTH));
+  await expect(phone.text('0 new · 0 to update')).toBeVisible();
+});
+
+test('a surprising value is saved and queried: fix it, tag it or keep it', async ({
+  phone,
+}) => {
+  await importSheet(phone, plannerSheet(itemNames(4), 36, monthAt(-2)));
+  await phone.tap(/^Close /);
+  await phone.typeValues(
+    [1, 2, 3, 4].map(item => 10 * salesOf(item, LAST_MONTH)),
+  );
+  const queries = phone.text(/well above the likely/);
+  await expect(queries).toHaveCount(4);
+  await expect(phone.text('4 of 4 entered')).toBeVisible();
+
+  await phone.button('Fix it').first().click();
+  await phone.typeValues([salesOf(1, LAST_MONTH)]);
+  for (const [left, answer] of [
+    [3, 'Promotion'],
+    [2, 'Special event'],
+    [1, 'Keep it'],
+  ]) {
+    await expect(queries).toHaveCount(left);
+    await phone.button(answer).first().click();
+  }
+  await expect(queries).toHaveCount(0);
+  await expect(phone.field('Item 4')).toHaveValue(
+    String(10 * salesOf(4, LAST_MONTH)),
+  );
+  await phone.tap('Done');
+  await phone.row('Item 2').click();
+  await phone.tap('Events');
+  await expect(phone.row('Promotion')).toContainText(
+    `Past promotion${monthLabel(LAST_MONTH)}`,
+  );
+});
+
+test('two series get the calm list', async ({ phone }) => {
+  await importSheet(phone, plannerSheet(itemNames(2), 24, LAST_MONTH));
+  await expect.poll(() => namesListed(phone)).toEqual(['Item 1', 'Item 2']);
+  await expect(phone.field('Search')).toBeHidden();
+  await expect(phone.text(/Needs attention|Select|Close/)).toHaveCount(0);
+});
+
+test('a long list is searched, sorted and triaged', async ({ phone }) => {
+  const wobble = [0, 30, -20, 10, -30, 20, -10];
+  const latest = {
+    3: [''],
+    5: [9000],
+    7: [1055],
+    9: [1035, 1040, 1050, 1055, 1065],
+  };
+  const months = Array.from({ length: 22 }, (_, at) => monthAt(at - 22));
+  await importSheet(
+    phone,
+    plannerSheet(
+      [...itemNames(11), 'Crème brûlée'],
+      22,
+      LAST_MONTH,
+      (item, month) => {
+        const at = months.indexOf(month);
+        return latest[item]?.at(at - 22) ?? 1000 + wobble[at % 7];
+      },
+    ),
+  );
+  await expect
+    .poll(async () => (await namesListed(phone)).slice(0, 3))
+    .toEqual(['Crème brûlée', 'Item 1', 'Item 2']);
+
+  await phone.field('Search').fill('BRULEE');
+  await expect.poll(() => namesListed(phone)).toEqual(['Crème brûlée']);
+  await phone.field('Search').fill('nothing');
+  await expect(phone.text('No series found')).toBeVisible();
+  await phone.field('Search').fill('');
+
+  await phone.control('radio', 'Needs attention · 4').click();
+  await expect(phone.row('Item 3')).toHaveAccessibleName(/missing/);
+  await expect(phone.row('Item 5')).toHaveAccessibleName(/is an outlier/);
+  await expect(phone.row('Item 7')).toHaveAccessibleName(/Above its range/);
+  await expect(phone.row('Item 9')).toHaveAccessibleName(
+    /\d months above forecast/,
+  );
+  await phone.choose('Sort by', 'Largest miss');
+  await expect.poll(async () => (await namesListed(phone))[0]).toBe('Item 5');
+
+  await phone.tap(/^Close /);
+  await phone.typeValues([1000]);
+  await phone.tap('Done');
+  await expect(phone.control('radio', 'Needs attention · 3')).toBeVisible();
+  await phone.control('radio', /^All/).click();
+  await phone.choose('Sort by', 'Recently changed');
+  await expect.poll(async () => (await namesListed(phone))[0]).toBe('Item 3');
+});
+
+test('several series are exported, retuned and deleted at once', async ({
+  phone,
+}) => {
+  await importSheet(phone, plannerSheet(itemNames(10), 24, LAST_MONTH));
+  const select = async (...items) => {
+    await phone.tap('Select');
+    for (const item of items) {
+      await phone.control('checkbox', new RegExp(`^Item ${item},`)).click();
+    }
+  };
+
+  await select(1, 3);
+  const { bytes } = await phone.takeFile('Export');
+  expect(new Set(String(bytes).match(/Item \d+/g))).toEqual(
+    new Set(['Item 1', 'Item 3']),
+  );
+  await phone.tap('Technique');
+  await phone.choose('Technique', 'Blend');
+  await phone.tap('Save');
+  await phone.row('Item 3').click();
+  await expect(phone.text(/^Blend$/)).toBeVisible();
+  await phone.back();
+
+  await select(1, 2);
+  await phone.tap('Delete');
+  await expect(phone.control('alertdialog', 'Delete 2 series?')).toBeVisible();
+  await phone.tap('Delete');
+  await expect(phone.control('radio', 'All · 8')).toBeVisible();
+  await phone.tap('Undo');
+  await expect(phone.control('radio', 'All · 10')).toBeVisible();
+});
+
+test('a stretch is raised, set and cleared, with Undo', async ({ phone }) => {
+  await phone.addSeries('Flat', '', '2024-01', Array(12).fill(200));
+  await phone.tap('Forecast');
+  await expect(phone.text('0% vs Jan–Dec 2024')).toBeVisible();
+  const finals = async () =>
+    (await readForecast(phone)).slice(0, 5).map(row => row.final);
+  const adjust = async (from, to, mode, amount) => {
+    await phone.tap('Adjust several months');
+    await phone.choose('From', from);
+    await phone.choose('To', to);
+    await phone.control('radio', mode).click();
+    if (amount) {
+      await phone.page.getByRole('textbox').fill(amount);
+    }
+    await phone.tap('Apply');
+    await phone.settle();
+  };
+
+  await adjust('Feb 2025', 'Apr 2025', 'By percent', '20');
+  expect(await finals()).toEqual([200, 240, 240, 240, 200]);
+  await expect(phone.text('+5% vs Jan–Dec 2024')).toBeVisible();
+  await adjust('Apr 2025', 'May 2025', 'To a value', '50');
+  expect(await finals()).toEqual([200, 240, 240, 50, 50]);
+  await adjust('Jan 2025', 'Apr 2025', 'Clear');
+  expect(await finals()).toEqual([200, 200, 200, 200, 50]);
+  await phone.tap('Undo');
+  expect(await finals()).toEqual([200, 240, 240, 50, 50]);
+});

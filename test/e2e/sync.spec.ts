@@ -1,0 +1,207 @@
+import { randomUUID } from 'node:crypto';
+import {
+  askForCode,
+  join,
+  makeShareCode,
+  signIn,
+  subscribe,
+} from '../../dev/driver/account';
+import { expect, stat, test } from './fixtures';
+
+const newAddress = () => `${randomUUID()}@example.com`;
+
+const becomeSubscriber = async (phone, email = newAddress()) => {
+  await signIn(phone, email, process.env.MAILBOX_URL);
+  await subscribe(phone);
+  return email;
+};
+
+const syncNow = async phone => {
+  await phone.tab('Sync');
+  await Promise.all([
+    phone.page.waitForResponse(/sync\/pull/),
+    phone.tap('Sync Now'),
+  ]);
+  await expect(phone.text('Up to date')).toBeVisible();
+};
+
+const backToList = async phone => {
+  await phone.tab('Series');
+  await phone.tab('Series');
+};
+
+const setMonth = async (phone, name, month, value) => {
+  await backToList(phone);
+  await phone.row(name).click();
+  await phone.tap('Data Entry');
+  await phone.field(month).fill(String(value));
+  await phone.back();
+};
+
+test('check 10: without a subscription, Sync Now shows the offer and uploads nothing', async ({
+  phone,
+}) => {
+  const calls = [];
+  phone.page.on('request', request => calls.push(request.url()));
+  await phone.addSeries('Sales', '', '2024-01', [1, 2, 3]);
+  await signIn(phone, newAddress(), process.env.MAILBOX_URL);
+  await phone.tap('Sync Now');
+  const offer = phone.control('dialog', 'Subscribe to sync');
+  await expect(offer).toContainText('$19.99 a year');
+  await expect(offer.getByRole('button', { name: 'Restore' })).toBeVisible();
+  expect(calls.filter(url => url.includes('/sync/'))).toEqual([]);
+});
+
+test('check 11: an edit on one device reaches the other', async ({
+  phone,
+  openPhone,
+}) => {
+  await phone.addSeries('Sales', '', '2024-01', [1, 2, 3]);
+  const email = await becomeSubscriber(phone);
+  const other = await openPhone();
+  await signIn(other, email, process.env.MAILBOX_URL);
+  await expect(other.text('Up to date')).toBeVisible();
+
+  await setMonth(phone, 'Sales', 'Mar 2024', 77);
+  await phone.back();
+  await expect(phone.text('Sync pending')).toBeVisible();
+  await phone.tab('Sync');
+  await expect(stat(phone, 'Pending changes', 1)).toBeVisible();
+  await syncNow(phone);
+  await expect(stat(phone, 'Pending changes', 0)).toBeVisible();
+  await syncNow(other);
+  await other.tab('Series');
+  await expect(other.button('Sales, 77, Mar 2024')).toBeVisible();
+});
+
+test('check 12: a member joins by code, edits, and loses the series when revoked', async ({
+  phone,
+  openPhone,
+}) => {
+  await becomeSubscriber(phone);
+  await phone.tab('Series');
+  await phone.addSeries('Sales', '', '2024-01', [1, 2, 3]);
+  const code = await makeShareCode(phone);
+  expect(code).toMatch(/^\w{4} \w{4}$/);
+  expect(String((await phone.takeFile('Share')).bytes)).toContain(code);
+
+  const member = await openPhone();
+  const email = await becomeSubscriber(member);
+  await join(member, code.toLowerCase());
+  await member.tap('Tuning');
+  await expect(member.control('switch', 'Outlier correction')).toBeDisabled();
+  await member.back();
+  await member.tap('More actions');
+  await expect(member.button('Leave series')).toBeVisible();
+  await expect(member.button(/Delete|Edit name/)).toHaveCount(0);
+  await member.tap('Close');
+  await setMonth(member, 'Sales', 'Mar 2024', 9);
+  await syncNow(member);
+
+  await syncNow(phone);
+  await backToList(phone);
+  await phone.tap('Sales, 9, Shared, Mar 2024');
+  await phone.tap('Share');
+  await phone.tap(`Revoke ${email}`);
+  await phone.tap('Revoke');
+  await expect(phone.text('Only you so far')).toBeVisible();
+
+  await syncNow(member);
+  await member.tab('Series');
+  await expect(member.text('No series yet')).toBeVisible();
+  await expect(member.text('“Sales”')).toBeVisible();
+});
+
+test('a failed or cancelled sign-in says so and changes nothing', async ({
+  phone,
+}) => {
+  await phone.tab('Sync');
+  await phone.tap('Sign in');
+  await askForCode(phone, newAddress());
+  await phone.field('Code').fill('00000000');
+  await phone.tap('Sign in');
+  await expect(phone.page.getByRole('alert')).toContainText(
+    "Sign-in didn't complete",
+  );
+  await phone.tap('Cancel');
+  await expect(phone.page.getByRole('status')).toHaveText(
+    "Sign-in didn't complete",
+  );
+  await expect(phone.button('Sign in')).toBeVisible();
+});
+
+test('a failed purchase leaves sync off', async ({ openPhone }) => {
+  const phone = await openPhone({ query: '?billing=failed' });
+  await signIn(phone, newAddress(), process.env.MAILBOX_URL);
+  await phone.tap('Subscribe');
+  await expect(phone.text('didn’t go through')).toBeVisible();
+  await expect(phone.text(/^Off$/)).toBeVisible();
+});
+
+test('Delete Cloud Data empties the server, keeps the device, and asks before uploading', async ({
+  phone,
+  openPhone,
+}) => {
+  await phone.addSeries('Sales', '', '2024-01', [1, 2, 3]);
+  const email = await becomeSubscriber(phone);
+  await phone.tab('Account');
+  await expect(phone.text(email)).toBeVisible();
+  await expect(phone.text('Expires')).toBeVisible();
+  await phone.tap('Delete Cloud Data');
+  await phone.tap('Delete');
+  await expect(phone.text('Cloud data deleted')).toBeVisible();
+  await expect(phone.text('1 series')).toBeVisible();
+
+  const tab = await openPhone({ sameBrowserAs: phone, query: '?device=b' });
+  await signIn(tab, email, process.env.MAILBOX_URL);
+  await syncNow(tab);
+  await tab.tab('Series');
+  await expect(tab.text('No series yet')).toBeVisible();
+
+  await phone.tab('Sync');
+  await phone.tap('Sync Now');
+  await phone.tap('Upload');
+  await expect(phone.text('Up to date')).toBeVisible();
+  await syncNow(tab);
+  await tab.tab('Series');
+  await expect(tab.row('Sales')).toBeVisible();
+});
+
+test('signing out and deleting the account both keep local data', async ({
+  phone,
+}) => {
+  await phone.tap('Try an example');
+  const email = await becomeSubscriber(phone);
+  await phone.tab('Account');
+  await phone.tap('Sign out');
+  await signIn(phone, email, process.env.MAILBOX_URL);
+  await phone.tab('Account');
+  await phone.tap('Delete account');
+  await phone.tap('Delete');
+  await expect(phone.text('Not signed in')).toBeVisible();
+  await expect(phone.text('1 series')).toBeVisible();
+});
+
+test('a backup brings back a series whose deletion has synced', async ({
+  phone,
+  openPhone,
+}) => {
+  await phone.addSeries('Sales', '', '2024-01', [1, 2, 3]);
+  const email = await becomeSubscriber(phone);
+  await phone.tab('Account');
+  const backup = await phone.takeFile('Back up');
+  await phone.tab('Series');
+  await phone.tap('More actions');
+  await phone.tap('Delete series');
+  await phone.tap('Delete');
+  await syncNow(phone);
+
+  await phone.tab('Account');
+  await phone.giveFile('Restore a backup', backup.name, backup.bytes);
+  await expect(phone.text('1 series added')).toBeVisible();
+  await syncNow(phone);
+  const other = await openPhone();
+  await signIn(other, email, process.env.MAILBOX_URL);
+  await other.tab('Series');
+  await expect(other.button('Sales, 3, Mar 2024')).toBeVisible();
+});
