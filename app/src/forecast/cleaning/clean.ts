@@ -40,25 +40,28 @@ export function* cleanSteps(
   history: History,
   { events, settings }: ForecastRequest,
 ): Steps<CleanHistory> {
+  const tagged = pastMonthsOf(events, history);
+  yield;
   const found = yield* replacementSteps(
     history,
-    pastMonthsOf(events, history),
+    tagged,
     settings.outlierCorrection,
   );
   yield;
   const replaced = history.actuals.slice();
   const replace = (fitted: ReadonlyMap<number, number>): Correction[] =>
-    [...fitted]
-      .sort(([one], [other]) => one - other)
-      .map(([month, corrected]) => {
-        replaced[month] = corrected;
-        return { month: addMonths(history.start, month), corrected };
-      });
+    [...fitted].map(([month, corrected]) => {
+      replaced[month] = corrected;
+      return { month: addMonths(history.start, month), corrected };
+    });
   const outliers = replace(found.outliers);
   const baselines = replace(found.baselines);
+  yield;
+  const values = interpolate(replaced);
+  yield;
   return {
     ...history,
-    values: interpolate(replaced),
+    values,
     outliers,
     baselines,
     liftPct: averageLiftPct(events, history, found.baselines),

@@ -17,7 +17,7 @@ const SHORTFALL = 0.3;
 /** Scattered orders are too few for a MAD, and one unit or four is ordinary. */
 const ORDINARY_ORDER = Math.log(4) + ROUNDING;
 const SHORTEST_SELLING_SEASON = 4;
-const SUSPECTS_PER_SLICE = 20;
+const SUSPECTS_PER_SLICE = 10;
 
 const areScattered = (months: readonly number[]): boolean => {
   const runs = months.filter(

@@ -7,7 +7,7 @@ import { hasIdleSeason, loneZerosOf, wouldBeIdle } from './zeros';
 
 const MONTHS_PER_SLICE = 10;
 
-/** Fitted values, by position in the history. */
+/** Fitted values, by position in the history, earliest first. */
 interface Replacements {
   outliers: Map<number, number>;
   baselines: Map<number, number>;
@@ -30,7 +30,7 @@ function* passSteps(
   const fit = yield* baselineFitSteps(sales);
   const zeros = loneZeros.filter(month => !first.has(month));
   const second = yield* outlierSteps(history, sales, fit, zeros);
-  return { fit, flagged: [...first, ...second] };
+  return { fit, flagged: [...first, ...second].sort((a, b) => a - b) };
 }
 
 function* fittedSteps(
@@ -69,10 +69,11 @@ export function* replacementSteps(
   yield;
 
   const { fit, flagged } = yield* passSteps(history, sales, loneZeros);
+  const taggedMonths = [...actuals.keys()].filter(month => tagged.has(month));
   const fittedAt = (month: number) => replacementAt(sales, fit, month);
   return {
     outliers: yield* fittedSteps(outlierCorrection ? flagged : [], fittedAt),
-    baselines: yield* fittedSteps([...tagged], month =>
+    baselines: yield* fittedSteps(taggedMonths, month =>
       wouldBeIdle(untagged, month, { idleSeason, sold: actuals[month] !== 0 })
         ? 0
         : fittedAt(month),
