@@ -24,13 +24,16 @@ export const spreadOf = (
     evidenceOf(history, model);
   const years = count / PERIOD;
   const noise = miss > ROUNDING * level ? (2 + 1.2 / years) * miss ** 2 : 0;
-  const shift = 0.3 * miss ** 2 + (0.03 * miss * level) / years;
-  const walk = (0.04 * wander * level + (1.6 * move ** 2) / years) / PERIOD;
+  // A move that the trend does not explain, as when SMA holds December's peak.
+  const leap = Math.max(0, Math.abs(move) - Math.abs(trend));
+  const shift =
+    0.25 * miss ** 2 + 0.5 * leap ** 2 + (0.03 * miss * level) / years;
+  const walk = (0.04 * wander * level + (1.4 * move ** 2) / years) / PERIOD;
   const slope = (0.8 * trend ** 2 + 2.2 * wander ** 2) / PERIOD ** 2;
-  // A one-month miss holds a month of every part, so none can exceed it. That
-  // also leaves an exact pattern with no range at all.
+  // A one-month miss holds a month of every part, so none can far exceed it.
+  // That also leaves an exact pattern with no range at all.
   const widths = [noise, shift, walk, slope].map(part =>
-    Math.sqrt(Math.min(part, noise)),
+    Math.min(Math.sqrt(part), 3 * Math.sqrt(noise)),
   );
   return [...widths, quietBelow, quietFactor];
 };

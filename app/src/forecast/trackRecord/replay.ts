@@ -23,7 +23,7 @@ interface Target extends Omit<TrackMonth, 'forecast'> {
 }
 
 /** A history as it once stood, and the actuals that came next. */
-export interface Round {
+interface Round {
   history: CleanHistory;
   targets: Target[];
 }
@@ -51,7 +51,8 @@ const targetsOf = (whole: CleanHistory, origin: number): Target[] =>
 
 export interface Replay {
   rounds: Round[];
-  beforeSeason: boolean;
+  /** The history as it stands today. */
+  whole: CleanHistory;
 }
 
 /** Cleans each round's history once, for every technique to share. */
@@ -81,13 +82,7 @@ export function* replaySteps(request: ForecastRequest): Steps<Replay | null> {
     }
   }
   const scored = rounds.flatMap(({ targets }) => targets.filter(isScored));
-  return scored.length < MIN_SCORED
-    ? null
-    : {
-        rounds,
-        beforeSeason:
-          whole.seasonBar === null && rounds[0].history.seasonBar !== null,
-      };
+  return scored.length < MIN_SCORED ? null : { rounds, whole };
 }
 
 const withForecasts = (

@@ -21,6 +21,13 @@ function* scoreSteps(
 }
 
 /**
+ * Under two years, a lead over Auto in the replay does not carry over to the
+ * months that follow, so Blend is not offered on it.
+ */
+const mayOffer = ({ whole }: Replay, technique: Technique) =>
+  technique !== 'auto' || whole.seasonBar !== 'tooFewMonths';
+
+/**
  * How each technique would have done on the series' own recent past; null with
  * too few actuals, or too few recent ones that are free of events.
  */
@@ -37,16 +44,18 @@ export function* trackRecordSteps(
     sma: yield* scoreSteps(replay, request, 'sma'),
     hw: yield* scoreSteps(replay, request, 'hw'),
   };
+  const { technique } = request.settings;
+  const { whole, rounds } = replay;
   const lastYear = lastYearMonthsOf(replay);
   return {
     techniques,
     lastYear: lastYear && scoreOf(lastYear),
     monthsAhead: MONTHS_AHEAD,
-    beforeSeason: replay.beforeSeason,
-    blendOffer: blendOfferOf(
-      techniques[request.settings.technique],
-      techniques.blend,
-    ),
+    beforeSeason:
+      whole.seasonBar === null && rounds[0].history.seasonBar !== null,
+    blendOffer: mayOffer(replay, technique)
+      ? blendOfferOf(techniques[technique], techniques.blend)
+      : null,
   };
 }
 
@@ -56,7 +65,7 @@ export function* blendOfferSteps(
 ): Steps<BlendOffer | null> {
   const { technique } = request.settings;
   const replay = technique === 'blend' ? null : yield* replaySteps(request);
-  if (replay === null) {
+  if (replay === null || !mayOffer(replay, technique)) {
     return null;
   }
   return blendOfferOf(
