@@ -115,7 +115,9 @@ export const checkUndatedRows = (
     const date = placeAt(row, dateColumn);
     const texts = filledTexts(row);
     const words = texts.filter(text => !isFigure(text));
-    const column = figureColumns.find(one => isFigure(cellAt(row, one)));
+    const column = figureColumns.find(
+      one => roughValue(cellAt(row, one)) !== 0,
+    );
     if (
       column === undefined ||
       words.some(isSubtotalLabel) ||

@@ -141,6 +141,7 @@ test.each([
   ['a repeated header', 'Date,Payee,Amount'],
   ['an undated total', ',Total January,3'],
   ['an unlabelled total', ',,3'],
+  ['a row of dashes and units', ',$,-'],
   ['a dated total', '2025-01-31,Total,3'],
   ['a row for the whole month', 'January 2025,,3'],
 ])('does not count %s among the sales', (_, row) => {
