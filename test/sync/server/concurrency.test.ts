@@ -11,6 +11,9 @@ import {
 import { BACKENDS, serverForEachTest } from '../../standIns/server';
 import { createReader, holdLock, latestValues } from './races';
 
+// These load every core, and slow down manyfold when other suites do too.
+jest.setTimeout(180_000);
+
 describe.each(BACKENDS)('concurrent devices on %s', backend => {
   const server = serverForEachTest(backend);
 

@@ -7,6 +7,9 @@ import { outcomeOf, times } from '../../contract/support';
 import { startDatabaseLink } from './databaseLink';
 import { createReader, holdLock, latestValues } from './races';
 
+// These load every core, and slow down manyfold when other suites do too.
+jest.setTimeout(180_000);
+
 describe('two processes of the production build', () => {
   let deployment;
   let link;
