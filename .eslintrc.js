@@ -109,6 +109,6 @@ module.exports = {
   overrides: [
     { files: '*.js', parser: '@typescript-eslint/parser' },
     missingOnHermes,
-    ...importDirections,
+    importDirections,
   ],
 };
