@@ -30,10 +30,15 @@ export const spreadOf = (
     0.25 * miss ** 2 + 0.5 * leap ** 2 + (0.03 * miss * level) / years;
   const walk = (0.04 * wander * level + (1.4 * move ** 2) / years) / PERIOD;
   const slope = (0.8 * trend ** 2 + 2.2 * wander ** 2) / PERIOD ** 2;
-  // A one-month miss holds a month of every part, so none can far exceed it.
-  // That also leaves an exact pattern with no range at all.
-  const widths = [noise, shift, walk, slope].map(part =>
-    Math.min(Math.sqrt(part), 3 * Math.sqrt(noise)),
-  );
-  return [...widths, quietBelow, quietFactor];
+  // A one-month miss holds the whole shift and a month of the other parts, so
+  // it bounds them all. That also leaves an exact pattern with no range.
+  const width = Math.sqrt(noise);
+  return [
+    width,
+    Math.min(Math.sqrt(shift), width),
+    Math.min(Math.sqrt(walk), 2 * width),
+    Math.min(Math.sqrt(slope), 2 * width),
+    quietBelow,
+    quietFactor,
+  ];
 };
