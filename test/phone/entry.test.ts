@@ -88,7 +88,6 @@ test("sets the horizon with the system's picker", async () => {
   await launch('No series yet');
   await press('Try an example');
   await press('Forecast');
-  await button('Recompute');
 
   if (Platform.OS === 'ios') {
     await press(/^Horizon/);
@@ -97,7 +96,7 @@ test("sets the horizon with the system's picker", async () => {
     });
     await press('Done');
   } else {
-    fireEvent(screen.getByLabelText('Horizon'), 'select', {
+    fireEvent(await screen.findByLabelText('Horizon'), 'select', {
       nativeEvent: { position: 2 },
     });
   }
