@@ -5,10 +5,10 @@ export { expect };
 
 /** `openPhone` gives a device of its own. Any console error fails the test. */
 export const test = base.extend({
-  openPhone: async ({ browser }, use) => {
+  openPhone: async ({ browser }, provide) => {
     const errors = [];
     const contexts = [];
-    await use(
+    await provide(
       async ({ query = '', prepare, sameBrowserAs, ...options } = {}) => {
         const context =
           sameBrowserAs?.page.context() ?? (await browser.newContext(options));
@@ -32,7 +32,7 @@ export const test = base.extend({
     await Promise.all(contexts.map(context => context.close()));
     expect(errors).toEqual([]);
   },
-  phone: async ({ openPhone }, use) => use(await openPhone()),
+  phone: async ({ openPhone }, provide) => provide(await openPhone()),
 });
 
 export const SEASON = [80, 76, 91, 95, 99, 104, 101, 96, 100, 111, 139, 262];

@@ -138,7 +138,7 @@ test('a workbook is read offline, and an oversized file is refused', async ({
     write(workbook, { type: 'buffer' }),
   );
   await phone.tap('Import 1 series');
-  await expect(phone.button('Rent, 902, Mar 2024')).toBeVisible();
+  await expect(phone.button('Rent, 902, Sync pending, Mar 2024')).toBeVisible();
 });
 
 test('a backup restores on another device, and a wrong file changes nothing', async ({

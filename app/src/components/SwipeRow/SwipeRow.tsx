@@ -57,6 +57,9 @@ export const SwipeRow: React.FC<SwipeRowProps> = ({
     runOnJS: true,
     activeOffsetX: [-10, 10],
     failOffsetY: [-10, 10],
+    onBegin: () => {
+      swipe.duringPress = false;
+    },
     onActivate: () => {
       swipe.from = offset.get();
       swipe.duringPress = true;
@@ -95,9 +98,6 @@ export const SwipeRow: React.FC<SwipeRowProps> = ({
         <Animated.View style={[styles.front, slide]}>
           <Touchable
             label={label}
-            onPressIn={() => {
-              swipe.duringPress = position === 'moving';
-            }}
             onPress={unlessSwiped(onPress)}
             onLongPress={onLongPress && unlessSwiped(onLongPress)}
             accessibilityActions={[{ name: 'remove', label: actionLabel }]}
