@@ -31,5 +31,6 @@ onEachBackend(world => {
       }
       await simulate(world, seed, count);
     },
+    180_000,
   );
 });

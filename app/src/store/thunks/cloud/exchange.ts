@@ -18,7 +18,7 @@ import {
   syncProgressed,
 } from '../../slices/syncSlice';
 import { rowOf } from '../../table';
-import type { AppThunk, RootState } from '../../types';
+import type { AppThunk } from '../../types';
 import type { Connection } from './connection';
 import { applyRevisions, changeAll, saveOrStop } from './revise';
 
