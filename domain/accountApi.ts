@@ -11,7 +11,7 @@ export const SIGN_IN_CODE_LENGTH = 8;
 export const replySchema = z.object({ serverTime: stampSchema });
 export type Reply = z.infer<typeof replySchema>;
 
-export const emailSchema = z
+const emailSchema = z
   .string()
   .trim()
   .toLowerCase()

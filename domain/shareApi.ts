@@ -28,7 +28,7 @@ export const shareCodeReplySchema = replySchema.extend({
 });
 export type ShareCodeReply = z.infer<typeof shareCodeReplySchema>;
 
-export const memberSchema = z.object({
+const memberSchema = z.object({
   seriesId: idSchema,
   userId: idSchema,
   email: z.string(),

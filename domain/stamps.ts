@@ -1,5 +1,5 @@
 /** How far ahead of the server's time a stamp may be. */
-export const MAX_CLOCK_LEAD_MS = 60_000;
+const MAX_CLOCK_LEAD_MS = 60_000;
 
 interface Stamped {
   updatedAt: number;

@@ -115,7 +115,7 @@ export const pullRequestSchema = z.strictObject({
 });
 export type PullRequest = z.infer<typeof pullRequestSchema>;
 
-export const pulledSeriesSchema = z.object({
+const pulledSeriesSchema = z.object({
   /**
    * Always sent. Its `ownerId` and `shareCode`, like the next three fields,
    * change without a new stamp. A tombstone comes without its children.

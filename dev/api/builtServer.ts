@@ -75,7 +75,7 @@ const startProcess = async (cwd: string, env: Settings) => {
   };
 };
 
-export type ServerProcess = Awaited<ReturnType<typeof startProcess>>;
+type ServerProcess = Awaited<ReturnType<typeof startProcess>>;
 
 /**
  * The production build in a folder of its own, with a scratch database, a

@@ -2,7 +2,7 @@ import type { ConfirmRequest } from '@monthcast/domain';
 import type { RateLimits } from './rateLimits';
 import type { Repository } from './repository';
 
-export interface Clock {
+interface Clock {
   /** Milliseconds since 1970. */
   now(): number;
 }

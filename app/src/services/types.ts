@@ -29,7 +29,7 @@ export interface Connectivity {
 
 export type ShareOutcome = 'shared' | 'cancelled';
 
-export interface SharedFile {
+interface SharedFile {
   /** With its extension. */
   name: string;
   mimeType: string;
@@ -54,7 +54,7 @@ export interface FilePicker {
   pick(): Promise<PickedFile | null>;
 }
 
-export interface StoreReceipt {
+interface StoreReceipt {
   platform: 'ios' | 'android';
   receipt: string;
 }

@@ -1,7 +1,7 @@
 export { writeExportCsv, type ExportRow } from './exportCsv';
 export { checkFileSize } from './limits';
 export { hasUnfinishedMonths, valuesToImport } from './monthlyValues';
-export { readPastedValues, type PastedValues } from './pastedValues';
+export { readPastedValues } from './pastedValues';
 export { readTable } from './readTable';
 export { openFile, openText, type TableSource } from './source/open';
 export type * from './types';

@@ -7,7 +7,7 @@ import type { DecimalMark, Refusal } from './types';
 import { quote, spellCount } from './wording';
 import { finish } from './work';
 
-export interface PastedValues {
+interface PastedValues {
   status: 'found';
   /** One a month, from the cell pasted into. Null is an empty cell. */
   values: (number | null)[];

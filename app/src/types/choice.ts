@@ -1,4 +1,4 @@
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
 }

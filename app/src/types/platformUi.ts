@@ -14,7 +14,7 @@ export interface MonthPickerProps {
   onClose: () => void;
 }
 
-export interface ChartTarget {
+interface ChartTarget {
   /** The whole picture: the canvas with its title, labels and legend. */
   view: View;
   canvas: CanvasRef;

@@ -1,6 +1,7 @@
 import { createQueue } from './queue';
 
-const SLICE_MS = 6;
+// A phone runs one slice a frame. A job whose progress is watched takes more.
+const SLICE_MS = { background: 6, watched: 13 };
 
 export interface SliceOptions<Progress> {
   signal?: Pick<AbortSignal, 'aborted'>;
@@ -14,7 +15,7 @@ export class Cancelled extends Error {
 // React Native fires every due timer in one go, so jobs queue for their timers.
 const inTurn = createQueue();
 
-export const nextTask = (): Promise<void> =>
+const nextTask = (): Promise<void> =>
   inTurn(() => new Promise(resolve => setTimeout(resolve, 0)));
 
 /**
@@ -25,6 +26,7 @@ export const runInSlices = async <Progress, Result>(
   steps: Generator<Progress, Result, void>,
   { signal, onProgress }: SliceOptions<Progress> = {},
 ): Promise<Result> => {
+  const sliceMs = onProgress ? SLICE_MS.watched : SLICE_MS.background;
   for (;;) {
     await nextTask();
     if (signal?.aborted) {
@@ -32,7 +34,7 @@ export const runInSlices = async <Progress, Result>(
     }
     const startedAt = Date.now();
     let step = steps.next();
-    while (!step.done && Math.abs(Date.now() - startedAt) < SLICE_MS) {
+    while (!step.done && Math.abs(Date.now() - startedAt) < sliceMs) {
       step = steps.next();
     }
     if (step.done) {

@@ -19,6 +19,8 @@ interface AmountCellProps {
   onPasteMany?: (text: string) => void;
   invalid: boolean;
   editable?: boolean;
+  /** `focus()` does nothing on a phone until the screen has arrived. */
+  autoFocus: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -40,6 +42,7 @@ export const AmountCell: React.FC<AmountCellProps> = ({
   onPasteMany = () => onError('Paste one value at a time here.'),
   invalid,
   editable = true,
+  autoFocus,
   ref,
 }) => {
   const styles = useStyles();
@@ -107,6 +110,7 @@ export const AmountCell: React.FC<AmountCellProps> = ({
         value={text}
         placeholder="No data"
         editable={editable}
+        autoFocus={autoFocus}
         invalid={invalid && draft !== null}
         keyboardType="decimal-pad"
         returnKeyType="next"

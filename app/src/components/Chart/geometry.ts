@@ -10,7 +10,7 @@ export interface Point {
 /** Room for the event caps above the plot, and for marks at its other edges. */
 const INSET = { top: 16, side: 7, bottom: 7 };
 
-export const valueTicksOf = (months: readonly ChartMonth[]) => {
+const valueTicksOf = (months: readonly ChartMonth[]) => {
   const values = months
     .flatMap(({ actual, forecast, range }) => [
       actual,

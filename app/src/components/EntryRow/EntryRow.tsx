@@ -1,6 +1,6 @@
 import React, { type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../AppText';
+import { Message } from '../Message';
 import { Wrap } from '../Wrap';
 import { useStyles } from './styles';
 
@@ -25,14 +25,9 @@ export const EntryRow: React.FC<EntryRowProps> = ({
         {cell}
       </Wrap>
       {error ? (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          tone="red"
-          align="right">
+        <Message role="alert" variant="caption" tone="red" align="right">
           {error}
-        </AppText>
+        </Message>
       ) : null}
       {children}
     </View>

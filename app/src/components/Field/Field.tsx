@@ -1,6 +1,7 @@
 import React, { type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../AppText';
+import { Message } from '../Message';
 import { useStyles } from './styles';
 
 export interface FieldProps {
@@ -19,13 +20,14 @@ export const Field: React.FC<PropsWithChildren<FieldProps>> = ({
   <View style={useStyles().field}>
     <AppText variant="label">{label}</AppText>
     {children}
-    {error || hint ? (
-      <AppText
-        role={error ? 'alert' : undefined}
-        aria-live="polite"
-        variant="caption"
-        tone={error ? 'red' : 'muted'}>
-        {error ?? hint}
+    {error ? (
+      <Message role="alert" variant="caption" tone="red">
+        {error}
+      </Message>
+    ) : null}
+    {hint && !error ? (
+      <AppText variant="caption" tone="muted">
+        {hint}
       </AppText>
     ) : null}
   </View>

@@ -1,9 +1,9 @@
 import React, { type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../styles';
-import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
+import { Message } from '../Message';
 import { Wrap } from '../Wrap';
 import { useStyles } from './styles';
 
@@ -40,12 +40,11 @@ export const Notice: React.FC<NoticeProps> = ({
           <View style={styles.icon}>
             <Icon name={icon} size={14} tone={accent} />
           </View>
-          <AppText
+          <Message
             role={kind === 'error' ? 'alert' : undefined}
-            aria-live="polite"
             style={styles.message}>
             {message}
-          </AppText>
+          </Message>
         </View>
         {children ? <Wrap>{children}</Wrap> : null}
       </View>

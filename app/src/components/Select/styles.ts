@@ -2,6 +2,12 @@ import { fonts, makeStyles, TOUCH } from '../../styles';
 
 export const useStyles = makeStyles(({ colors }) => ({
   target: { minHeight: TOUCH, maxWidth: '100%', justifyContent: 'center' },
-  unseen: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  // TalkBack skips a view that is wholly transparent.
+  unseen: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    opacity: 0.01,
+  },
   wheelItem: { fontFamily: fonts.medium, color: colors.ink },
 }));

@@ -11,7 +11,7 @@ import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
 
-export type SeriesFields = Pick<Series, 'name' | 'unit' | 'startMonth'>;
+type SeriesFields = Pick<Series, 'name' | 'unit' | 'startMonth'>;
 
 interface SeriesSheetProps {
   mode: 'create' | 'edit';

@@ -47,6 +47,8 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
         ),
       [before, forecast, month],
     );
+    // Not when scrolling brings the first row back.
+    const [opensTheScreen] = useState(index === 0 && inputs.length === 0);
     const [error, setError] = useState<string | null>(null);
     const [keptValue, setKeptValue] = useState<number | null>(null);
 
@@ -89,12 +91,9 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
         cell={
           <AmountCell
             ref={input => {
-              const first = index === 0 && !(index in inputs);
               inputs[index] = input;
-              if (first) {
-                input?.focus();
-              }
             }}
+            autoFocus={opensTheScreen}
             label={name}
             value={value}
             onSave={typed =>

@@ -67,6 +67,7 @@ export const MonthRow: React.FC<MonthRowProps> = memo(
             label={formatMonth(month)}
             value={value}
             editable={editable}
+            autoFocus={focusRequest !== null}
             onSave={typed => onSave(month, typed, value)}
             invalid={error !== null}
             onError={setError}

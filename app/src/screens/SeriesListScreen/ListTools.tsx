@@ -20,6 +20,7 @@ interface ListToolsProps {
   query: ListQuery;
   count: number;
   onFilter: (change: (filter: Filter) => Filter) => void;
+  onSearchFocus: () => void;
 }
 
 const SORT_OPTIONS = [
@@ -32,6 +33,7 @@ export const ListTools: React.FC<ListToolsProps> = ({
   query,
   count,
   onFilter,
+  onSearchFocus,
 }) => {
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -51,6 +53,7 @@ export const ListTools: React.FC<ListToolsProps> = ({
           placeholder="Search"
           defaultValue={initialSearch}
           returnKeyType="search"
+          onFocus={onSearchFocus}
           clearButtonMode="while-editing"
           autoCapitalize="none"
           autoCorrect={false}

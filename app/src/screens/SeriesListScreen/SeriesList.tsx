@@ -1,5 +1,7 @@
-import React, { useCallback, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import React, { useCallback, useRef, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -41,9 +43,10 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
   const styles = useStyles();
   const { create, startImport, openingFile } = useNewSeries();
   const { thisMonth, lastMonth } = useCalendar();
+  const windowHeight = useWindowDimensions().height;
   const rowsAScreen = Math.max(
     FEWEST_ROWS_A_SCREEN,
-    Math.floor((useWindowDimensions().height - AROUND_THE_ROWS) / ROW_HEIGHT),
+    Math.floor((windowHeight - AROUND_THE_ROWS) / ROW_HEIGHT),
   );
   const long = count > rowsAScreen;
 
@@ -67,7 +70,15 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
       }),
     [],
   );
-  useBackButton(endSelection, selection !== null);
+  useBackButton(endSelection, useIsFocused() && selection !== null);
+
+  // The keypad would cover the search and its results, so they move to the top.
+  const list = useRef<FlatList<string>>(null);
+  const statusBarHeight = useSafeAreaInsets().top;
+  const [toolsTop, setToolsTop] = useState(0);
+  const searchOffset = toolsTop - statusBarHeight;
+  const raiseTools = () =>
+    list.current?.scrollToOffset({ offset: searchOffset });
 
   const titleAside = selection ? (
     <Wrap>
@@ -102,8 +113,17 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
         <SyncNotices />
         <CloseMonthCard month={lastMonth} />
         <Section title="Your series" aside={titleAside} />
-        {long && <ListTools query={query} count={count} onFilter={setFilter} />}
       </View>
+      {long && (
+        <View onLayout={({ nativeEvent }) => setToolsTop(nativeEvent.layout.y)}>
+          <ListTools
+            query={query}
+            count={count}
+            onFilter={setFilter}
+            onSearchFocus={raiseTools}
+          />
+        </View>
+      )}
     </>
   );
 
@@ -133,6 +153,7 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
       <StatusBarCover>
         {scrollProps => (
           <FlatList
+            ref={list}
             data={ids}
             keyExtractor={id => id}
             initialNumToRender={rowsAScreen + 1}
@@ -140,7 +161,10 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
             updateCellsBatchingPeriod={16}
             windowSize={5}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.list}
+            contentContainerStyle={[
+              styles.list,
+              query.search !== '' && { minHeight: searchOffset + windowHeight },
+            ]}
             ListHeaderComponent={header}
             ListEmptyComponent={nothingFound}
             renderItem={({ item, index }) => (

@@ -23,7 +23,7 @@ export const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.plum,
     boxShadow: shadows.raised,
   },
-  tools: { gap: space.sm },
+  tools: { gap: space.sm, paddingHorizontal: GUTTER, paddingTop: space.sm },
   searchLine: { columnGap: space.sm, rowGap: space.sm },
   search: { flexGrow: 1, flexBasis: 100, minWidth: 0 },
 }));

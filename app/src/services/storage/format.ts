@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 export type UnreadableReason = 'damaged' | 'newerVersion';
 
-export type Decoded<Value> =
+type Decoded<Value> =
   { ok: true; value: Value } | { ok: false; reason: UnreadableReason };
 
 export interface Format<Value> {

@@ -3,7 +3,7 @@ import type { CachedForecast } from '../../types/cachedForecast';
 import { emptyTable, tableTools } from '../table';
 import { seriesRemoved } from './seriesSlice';
 
-export const forecastTable = tableTools<CachedForecast>(row => row.seriesId);
+const forecastTable = tableTools<CachedForecast>(row => row.seriesId);
 
 export const forecastsSlice = createSlice({
   name: 'forecasts',

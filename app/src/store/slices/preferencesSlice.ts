@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { versionedFormat } from '../../services/storage/format';
 
-export const SORT_ORDERS = ['name', 'recent', 'miss'] as const;
+const SORT_ORDERS = ['name', 'recent', 'miss'] as const;
 export type SortOrder = (typeof SORT_ORDERS)[number];
 
 const preferencesSchema = z.object({
