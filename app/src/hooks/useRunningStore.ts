@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { Services } from '../services/types';
 import { createStore, type AppStore } from '../store/createStore';
-import { connectivityChanged } from '../store/slices/syncSlice';
 import { openStorage } from '../store/thunks/storage';
 import { appBecameActive } from '../store/thunks/sync';
 import { useAppStateChange } from './useAppStateChange';
@@ -12,15 +11,9 @@ export const useRunningStore = (services: Services): AppStore => {
 
   useEffect(() => {
     const stopWork = store.startBackgroundWork();
-    const stopWatching = services.connectivity.subscribe(online =>
-      store.dispatch(connectivityChanged(online)),
-    );
     store.dispatch(openStorage());
-    return () => {
-      stopWork();
-      stopWatching();
-    };
-  }, [services, store]);
+    return stopWork;
+  }, [store]);
 
   useAppStateChange(
     inForeground => inForeground && store.dispatch(appBecameActive()),

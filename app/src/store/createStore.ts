@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { createShelf } from '../services/storage/shelf';
 import type { Services } from '../services/types';
 import { Cancelled } from '../utils/runInSlices';
+import { rememberFirstRows } from './listeners/firstRows';
 import {
   dropForecastsOfRemovedSeries,
   forecastCurrentSeries,
@@ -55,6 +56,7 @@ export const createStore = (services: Services) => {
     const stops = [
       retryFailedSaves,
       syncAtStart,
+      rememberFirstRows,
       forecastCurrentSeries,
       forecastInBackground,
       dropForecastsOfRemovedSeries,

@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { seriesFormat } from '../services/storage/seriesFormat';
 import type { Changes, Shelf } from '../services/storage/shelf';
 import { createQueue } from '../utils/queue';
@@ -14,10 +15,21 @@ export const KEYS = {
   sync: 'sync',
 } as const;
 
-export const needsSaving = (before: RootState, after: RootState): boolean =>
-  before.series !== after.series ||
-  before.preferences !== after.preferences ||
-  before.sync.saved !== after.sync.saved;
+/** Marks an action as bringing in what storage already holds. */
+export const fromStorage = (action: UnknownAction): UnknownAction => ({
+  ...action,
+  fromStorage: true,
+});
+
+export const needsSaving = (
+  action: UnknownAction,
+  after: RootState,
+  before: RootState,
+): boolean =>
+  !action.fromStorage &&
+  (before.series !== after.series ||
+    before.preferences !== after.preferences ||
+    before.sync.saved !== after.sync.saved);
 
 const changedKeys = (before: RootState, after: RootState): string[] => [
   ...seriesTable
@@ -45,18 +57,14 @@ const entryOf = (state: RootState, key: string): string | null => {
  */
 export const createSaver = (shelf: Shelf, getState: () => RootState): Saver => {
   const unsavedKeys = new Set<string>();
-  let seen: RootState | null = null;
   const inTurn = createQueue();
 
   const write = async (): Promise<void> => {
-    if (!seen) {
-      throw new Error('Storage is not open.');
-    }
     const state = getState();
-    changedKeys(seen, state).forEach(key => unsavedKeys.add(key));
-    seen = state;
+    const keys = [...unsavedKeys];
+    unsavedKeys.clear();
     const changes: Changes = { put: {}, remove: [] };
-    for (const key of unsavedKeys) {
+    for (const key of keys) {
       const entry = entryOf(state, key);
       if (entry === null) {
         changes.remove.push(key);
@@ -64,14 +72,17 @@ export const createSaver = (shelf: Shelf, getState: () => RootState): Saver => {
         changes.put[key] = entry;
       }
     }
-    await shelf.write(changes);
-    unsavedKeys.clear();
+    try {
+      await shelf.write(changes);
+    } catch (error) {
+      keys.forEach(key => unsavedKeys.add(key));
+      throw error;
+    }
   };
 
   return {
-    startFrom: state => {
-      seen = state;
-    },
+    note: (before, after) =>
+      changedKeys(before, after).forEach(key => unsavedKeys.add(key)),
     save: () => inTurn(write),
   };
 };

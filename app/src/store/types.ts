@@ -12,8 +12,8 @@ import type { ServerLine } from './serverLine';
 export type RootState = ReturnType<typeof rootReducer>;
 
 export interface Saver {
-  /** Takes this state as what storage already holds. */
-  startFrom(state: RootState): void;
+  /** Counts what differs between the two states as unsaved. */
+  note(before: RootState, after: RootState): void;
   /** Resolves once the state as it is now is stored; rejects if it is not. */
   save(): Promise<void>;
 }

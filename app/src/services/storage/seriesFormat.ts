@@ -1,41 +1,54 @@
 import {
   LIMITS,
   eventSchema,
-  monthSchema,
+  isMonth,
   roleSchema,
   seriesSchema,
+  type Month,
 } from '@monthcast/domain';
 import { z } from 'zod';
 import { Mark, type MonthColumn, type SeriesDoc } from '../../types/seriesDoc';
 import { versionedFormat } from './format';
-
-// One check for a whole array: a schema call per month would dominate start-up.
-const arrayOf = <Item>(isItem: (item: unknown) => boolean) =>
-  z.custom<Item[]>(items => Array.isArray(items) && items.every(isItem));
 
 const isValue = (item: unknown): boolean =>
   item === null ||
   (typeof item === 'number' && item >= 0 && item <= LIMITS.value);
 
 /** `[start, values, each stamp less the one before, a digit per mark]` */
-const packColumn = ({ start, values, stamps, marks }: MonthColumn) => [
+type PackedColumn = [Month, (number | null)[], number[], string];
+
+const packColumn = ({
+  start,
+  values,
+  stamps,
+  marks,
+}: MonthColumn): PackedColumn => [
   start,
   values,
   stamps.map((stamp, at) => (at === 0 ? stamp : stamp - stamps[at - 1])),
   marks.join(''),
 ];
 
+// One plain check, as a schema call for each month would dominate start-up.
+const isPackedColumn = (packed: unknown): boolean => {
+  const [start, values, steps, digits]: unknown[] = Array.isArray(packed)
+    ? packed
+    : [];
+  return (
+    isMonth(start) &&
+    Array.isArray(values) &&
+    values.every(isValue) &&
+    Array.isArray(steps) &&
+    steps.every(Number.isSafeInteger) &&
+    typeof digits === 'string' &&
+    /^[012]*$/.test(digits) &&
+    steps.length === values.length &&
+    digits.length === values.length
+  );
+};
+
 const columnSchema = z
-  .tuple([
-    monthSchema,
-    arrayOf<number | null>(isValue),
-    arrayOf<number>(Number.isSafeInteger),
-    z.string().regex(/^[012]*$/),
-  ])
-  .refine(
-    ([, values, steps, digits]) =>
-      steps.length === values.length && digits.length === values.length,
-  )
+  .custom<PackedColumn>(isPackedColumn)
   .transform(([start, values, steps, digits]): MonthColumn => {
     let stamp = 0;
     return {

@@ -4,11 +4,11 @@ import type { KeyValueStorage } from '../types';
 import type { Format, UnreadableReason } from './format';
 import { withLargeBatches } from './largeBatches';
 
-const READ_BATCH_KEYS = 200;
+const READ_BATCH_KEYS = 100;
 const ASIDE = '+';
 
 export interface Loaded<Value> {
-  /** In key order, so a value written aside follows the one that it avoided. */
+  /** In key order: of an entry's copies, the first is the one now written to. */
   values: Value[];
   unreadable: UnreadableReason[];
 }
@@ -65,20 +65,20 @@ export const createShelf = (deviceStorage: KeyValueStorage) => {
   };
 
   return {
-    /** Resolves to whether anything is stored. */
-    open: async (): Promise<boolean> => {
+    open: async (): Promise<void> => {
       keysAtStart = new Set((await storage.getAllKeys()).sort());
-      return keysAtStart.size > 0;
     },
+
+    keysOf: (prefix: string): string[] =>
+      [...keysAtStart].filter(key => key.startsWith(prefix)),
 
     /** A `disposable` entry that cannot be read may be overwritten. */
     load: async <Value>(
-      prefix: string,
+      keys: readonly string[],
       format: Format<Value>,
       { disposable = false } = {},
     ): Promise<Loaded<Value>> => {
       const loaded: Loaded<Value> = { values: [], unreadable: [] };
-      const keys = [...keysAtStart].filter(key => key.startsWith(prefix));
       for (const batch of chunk(keys, READ_BATCH_KEYS)) {
         (await readBatch(batch)).forEach((text, at) => {
           const decoded = format.decode(text);

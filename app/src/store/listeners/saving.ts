@@ -7,10 +7,10 @@ const RETRY_MS = 3000;
 
 export const saveEveryChange = (startListening: StartListening) =>
   startListening({
-    predicate: (_action, state, before) =>
-      before.storage.status === 'ready' && needsSaving(before, state),
-    effect: async (_action, { dispatch }) => {
-      await dispatch(saveNow());
+    predicate: needsSaving,
+    effect: async (_action, api) => {
+      api.extra.saver.note(api.getOriginalState(), api.getState());
+      await api.dispatch(saveNow());
     },
   });
 

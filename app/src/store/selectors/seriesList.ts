@@ -76,10 +76,8 @@ export const selectFilledCount = createSelector(
 /** Each series remembers its last verdict, so a new forecast redoes only one. */
 const needsAttention = memoizeWeakly((doc: SeriesDoc) =>
   lruMemoize(
-    (
-      cached: CachedForecast | undefined,
-      lastMonth: Month,
-    ) => reasonsOf(doc, cached, lastMonth).length > 0,
+    (cached: CachedForecast | undefined, lastMonth: Month) =>
+      reasonsOf(doc, cached, lastMonth).length > 0,
   ),
 );
 
@@ -106,6 +104,11 @@ const SELECT_SORTED: Record<SortOrder, (state: RootState) => SeriesDoc[]> = {
   ),
 };
 
+export const selectSortedDocs = (
+  state: RootState,
+  order: SortOrder,
+): SeriesDoc[] => SELECT_SORTED[order](state);
+
 /** A series is found when its name or unit holds every word of the search. */
 export const selectListedIds = (
   state: RootState,
@@ -115,7 +118,7 @@ export const selectListedIds = (
   const wanted = query.onlyNeedingAttention
     ? selectNeedingAttention(state, query.lastMonth)
     : null;
-  return SELECT_SORTED[query.sortOrder](state)
+  return selectSortedDocs(state, query.sortOrder)
     .filter(
       doc =>
         (!wanted || wanted.has(doc)) &&

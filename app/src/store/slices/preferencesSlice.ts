@@ -8,6 +8,8 @@ export type SortOrder = (typeof SORT_ORDERS)[number];
 
 const preferencesSchema = z.object({
   lastOpenedId: z.string().nullable(),
+  /** The head of a long list, which is read before the rest. */
+  firstIds: z.array(z.string()),
   newSeriesTechnique: z.enum(TECHNIQUES),
   sortOrder: z.enum(SORT_ORDERS),
   /** By series id: an editor's horizon is a view on this device alone. */
@@ -19,6 +21,7 @@ export const preferencesFormat = versionedFormat(1, preferencesSchema);
 
 const initialState: Preferences = {
   lastOpenedId: null,
+  firstIds: [],
   newSeriesTechnique: 'auto',
   sortOrder: 'name',
   localHorizons: {},

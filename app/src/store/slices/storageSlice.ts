@@ -2,22 +2,22 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { UnreadableReason } from '../../services/storage/format';
 
 interface Opened {
-  /** Nothing at all was stored. */
-  freshInstall: boolean;
   /** One reason for each entry that could not be read. */
   unreadable: UnreadableReason[];
 }
 
 interface StorageState extends Opened {
-  status: 'loading' | 'ready' | 'failed';
+  /** `partial`: the first series can be used, and `unreadCount` are to come. */
+  status: 'loading' | 'partial' | 'ready' | 'failed';
+  unreadCount: number;
   saveFailed: boolean;
   unreadableSeen: boolean;
 }
 
 const initialState: StorageState = {
   status: 'loading',
+  unreadCount: 0,
   saveFailed: false,
-  freshInstall: false,
   unreadable: [],
   unreadableSeen: false,
 };
@@ -26,8 +26,16 @@ export const storageSlice = createSlice({
   name: 'storage',
   initialState,
   reducers: {
+    firstSeriesRead: (
+      state,
+      { payload }: PayloadAction<{ unreadCount: number }>,
+    ) => {
+      state.status = 'partial';
+      state.unreadCount = payload.unreadCount;
+    },
     storageOpened: (state, { payload }: PayloadAction<Opened>) => {
-      Object.assign(state, payload);
+      state.unreadable = payload.unreadable;
+      state.unreadCount = 0;
       state.status = 'ready';
     },
     storageOpenFailed: state => {
@@ -43,6 +51,7 @@ export const storageSlice = createSlice({
 });
 
 export const {
+  firstSeriesRead,
   storageOpened,
   storageOpenFailed,
   saveEnded,

@@ -1,5 +1,5 @@
 import { accountSchema, type Account } from '@monthcast/domain';
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 import { versionedFormat } from '../../services/storage/format';
 import {
@@ -93,11 +93,8 @@ export const syncSlice = createSlice({
   name: 'sync',
   initialState,
   reducers: {
-    /** Of several readable copies, the first is the one that gets written. */
     syncRestored: (state, { payload }: PayloadAction<SavedSync>) => {
-      if (original(state.saved) === initialState.saved) {
-        state.saved = payload;
-      }
+      state.saved = payload;
     },
     /** A pull from the start brings back what a damaged entry held. */
     appStarted: (

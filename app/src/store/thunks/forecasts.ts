@@ -69,9 +69,13 @@ export const refreshForecast =
 export const loadStoredForecasts =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { shelf }) => {
-    const { values } = await shelf.load(KEYS.forecast, forecastFormat, {
-      disposable: true,
-    });
+    const { values } = await shelf.load(
+      shelf.keysOf(KEYS.forecast),
+      forecastFormat,
+      {
+        disposable: true,
+      },
+    );
     const state = getState();
     const isWanted = ({ seriesId }: CachedForecast) =>
       selectDoc(state, seriesId) && !rowOf(state.forecasts, seriesId);

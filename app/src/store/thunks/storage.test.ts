@@ -7,6 +7,9 @@ import {
   setValue,
 } from '../../../../test/standIns/device';
 import { newDoc } from '../../series/edits';
+import { createStore } from '../createStore';
+import { selectSeriesCount } from '../selectors/series';
+import { preferencesChanged } from '../slices/preferencesSlice';
 import { seriesPut } from '../slices/seriesSlice';
 import { deleteSeries } from './series';
 import { openStorage, saveNow } from './storage';
@@ -160,4 +163,39 @@ test('a write of more series than a batch holds is whole or absent, wherever it 
     expect(docsOf(await restart(device))).toHaveLength(docsOf(reopened).length);
   }
   expect(counts).toEqual([0, 1100, 1100, 1100, 1100, 1100]);
+});
+
+test('the head of a long list can be edited while the rest is read, and reading writes nothing', async () => {
+  const { device, ids, storage } = await launchWithTwo();
+  device.dispatch(preferencesChanged({ firstIds: [ids[0]] }));
+  await device.dispatch(saveNow());
+  let readTheRest;
+  const held = new Promise(resolve => (readTheRest = resolve));
+  const getMany = async keys => {
+    await (keys.includes(`series:${ids[1]}`) && held);
+    return storage.getMany(keys);
+  };
+  storage.beforeCall = jest.fn();
+
+  const slow = createStore({
+    ...device.services,
+    storage: { ...storage, getMany },
+  });
+  const opened = slow.dispatch(openStorage());
+  await new Promise(setImmediate);
+  expect(slow.getState().storage.status).toBe('partial');
+  expect([docsOf(slow).length, selectSeriesCount(slow.getState())]).toEqual([
+    1, 2,
+  ]);
+  setValue(slow, ids[0], '2024-02', 22);
+  readTheRest();
+  await opened;
+  await slow.dispatch(saveNow());
+
+  expect(
+    storage.beforeCall.mock.calls.filter(([method]) => method === 'setMany'),
+  ).toEqual([['setMany', [`series:${ids[0]}`]]]);
+  expect(
+    docsOf(await restart(device)).map(doc => doc.observations.values),
+  ).toEqual([[0.001], [1, 22, 0, 1e15]]);
 });
