@@ -13,9 +13,17 @@ export const isMonth = (text: unknown): text is Month =>
 export const toMonth = (year: number, monthNumber: number): Month =>
   `${year}-${monthNumber < 10 ? '0' : ''}${monthNumber}` as Month;
 
-export const yearOf = (month: Month): number => Number(month.slice(0, 4));
+// By character code, as imports and exports do this for every month they touch.
+const digitAt = (month: Month, at: number) => month.charCodeAt(at) - 48;
 
-export const monthNumberOf = (month: Month): number => Number(month.slice(5));
+export const yearOf = (month: Month): number =>
+  digitAt(month, 0) * 1000 +
+  digitAt(month, 1) * 100 +
+  digitAt(month, 2) * 10 +
+  digitAt(month, 3);
+
+export const monthNumberOf = (month: Month): number =>
+  digitAt(month, 5) * 10 + digitAt(month, 6);
 
 /** Months since January of year 0, for arithmetic. */
 export const monthToIndex = (month: Month): number =>

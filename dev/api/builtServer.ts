@@ -37,10 +37,14 @@ const buildInto = (folder: string) =>
   ]);
 
 const startProcess = async (cwd: string, env: Settings) => {
-  const child = spawn(process.execPath, ['-r', './probe.js', 'main.js'], {
-    cwd,
-    env,
-  });
+  const child = spawn(
+    process.execPath,
+    ['-r', join(cwd, 'probe.js'), 'main.js'],
+    {
+      cwd,
+      env,
+    },
+  );
   const closed = once(child, 'close');
   let output = '';
   const record = (text: Buffer) => {

@@ -1,5 +1,5 @@
 import { FontAwesomeFreeSolid } from '@react-native-vector-icons/fontawesome-free-solid/static';
-import React from 'react';
+import React, { memo } from 'react';
 import { colorOf, useTheme, type Tone } from '../../styles';
 import { useStyles } from './styles';
 
@@ -13,16 +13,14 @@ interface IconProps {
   tone?: Tone;
 }
 
-export const Icon: React.FC<IconProps> = ({
-  name,
-  size = 16,
-  tone = 'ink',
-}) => (
-  <FontAwesomeFreeSolid
-    aria-hidden
-    name={name}
-    size={size}
-    color={colorOf(useTheme(), tone)}
-    style={useStyles().icon}
-  />
+export const Icon: React.FC<IconProps> = memo(
+  ({ name, size = 16, tone = 'ink' }) => (
+    <FontAwesomeFreeSolid
+      aria-hidden
+      name={name}
+      size={size}
+      color={colorOf(useTheme(), tone)}
+      style={useStyles().icon}
+    />
+  ),
 );

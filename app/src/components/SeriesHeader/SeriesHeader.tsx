@@ -1,4 +1,4 @@
-import React, { type ReactNode } from 'react';
+import React, { memo, type ReactNode } from 'react';
 import { accentOfSeries } from '../../styles';
 import type { SeriesProps } from '../../types/navigation';
 import { InnerHeader } from '../InnerHeader';
@@ -9,13 +9,12 @@ interface SeriesHeaderProps extends SeriesProps {
 }
 
 /** The header of a screen about one series: in its colour, with its name. */
-export const SeriesHeader: React.FC<SeriesHeaderProps> = ({
-  doc,
-  ...headerProps
-}) => (
-  <InnerHeader
-    subtitle={doc.series.name}
-    accent={accentOfSeries(doc.series.id)}
-    {...headerProps}
-  />
+export const SeriesHeader: React.FC<SeriesHeaderProps> = memo(
+  ({ doc, ...headerProps }) => (
+    <InnerHeader
+      subtitle={doc.series.name}
+      accent={accentOfSeries(doc.series.id)}
+      {...headerProps}
+    />
+  ),
 );

@@ -1,25 +1,19 @@
-import Slider from '@react-native-community/slider';
 import React from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useScrub } from '../../hooks/useScrub';
 import { useWidth } from '../../hooks/useWidth';
-import { useTheme } from '../../styles';
 import { clamp } from '../../utils/clamp';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Wrap } from '../Wrap';
 import { useStyles } from './styles';
+import { Track, type TrackProps } from './Track';
 
-interface StepSliderProps {
+interface StepSliderProps extends TrackProps {
   label: string;
   hint: string;
-  value: number;
   valueText: string;
-  min: number;
-  max: number;
-  step: number;
-  disabled: boolean;
   /** While the thumb is held. */
   onSlide: (value: number) => void;
   onChange: (value: number) => void;
@@ -46,7 +40,6 @@ export const StepSlider: React.FC<StepSliderProps> = ({
   onChange,
 }) => {
   const styles = useStyles();
-  const { colors } = useTheme();
   const [width, onLayout] = useWidth();
 
   const snap = (near: number) =>
@@ -59,7 +52,6 @@ export const StepSlider: React.FC<StepSliderProps> = ({
     x => onChange(valueAt(x)),
     !disabled,
   );
-  const ink = disabled ? colors.edge : colors.ink;
 
   return (
     <View>
@@ -95,17 +87,13 @@ export const StepSlider: React.FC<StepSliderProps> = ({
             }
             onLayout={onLayout}
             style={styles.strip}>
-            <View aria-hidden style={styles.untouched}>
-              <Slider
-                value={value}
-                minimumValue={min}
-                maximumValue={max}
-                step={step}
-                minimumTrackTintColor={ink}
-                maximumTrackTintColor={colors.divider}
-                thumbTintColor={ink}
-              />
-            </View>
+            <Track
+              value={value}
+              min={min}
+              max={max}
+              step={step}
+              disabled={disabled}
+            />
           </View>
         </GestureDetector>
         <IconButton

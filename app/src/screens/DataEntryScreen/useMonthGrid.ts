@@ -14,7 +14,7 @@ import type { SeriesDoc } from '../../types/seriesDoc';
 import { clamp } from '../../utils/clamp';
 
 /** Every month is a text field, so a long history is shown a few years at a time. */
-const YEARS_AT_A_TIME = 5;
+const YEARS_AT_A_TIME = 4;
 
 export interface FocusRequest {
   month: Month;

@@ -2,14 +2,12 @@ import { DEFAULT_SETTINGS } from '@monthcast/domain';
 import React from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScrollArea } from '../../components/ScrollArea';
 import { Select } from '../../components/Select';
 import { SeriesHeader } from '../../components/SeriesHeader';
-import { SwitchRow } from '../../components/SwitchRow';
 import { TECHNIQUE_HINTS, TECHNIQUE_OPTIONS } from '../../config/labels';
 import { MIN_SEASONAL_ACTUALS, statisticsOf } from '../../forecast';
 import { useEdit } from '../../hooks/useEdit';
@@ -19,6 +17,7 @@ import { isOwner } from '../../series/rights';
 import type { SeriesProps } from '../../types/navigation';
 import { Preview } from './Preview';
 import { Sliders } from './Sliders';
+import { Switches } from './Switches';
 import { useTuning } from './useTuning';
 
 export const TuningScreen: React.FC<SeriesProps> = ({ doc }) => {
@@ -27,12 +26,7 @@ export const TuningScreen: React.FC<SeriesProps> = ({ doc }) => {
   const { settings, change } = tuning;
   const locked = !isOwner(doc);
   const { actualCount } = statisticsOf(doc.observations.values);
-  const seasonAllowed = actualCount >= MIN_SEASONAL_ACTUALS;
-  const seasonal = seasonAllowed && settings.seasonal;
-  const seasonCaption =
-    settings.technique === 'sma'
-      ? 'A moving average has no season, so this applies to the other techniques.'
-      : 'Looks for a pattern that repeats every 12 months.';
+  const seasonal = actualCount >= MIN_SEASONAL_ACTUALS && settings.seasonal;
 
   const reset = () =>
     edit(changeSeries(DEFAULT_SETTINGS), {
@@ -65,27 +59,7 @@ export const TuningScreen: React.FC<SeriesProps> = ({ doc }) => {
           </Field>
         </Card>
         <Sliders tuning={tuning} seasonal={seasonal} locked={locked} />
-        <Card>
-          <SwitchRow
-            label="Seasonal"
-            caption={
-              seasonAllowed
-                ? seasonCaption
-                : `Needs ${MIN_SEASONAL_ACTUALS} months with a value. This series has ${actualCount}.`
-            }
-            value={seasonal}
-            disabled={locked || !seasonAllowed}
-            onChange={on => change({ seasonal: on })}
-          />
-          <Divider />
-          <SwitchRow
-            label="Outlier correction"
-            caption="Keeps abnormally high or low months out of the forecast. Your values stay as typed."
-            value={settings.outlierCorrection}
-            disabled={locked}
-            onChange={on => change({ outlierCorrection: on })}
-          />
-        </Card>
+        <Switches doc={doc} actualCount={actualCount} />
         {!locked && (
           <Button
             variant="secondary"
