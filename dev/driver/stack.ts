@@ -2,7 +2,10 @@ import { createScratchDatabase } from '../postgres';
 import { startDevServer } from '../server';
 import { serveBuiltPreview } from '../web/builtPreview';
 
-/** A production build of the preview, and the real server on a database of its own. */
+/**
+ * The preview, built with React's warnings left in, and the real server on a
+ * database of its own.
+ */
 export const startStack = async () => {
   const database = await createScratchDatabase();
   const api = await startDevServer({
@@ -10,7 +13,10 @@ export const startStack = async () => {
     databaseUrl: database.url,
     onMail: () => {},
   });
-  const preview = await serveBuiltPreview(api.url);
+  const preview = await serveBuiltPreview({
+    mode: 'development',
+    apiUrl: api.url,
+  });
   return {
     appUrl: preview.url,
     mailboxUrl: api.mailboxUrl,

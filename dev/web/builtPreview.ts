@@ -1,14 +1,14 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { previewConfig } from './viteConfig';
+import { previewConfig, type PreviewOptions } from './viteConfig';
 
-/** Builds the preview for production and serves it on a free port. */
-export const serveBuiltPreview = async (apiUrl?: string) => {
+/** Builds the preview and serves it on a free port. */
+export const serveBuiltPreview = async (options: PreviewOptions) => {
   // Vite copies its own functions into a build, so it must load untranspiled.
   const { build, mergeConfig, preview } = await import('vite');
   const outDir = await mkdtemp(join(tmpdir(), 'monthcast-preview-'));
-  const config = mergeConfig(previewConfig({ mode: 'production', apiUrl }), {
+  const config = mergeConfig(previewConfig(options), {
     build: { outDir },
   });
   await build(config);

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { transformAsync } from '@babel/core';
 import type { InlineConfig, Plugin } from 'vite';
 
-interface PreviewOptions {
+export interface PreviewOptions {
   mode: 'development' | 'production';
   /** Without one, calls to the server fail as they would offline. */
   apiUrl?: string;
@@ -50,6 +50,7 @@ export const previewConfig = ({
 }: PreviewOptions): InlineConfig => {
   const define = {
     global: 'globalThis',
+    'process.env.NODE_ENV': JSON.stringify(mode),
     __DEV__: String(mode === 'development'),
   };
   const listening = {

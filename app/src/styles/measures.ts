@@ -34,3 +34,10 @@ export const FAB_SIZE = 54;
 
 /** Left at the end of a list, so that its last row scrolls clear of the FAB. */
 export const FAB_CLEARANCE = FAB_SIZE + 2 * GUTTER;
+
+export const pageContent = {
+  gap: space.md,
+  paddingHorizontal: GUTTER,
+  paddingTop: space.lg,
+  paddingBottom: space.xxl,
+};

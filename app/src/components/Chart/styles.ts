@@ -5,7 +5,7 @@ export const LABEL_HEIGHT = 20;
 
 export const useStyles = makeStyles(({ colors }) => ({
   chart: { gap: space.xs },
-  body: { flexDirection: 'row', gap: 6, direction: 'ltr' },
+  body: { flexDirection: 'row', gap: 6 },
   plot: { flex: 1 },
   // Takes no height, so that it sets the column's width from its grid line.
   valueLabel: {

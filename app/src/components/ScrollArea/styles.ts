@@ -1,10 +1,3 @@
-import { GUTTER, makeStyles, space } from '../../styles';
+import { makeStyles, pageContent } from '../../styles';
 
-export const useStyles = makeStyles(() => ({
-  content: {
-    gap: space.md,
-    paddingHorizontal: GUTTER,
-    paddingTop: space.lg,
-    paddingBottom: space.xxl,
-  },
-}));
+export const useStyles = makeStyles(() => ({ content: pageContent }));

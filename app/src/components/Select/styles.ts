@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { fonts, makeStyles, TOUCH } from '../../styles';
 
 export const useStyles = makeStyles(({ colors }) => ({
@@ -7,7 +8,7 @@ export const useStyles = makeStyles(({ colors }) => ({
     position: 'absolute',
     width: '100%',
     height: '100%',
-    opacity: 0.01,
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
   },
   wheelItem: { fontFamily: fonts.medium, color: colors.ink },
 }));

@@ -1,7 +1,10 @@
 import React from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '../../components/Card';
 import { Chart } from '../../components/Chart';
 import { TextTabs } from '../../components/TextTabs';
+import { clamp } from '../../utils/clamp';
 import { useStyles } from './styles';
 import type { ChartSpan } from './useChartSpan';
 
@@ -9,9 +12,15 @@ interface ChartCardProps {
   span: ChartSpan;
 }
 
+/** The chart takes the rest, so that the actions show without scrolling. */
+const AROUND_THE_CHART = 612;
+
 export const ChartCard: React.FC<ChartCardProps> = ({ span }) => {
   const styles = useStyles();
   const hasChoice = span.options.length > 1;
+  const { top, bottom } = useSafeAreaInsets();
+  const spare = useWindowDimensions().height - top - bottom - AROUND_THE_CHART;
+  const height = clamp(Math.round(spare), 140, 220);
   return (
     <Card style={[styles.chartCard, hasChoice && styles.underTabs]}>
       {hasChoice && (
@@ -22,7 +31,7 @@ export const ChartCard: React.FC<ChartCardProps> = ({ span }) => {
           onChange={span.setYears}
         />
       )}
-      <Chart months={span.months} height={176} />
+      <Chart months={span.months} height={height} />
     </Card>
   );
 };
