@@ -1,4 +1,4 @@
-import { PERIOD, ROUNDING } from '../constants';
+import { MIN_SEASONAL_ACTUALS, PERIOD, ROUNDING } from '../constants';
 import { medianOf } from '../numbers';
 
 /**
@@ -200,6 +200,32 @@ const baselineNearEnd = (
   return medianOfThree(readings[0], continued, outer[0] ?? continued);
 };
 
+/** A gentler monthly change may be noise, and a steeper one an outlier. */
+const GENTLEST_RAMP = 1.2 + ROUNDING;
+const STEEPEST_RAMP = 4 + ROUNDING;
+
+/**
+ * Sales that ramp down toward an idle spell go on at their last rate, where a
+ * median would lift the shoulder to the peak. Null for any other month.
+ */
+const shoulderAt = (
+  sales: Sales,
+  shape: SeasonShape,
+  month: number,
+): number | null => {
+  const inward = sales[month + 1] > 0 ? 1 : -1;
+  if (sales[month - inward] !== 0 || sales[month - 2 * inward] > 0) {
+    return null;
+  }
+  const { readings, distances } = sideOf(sales, shape, month, inward, 3);
+  const [near, middle, far] = readings;
+  const rate = middle / near;
+  const steady = distances[2] === 3 && far / middle > 1 + ROUNDING;
+  return steady && rate > GENTLEST_RAMP && rate < STEEPEST_RAMP
+    ? near / rate
+    : null;
+};
+
 /**
  * A month's fitted value, which its own actual has no part in: the median
  * reading of the two sales on each side. It is 0 only with no other sale.
@@ -211,6 +237,14 @@ export const baselineAt = (
 ): number => {
   const before = nextSale(sales, month, -1);
   const after = nextSale(sales, month, 1);
+  // From two years on, the other years show how a season starts and ends.
+  const shoulder =
+    after - before !== 2 && sales.length < MIN_SEASONAL_ACTUALS
+      ? shoulderAt(sales, shape, month)
+      : null;
+  if (shoulder !== null) {
+    return shoulder;
+  }
   const earlier = before < 0 ? -1 : nextSale(sales, before, -1);
   const later = after < 0 ? -1 : nextSale(sales, after, 1);
   if (earlier < 0 || later < 0) {

@@ -1,17 +1,20 @@
-import { ROUNDING } from '../constants';
+import { MIN_SEASONAL_ACTUALS, ROUNDING } from '../constants';
 import type { History } from '../history';
 import { inSlices } from '../steps';
 import type { Steps } from '../types';
 import { baselineAt, type Sales, sideOf, YEAR_OFFSETS } from './baseline';
+import { edgeWitnessesOf, isEdge } from './edges';
 import { type BaselineFit, limitOf, residualOf } from './residuals';
 import { peersOf, unexplainedOf } from './witnesses';
 
 /** It takes two sales to outvote a third, and one more to measure a MAD. */
 const MIN_SALES = 3;
-/** Five times what any witness says is a spike, whatever the MAD. */
+/** Fivefold, or a fifth, is an outlier whatever the MAD. */
 const SPIKE = Math.log(5) + ROUNDING;
 /** However noisy the series, a value half as high again does not agree. */
 const WIDEST_AGREEMENT = Math.log(1.5) + ROUNDING;
+/** A season may double or halve the sales from one month to the next. */
+const SEASONAL_TURN = Math.log(2) + ROUNDING;
 /** However exact the series, a witness may leave this share unexplained. */
 const SHORTFALL = 0.3;
 /** Scattered orders are too few for a MAD, and one unit or four is ordinary. */
@@ -37,9 +40,11 @@ const badnessOf = (
   actual: number,
 ): number => {
   const distanceTo = (other: number) => Math.abs(residualOf(actual, other));
-  const neighbours = [-1, 1].flatMap(
-    direction => sideOf(sales, 'none', month, direction, 1).readings,
+  const [before, after] = [-1, 1].map(
+    direction => sideOf(sales, 'none', month, direction, 2).readings,
   );
+  // At an end both come from one side, as the nearest may be the spike.
+  const neighbours = [before[0] ?? after[1], after[0] ?? before[1]];
   return (
     distanceTo(baselineAt(sales, shape, month)) +
     Math.min(...neighbours.map(distanceTo))
@@ -47,10 +52,11 @@ const badnessOf = (
 };
 
 const exceeds = (residual: number, limit: number) =>
-  residual > limit || residual < -limit || residual > SPIKE;
+  Math.abs(residual) > Math.min(limit, SPIKE);
 
 /** The baseline follows a month that a witness agrees with. */
 const isOutlier = (
+  actuals: History['actuals'],
   sales: Sales,
   { shape }: BaselineFit,
   month: number,
@@ -58,14 +64,19 @@ const isOutlier = (
   limit: number,
 ): boolean => {
   const residual = residualOf(actual, baselineAt(sales, shape, month));
+  if (!exceeds(residual, limit)) {
+    return false;
+  }
+  // Until every month has been seen twice, any edge may be a season's turn,
+  // and the MAD measures that season rather than the noise.
+  const young = actuals.length < MIN_SEASONAL_ACTUALS;
+  const edge = edgeWitnessesOf(actuals, sales, month, young ? 0 : limit);
   const agreement = Math.max(
+    young && isEdge(actuals, month) ? SEASONAL_TURN : 0,
     Math.min(limit, WIDEST_AGREEMENT),
     SHORTFALL * Math.abs(residual) + ROUNDING,
   );
-  return (
-    exceeds(residual, limit) &&
-    exceeds(unexplainedOf(sales, shape, month, actual), agreement)
-  );
+  return exceeds(unexplainedOf(sales, shape, month, actual, edge), agreement);
 };
 
 /**
@@ -115,10 +126,15 @@ export function* outlierSteps(
   suspects.sort((a, b) => b.badness - a.badness || b.month - a.month);
 
   const flagged: number[] = [];
+  let salesLeft = months.length;
   yield* inSlices(suspects.length, SUSPECTS_PER_SLICE, (from, to) => {
     for (const { month, actual } of suspects.slice(from, to)) {
-      if (isOutlier(sales, fit, month, actual, limitAt(month))) {
+      if (
+        salesLeft >= MIN_SALES &&
+        isOutlier(actuals, sales, fit, month, actual, limitAt(month))
+      ) {
         flagged.push(month);
+        salesLeft -= Math.sign(actual);
         sales[month] = 0;
       }
     }

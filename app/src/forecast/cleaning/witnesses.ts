@@ -27,11 +27,13 @@ export const unexplainedOf = (
   shape: SeasonShape,
   month: number,
   actual: number,
+  edgeWitnesses: readonly number[],
 ): number => {
   const fitted = baselineAt(sales, shape, month);
   const level = baselineAt(sales, 'none', month);
   const witnesses = [
     fitted,
+    ...edgeWitnesses,
     ...[-1, 1].flatMap(direction => {
       const side = sideOf(sales, shape, month, direction, 3);
       // A decline that runs out speaks for a zero, not for every small sale.
