@@ -2,7 +2,7 @@ import { monthToIndex } from '@monthcast/domain';
 import { PERIOD, ROUNDING } from './constants';
 import { fitResultOf } from './fit';
 import type { CleanHistory, Model } from './model';
-import { meanOf } from './numbers';
+import { meanOf, roundingErrorOf } from './numbers';
 import { modelSteps } from './pipeline';
 import type { Explanation, FlatReason, ForecastRequest, Steps } from './types';
 
@@ -16,15 +16,20 @@ const staysWithin = (values: readonly number[], share: number) => {
 
 const flatReasonOf = (
   { values, intermittent }: CleanHistory,
-  { generated, parameters }: Model,
+  model: Model,
 ): FlatReason | null => {
+  // A line that ends at 0 may miss it by rounding error.
+  const rounding = roundingErrorOf(values);
+  const generated = model.generated.map(value =>
+    value > rounding ? value : 0,
+  );
   if (!staysWithin(generated, FLAT_SHARE)) {
     return null;
   }
   if (staysWithin(values, ROUNDING)) {
     return values[0] === 0 ? 'allZero' : 'constantHistory';
   }
-  if (parameters.technique === 'sma') {
+  if (model.parameters.technique === 'sma') {
     return 'movingAverage';
   }
   if (generated[0] === 0) {

@@ -1,5 +1,5 @@
 import { LIMITS } from '@monthcast/domain';
-import { PERIOD } from '../constants';
+import { PERIOD, ROUNDING } from '../constants';
 import { meanOf } from '../numbers';
 import type { Adjusted, Projection } from './smoothing';
 
@@ -21,7 +21,7 @@ const smoothRate = (values: readonly number[], alpha: number) => {
 /** Last month was a far better guide to the next than a slow mean was. */
 const comesInRuns = (values: readonly number[]) =>
   smoothRate(values, SLOW_ALPHAS[0]).squares >=
-  2 * smoothRate(values, 1).squares;
+  (2 - ROUNDING) * smoothRate(values, 1).squares;
 
 /**
  * Whether sales come scattered among zeros. A product that has died has as many

@@ -21,7 +21,8 @@ export const repeatsYearly = (values: readonly number[]): boolean => {
   const year = values.slice(-1 - PERIOD);
   const growth = year[PERIOD] - year[0];
   const swing = Math.max(...year) - Math.min(...year);
-  if (2 * Math.abs(growth) + roundingErrorOf(year) >= swing) {
+  const rounding = roundingErrorOf(year);
+  if (2 * Math.abs(growth) + rounding >= swing) {
     return false;
   }
   const slope = growth / PERIOD;
@@ -33,7 +34,7 @@ export const repeatsYearly = (values: readonly number[]): boolean => {
     differences += Math.abs(change - earlier);
     sizes += Math.abs(change) + Math.abs(earlier);
   }
-  return differences < REPEAT_SHARE * sizes;
+  return differences + rounding < REPEAT_SHARE * sizes;
 };
 
 /**

@@ -1,7 +1,7 @@
 import { addMonths, LIMITS, monthsBetween } from '@monthcast/domain';
 import { historyOf } from '../history';
 import type { CleanHistory, Model } from '../model';
-import { medianOf } from '../numbers';
+import { medianOf, roundingErrorOf } from '../numbers';
 import { modelSteps, readyForecastOf } from '../pipeline';
 import { planForecast } from '../plan';
 import { recentMissesOf, rootMiss } from '../range/misses';
@@ -26,10 +26,13 @@ const missRunOf = (
   // Measured round the median miss, or a steady bias would pass for noise.
   const bias = medianOf(earlier.map(({ size }) => size));
   const noise = medianOf(earlier.map(({ size }) => Math.abs(size - bias)));
+  const rounding = Math.sqrt(roundingErrorOf(history.values));
   const sideOf = (value: number, size: number) => {
     const trivial = Math.max(noise, NEGLIGIBLE_SHARE * Math.sqrt(value));
     const ordinaryZero = history.intermittent && value === 0;
-    return ordinaryZero || Math.abs(size) <= trivial ? 0 : Math.sign(size);
+    return ordinaryZero || Math.abs(size) <= trivial + rounding
+      ? 0
+      : Math.sign(size);
   };
   const side = sideOf(actual, rootMiss(actual, expected));
   const end = earlier.findIndex(

@@ -1,17 +1,18 @@
+import { ROUNDING } from '../constants';
 import { meanOf, roundingErrorOf } from '../numbers';
 import type { BlendOffer, Lean, TrackMonth, TrackScore } from './types';
 
 /** A bias under this share of the typical miss is chance. */
-const CHANCE_SHARE = 0.5;
+const CHANCE_SHARE = 0.5 + ROUNDING;
 
 /** A bias under this share of the mean actual is slight. */
-const SLIGHT_SHARE = 0.05;
+const SLIGHT_SHARE = 0.05 - ROUNDING;
 
 /** Blend is clearly better when it takes this share off the typical miss... */
-const CLEAR_GAIN = 0.15;
+const CLEAR_GAIN = 0.15 + ROUNDING;
 
 /** ...and the gain is at least this share of the mean actual. */
-const VISIBLE_GAIN = 0.005;
+const VISIBLE_GAIN = 0.005 + ROUNDING;
 
 export const isScored = ({ setAside }: Pick<TrackMonth, 'setAside'>): boolean =>
   setAside === null;
