@@ -10,7 +10,7 @@ export interface CleanHistory extends History {
   liftPct: number | null;
 }
 
-export type ModelParameters = Omit<FitResult, 'mae' | 'mape' | 'exact'>;
+type ModelParameters = Omit<FitResult, 'mae' | 'mape' | 'exact'>;
 
 /** What a technique makes of a clean history. The pipeline clips it at 0. */
 export interface Model {

@@ -13,14 +13,13 @@ export const meanOf = (
   return sum / (to - from);
 };
 
-/** The median of the first `count` values, which are in order. */
-export const middleOf = (sorted: ArrayLike<number>, count: number): number =>
-  count % 2 === 1
+export const medianOf = (values: readonly number[]): number => {
+  const sorted = new Float64Array(values).sort();
+  const count = sorted.length;
+  return count % 2 === 1
     ? sorted[(count - 1) / 2]
     : (sorted[count / 2 - 1] + sorted[count / 2]) / 2;
-
-export const medianOf = (values: readonly number[]): number =>
-  middleOf(new Float64Array(values).sort(), values.length);
+};
 
 /** The largest difference between such values that is only rounding error. */
 export const roundingErrorOf = (values: readonly number[]): number =>

@@ -15,7 +15,7 @@ const STRONG_SHARE = 0.85;
 /** Below this index, a month says less and less about the level. */
 const QUIET_INDEX = 0.25;
 
-export interface Adjustment {
+interface Adjustment {
   /** One factor for each month of the history. */
   indices: readonly number[];
   /** The history without its season. */
