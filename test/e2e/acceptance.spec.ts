@@ -55,7 +55,8 @@ test('check 4: Auto finds the season in 24 months and repeats it', async ({
   await phone.choose('Technique', 'SMA');
   await phone.back();
   await phone.tap('Data Entry');
-  await phone.field('Dec 2024').fill('255');
+  await phone.tap('Add next month');
+  await phone.typeValues([255]);
   await phone.back();
 
   await phone.tap('Tuning');

@@ -54,7 +54,7 @@ test('a series is renamed, and deleted by a swipe after a confirmation', async (
 }) => {
   await phone.addSeries('Old', '', '2024-01', [1, 2, 1234.5]);
   await phone.tap('More actions');
-  await phone.tap('Edit name and unit');
+  await phone.tap('Edit series');
   await phone.field('Name').fill('<b>Beans</b>');
   await phone.field('Unit').fill('kg');
   await phone.tap('Save');
@@ -227,4 +227,17 @@ test('the track record compares techniques, and Blend is one tap away', async ({
   await expect(phone.button('Use Blend')).toBeHidden();
   await phone.back();
   await expect(phone.text(/^Blend$/)).toBeVisible();
+});
+
+test('a duplicate forecasts as its original does', async ({ phone }) => {
+  await phone.tap('Try an example');
+  await phone.tap('Forecast');
+  await override(phone, monthAt(1), 500);
+  const original = await readForecast(phone);
+  await phone.back();
+  await phone.tap('More actions');
+  await phone.tap('Duplicate');
+  await expect(phone.control('heading', /^Copy of Example/)).toBeVisible();
+  await phone.tap('Forecast');
+  expect(await readForecast(phone)).toEqual(original);
 });

@@ -93,7 +93,7 @@ test('check 12: a member joins by code, edits, and loses the series when revoked
   await member.back();
   await member.tap('More actions');
   await expect(member.button('Leave series')).toBeVisible();
-  await expect(member.button(/Delete|Edit name/)).toHaveCount(0);
+  await expect(member.button(/Delete|Edit series/)).toHaveCount(0);
   await member.tap('Close');
   await setMonth(member, 'Sales', 'Mar 2024', 9);
   await syncNow(member);
@@ -204,4 +204,24 @@ test('a backup brings back a series whose deletion has synced', async ({
   await signIn(other, email, process.env.MAILBOX_URL);
   await other.tab('Series');
   await expect(other.button('Sales, 3, Mar 2024')).toBeVisible();
+});
+
+test('another account can remove a series from the device, but not from its owner', async ({
+  phone,
+}) => {
+  await phone.addSeries('Sales', '', '2024-01', [1, 2, 3]);
+  const owner = await becomeSubscriber(phone);
+  const switchTo = async email => {
+    await phone.tab('Account');
+    await phone.tap('Sign out');
+    await signIn(phone, email, process.env.MAILBOX_URL);
+    await phone.tab('Series');
+  };
+  await switchTo(newAddress());
+  await phone.tap('More actions');
+  await phone.tap('Delete series');
+  await phone.tap('Remove');
+  await expect(phone.text('No series yet')).toBeVisible();
+  await switchTo(owner);
+  await expect(phone.button('Sales, 3, Mar 2024')).toBeVisible();
 });

@@ -19,7 +19,10 @@ export const useEdit = (seriesId: string) => {
     (edit: Edit, announcement?: Announcement): boolean => {
       const attempt = (change: Edit): boolean => {
         try {
-          dispatch(editSeries(seriesId, change));
+          // An earlier Undo goes, since it could now take this edit with it.
+          if (dispatch(editSeries(seriesId, change))) {
+            showSnackbar(null);
+          }
           return true;
         } catch (failure) {
           showSnackbar(dispatch(explainFailure(failure)));

@@ -1,21 +1,31 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { explainFailure } from '../store/thunks/errors';
 import type { AppDispatch } from '../store/types';
 import { useAppDispatch } from './useAppDispatch';
-import { useTask } from './useTask';
 
 /** Fetches something that only one screen shows, on opening and on `reload`. */
 export const useRemote = <Data>(
   load: (dispatch: AppDispatch) => Promise<Data>,
 ) => {
   const dispatch = useAppDispatch();
-  const { run, error } = useTask();
-  const [data, setData] = useState<Data | null>(null);
-  const reload = useCallback(
-    () => run(async () => setData(await load(dispatch))),
-    [dispatch, load, run],
-  );
+  const lastCall = useRef(0);
+  const [reply, setReply] = useState<{ data?: Data; error?: string }>();
+
+  const reload = useCallback(async () => {
+    const call = ++lastCall.current;
+    const answer = await load(dispatch).then(
+      data => ({ data }),
+      failure => ({ error: dispatch(explainFailure(failure)) }),
+    );
+    // A slow earlier call must not replace a later one's answer.
+    if (call === lastCall.current) {
+      setReply(answer);
+    }
+  }, [dispatch, load]);
+
   useEffect(() => {
     reload();
   }, [reload]);
-  return { data, error, loading: data === null && error === null, reload };
+
+  return { ...reply, loading: reply === undefined, reload };
 };

@@ -1,6 +1,10 @@
 import { requiredContext } from './requiredContext';
 
-export type ShowSnackbar = (message: string, onUndo?: () => void) => void;
+/** Null takes the snackbar away. */
+export type ShowSnackbar = (
+  message: string | null,
+  onUndo?: () => void,
+) => void;
 
 export const [SnackbarContext, useSnackbar] =
   requiredContext<ShowSnackbar>('SnackbarHost');

@@ -99,19 +99,6 @@ export const withCells = (
   return next;
 };
 
-/** Drops the gaps at both ends. Records, even cleared ones, stay. */
-export const withoutOuterGaps = (column: MonthColumn): MonthColumn => {
-  const isRecord = column.stamps.map(stamp => stamp !== GAP_STAMP);
-  const from = Math.max(0, isRecord.indexOf(true));
-  const to = isRecord.lastIndexOf(true) + 1;
-  return {
-    start: addMonths(column.start, from),
-    values: column.values.slice(from, to),
-    stamps: column.stamps.slice(from, to),
-    marks: column.marks.slice(from, to),
-  };
-};
-
 export const lastActualOf = (column: MonthColumn): Actual | null => {
   for (let at = column.values.length - 1; at >= 0; at--) {
     const value = column.values[at];

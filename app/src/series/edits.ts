@@ -16,13 +16,7 @@ import {
   type SeriesDoc,
 } from '../types/seriesDoc';
 import { Refusal } from '../utils/refusal';
-import {
-  cellAt,
-  emptyColumn,
-  extendedTo,
-  withCells,
-  withoutOuterGaps,
-} from './column';
+import { cellAt, emptyColumn, extendedTo, withCells } from './column';
 
 /**
  * A user's change, made at `now`. It stamps what it changes and marks it
@@ -136,18 +130,14 @@ export const setValues =
     return withColumn(doc, name, withCells(doc[name], changed));
   };
 
-/** Adds empty cells up to the month. They are gaps, so nothing is pending. */
-export const reachMonth =
+/** Changes nothing, but is refused if a value for the month would be. */
+export const checkRoomForMonth =
   (month: Month): Edit =>
   doc => {
     checkMonth(month);
-    const grid = extendedTo(doc.observations, [doc.series.startMonth, month]);
-    const grew = grid.values.length > doc.observations.values.length;
-    return grew ? withColumn(doc, 'observations', grid) : doc;
+    checkSpan(doc, 'observations', extendedTo(doc.observations, [month]));
+    return doc;
   };
-
-export const dropOuterGaps = (doc: SeriesDoc): SeriesDoc =>
-  withColumn(doc, 'observations', withoutOuterGaps(doc.observations));
 
 export const liveEventsOf = (doc: SeriesDoc): SeriesDoc['events'] =>
   doc.events.filter(event => !event.deleted);

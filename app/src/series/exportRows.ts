@@ -32,6 +32,7 @@ export const exportRowsOf = (
 
   return months.map(month => {
     const actual = valueAt(doc.observations, month);
+    const override = valueAt(doc.overrides, month);
     const row = planned.get(month);
     return {
       series: doc.series.name,
@@ -41,8 +42,8 @@ export const exportRowsOf = (
       corrected: corrections.get(month)?.corrected ?? null,
       generated: row?.generated ?? null,
       upliftPct: row?.upliftPct ?? null,
-      override: valueAt(doc.overrides, month),
-      final: row?.final ?? null,
+      override,
+      final: row?.final ?? (actual === null ? override : null),
       rangeLow: row?.range?.low ?? null,
       rangeHigh: row?.range?.high ?? null,
       events: events

@@ -14,6 +14,15 @@ export interface PlannedImport {
   target: SeriesDoc | null;
   newCount: number;
   changedCount: number;
+  /** Stored months that stay, as the table may hold only part of them. */
+  keptCount: number;
+  /** The table's unit is not the target's. */
+  unitsClash: boolean;
+}
+
+interface PlanOptions {
+  /** The months are sums of rows, which may start or stop in mid-month. */
+  endsMayBePartial?: boolean;
 }
 
 export interface Difference {
@@ -52,11 +61,62 @@ export const differencesOf = (
   return differences;
 };
 
+const CURRENCY_SIGNS: Record<string, RegExp> = {
+  $: /^(usd|cad|aud|nzd|sgd|hkd|mxn|dollars?)$/,
+  '€': /^euro?s?$/,
+  '£': /^(gbp|pounds?)$/,
+  '¥': /^(jpy|cny)$/,
+  '₹': /^inr$/,
+};
+
+/** No unit at all agrees with any. */
+const unitsAgree = (...units: [string, string]): boolean => {
+  const [one, other] = units.map(unit => unit.toLowerCase());
+  return (
+    one === other ||
+    one === '' ||
+    other === '' ||
+    Object.entries(CURRENCY_SIGNS).some(
+      ([sign, names]) =>
+        (one === sign && names.test(other)) ||
+        (other === sign && names.test(one)),
+    )
+  );
+};
+
 const planInto = (
-  incoming: Incoming,
+  offered: Incoming,
   target: SeriesDoc | null,
+  { endsMayBePartial }: PlanOptions,
 ): PlannedImport => {
-  const plan = { incoming, target, newCount: 0, changedCount: 0 };
+  const kept: number[] = [];
+  if (endsMayBePartial) {
+    eachDifference(offered, target?.observations, (before, value, at) => {
+      if (
+        (at === 0 || at === offered.values.length - 1) &&
+        value < (before ?? 0)
+      ) {
+        kept.push(at);
+      }
+    });
+  }
+  const incoming =
+    kept.length === 0
+      ? offered
+      : {
+          ...offered,
+          values: offered.values.map((value, at) =>
+            kept.includes(at) ? null : value,
+          ),
+        };
+  const plan = {
+    incoming,
+    target,
+    newCount: 0,
+    changedCount: 0,
+    keptCount: kept.length,
+    unitsClash: !unitsAgree(offered.unit, target?.series.unit ?? ''),
+  };
   eachDifference(incoming, target?.observations, before =>
     before === null ? plan.newCount++ : plan.changedCount++,
   );
@@ -76,16 +136,19 @@ export const importPlanner = (
   const spellings = new Map(names.map(name => [name.toLowerCase(), name]));
   const namesakes = new Map<string | undefined, SeriesDoc[]>();
   for (const doc of docs.filter(canEdit)) {
-    const { name } = doc.series;
-    const key = spelled.has(name) ? name : spellings.get(name.toLowerCase());
+    const { name, unit } = doc.series;
+    const key = spelled.has(name)
+      ? name
+      : (spellings.get(name.toLowerCase()) ??
+        spellings.get(`${name} (${unit})`.toLowerCase()));
     namesakes.set(key, key ? [...(namesakes.get(key) ?? []), doc] : []);
   }
 
-  return (incoming: Incoming): PlannedImport => {
+  return (incoming: Incoming, options: PlanOptions = {}): PlannedImport => {
     const otherUnit = ({ target }: PlannedImport) =>
       Number(target?.series.unit !== incoming.unit);
     const plans = (namesakes.get(incoming.name) ?? [null]).map(doc =>
-      planInto(incoming, doc),
+      planInto(incoming, doc, options),
     );
     return plans.sort(
       (one, other) =>

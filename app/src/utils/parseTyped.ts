@@ -26,6 +26,8 @@ export const parseTyped = (
   mark: DecimalMark = deviceDecimalMark(),
 ): number => {
   const plain = text
+    .normalize('NFKC')
+    .replace(/^\s*[$€£¥₹]|[$€£¥₹]\s*$/, '')
     .trim()
     .replace(/(\d)[\s'’\u066C](?=\d{3}(?!\d))/g, '$1')
     .replace(/\u066B/g, mark)

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { reachMonth } from '../../../app/src/series/edits';
 import { selectForecast } from '../../../app/src/store/selectors/forecasts';
 import { refreshForecast } from '../../../app/src/store/thunks/forecasts';
 import { DAY_MS } from '../../../server/services/durations';
@@ -162,7 +161,6 @@ onEachBackend(world => {
     const { id, a, b } = await world.twoPhones();
     a.enter(id, MAR, 30);
     world.wait(1000);
-    b.edit(id, reachMonth(MAR));
     b.enter(id, '2020-05', 50);
 
     await syncAll(b, a, b);

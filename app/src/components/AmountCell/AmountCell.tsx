@@ -1,6 +1,7 @@
 import React, { useEffect, useRef, useState, type Ref } from 'react';
 import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
+import { useSnackbar } from '../../hooks/useSnackbar';
 import { formatExact } from '../../utils/formatNumber';
 import { toTyped, typedValueSchema } from '../../utils/parseTyped';
 import { AppText } from '../AppText';
@@ -51,11 +52,18 @@ export const AmountCell: React.FC<AmountCellProps> = ({
   const [focused, setFocused] = useState(false);
   // Next and the blur that it causes arrive before the cell renders again.
   const unsaved = useRef<string>(null);
+  const lastError = useRef<string>(null);
+  const showSnackbar = useSnackbar();
   const text = draft ?? toTyped(value);
 
   const hold = (typed: string | null) => {
     unsaved.current = typed;
     setDraft(typed);
+  };
+
+  const report = (message: string | null) => {
+    lastError.current = message;
+    onError(message);
   };
 
   const save = (): boolean => {
@@ -64,7 +72,7 @@ export const AmountCell: React.FC<AmountCellProps> = ({
     }
     const { data, error } = typedValueSchema.safeParse(unsaved.current);
     if (error) {
-      onError(
+      report(
         `“${unsaved.current.slice(0, 24)}” isn’t saved. ${error.issues[0].message}`,
       );
       return false;
@@ -83,14 +91,21 @@ export const AmountCell: React.FC<AmountCellProps> = ({
   useEffect(
     () => () => {
       latestSave.current();
+      // The message under the cell leaves with it.
+      if (lastError.current) {
+        showSnackbar(lastError.current);
+      }
     },
-    [],
+    [showSnackbar],
   );
   useAppStateChange(save, draft !== null);
 
   const handleChange = (typed: string) => {
-    onError(null);
-    const keystroke = typed.slice(0, -1) === text || SEVERAL_FIGURES.test(text);
+    report(null);
+    const keystroke =
+      typed.replace(' ', '') === text ||
+      typed.slice(0, -1) === text ||
+      SEVERAL_FIGURES.test(text);
     if (SEVERAL_FIGURES.test(typed) && !keystroke) {
       hold(null);
       onPasteMany(typed);

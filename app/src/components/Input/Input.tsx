@@ -25,7 +25,11 @@ export const Input: React.FC<InputProps> = ({
   const [focused, setFocused] = useState(false);
   // Held for one render only, so that the caret can then be moved.
   const [selectingAll, setSelectingAll] = useState(false);
-  useEffect(() => setSelectingAll(false), [selectingAll]);
+  useEffect(() => {
+    if (selectingAll) {
+      setSelectingAll(false);
+    }
+  }, [selectingAll]);
   return (
     <TextInput
       aria-label={label}

@@ -42,7 +42,7 @@ export const JoinForm: React.FC = () => {
     run(
       form.handleSubmit(async ({ code }) => {
         const seriesId = await dispatch(joinSeries(code)).unwrap();
-        showSnackbar('Series added');
+        showSnackbar('It is in your series now');
         if (navigation.isFocused()) {
           navigation.popToTop();
           navigation.navigate('SeriesTab', {

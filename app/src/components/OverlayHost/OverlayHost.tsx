@@ -7,6 +7,7 @@ import React, {
 } from 'react';
 import { Keyboard, View } from 'react-native';
 import { OverlayContext } from '../../hooks/useOverlay';
+import { useSnackbar } from '../../hooks/useSnackbar';
 import { Layer } from './Layer';
 import { useStyles } from './styles';
 
@@ -22,14 +23,20 @@ interface Overlay {
  */
 export const OverlayHost: React.FC<PropsWithChildren> = ({ children }) => {
   const styles = useStyles();
+  const showSnackbar = useSnackbar();
   const lastId = useRef(0);
   const [overlays, setOverlays] = useState<Overlay[]>([]);
 
-  const open = useCallback((element: ReactElement) => {
-    const id = ++lastId.current;
-    Keyboard.dismiss();
-    setOverlays(others => [...others, { id, element }]);
-  }, []);
+  const open = useCallback(
+    (element: ReactElement) => {
+      const id = ++lastId.current;
+      // Its Undo would lie over the sheet's own buttons.
+      showSnackbar(null);
+      Keyboard.dismiss();
+      setOverlays(others => [...others, { id, element }]);
+    },
+    [showSnackbar],
+  );
 
   const remove = useCallback(
     (id: number) =>

@@ -1,12 +1,15 @@
 import React from 'react';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { isOwner } from '../../series/rights';
+import { selectAccountId } from '../../store/selectors/sync';
 import { deleteSeries } from '../../store/thunks/series';
 import { leaveSeries } from '../../store/thunks/sharing';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { formatCount } from '../../utils/formatNumber';
 import { ConfirmDialog } from '../ConfirmDialog';
+import { removalOf } from './wording';
 
 interface RemoveDialogProps {
   /** One series of any kind, or several that the user owns. */
@@ -14,25 +17,13 @@ interface RemoveDialogProps {
   onRemoved?: () => void;
 }
 
-export const removalVerbOf = (doc: SeriesDoc): string =>
-  isOwner(doc) ? 'Delete' : 'Leave';
-
-const lossOf = (docs: readonly SeriesDoc[]): string =>
-  [
-    `${docs.length === 1 ? 'Its' : 'Their'} values, events and overrides will be deleted`,
-    docs.some(doc => doc.link) ? ' on all your devices' : '',
-    docs.some(doc => doc.link?.shared)
-      ? ', and for everyone you share with'
-      : '',
-    '.',
-  ].join('');
-
 export const RemoveDialog: React.FC<RemoveDialogProps> = ({
   docs,
   onRemoved,
 }) => {
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
+  const { verb, done, loss } = removalOf(docs, useAppSelector(selectAccountId));
   const [first] = docs;
   const subject =
     docs.length === 1
@@ -42,23 +33,19 @@ export const RemoveDialog: React.FC<RemoveDialogProps> = ({
   const remove = async () => {
     if (isOwner(first)) {
       const undo = dispatch(deleteSeries(docs.map(doc => doc.series.id)));
-      showSnackbar(`Deleted ${subject}`, () => dispatch(undo));
+      showSnackbar(`${done} ${subject}`, () => dispatch(undo));
     } else {
       await dispatch(leaveSeries(first.series.id)).unwrap();
-      showSnackbar(`You left ${subject}`);
+      showSnackbar(`${done} ${subject}`);
     }
     onRemoved?.();
   };
 
   return (
     <ConfirmDialog
-      title={`${removalVerbOf(first)} ${subject}?`}
-      message={
-        isOwner(first)
-          ? lossOf(docs)
-          : 'Your copy will be removed. The owner keeps the series, and you will need a code to join again.'
-      }
-      confirmLabel={removalVerbOf(first)}
+      title={`${verb} ${subject}?`}
+      message={loss}
+      confirmLabel={verb}
       onConfirm={remove}
     />
   );

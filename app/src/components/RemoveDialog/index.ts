@@ -1,1 +1,2 @@
 export * from './RemoveDialog';
+export { removalVerbOf } from './wording';

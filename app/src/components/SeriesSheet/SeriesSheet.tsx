@@ -38,7 +38,7 @@ export const SeriesSheet: React.FC<SeriesSheetProps> = ({
   const creating = mode === 'create';
   return (
     <Sheet
-      title={creating ? 'Create Series' : 'Name and unit'}
+      title={creating ? 'Create Series' : 'Edit series'}
       dirty={form.formState.isDirty}
       footer={<Button label={creating ? 'Create' : 'Save'} onPress={submit} />}>
       <TextField
@@ -61,20 +61,18 @@ export const SeriesSheet: React.FC<SeriesSheetProps> = ({
         autoCorrect={false}
         returnKeyType="done"
       />
-      {creating && (
-        <Controller
-          control={form.control}
-          name="startMonth"
-          render={({ field }) => (
-            <MonthField
-              label="Start month"
-              hint="The oldest month that you have a value for."
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      )}
+      <Controller
+        control={form.control}
+        name="startMonth"
+        render={({ field }) => (
+          <MonthField
+            label="Start month"
+            hint="The oldest month that you have a value for."
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
       <Notice kind="error" message={error} />
     </Sheet>
   );

@@ -17,7 +17,10 @@ export const SnackbarHost: React.FC<PropsWithChildren> = ({ children }) => {
   const lastId = useRef(0);
   const [snack, setSnack] = useState<Snack | null>(null);
   const show = useCallback<ShowSnackbar>(
-    (message, onUndo) => setSnack({ id: ++lastId.current, message, onUndo }),
+    (message, onUndo) =>
+      setSnack(
+        message === null ? null : { id: ++lastId.current, message, onUndo },
+      ),
     [],
   );
   const hide = useCallback(() => setSnack(null), []);

@@ -11,10 +11,11 @@ import { Wrap } from '../../components/Wrap';
 import { forecastSteps, type Forecast } from '../../forecast';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useEdit } from '../../hooks/useEdit';
+import { useSaveActual } from '../../hooks/useSaveActual';
 import { useSteps } from '../../hooks/useSteps';
 import { surpriseOf } from '../../series/attention';
 import { valueAt } from '../../series/column';
-import { addEvent, liveEventsOf, setValues } from '../../series/edits';
+import { addEvent, liveEventsOf } from '../../series/edits';
 import { requestOf } from '../../series/forecastInput';
 import { planOf } from '../../series/plan';
 import { selectDoc } from '../../store/selectors/series';
@@ -37,6 +38,7 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
     const styles = useStyles();
     const { id, name, unit } = before.series;
     const edit = useEdit(id);
+    const save = useSaveActual(id);
     const doc = useAppSelector(state => selectDoc(state, id)) ?? before;
     const computed = useSteps(forecastSteps, cached ? null : requestOf(before));
     const forecast = cached ?? computed;
@@ -96,9 +98,7 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
             autoFocus={opensTheScreen}
             label={name}
             value={value}
-            onSave={typed =>
-              edit(setValues('observations', [{ month, value: typed }]))
-            }
+            onSave={typed => save(month, typed, value)}
             invalid={error !== null}
             onError={setError}
             onNext={() => onFocusRow(index + 1)}

@@ -11,21 +11,23 @@ import { ScrollArea } from '../../components/ScrollArea';
 import { Section } from '../../components/Section';
 import { SeriesHeader } from '../../components/SeriesHeader';
 import { useOverlay } from '../../hooks/useOverlay';
+import { useSaveActual } from '../../hooks/useSaveActual';
 import { valueAt } from '../../series/column';
 import { liveEventsOf } from '../../series/edits';
 import { canEdit } from '../../series/rights';
 import type { SeriesProps } from '../../types/navigation';
 import { MonthRow } from './MonthRow';
 import { OtherMonthSheet } from './OtherMonthSheet';
-import { useGridEdits } from './useGridEdits';
 import { useMonthGrid } from './useMonthGrid';
+import { usePaste } from './usePaste';
 
 export const DataEntryScreen: React.FC<SeriesProps> = ({ doc }) => {
   const open = useOverlay();
   const scrollRef = useRef<ScrollView>(null);
   const opened = useRef(false);
   const grid = useMonthGrid(doc);
-  const edits = useGridEdits(doc.series.id);
+  const save = useSaveActual(doc.series.id);
+  const paste = usePaste(doc.series.id);
   const editable = canEdit(doc);
   const eventKinds = useMemo(
     () => new Map(liveEventsOf(doc).map(({ month, kind }) => [month, kind])),
@@ -113,8 +115,8 @@ export const DataEntryScreen: React.FC<SeriesProps> = ({ doc }) => {
                       ? grid.focusRequest
                       : null
                   }
-                  onSave={edits.save}
-                  onPaste={edits.paste}
+                  onSave={save}
+                  onPaste={paste}
                   onNext={grid.goAfter}
                 />
               ))}
@@ -133,13 +135,6 @@ export const DataEntryScreen: React.FC<SeriesProps> = ({ doc }) => {
           Enter 0 for a month with no activity. An empty month counts as
           missing.
         </AppText>
-        {editable && grid.removeEmptyMonths && (
-          <Button
-            variant="quiet"
-            label="Remove empty months"
-            onPress={grid.removeEmptyMonths}
-          />
-        )}
         <ReadOnlyNotice doc={doc} />
       </ScrollArea>
     </Screen>

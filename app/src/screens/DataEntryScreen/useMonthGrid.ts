@@ -1,6 +1,5 @@
 import {
   addMonths,
-  monthsBetween,
   monthsFrom,
   toMonth,
   yearOf,
@@ -8,8 +7,8 @@ import {
 } from '@monthcast/domain';
 import { useCallback, useState } from 'react';
 import { useEdit } from '../../hooks/useEdit';
-import { lastActualOf } from '../../series/column';
-import { dropOuterGaps, reachMonth } from '../../series/edits';
+import { historyLengthOf, lastActualOf } from '../../series/column';
+import { checkRoomForMonth } from '../../series/edits';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { clamp } from '../../utils/clamp';
 
@@ -20,18 +19,30 @@ export interface FocusRequest {
   month: Month;
 }
 
-const spanOf = ({ series, observations }: SeriesDoc): [Month, Month] => {
-  const { start, values } = observations;
-  const ends =
-    values.length > 0 ? [start, addMonths(start, values.length - 1)] : [];
-  const months = [series.startMonth, ...ends].sort();
-  return [months[0], months[months.length - 1]];
+const endsOf = (months: Month[]): [Month, Month] => {
+  const sorted = months.slice().sort();
+  return [sorted[0], sorted[sorted.length - 1]];
 };
 
-/** Which months Data Entry shows, and which of them should take the keypad. */
+const spanOf = ({ series, observations }: SeriesDoc): [Month, Month] => {
+  const last = lastActualOf(observations)?.month;
+  const history = last
+    ? [addMonths(last, 1 - historyLengthOf(observations)), last]
+    : [];
+  return endsOf([series.startMonth, ...history]);
+};
+
+/**
+ * Which months Data Entry shows, and which of them should take the keypad. It
+ * opens on the start month to the last actual, and only grows while it is open.
+ */
 export const useMonthGrid = (doc: SeriesDoc) => {
   const edit = useEdit(doc.series.id);
-  const [first, last] = spanOf(doc);
+  const [reached, setReached] = useState(() => spanOf(doc));
+  const [first, last] = endsOf([...reached, ...spanOf(doc)]);
+  if (first !== reached[0] || last !== reached[1]) {
+    setReached([first, last]);
+  }
   const [shown, setShown] = useState({
     from: yearOf(last) - YEARS_AT_A_TIME + 1,
     to: Infinity,
@@ -43,10 +54,11 @@ export const useMonthGrid = (doc: SeriesDoc) => {
   /** Adds the month if need be, with any gap before it, and moves there. */
   const goTo = useCallback(
     (month: Month) => {
-      if (!edit(reachMonth(month))) {
+      if (!edit(checkRoomForMonth(month))) {
         return;
       }
       const year = yearOf(month);
+      setReached(ends => endsOf([...ends, month]));
       setShown(({ from, to }) =>
         year >= from - YEARS_AT_A_TIME &&
         year <= Math.min(to + 1, from + 4 * YEARS_AT_A_TIME)
@@ -70,8 +82,6 @@ export const useMonthGrid = (doc: SeriesDoc) => {
       month => month >= first && month <= last,
     ),
   }));
-  const emptyAtEnds =
-    monthsBetween(first, last) - monthsBetween(...spanOf(dropOuterGaps(doc)));
 
   return {
     first,
@@ -86,7 +96,5 @@ export const useMonthGrid = (doc: SeriesDoc) => {
     showLater:
       to < yearOf(last) &&
       (() => setShown({ ...shown, to: to + YEARS_AT_A_TIME })),
-    // One empty month is just where Next left off.
-    removeEmptyMonths: emptyAtEnds > 1 && (() => edit(dropOuterGaps)),
   };
 };

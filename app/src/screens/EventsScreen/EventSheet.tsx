@@ -16,7 +16,7 @@ import type { EventFields } from '../../series/edits';
 import { kindToday } from '../../series/eventTiming';
 import { formatMonth } from '../../utils/formatDate';
 import { formatChange } from '../../utils/formatNumber';
-import { toTyped } from '../../utils/parseTyped';
+import { toTyped, typedPercentSchema } from '../../utils/parseTyped';
 import { eventFormSchema, monthSuiting } from './eventForm';
 
 interface EventSheetProps {
@@ -74,7 +74,11 @@ export const EventSheet: React.FC<EventSheetProps> = ({
   const choose = (chosenKind: EventKind, chosenMonth: Month) => {
     form.setValue('kind', chosenKind, { shouldDirty: true });
     form.setValue('month', chosenMonth, { shouldDirty: true });
-    if (chosenMonth < firstFutureMonth) {
+    // A past month hides the uplift, where an error in it could not be seen.
+    const { success } = typedPercentSchema.safeParse(
+      form.getValues('upliftPct'),
+    );
+    if (chosenMonth < firstFutureMonth && !success) {
       form.setValue('upliftPct', storedUplift, { shouldDirty: true });
     }
   };

@@ -43,5 +43,6 @@ export const overridesOf = (
   const [from, to] = [stretch.from, stretch.to].sort();
   return rows
     .filter(({ month }) => month >= from && month <= to)
+    .filter(row => overrideFor(row, stretch) !== row.override)
     .map(row => ({ month: row.month, value: overrideFor(row, stretch) }));
 };

@@ -82,6 +82,16 @@ export const FoundList: React.FC<FoundListProps> = ({
           />
         </Card>
       )}
+      {preview.hasLowerEnds && (
+        <Card>
+          <SwitchRow
+            label="Lower the first and last month"
+            caption="The table has less for them than you stored. It may hold only part of those months, so yours are kept."
+            value={preview.trustEnds}
+            onChange={preview.setTrustEnds}
+          />
+        </Card>
+      )}
       {splits.length > 0 && (
         <Card>
           <Field label="A series for each">

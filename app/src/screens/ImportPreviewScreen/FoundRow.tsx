@@ -7,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import type { Choice, FoundSeries } from '../../tables';
 import { useStyles } from './styles';
 import type { Decision, PreviewItem } from './usePreview';
-import { chipsOf, spanOf } from './wording';
+import { chipsOf, spanOf, warningOf } from './wording';
 
 interface FoundRowProps extends PreviewItem {
   onDecide: (found: FoundSeries, decision: Decision) => void;
@@ -25,6 +25,7 @@ export const FoundRow: React.FC<FoundRowProps> = memo(
       chips: chipsOf(item),
       caption: plan ? spanOf(plan.incoming) : 'No finished month',
     } as const;
+    const warning = warningOf(item);
     return (
       <View>
         <View style={styles.row}>
@@ -43,9 +44,9 @@ export const FoundRow: React.FC<FoundRowProps> = memo(
             onPress={() => onShowMonths(found, choice)}
           />
         </View>
-        {found.reason && (
+        {warning && (
           <AppText variant="caption" tone="amber" style={styles.reason}>
-            Set aside. {found.reason.message}
+            {warning}
           </AppText>
         )}
       </View>

@@ -23,11 +23,19 @@ export interface PreviewItem extends Decision {
   plan: PlannedImport | null;
 }
 
+/** Whether it may be ticked without the user's looking at it. */
+const isSafe = ({
+  found,
+  plan,
+}: Pick<PreviewItem, 'found' | 'plan'>): boolean =>
+  found.kind === 'ordinary' && !plan?.unitsClash;
+
 /** Each series found, with what importing it would do. */
 export const usePreview = (series: readonly FoundSeries[]) => {
   const store = useAppStore();
   const { thisMonth } = useCalendar();
   const [withUnfinished, setWithUnfinished] = useState(false);
+  const [trustEnds, setTrustEnds] = useState(false);
   const [decisions, setDecisions] = useState(new Map<FoundSeries, Decision>());
 
   // Remembered, so that ticking one row does not compare every month again.
@@ -39,19 +47,19 @@ export const usePreview = (series: readonly FoundSeries[]) => {
     return memoizeWeakly(({ name, unit }: FoundSeries) =>
       memoizeWeakly((choice: Choice) => {
         const values = valuesToImport(choice, thisMonth, withUnfinished);
-        return values && plan({ ...values, name, unit });
+        const endsMayBePartial = !trustEnds && choice.method !== 'asWritten';
+        return values && plan({ ...values, name, unit }, { endsMayBePartial });
       }),
     );
-  }, [series, store, thisMonth, withUnfinished]);
+  }, [series, store, thisMonth, trustEnds, withUnfinished]);
 
   const items = useMemo(
     () =>
       series.map((found): PreviewItem => {
-        const { ticked, choice } = decisions.get(found) ?? {
-          ticked: found.kind === 'ordinary',
-          choice: found.choices[0],
-        };
+        const decision = decisions.get(found);
+        const choice = decision?.choice ?? found.choices[0];
         const plan = planOf(found)(choice);
+        const ticked = decision?.ticked ?? isSafe({ found, plan });
         return { found, choice, plan, ticked: ticked && plan !== null };
       }),
     [decisions, planOf, series],
@@ -65,9 +73,9 @@ export const usePreview = (series: readonly FoundSeries[]) => {
   const tickAll = (ticked: boolean) =>
     setDecisions(
       new Map(
-        items.map(({ found, choice }) => [
-          found,
-          { choice, ticked: ticked && found.kind === 'ordinary' },
+        items.map(item => [
+          item.found,
+          { choice: item.choice, ticked: ticked && isSafe(item) },
         ]),
       ),
     );
@@ -83,5 +91,9 @@ export const usePreview = (series: readonly FoundSeries[]) => {
       : null,
     withUnfinished,
     setWithUnfinished,
+    hasLowerEnds:
+      trustEnds || items.some(({ plan }) => plan && plan.keptCount > 0),
+    trustEnds,
+    setTrustEnds,
   };
 };

@@ -53,3 +53,8 @@ export const chipsOf = ({ found, choice, plan }: PreviewItem): ChipProps[] =>
     choice.method !== 'asWritten' && { label: METHOD_NAMES[choice.method] },
     ...(plan ? effectChipsOf(plan) : []),
   ].flatMap(chip => chip || []);
+
+export const warningOf = ({ found, plan }: PreviewItem): string | null =>
+  plan?.unitsClash
+    ? `These figures are in ${found.unit}, but your series of this name is in ${plan.target?.series.unit}. Tick to merge them, or rename yours to keep them apart.`
+    : found.reason && `Set aside. ${found.reason.message}`;

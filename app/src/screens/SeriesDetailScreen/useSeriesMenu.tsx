@@ -5,10 +5,13 @@ import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import { RemoveDialog, removalVerbOf } from '../../components/RemoveDialog';
 import { SeriesSheet } from '../../components/SeriesSheet';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOverlay } from '../../hooks/useOverlay';
+import { useSnackbar } from '../../hooks/useSnackbar';
+import { useTask } from '../../hooks/useTask';
 import { changeSeries } from '../../series/edits';
 import { isOwner } from '../../series/rights';
-import { editSeries } from '../../store/thunks/series';
+import { copySeries, editSeries } from '../../store/thunks/series';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { ChartImageSheet } from './ChartImageSheet';
 
@@ -18,12 +21,16 @@ export const useSeriesMenu = (
   months: readonly ChartMonth[],
 ) => {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const open = useOverlay();
+  const showSnackbar = useSnackbar();
+  const { run } = useTask(showSnackbar);
   const { id, name, unit, startMonth } = doc.series;
 
   const rename: MenuItem = {
     icon: 'pen',
-    title: 'Edit name and unit',
+    title: 'Edit series',
+    caption: 'Name, unit and start month',
     onPress: () =>
       open(
         <SeriesSheet
@@ -45,6 +52,16 @@ export const useSeriesMenu = (
       onPress: () => open(<ExportSheet ids={[id]} />),
     },
   ];
+  const duplicate: MenuItem = {
+    icon: 'clone',
+    title: 'Duplicate',
+    caption: 'A separate copy of your own',
+    onPress: () =>
+      run(() => {
+        navigation.setParams({ seriesId: dispatch(copySeries(doc)) });
+        showSnackbar('This is the copy');
+      }),
+  };
   const remove: MenuItem = {
     icon: isOwner(doc) ? 'trash' : 'right-from-bracket',
     title: `${removalVerbOf(doc)} series`,
@@ -54,6 +71,7 @@ export const useSeriesMenu = (
   const items = [
     ...(isOwner(doc) ? [rename] : []),
     ...(months.length > 0 ? sendOut : []),
+    duplicate,
     remove,
   ];
 

@@ -8,10 +8,8 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useTask } from '../../hooks/useTask';
 import { exampleSeries } from '../../series/example';
-import { sourceChosen } from '../../store/slices/importSlice';
-import { pickTable } from '../../store/thunks/importing';
+import { pasteTable, pickTable } from '../../store/thunks/importing';
 import { createSeries } from '../../store/thunks/series';
-import { openText } from '../../tables';
 import { PasteSheet } from './PasteSheet';
 
 /** The three ways to a new series. */
@@ -48,7 +46,7 @@ export const useNewSeries = () => {
         (await dispatch(pickTable())) && navigation.navigate('ImportPreview'),
     );
   const importCells = (text: string) => {
-    dispatch(sourceChosen(openText(text)));
+    dispatch(pasteTable(text));
     navigation.navigate('ImportPreview');
   };
   const startImport = () =>

@@ -17,8 +17,8 @@ import { formatDay } from '../../utils/formatDate';
 import { useStyles } from './styles';
 
 interface CodeCardProps extends SeriesProps {
-  code: string | null | undefined;
-  expiresAt: number | null | undefined;
+  code: string | null;
+  expiresAt: number | null;
   onCreated: () => Promise<void>;
 }
 

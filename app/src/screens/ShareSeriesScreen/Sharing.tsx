@@ -1,6 +1,5 @@
 import type { Member } from '@monthcast/domain';
-import { useFocusEffect } from '@react-navigation/native';
-import React, { useCallback } from 'react';
+import React, { useCallback, useEffect } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -16,6 +15,7 @@ import { SubscribersOnly } from '../../components/SubscribersOnly';
 import { Touchable } from '../../components/Touchable';
 import { Wrap } from '../../components/Wrap';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRemote } from '../../hooks/useRemote';
 import { isOwner } from '../../series/rights';
@@ -33,6 +33,7 @@ interface SharingProps extends SeriesProps {
 export const Sharing: React.FC<SharingProps> = ({ doc, accountId }) => {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const open = useOverlay();
   const seriesId = doc.series.id;
   const { data, error, loading, reload } = useRemote(
@@ -41,10 +42,9 @@ export const Sharing: React.FC<SharingProps> = ({ doc, accountId }) => {
       [dispatch, seriesId],
     ),
   );
-  useFocusEffect(
-    useCallback(() => {
-      reload();
-    }, [reload]),
+  useEffect(
+    () => navigation.addListener('focus', reload),
+    [navigation, reload],
   );
 
   const askToRevoke = ({ email, userId }: Member) =>
@@ -63,12 +63,14 @@ export const Sharing: React.FC<SharingProps> = ({ doc, accountId }) => {
     <>
       {isOwner(doc) ? (
         <SubscribersOnly to="share">
-          <CodeCard
-            doc={doc}
-            code={data?.shareCode}
-            expiresAt={data?.shareCodeExpiresAt}
-            onCreated={reload}
-          />
+          {data && (
+            <CodeCard
+              doc={doc}
+              code={data.shareCode}
+              expiresAt={data.shareCodeExpiresAt}
+              onCreated={reload}
+            />
+          )}
         </SubscribersOnly>
       ) : (
         <Notice message="You can edit this series’ values, events and overrides. Only its owner can share it." />

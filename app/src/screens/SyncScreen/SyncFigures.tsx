@@ -58,7 +58,7 @@ export const SyncFigures: React.FC = () => {
       {refusedCount > 0 && (
         <Notice
           kind="warning"
-          message={`The server didn’t accept ${countOf(refusedCount, 'change')}. Nothing is lost: look for “Not synced” in your series.`}
+          message={`The server didn’t accept ${countOf(refusedCount, 'change')}. Nothing is lost. To sync a series marked “Not synced”, choose Duplicate in its menu.`}
         />
       )}
       {progress && <Progress {...describeProgress(progress)} />}

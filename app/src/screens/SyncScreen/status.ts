@@ -4,6 +4,7 @@ import {
   selectLastSyncAt,
   selectOnline,
   selectPendingCount,
+  selectRefusedCount,
   selectSubscription,
   selectSyncFailure,
   selectSyncing,
@@ -25,6 +26,7 @@ const STATUSES: [(state: RootState) => boolean, string][] = [
     'Not synced',
   ],
   [state => selectPendingCount(state) > 0, 'Changes waiting'],
+  [state => selectRefusedCount(state) > 0, 'Partly synced'],
 ];
 
 export const selectStatus = (state: RootState): string =>

@@ -11,7 +11,7 @@ interface MonthMissesProps {
 
 const NOT_SCORED = {
   outlier: { label: 'Outlier', accent: 'red' },
-  event: { label: 'Event', accent: 'cyan' },
+  event: { label: 'Tagged', accent: 'cyan' },
 } as const;
 
 export const MonthMisses: React.FC<MonthMissesProps> = ({ months }) => (

@@ -15,7 +15,7 @@ interface CorrectionsProps extends SeriesProps {
 }
 
 const OUTLIER = { label: 'Outlier', accent: 'red' } as const;
-const TAGGED = { label: 'Event', accent: 'amber' } as const;
+const TAGGED = { label: 'Tagged', accent: 'amber' } as const;
 
 export const Corrections: React.FC<CorrectionsProps> = ({
   doc,

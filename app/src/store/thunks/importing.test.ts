@@ -8,7 +8,7 @@ import { addEvent, changeSeries, setValues } from '../../series/edits';
 import { importPlanner } from '../../series/importPlan';
 import { finish, openText, readTable } from '../../tables';
 import { exportCsv } from './exporting';
-import { importSeries, pickTable } from './importing';
+import { importSeries, pasteTable, pickTable } from './importing';
 import { editSeries } from './series';
 import { saveNow } from './storage';
 
@@ -142,4 +142,19 @@ test('an export imports as the same names, units and actuals', async () => {
   await importInto(other, finish(readTable(openText(csv))).series);
   expect(valuesOf(other)).toEqual(valuesOf(device));
   expect(docsOf(other).map(doc => doc.series.unit)).toEqual(['', '€']);
+});
+
+test('a second paste without a heading does not merge into the first', async () => {
+  const device = await launch();
+  for (const value of [1, 2]) {
+    device.dispatch(pasteTable(`Jan 2024\t${value}\nFeb 2024\t${value}`));
+    await importInto(
+      device,
+      finish(readTable(device.getState().import.source)).series,
+    );
+  }
+  expect(valuesOf(device)).toEqual([
+    ['Pasted figures', [1, 1]],
+    ['Pasted figures (2)', [2, 2]],
+  ]);
 });

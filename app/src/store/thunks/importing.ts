@@ -7,10 +7,11 @@ import {
   type PlannedImport,
 } from '../../series/importPlan';
 import { canEdit } from '../../series/rights';
-import { checkFileSize, openFile } from '../../tables';
+import { checkFileSize, openFile, openText } from '../../tables';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { Refusal } from '../../utils/refusal';
 import type { SliceOptions } from '../../utils/runInSlices';
+import { selectDocs } from '../selectors/series';
 import { sourceChosen } from '../slices/importSlice';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import type { AppThunk } from '../types';
@@ -30,6 +31,20 @@ export const pickTable =
       dispatch(sourceChosen(source));
     }
     return file !== null;
+  };
+
+/** Cells without a heading get a name that no series has, so they update none. */
+export const pasteTable =
+  (text: string): AppThunk =>
+  (dispatch, getState) => {
+    const names = selectDocs(getState()).map(doc => doc.series.name);
+    const isTaken = (name: string) =>
+      names.some(taken => taken.startsWith(name));
+    let name = 'Pasted figures';
+    for (let count = 2; isTaken(name); count++) {
+      name = `Pasted figures (${count})`;
+    }
+    dispatch(sourceChosen(openText(text, name)));
   };
 
 const isWritable = (doc: SeriesDoc | undefined): doc is SeriesDoc =>

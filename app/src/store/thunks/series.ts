@@ -1,16 +1,23 @@
-import { LIMITS } from '@monthcast/domain';
+import { LIMITS, toPlainText } from '@monthcast/domain';
 import { v4 as uuid } from 'uuid';
+import { cellsOf } from '../../series/column';
 import {
   changeSeries,
+  liveEventsOf,
   newDoc,
+  putEvent,
+  setValues,
   type Edit,
   type NewSeries,
 } from '../../series/edits';
+import { settingsOf } from '../../series/forecastInput';
 import { canEdit, isOwner } from '../../series/rights';
+import { isOfOtherAccount } from '../../sync/link';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { formatCount } from '../../utils/formatNumber';
 import { Refusal } from '../../utils/refusal';
 import { selectDoc, selectSeriesCount } from '../selectors/series';
+import { selectAccountId } from '../selectors/sync';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import { seriesPut, seriesRemoved } from '../slices/seriesSlice';
 import { rowOf } from '../table';
@@ -49,6 +56,20 @@ export const createSeries =
     return id;
   };
 
+/** The same figures under a new id, as a series of the user's own. */
+export const copySeries = (doc: SeriesDoc): AppThunk<string> => {
+  const { unit, startMonth, horizon } = doc.series;
+  const name = toPlainText(
+    `Copy of ${doc.series.name}`.slice(0, LIMITS.nameLength),
+  );
+  return createSeries({ name, unit, startMonth }, [
+    changeSeries({ ...settingsOf(doc.series), horizon }),
+    setValues('observations', cellsOf(doc.observations)),
+    setValues('overrides', cellsOf(doc.overrides)),
+    ...liveEventsOf(doc).map(event => putEvent({ ...event, id: uuid() })),
+  ]);
+};
+
 const checkRights = (before: SeriesDoc, after: SeriesDoc): void => {
   if (!canEdit(before)) {
     throw new Refusal('This copy is read-only. Join it again to edit it.');
@@ -58,15 +79,23 @@ const checkRights = (before: SeriesDoc, after: SeriesDoc): void => {
   }
 };
 
-/** Applies the edit to all of the series or, throwing a `Refusal`, to none. */
+/**
+ * Applies the edit to all of the series or, throwing a `Refusal`, to none.
+ * Tells whether anything changed.
+ */
 export const editSeries =
-  (ids: string | readonly string[], edit: Edit): AppThunk =>
+  (ids: string | readonly string[], edit: Edit): AppThunk<boolean> =>
   (dispatch, getState) => {
     const now = dispatch(stampTime());
     const edited = [ids].flat().flatMap(id => {
       const before = selectDoc(getState(), id);
-      const after = before && edit(before, now);
-      if (!after || after === before) {
+      if (!before) {
+        throw new Refusal(
+          'That series is no longer here, so nothing was saved.',
+        );
+      }
+      const after = edit(before, now);
+      if (after === before) {
         return [];
       }
       checkRights(before, after);
@@ -75,11 +104,13 @@ export const editSeries =
     if (edited.length > 0) {
       dispatch(seriesPut(edited));
     }
+    return edited.length > 0;
   };
 
 /**
  * Deletes the series that the user owns. One that the server knows stays as a
- * tombstone, to be sent. Returns the thunk that undoes it.
+ * tombstone, to be sent, unless it is another account's: that one only leaves
+ * this device. Returns the thunk that undoes it.
  */
 export const deleteSeries =
   (ids: readonly string[]): AppThunk<AppThunk> =>
@@ -89,9 +120,12 @@ export const deleteSeries =
       .flatMap(id => selectDoc(getState(), id) ?? [])
       .filter(isOwner)
       .map(doc => changeSeries({ deleted: true })(doc, now));
-    const unlinked = tombstones.filter(doc => !doc.link);
-    dispatch(seriesPut(tombstones.filter(doc => doc.link)));
-    dispatch(seriesRemoved(unlinked.map(doc => doc.series.id)));
+    const accountId = selectAccountId(getState());
+    const isSent = (doc: SeriesDoc) =>
+      doc.link !== null && !isOfOtherAccount(doc, accountId);
+    const dropped = tombstones.filter(doc => !isSent(doc));
+    dispatch(seriesPut(tombstones.filter(isSent)));
+    dispatch(seriesRemoved(dropped.map(doc => doc.series.id)));
 
     return () => {
       const revive = changeSeries({ deleted: false });

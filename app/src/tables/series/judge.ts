@@ -74,7 +74,7 @@ const reasonOf = (line: Line, tally: Tally): SetAsideReason | null => {
   const { row, text } = culpritOf(line, index, -1);
   return {
     code: 'negativeMonth',
-    message: `The total for ${month} is negative, through ${quote(text)} in row ${row}, and a series holds zero or more. Move a refund to the month of its sale, or remove it.`,
+    message: `The total for ${month} is negative, through ${quote(text)} in row ${row}, and a series holds zero or more. If that is a refund, move it to the month of its sale.`,
   };
 };
 

@@ -7,31 +7,17 @@ import { setValues } from '../../series/edits';
 import { differencesOf } from '../../series/importPlan';
 import { selectDoc } from '../../store/selectors/series';
 import { readPastedValues } from '../../tables';
-import { formatMonth, formatMonthSpan } from '../../utils/formatDate';
+import { formatMonthSpan } from '../../utils/formatDate';
 import { deviceDecimalMark } from '../../utils/formatNumber';
 import { withLineBreaks } from './pastedColumn';
 
-export const useGridEdits = (seriesId: string) => {
+/** Gives the function that fills consecutive months from the one pasted into. */
+export const usePaste = (seriesId: string) => {
   const store = useAppStore();
   const edit = useEdit(seriesId);
   const showSnackbar = useSnackbar();
 
-  const save = useCallback(
-    (month: Month, value: number | null, before: number | null) => {
-      const cleared = {
-        message: `${formatMonth(month)} cleared`,
-        undo: setValues('observations', [{ month, value: before }]),
-      };
-      edit(
-        setValues('observations', [{ month, value }]),
-        value === null ? cleared : undefined,
-      );
-    },
-    [edit],
-  );
-
-  /** Fills consecutive months from the one pasted into. */
-  const paste = useCallback(
+  return useCallback(
     async (start: Month, text: string) => {
       const pasted = readPastedValues(
         await withLineBreaks(text),
@@ -56,6 +42,4 @@ export const useGridEdits = (seriesId: string) => {
     },
     [edit, seriesId, showSnackbar, store],
   );
-
-  return { save, paste };
 };
