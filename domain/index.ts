@@ -7,5 +7,6 @@ export * from './records';
 export * from './settings';
 export * from './shareApi';
 export * from './stamps';
+export * from './steps';
 export * from './syncApi';
 export * from './text';

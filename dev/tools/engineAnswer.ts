@@ -6,13 +6,13 @@ import {
   monthSchema,
   seriesSchema,
   valueSchema,
+  runToEnd,
 } from '@monthcast/domain';
 import { z } from 'zod';
 import {
   forecastSteps,
   MIN_ACTUALS,
   planForecast,
-  runToEnd,
 } from '../../app/src/forecast';
 
 const requestSchema = seriesSchema

@@ -1,6 +1,6 @@
+import { runToEnd } from '@monthcast/domain';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import {
-  finish,
   openFile,
   readTable,
   type Answers,
@@ -18,7 +18,7 @@ export const readFileBytes = async (
   bytes: Uint8Array,
   answers?: Answers,
 ): Promise<Reading> =>
-  finish(readTable(await openFile(fileName, bytes), answers));
+  runToEnd(readTable(await openFile(fileName, bytes), answers));
 
 const briefly = ({ name, start, values }: FoundSeries) => ({
   name,

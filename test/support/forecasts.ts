@@ -1,6 +1,7 @@
 import {
   addMonths,
   DEFAULT_SETTINGS,
+  runToEnd,
   type ForecastSettings,
   type Month,
 } from '@monthcast/domain';
@@ -12,7 +13,6 @@ import {
   planForecast,
   type PlanRequest,
   type ReadyForecast,
-  runToEnd,
 } from '../../app/src/forecast';
 
 const START: Month = '2023-01';

@@ -1,8 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { runToEnd } from '@monthcast/domain';
 import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
-import { finish, openText, readTable } from '../../app/src/tables';
+import { openText, readTable } from '../../app/src/tables';
 
 export { readFileBytes, reportOf } from '../../dev/tools/tableReport';
 
@@ -27,7 +28,7 @@ export const SAMPLES = readdirSync(FOLDER)
 
 /** Reads a table written as an indented template literal. */
 export const read = (table, answers = {}) =>
-  finish(
+  runToEnd(
     readTable(openText(table.replace(/^\n/, '').replace(/^ +/gm, '')), answers),
   );
 

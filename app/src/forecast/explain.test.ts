@@ -1,7 +1,7 @@
-import { TECHNIQUES } from '@monthcast/domain';
+import { TECHNIQUES, runToEnd } from '@monthcast/domain';
 import { forecastFor, requestFor } from '../../../test/support/forecasts';
 import { FLAT_YEAR, YEARS } from '../../../test/support/patterns';
-import { explainSteps, runToEnd } from '.';
+import { explainSteps } from '.';
 import { meanOf } from './numbers';
 
 const explain = (values, options) =>

@@ -5,7 +5,6 @@ export { forecastSteps } from './pipeline';
 export { planForecast } from './plan';
 export { MIN_RANGE_ACTUALS } from './range/spread';
 export { statisticsOf } from './statistics';
-export { runToEnd } from './steps';
 export { MIN_TRACK_RECORD_ACTUALS } from './trackRecord/replay';
 export { reviewSteps } from './trackRecord/review';
 export { blendOfferSteps, trackRecordSteps } from './trackRecord/trackRecord';

@@ -1,6 +1,6 @@
-import { TECHNIQUES } from '@monthcast/domain';
+import { TECHNIQUES, runToEnd } from '@monthcast/domain';
 import { forecastFor, requestFor } from '../../../test/support/forecasts';
-import { forecastSteps, runToEnd } from '.';
+import { forecastSteps } from '.';
 
 const SMA_2 = { technique: 'sma', smaWindow: 2, outlierCorrection: false };
 

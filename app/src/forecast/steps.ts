@@ -1,14 +1,5 @@
 import type { Steps } from './types';
 
-/** Runs sliced work without pausing. */
-export const runToEnd = <Result>(steps: Steps<Result>): Result => {
-  let step = steps.next();
-  while (!step.done) {
-    step = steps.next();
-  }
-  return step.value;
-};
-
 /**
  * Calls `work` on runs of up to `size` items, pausing after each. Hot loops
  * belong in `work`: Hermes keeps a generator's variables on the heap.

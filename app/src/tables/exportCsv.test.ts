@@ -1,8 +1,7 @@
-import { addMonths, LIMITS, toPlainText } from '@monthcast/domain';
+import { addMonths, LIMITS, toPlainText, runToEnd } from '@monthcast/domain';
 import fc from 'fast-check';
 import { readFileBytes, seriesIn } from '../../../test/support/tables';
 import { writeExportCsv } from './exportCsv';
-import { finish } from './work';
 
 const row = fields => ({
   series: 'Tea',
@@ -20,7 +19,7 @@ const row = fields => ({
   ...fields,
 });
 
-const write = rows => finish(writeExportCsv(rows.map(row)));
+const write = rows => runToEnd(writeExportCsv(rows.map(row)));
 
 /** The history of each series, and a forecast month that must not come back. */
 const exportOf = all =>

@@ -5,4 +5,3 @@ export { readPastedValues } from './pastedValues';
 export { readTable } from './readTable';
 export { openFile, openText, type TableSource } from './source/open';
 export type * from './types';
-export { finish } from './work';

@@ -1,11 +1,10 @@
-import { LIMITS } from '@monthcast/domain';
+import { LIMITS, runToEnd } from '@monthcast/domain';
 import { isText } from './cells/amount';
 import { refusal } from './halt';
 import { readFigures, settleDecimalMark } from './lines/figures';
 import { withLineFeeds } from './source/delimited';
 import type { DecimalMark, Refusal } from './types';
 import { quote, spellCount } from './wording';
-import { finish } from './work';
 
 interface PastedValues {
   status: 'found';
@@ -63,14 +62,14 @@ export const readPastedValues = (
       `A series holds at most ${spellCount(LIMITS.monthsPerSeries)} months. Copy fewer figures.`,
     );
   }
-  const figures = finish(
+  const figures = runToEnd(
     readFigures(
       cells.length,
       at => cells[at],
       at => at + 1,
     ),
   );
-  finish(settleDecimalMark([figures], {}, { decimalMark: deviceMark }));
+  runToEnd(settleDecimalMark([figures], {}, { decimalMark: deviceMark }));
   const { values } = figures;
   const badAt = values.findIndex(value => value < 0 || value > LIMITS.value);
   if (badAt >= 0) {

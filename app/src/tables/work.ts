@@ -57,12 +57,3 @@ export function* asProgress<Result>(
     yield Math.min(to, from + ((to - from) * done) / Math.max(1, expected));
   }
 }
-
-/** Runs to the end without a pause, for small inputs and for tools. */
-export const finish = <Result>(steps: Progress<Result>): Result => {
-  let step = steps.next();
-  while (!step.done) {
-    step = steps.next();
-  }
-  return step.value;
-};

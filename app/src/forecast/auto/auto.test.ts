@@ -58,3 +58,9 @@ it('reports parameters that give the same forecast when set by hand', () => {
     expect(byHand.generated).toEqual(generated);
   }
 });
+
+it.each([3, 4, 5])('continues a straight line of %i months', months => {
+  const values = Array.from({ length: months }, (_, at) => 5000 + 1000 * at);
+  const [next] = forecastFor(values).generated;
+  expect(Math.abs(next - (5000 + 1000 * months))).toBeLessThan(50);
+});

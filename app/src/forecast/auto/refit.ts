@@ -1,4 +1,5 @@
 import { PERIOD } from '../constants';
+import { lineOf } from '../line';
 import type { Model } from '../model';
 import { roundingErrorOf } from '../numbers';
 import {
@@ -18,18 +19,21 @@ const usualGammaFor = (months: number) => 0.2 + PERIOD / months;
 
 /**
  * A few dozen months cannot pin three parameters down, so an unusual value has
- * to earn its place: its error is marked up. A restless trend costs the most,
- * above all in a short history, where a few rises in a row are often chance.
+ * to earn its place: its error is marked up. A restless trend costs the most.
  */
 const smoothingMarkup = (
   { alpha, beta, gamma }: Smoothing,
   usualGamma: number,
-  months: number,
+  trendDoubt: number,
 ) =>
   1 +
   0.3 * (alpha - USUAL_ALPHA) ** 2 +
-  (0.5 + PERIOD / months) * Math.sqrt(beta) +
+  trendDoubt * Math.sqrt(beta) +
   (gamma - usualGamma) ** 2;
+
+/** In a short history a few rises are often chance, unless they lie on a line. */
+const trendDoubtOf = (values: readonly number[]) =>
+  0.5 + (PERIOD / values.length) * (1 - lineOf(values).belief);
 
 const windowMarkup = (window: number) => 1 + 0.3 / window;
 
@@ -97,6 +101,7 @@ export function* refitHoltWinters(
 ): Steps<Model> {
   const trace = startTrace(values, seasonal);
   const usualGamma = seasonal ? usualGammaFor(values.length) : 0;
+  const trendDoubt = trendDoubtOf(values);
   const gamma = Math.round(100 * usualGamma);
   const starts = startingPoints(seasonal ? [gamma, 90] : [gamma]);
   const axes = seasonal ? [0, 1, 2] : [0, 1];
@@ -105,7 +110,7 @@ export function* refitHoltWinters(
     smooth(values, trace, smoothing);
     return (
       refitError(values, trace) *
-      smoothingMarkup(smoothing, usualGamma, values.length)
+      smoothingMarkup(smoothing, usualGamma, trendDoubt)
     );
   });
   yield* tryEach(search, starts);

@@ -1,4 +1,4 @@
-import { runToEnd } from '../steps';
+import { runToEnd } from '@monthcast/domain';
 import { trialSteps } from './trial';
 
 const trialOf = values =>

@@ -1,3 +1,4 @@
+import { runToEnd } from '@monthcast/domain';
 import { forecastFor, requestFor } from '../../../../test/support/forecasts';
 import {
   FLAT_YEAR,
@@ -9,7 +10,7 @@ import {
   totalOf,
   withNoise,
 } from '../../../../test/support/histories';
-import { explainSteps, runToEnd } from '..';
+import { explainSteps } from '..';
 
 const blend = (values, options = {}) =>
   forecastFor(values, { technique: 'blend', ...options });

@@ -1,8 +1,8 @@
 import { PERIOD } from '../constants';
 import { meanOf } from '../numbers';
 import type { Steps } from '../types';
-import { jumpLimitOf, withoutJump } from './jumps';
-import { driftOf, type Line, lineOf } from './line';
+import { jumpLimitOf, withoutJump } from '../jumps';
+import { driftOf, type Line, lineOf } from '../line';
 import {
   type Adjusted,
   LEVEL_SMOOTHERS,

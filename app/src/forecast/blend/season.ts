@@ -1,7 +1,7 @@
 import { PERIOD, ROUNDING } from '../constants';
 import { meanOf } from '../numbers';
 import type { Steps } from '../types';
-import { withoutShifts } from './jumps';
+import { withoutShifts } from '../jumps';
 import { MONTH_WEIGHT, YEAR_WEIGHT } from './recency';
 
 const HALF_YEAR = PERIOD / 2;

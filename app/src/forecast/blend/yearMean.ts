@@ -1,7 +1,7 @@
 import { PERIOD } from '../constants';
 import { roundingErrorOf } from '../numbers';
 import { fitSma } from '../techniques/sma';
-import { driftOf, lineOf } from './line';
+import { driftOf, lineOf } from '../line';
 import type { Projection } from './smoothing';
 
 const MIN_REPEATED_CHANGES = 3;

@@ -1,4 +1,4 @@
-import { TECHNIQUES } from '@monthcast/domain';
+import { TECHNIQUES, runToEnd } from '@monthcast/domain';
 import {
   forecastFor,
   monthAt,
@@ -7,7 +7,7 @@ import {
 } from '../../../../test/support/forecasts';
 import { repeated, withNoise } from '../../../../test/support/histories';
 import { YEARS } from '../../../../test/support/patterns';
-import { reviewSteps, runToEnd } from '..';
+import { reviewSteps } from '..';
 
 const SHOP = withNoise(repeated(YEARS.retail, 30), 0.05);
 

@@ -1,4 +1,4 @@
-import { TECHNIQUES } from '@monthcast/domain';
+import { TECHNIQUES, runToEnd } from '@monthcast/domain';
 import {
   forecastFor,
   monthAt,
@@ -13,7 +13,6 @@ import {
 import {
   blendOfferSteps,
   MIN_TRACK_RECORD_ACTUALS,
-  runToEnd,
   trackRecordSteps,
 } from '..';
 

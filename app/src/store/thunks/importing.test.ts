@@ -1,3 +1,4 @@
+import { runToEnd } from '@monthcast/domain';
 import {
   addSeries,
   docsOf,
@@ -6,7 +7,7 @@ import {
 } from '../../../../test/standIns/device';
 import { addEvent, changeSeries, setValues } from '../../series/edits';
 import { importPlanner } from '../../series/importPlan';
-import { finish, openText, readTable } from '../../tables';
+import { openText, readTable } from '../../tables';
 import { exportCsv } from './exporting';
 import { importSeries, pasteTable, pickTable } from './importing';
 import { editSeries } from './series';
@@ -139,7 +140,7 @@ test('an export imports as the same names, units and actuals', async () => {
   ).toString();
 
   const other = await launch();
-  await importInto(other, finish(readTable(openText(csv))).series);
+  await importInto(other, runToEnd(readTable(openText(csv))).series);
   expect(valuesOf(other)).toEqual(valuesOf(device));
   expect(docsOf(other).map(doc => doc.series.unit)).toEqual(['', '€']);
 });
@@ -150,7 +151,7 @@ test('a second paste without a heading does not merge into the first', async () 
     device.dispatch(pasteTable(`Jan 2024\t${value}\nFeb 2024\t${value}`));
     await importInto(
       device,
-      finish(readTable(device.getState().import.source)).series,
+      runToEnd(readTable(device.getState().import.source)).series,
     );
   }
   expect(valuesOf(device)).toEqual([

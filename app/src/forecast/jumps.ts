@@ -1,4 +1,4 @@
-import { PERIOD } from '../constants';
+import { PERIOD } from './constants';
 
 /** A change of more than this many ordinary changes is a jump. */
 const JUMP_CHANGES = 4;
