@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import React, { useCallback, useRef, useState } from 'react';
+import React, { useCallback, useEffect, useRef, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallowEqual } from 'react-redux';
@@ -59,6 +59,11 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
     state => selectListedIds(state, query),
     shallowEqual,
   );
+
+  // A new filter draws one screenful first, not the list's whole window.
+  const [drawnFilter, setDrawnFilter] = useState(filter);
+  useEffect(() => setDrawnFilter(filter), [filter]);
+  const shownIds = drawnFilter === filter ? ids : ids.slice(0, rowsAScreen);
 
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
   const endSelection = () => setSelection(null);
@@ -154,10 +159,10 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
         {scrollProps => (
           <FlatList
             ref={list}
-            data={ids}
+            data={shownIds}
             keyExtractor={id => id}
             initialNumToRender={rowsAScreen + 1}
-            maxToRenderPerBatch={4}
+            maxToRenderPerBatch={2}
             updateCellsBatchingPeriod={16}
             windowSize={5}
             keyboardShouldPersistTaps="handled"

@@ -13,8 +13,10 @@ import { expectedOf, reasonsOf } from '../../series/attention';
 import { lastActualOf } from '../../series/column';
 import { selectCachedForecast } from '../../store/selectors/forecasts';
 import { selectDoc } from '../../store/selectors/series';
-import { selectBadges } from '../../store/selectors/sync';
+import { selectBadges, type Badges } from '../../store/selectors/sync';
 import { accentOfSeries } from '../../styles';
+import type { CachedForecast } from '../../types/cachedForecast';
+import type { SeriesDoc } from '../../types/seriesDoc';
 import { formatMonth } from '../../utils/formatDate';
 import { formatBrief, formatRounded } from '../../utils/formatNumber';
 import { badgeChipsOf, reasonChipOf } from './chips';
@@ -29,24 +31,26 @@ interface SeriesRowProps {
   onToggle: (seriesId: string) => void;
 }
 
-export const SeriesRow: React.FC<SeriesRowProps> = memo(
-  ({ seriesId, lastMonth, showReasons, showMiss, selected, onToggle }) => {
+interface RowViewProps extends Omit<SeriesRowProps, 'seriesId'> {
+  doc: SeriesDoc;
+  cached: CachedForecast | undefined;
+  badges: Badges;
+}
+
+const RowView: React.FC<RowViewProps> = memo(
+  ({
+    doc,
+    cached,
+    badges,
+    lastMonth,
+    showReasons,
+    showMiss,
+    selected,
+    onToggle,
+  }) => {
     const navigation = useAppNavigation();
     const open = useOverlay();
-    const row = useScreenSelector(state => {
-      const doc = selectDoc(state, seriesId);
-      const cached =
-        showReasons || showMiss
-          ? selectCachedForecast(state, seriesId)
-          : undefined;
-      return doc && { doc, cached, badges: selectBadges(state, doc) };
-    }, shallowEqual);
-    if (!row) {
-      return null;
-    }
-
-    const { doc, cached, badges } = row;
-    const { name, unit } = doc.series;
+    const { id: seriesId, name, unit } = doc.series;
     const last = lastActualOf(doc.observations);
     const expected = showMiss ? expectedOf(doc, cached) : null;
     const chips: ChipProps[] = [
@@ -88,3 +92,19 @@ export const SeriesRow: React.FC<SeriesRowProps> = memo(
     );
   },
 );
+
+/** Selects apart from drawing, so that leaving the list redraws no row. */
+export const SeriesRow: React.FC<SeriesRowProps> = ({
+  seriesId,
+  ...viewProps
+}) => {
+  const needsForecast = viewProps.showReasons || viewProps.showMiss;
+  const row = useScreenSelector(state => {
+    const doc = selectDoc(state, seriesId);
+    const cached = needsForecast
+      ? selectCachedForecast(state, seriesId)
+      : undefined;
+    return doc && { doc, cached, badges: selectBadges(state, doc) };
+  }, shallowEqual);
+  return row ? <RowView {...row} {...viewProps} /> : null;
+};

@@ -2,9 +2,9 @@ import { reviewSteps } from '../../forecast';
 import type { Steps } from '../../forecast/types';
 import { requestOf } from '../../series/forecastInput';
 import type { CachedForecast } from '../../types/cachedForecast';
-import type { SeriesDoc } from '../../types/seriesDoc';
 import { runInSlices } from '../../utils/runInSlices';
 import { KEYS } from '../saver';
+import { selectFreshForecast } from '../selectors/forecasts';
 import { selectCurrentDoc } from '../selectors/series';
 import { selectDocsByName } from '../selectors/seriesList';
 import { seriesRemoved } from '../slices/seriesSlice';
@@ -16,7 +16,7 @@ import {
   loadStoredForecasts,
   refreshForecast,
 } from '../thunks/forecasts';
-import type { AppDispatch, StartListening } from '../types';
+import type { AppDispatch, RootState, StartListening } from '../types';
 
 /** The background pass waits for a pause in typing. */
 const QUIET_MS = 250;
@@ -39,14 +39,13 @@ export const forecastCurrentSeries = (startListening: StartListening) =>
   });
 
 function* reviewAll(
-  docs: readonly SeriesDoc[],
   results: CachedForecast[],
-  dispatch: AppDispatch,
+  { dispatch, getState }: { dispatch: AppDispatch; getState: () => RootState },
 ): Steps<void> {
-  for (const doc of docs) {
+  for (const doc of selectDocsByName(getState())) {
     try {
-      const cached = yield* dispatch(cachedForecastSteps(doc));
-      if (cached.review === undefined) {
+      if (selectFreshForecast(getState(), doc)?.review === undefined) {
+        const cached = yield* dispatch(cachedForecastSteps(doc));
         results.push({ ...cached, review: yield* reviewSteps(requestOf(doc)) });
       }
     } catch (error) {
@@ -72,10 +71,9 @@ export const forecastInBackground = (startListening: StartListening) => {
       await api.delay(QUIET_MS);
       storedForecasts ??= api.dispatch(loadStoredForecasts());
       await storedForecasts;
-      const docs = selectDocsByName(api.getState());
       const results: CachedForecast[] = [];
       try {
-        await runInSlices(reviewAll(docs, results, api.dispatch), api);
+        await runInSlices(reviewAll(results, api), api);
       } finally {
         api.dispatch(keepForecasts(results));
       }
