@@ -17,23 +17,21 @@ export const useEdit = (seriesId: string) => {
 
   return useCallback(
     (edit: Edit, announcement?: Announcement): boolean => {
-      const attempt = (change: Edit): boolean => {
-        try {
+      try {
+        const changed = dispatch(editSeries(seriesId, edit));
+        if (announcement) {
+          showSnackbar(announcement.message, () =>
+            dispatch(editSeries(seriesId, announcement.undo)),
+          );
+        } else if (changed) {
           // An earlier Undo goes, since it could now take this edit with it.
-          if (dispatch(editSeries(seriesId, change))) {
-            showSnackbar(null);
-          }
-          return true;
-        } catch (failure) {
-          showSnackbar(dispatch(explainFailure(failure)));
-          return false;
+          showSnackbar(null);
         }
-      };
-      const done = attempt(edit);
-      if (done && announcement) {
-        showSnackbar(announcement.message, () => attempt(announcement.undo));
+        return true;
+      } catch (failure) {
+        showSnackbar(dispatch(explainFailure(failure)));
+        return false;
       }
-      return done;
     },
     [dispatch, seriesId, showSnackbar],
   );

@@ -5,6 +5,7 @@ import React, {
   type PropsWithChildren,
 } from 'react';
 import { SnackbarContext, type ShowSnackbar } from '../../hooks/useSnackbar';
+import { useTask } from '../../hooks/useTask';
 import { Snackbar } from './Snackbar';
 
 interface Snack {
@@ -24,6 +25,9 @@ export const SnackbarHost: React.FC<PropsWithChildren> = ({ children }) => {
     [],
   );
   const hide = useCallback(() => setSnack(null), []);
+  // An Undo can be refused, as when a sync has removed its series meanwhile.
+  const { run } = useTask(show);
+  const undo = snack?.onUndo;
   return (
     <SnackbarContext value={show}>
       {children}
@@ -31,7 +35,7 @@ export const SnackbarHost: React.FC<PropsWithChildren> = ({ children }) => {
         <Snackbar
           key={snack.id}
           message={snack.message}
-          onUndo={snack.onUndo}
+          onUndo={undo && (() => run(undo))}
           onHide={hide}
         />
       )}

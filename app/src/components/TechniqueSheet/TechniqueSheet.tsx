@@ -2,8 +2,10 @@ import type { Technique } from '@monthcast/domain';
 import React, { useState } from 'react';
 import { TECHNIQUE_HINTS, TECHNIQUE_OPTIONS } from '../../config/labels';
 import { useLayer } from '../../hooks/useLayer';
+import { useTask } from '../../hooks/useTask';
 import { Button } from '../Button';
 import { Field } from '../Field';
+import { Notice } from '../Notice';
 import { Select } from '../Select';
 import { Sheet } from '../Sheet';
 
@@ -20,10 +22,12 @@ export const TechniqueSheet: React.FC<TechniqueSheetProps> = ({
 }) => {
   const { close } = useLayer();
   const [technique, setTechnique] = useState(initial);
-  const save = () => {
-    onSave(technique);
-    close();
-  };
+  const { run, error } = useTask();
+  const save = () =>
+    run(() => {
+      onSave(technique);
+      close();
+    });
   return (
     <Sheet title={title} footer={<Button label="Save" onPress={save} />}>
       <Field label="Technique" hint={TECHNIQUE_HINTS[technique]}>
@@ -34,6 +38,7 @@ export const TechniqueSheet: React.FC<TechniqueSheetProps> = ({
           onChange={setTechnique}
         />
       </Field>
+      <Notice kind="error" message={error} />
     </Sheet>
   );
 };
