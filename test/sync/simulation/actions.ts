@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { pendingCountOf } from '../../../app/src/series/marks';
+import { isOfOtherAccount } from '../../../app/src/sync/link';
 import {
   createShareCode,
   joinSeries,
@@ -88,7 +90,9 @@ const enter = ({ dice, unique }, devices, id) => {
   for (const device of devices) {
     const value = dice.percent(15) ? null : unique();
     const type = () => device.phone.enter(id, month, value, column);
-    device.edit(keyOf(column, { month }), type, id);
+    if (device.phone.doc(id)) {
+      device.edit(keyOf(column, { month }), type, id);
+    }
   }
 };
 
@@ -152,7 +156,13 @@ export const ACTIONS = {
       const remove = () => {
         device.undo = { id, thunk: device.phone.delete(id) };
       };
-      device.edit(NAME, remove, id);
+      const doc = device.phone.doc(id);
+      if (!isOfOtherAccount(doc, device.phone.accountId())) {
+        device.edit(NAME, remove, id);
+      } else if (pendingCountOf(doc) === 0) {
+        // No deletion: only this copy goes. Warned of unsent edits, the user cancels.
+        device.removeCopy(id);
+      }
     }),
   ],
   undo: [

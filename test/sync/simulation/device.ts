@@ -176,6 +176,11 @@ export const createDevice = async (run, name, emails) => {
       }
     },
 
+    removeCopy: id => {
+      mayVanish.add(id);
+      phone.delete(id);
+    },
+
     /** No series may leave the device without a cause. */
     inspect: async () => {
       await phone.save();
