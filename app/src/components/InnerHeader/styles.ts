@@ -16,5 +16,5 @@ export const useStyles = makeStyles(() => ({
     marginHorizontal: -2,
   },
   besideBack: { flex: 1 },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 84 },
 }));

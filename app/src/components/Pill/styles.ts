@@ -5,9 +5,9 @@ export const useStyles = makeStyles(({ colors }) => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: 6,
     minHeight: 40,
-    paddingHorizontal: 14,
+    paddingHorizontal: space.md,
     borderRadius: radius.sheet,
   },
   header: { backgroundColor: colors.veil },

@@ -11,7 +11,7 @@ export const useStyles = makeStyles(({ colors }) => ({
   segment: {
     flexGrow: 1,
     maxWidth: '100%',
-    paddingHorizontal: 6,
+    paddingHorizontal: 3,
     borderRadius: 6,
   },
   chosen: { backgroundColor: colors.ink },

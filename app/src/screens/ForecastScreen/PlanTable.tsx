@@ -48,7 +48,7 @@ export const PlanTable: React.FC<PlanTableProps> = ({ doc, rows, onPress }) => {
       <ListCard>
         {!stacked && (
           <View aria-hidden style={[styles.columns, styles.headings]}>
-            <AppText variant="caption" tone="muted" style={styles.column}>
+            <AppText variant="caption" tone="muted" style={styles.monthColumn}>
               Month
             </AppText>
             {HEADINGS.map(heading => (

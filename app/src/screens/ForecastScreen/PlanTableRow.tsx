@@ -43,7 +43,7 @@ export const PlanTableRow: React.FC<PlanTableRowProps> = ({
   const content = (
     <>
       <View style={!stacked && styles.columns}>
-        <AppText variant="emphasis" style={!stacked && styles.column}>
+        <AppText variant="emphasis" style={!stacked && styles.monthColumn}>
           {texts.month}
         </AppText>
         {cells.map(([heading, cell]) =>

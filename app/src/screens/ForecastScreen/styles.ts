@@ -14,6 +14,7 @@ export const useStyles = makeStyles(({ colors, accents }) => ({
   overridden: { backgroundColor: accents.green.tint },
   columns: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1 },
+  monthColumn: { flex: 1.1 },
   figure: { alignItems: 'flex-end' },
   spokenOnly: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   struck: { textDecorationLine: 'line-through' },

@@ -13,7 +13,7 @@ interface ChartCardProps {
 }
 
 /** The chart takes the rest, so that the actions show without scrolling. */
-const AROUND_THE_CHART = 612;
+const AROUND_THE_CHART = 622;
 
 export const ChartCard: React.FC<ChartCardProps> = ({ span }) => {
   const styles = useStyles();
