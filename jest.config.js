@@ -13,7 +13,9 @@ const onNode = {
     ],
   },
   // These ship as ES modules only.
-  transformIgnorePatterns: ['/node_modules/(?!uuid|ensure-string|@exodus)'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!uuid|ensure-string|@exodus|p-limit|yocto-queue)',
+  ],
 };
 
 module.exports = {

@@ -33,6 +33,8 @@ export const accountSchema = z.object({
   /** Names this copy of the account's data. Erasing the copy replaces it. */
   cloudId: idSchema,
   subscriptionActive: z.boolean(),
+  /** It is due for renewal, and the store could not be asked. */
+  subscriptionUnchecked: z.boolean().default(false),
   /** In the past after a lapse; null if never subscribed, or refunded. */
   expiresAt: stampSchema.nullable(),
 });

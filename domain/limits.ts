@@ -15,5 +15,12 @@ export const LIMITS = {
   monthsPerSeries: 1200,
   overridesPerSeries: 1200,
   eventsPerSeries: 500,
+  targetsPerSeries: 1200,
   membersPerSeries: 20,
+  groups: 500,
+  /** Over all of an account's groups, as `groupTargets` is. */
+  groupMembers: 20_000,
+  groupTargets: 12_000,
+  /** Of every kind together, on a device or in an account. */
+  records: 5_000_000,
 } as const;

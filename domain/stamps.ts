@@ -1,6 +1,9 @@
 /** How far ahead of the server's time a stamp may be. */
 const MAX_CLOCK_LEAD_MS = 60_000;
 
+/** How long a deletion is remembered, on the server and on a device. */
+export const TOMBSTONE_LIFE_MS = 90 * 24 * 60 * 60 * 1000;
+
 interface Stamped {
   updatedAt: number;
 }

@@ -12,8 +12,10 @@ const UNCOMPILED = [
   'standard-navigation',
   'ensure-string',
   'immer',
+  'p-limit',
   'react-redux',
   'uuid',
+  'yocto-queue',
 ];
 
 const transform = {

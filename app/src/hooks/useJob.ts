@@ -21,7 +21,7 @@ export const useJob = () => {
     };
   }, [signal]);
 
-  const start = (job: (options: SliceOptions<number>) => Promise<unknown>) =>
+  const start = (job: (options: SliceOptions) => Promise<unknown>) =>
     run(() => {
       setFraction(0);
       return job({ signal, onProgress: done => setFraction(coarsely(done)) });

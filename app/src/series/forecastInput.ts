@@ -1,9 +1,9 @@
 import type { ForecastSettings } from '@monthcast/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { APP_VERSION } from '../config/version';
 import type { ForecastEvent, ForecastRequest } from '../forecast/types';
 import type { SeriesDoc } from '../types/seriesDoc';
 import { fingerprint } from '../utils/fingerprint';
-import { memoizeWeakly } from '../utils/memoizeWeakly';
 import { liveEventsOf } from './edits';
 
 export const settingsOf = (series: ForecastSettings): ForecastSettings => ({
@@ -16,7 +16,7 @@ export const settingsOf = (series: ForecastSettings): ForecastSettings => ({
   outlierCorrection: series.outlierCorrection,
 });
 
-export const requestOf = memoizeWeakly((doc: SeriesDoc): ForecastRequest => ({
+export const requestOf = weakMapMemoize((doc: SeriesDoc): ForecastRequest => ({
   start: doc.observations.start,
   values: doc.observations.values,
   settings: settingsOf(doc.series),
@@ -30,6 +30,6 @@ export const requestOf = memoizeWeakly((doc: SeriesDoc): ForecastRequest => ({
 }));
 
 /** Changes when the forecast must be redone: new inputs, or a new release. */
-export const inputKeyOf = memoizeWeakly((doc: SeriesDoc): string =>
+export const inputKeyOf = weakMapMemoize((doc: SeriesDoc): string =>
   fingerprint(APP_VERSION + JSON.stringify(requestOf(doc))),
 );

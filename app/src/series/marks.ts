@@ -1,8 +1,8 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { Mark, type SeriesDoc } from '../types/seriesDoc';
-import { memoizeWeakly } from '../utils/memoizeWeakly';
 
 const counterOf = (wanted: Mark) =>
-  memoizeWeakly(
+  weakMapMemoize(
     (doc: SeriesDoc): number =>
       [doc.seriesMark]
         .concat(

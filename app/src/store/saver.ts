@@ -1,7 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
 import { seriesFormat } from '../services/storage/seriesFormat';
 import type { Changes, Shelf } from '../services/storage/shelf';
-import { createQueue } from '../utils/queue';
 import { preferencesFormat } from './slices/preferencesSlice';
 import { seriesTable } from './slices/seriesSlice';
 import { syncFormat } from './slices/syncSlice';
@@ -57,7 +57,7 @@ const entryOf = (state: RootState, key: string): string | null => {
  */
 export const createSaver = (shelf: Shelf, getState: () => RootState): Saver => {
   const unsavedKeys = new Set<string>();
-  const inTurn = createQueue();
+  const inTurn = pLimit(1);
 
   const write = async (): Promise<void> => {
     const state = getState();

@@ -1,4 +1,4 @@
-import { createQueue } from '../utils/queue';
+import pLimit from 'p-limit';
 
 export type ServerLine = ReturnType<typeof createServerLine>;
 
@@ -6,7 +6,7 @@ export type ServerLine = ReturnType<typeof createServerLine>;
 export const createServerLine = () => {
   let controller = new AbortController();
   return {
-    inTurn: createQueue(),
+    inTurn: pLimit(1),
     signal: (): AbortSignal => controller.signal,
     /** Cancels all that is under way, so that no late reply is acted on. */
     hangUp: (): void => {

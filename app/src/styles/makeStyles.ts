@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { memoizeWeakly } from '../utils/memoizeWeakly';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { lightTheme, type Theme } from './theme';
 
 export const ThemeContext = createContext(lightTheme);
@@ -11,7 +11,7 @@ export const useTheme = (): Theme => useContext(ThemeContext);
 export const makeStyles = <Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,
 ): (() => Styles) => {
-  const sheetFor = memoizeWeakly((theme: Theme) =>
+  const sheetFor = weakMapMemoize((theme: Theme) =>
     StyleSheet.create(build(theme)),
   );
   const useStyles = () => sheetFor(useTheme());

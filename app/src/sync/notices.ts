@@ -1,11 +1,11 @@
-import { removalSchema } from '@monthcast/domain';
+import { removalReasonSchema } from '@monthcast/domain';
 import { z } from 'zod';
 import { formatCount } from '../utils/formatNumber';
 import type { Departure } from './revision';
 
 /** All the series that left for one reason, until the user dismisses it. */
 export const removalNoticeSchema = z.object({
-  reason: removalSchema.shape.reason,
+  reason: removalReasonSchema,
   firstName: z.string(),
   seriesCount: z.int(),
   droppedEdits: z.int(),

@@ -1,6 +1,6 @@
 import { latestAllowedStamp } from '@monthcast/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { Mark, type MonthColumn, type SeriesDoc } from '../types/seriesDoc';
-import { memoizeWeakly } from '../utils/memoizeWeakly';
 import { changeRecords } from './remark';
 
 const TOMBSTONE_LIFE_MS = 90 * 24 * 60 * 60 * 1000;
@@ -8,7 +8,7 @@ const TOMBSTONE_LIFE_MS = 90 * 24 * 60 * 60 * 1000;
 const pendingStampsOf = ({ stamps, marks }: MonthColumn): number[] =>
   stamps.filter((_, at) => marks[at] === Mark.pending);
 
-const latestPendingStampOf = memoizeWeakly((doc: SeriesDoc): number =>
+const latestPendingStampOf = weakMapMemoize((doc: SeriesDoc): number =>
   Math.max(
     doc.seriesMark === Mark.pending ? doc.series.updatedAt : 0,
     ...pendingStampsOf(doc.observations),

@@ -1,11 +1,12 @@
-import { createQueue } from './queue';
+import type { Steps } from '@monthcast/domain';
+import pLimit from 'p-limit';
 
 // A phone runs one slice a frame. A job whose progress is watched takes more.
 const SLICE_MS = { background: 6, watched: 13 };
 
-export interface SliceOptions<Progress> {
+export interface SliceOptions {
   signal?: Pick<AbortSignal, 'aborted'>;
-  onProgress?: (progress: Progress) => void;
+  onProgress?: (fraction: number) => void;
 }
 
 export class Cancelled extends Error {
@@ -13,7 +14,7 @@ export class Cancelled extends Error {
 }
 
 // React Native fires every due timer in one go, so jobs queue for their timers.
-const inTurn = createQueue();
+const inTurn = pLimit(1);
 
 const nextTask = (): Promise<void> =>
   inTurn(() => new Promise(resolve => setTimeout(resolve, 0)));
@@ -22,9 +23,9 @@ const nextTask = (): Promise<void> =>
  * Runs a generator a few milliseconds at a time, so that taps and frames get
  * their turn. Rejects with `Cancelled` once the signal is aborted.
  */
-export const runInSlices = async <Progress, Result>(
-  steps: Generator<Progress, Result, void>,
-  { signal, onProgress }: SliceOptions<Progress> = {},
+export const runInSlices = async <Result>(
+  steps: Steps<Result>,
+  { signal, onProgress }: SliceOptions = {},
 ): Promise<Result> => {
   const sliceMs = onProgress ? SLICE_MS.watched : SLICE_MS.background;
   for (;;) {
@@ -40,7 +41,9 @@ export const runInSlices = async <Progress, Result>(
     if (step.done) {
       return step.value;
     }
-    onProgress?.(step.value);
+    if (step.value !== undefined) {
+      onProgress?.(step.value);
+    }
   }
 };
 
@@ -48,7 +51,7 @@ export const runInSlices = async <Progress, Result>(
 export function* mapInSteps<Item, Result>(
   items: readonly Item[],
   map: (item: Item) => Result,
-): Generator<number, Result[], void> {
+): Steps<Result[]> {
   const results: Result[] = [];
   for (const item of items) {
     yield results.push(map(item)) / items.length;

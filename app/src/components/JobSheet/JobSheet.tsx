@@ -11,7 +11,7 @@ interface JobSheetProps {
   title: string;
   /** What is being done. */
   label: string;
-  job: (options: SliceOptions<number>) => Promise<unknown>;
+  job: (options: SliceOptions) => Promise<unknown>;
 }
 
 /** Runs a long job with its progress in view. Closing the sheet cancels it. */

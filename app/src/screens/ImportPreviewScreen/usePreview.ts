@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCalendar } from '../../hooks/useCalendar';
 import { importPlanner, type PlannedImport } from '../../series/importPlan';
@@ -9,7 +10,6 @@ import {
   type Choice,
   type FoundSeries,
 } from '../../tables';
-import { memoizeWeakly } from '../../utils/memoizeWeakly';
 
 /** What the user has made of one series that was found. */
 export interface Decision {
@@ -44,8 +44,8 @@ export const usePreview = (series: readonly FoundSeries[]) => {
       selectDocs(store.getState()),
       series.map(({ name }) => name),
     );
-    return memoizeWeakly(({ name, unit }: FoundSeries) =>
-      memoizeWeakly((choice: Choice) => {
+    return weakMapMemoize(({ name, unit }: FoundSeries) =>
+      weakMapMemoize((choice: Choice) => {
         const values = valuesToImport(choice, thisMonth, withUnfinished);
         const endsMayBePartial = !trustEnds && choice.method !== 'asWritten';
         return values && plan({ ...values, name, unit }, { endsMayBePartial });

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { chunk } from '../../utils/chunk';
+import { chunk } from 'es-toolkit';
 import type { KeyValueStorage } from '../types';
 import { versionedFormat } from './format';
 

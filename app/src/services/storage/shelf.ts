@@ -1,5 +1,5 @@
-import { chunk } from '../../utils/chunk';
-import { createQueue } from '../../utils/queue';
+import { chunk } from 'es-toolkit';
+import pLimit from 'p-limit';
 import type { KeyValueStorage } from '../types';
 import type { Format, UnreadableReason } from './format';
 import { withLargeBatches } from './largeBatches';
@@ -26,7 +26,7 @@ export type Shelf = ReturnType<typeof createShelf>;
  */
 export const createShelf = (deviceStorage: KeyValueStorage) => {
   const storage = withLargeBatches(deviceStorage);
-  const inTurn = createQueue();
+  const inTurn = pLimit(1);
   const untouchable = new Set<string>();
   let keysAtStart = new Set<string>();
 

@@ -1,11 +1,10 @@
 import type { Month, Series } from '@monthcast/domain';
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { lacksMonth, missShareOf, reasonsOf } from '../../series/attention';
 import { valueAt } from '../../series/column';
 import type { CachedForecast } from '../../types/cachedForecast';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { foldText } from '../../utils/foldText';
-import { memoizeWeakly } from '../../utils/memoizeWeakly';
 import type { SortOrder } from '../slices/preferencesSlice';
 import { rowOf } from '../table';
 import type { RootState } from '../types';
@@ -19,15 +18,15 @@ export interface ListQuery {
 }
 
 /** Numbers are padded, so that "Item 9" comes before "Item 10". */
-const sortKeyOf = memoizeWeakly(({ name }: Series) =>
+const sortKeyOf = weakMapMemoize(({ name }: Series) =>
   foldText(name).replace(/\d+/g, digits => digits.padStart(12, '0')),
 );
 
-const searchTextOf = memoizeWeakly(({ name, unit }: Series) =>
+const searchTextOf = weakMapMemoize(({ name, unit }: Series) =>
   foldText(`${name} ${unit}`),
 );
 
-const lastChangeOf = memoizeWeakly((doc: SeriesDoc) =>
+const lastChangeOf = weakMapMemoize((doc: SeriesDoc) =>
   Math.max(
     doc.series.updatedAt,
     ...doc.observations.stamps,
@@ -74,7 +73,7 @@ export const selectFilledCount = createSelector(
 );
 
 /** Each series remembers its last verdict, so a new forecast redoes only one. */
-const needsAttention = memoizeWeakly((doc: SeriesDoc) =>
+const needsAttention = weakMapMemoize((doc: SeriesDoc) =>
   lruMemoize(
     (cached: CachedForecast | undefined, lastMonth: Month) =>
       reasonsOf(doc, cached, lastMonth).length > 0,

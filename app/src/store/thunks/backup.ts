@@ -26,7 +26,7 @@ const UNREADABLE = {
 };
 
 export const backUp =
-  (options?: SliceOptions<number>): AppThunk<Promise<ShareOutcome>> =>
+  (options?: SliceOptions): AppThunk<Promise<ShareOutcome>> =>
   async (dispatch, getState) => {
     const state = getState();
     const text = backupFormat.encode({
@@ -49,7 +49,7 @@ export interface Restored {
 
 /** Merges the backup that the user picks. Null if they pick none. */
 export const restoreBackup =
-  (options?: SliceOptions<number>): AppThunk<Promise<Restored | null>> =>
+  (options?: SliceOptions): AppThunk<Promise<Restored | null>> =>
   async (dispatch, getState, { services }) => {
     const file = await services.filePicker.pick();
     if (!file) {

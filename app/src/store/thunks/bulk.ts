@@ -22,7 +22,7 @@ export interface BulkChange {
 export const changeInBulk =
   (
     changes: readonly BulkChange[],
-    options?: SliceOptions<number>,
+    options?: SliceOptions,
   ): AppThunk<Promise<{ added: string[]; updated: string[] }>> =>
   async (dispatch, getState) => {
     const now = dispatch(stampTime());

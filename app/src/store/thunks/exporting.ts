@@ -17,7 +17,7 @@ import { currentMonth } from './time';
 export const exportCsv =
   (
     ids: readonly string[] | 'all',
-    options?: SliceOptions<number>,
+    options?: SliceOptions,
   ): AppThunk<Promise<ShareOutcome>> =>
   async (dispatch, getState) => {
     const state = getState();

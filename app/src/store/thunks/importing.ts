@@ -71,7 +71,7 @@ const reverting = ([seriesId, differences]: [
 export const importSeries =
   (
     plans: readonly PlannedImport[],
-    options?: SliceOptions<number>,
+    options?: SliceOptions,
   ): AppThunk<Promise<AppThunk<Promise<void>>>> =>
   async (dispatch, getState) => {
     dispatch(checkRoomFor(plans.filter(plan => !plan.target).length));
