@@ -43,6 +43,8 @@ interface KindRules<Fields, In extends Scope, As extends Layout> {
   idOf?(record: NoInfer<Omit<Fields, keyof SyncedRecord>>): string;
   /** For `months`: the field that holds the number. */
   valueField?: string;
+  /** Fields whose change alone does not bring a deleted record back. */
+  minorFields?: string[];
   /** Read in place of a value that only a newer version knows. */
   fallbacks?: NoInfer<Partial<Fields>>;
 }
@@ -63,6 +65,7 @@ const KINDS = {
     writer: 'owner',
     limit: LIMITS.series,
     noun: 'setting',
+    minorFields: ['horizon'],
     fallbacks: { ...DEFAULT_SETTINGS, horizon: DEFAULT_HORIZON },
   }),
   observations: kind({

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { Services } from '../services/types';
 import { createStore, type AppStore } from '../store/createStore';
 import { openStorage } from '../store/thunks/storage';
-import { appBecameActive } from '../store/thunks/sync';
+import { appBecameActive, sendPending } from '../store/thunks/sync';
 import { useAppStateChange } from './useAppStateChange';
 
 /** Makes the app's store, opens its storage and ties it to the device. */
@@ -15,8 +15,8 @@ export const useRunningStore = (services: Services): AppStore => {
     return stopWork;
   }, [store]);
 
-  useAppStateChange(
-    inForeground => inForeground && store.dispatch(appBecameActive()),
+  useAppStateChange(inForeground =>
+    store.dispatch(inForeground ? appBecameActive() : sendPending()),
   );
 
   return store;

@@ -13,12 +13,8 @@ import { TuningScreen } from '../screens/TuningScreen';
 import { WhyForecastScreen } from '../screens/WhyForecastScreen';
 import type { SeriesStackParams } from '../types/navigation';
 import { seriesRoute } from './seriesRoute';
-import { withAllSeries } from './withAllSeries';
 
 const Stack = createNativeStackNavigator<SeriesStackParams>();
-
-const CloseMonthRoute = withAllSeries(CloseMonthScreen);
-const ImportPreviewRoute = withAllSeries(ImportPreviewScreen);
 
 const SERIES_ROUTES = [
   ['SeriesDetail', seriesRoute(SeriesDetailScreen)],
@@ -28,7 +24,7 @@ const SERIES_ROUTES = [
   ['Tuning', seriesRoute(TuningScreen)],
   ['TrackRecord', seriesRoute(TrackRecordScreen)],
   ['WhyForecast', seriesRoute(WhyForecastScreen)],
-  ['ShareSeries', withAllSeries(seriesRoute(ShareSeriesScreen))],
+  ['ShareSeries', seriesRoute(ShareSeriesScreen)],
 ] as const;
 
 // Swiping back from anywhere would fight the chart and the sliders.
@@ -37,8 +33,8 @@ const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 export const SeriesStack: React.FC = () => (
   <Stack.Navigator screenOptions={OPTIONS}>
     <Stack.Screen name="SeriesList" component={SeriesListScreen} />
-    <Stack.Screen name="CloseMonth" component={CloseMonthRoute} />
-    <Stack.Screen name="ImportPreview" component={ImportPreviewRoute} />
+    <Stack.Screen name="CloseMonth" component={CloseMonthScreen} />
+    <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
     {SERIES_ROUTES.map(([name, component]) => (
       <Stack.Screen key={name} name={name} component={component} />
     ))}

@@ -8,19 +8,15 @@ import type { TabParams } from '../types/navigation';
 import { SeriesStack } from './SeriesStack';
 import { SyncStack } from './SyncStack';
 import { TabBar } from './TabBar';
-import { withAllSeries } from './withAllSeries';
 
 const Tab = createBottomTabNavigator<TabParams>();
-
-const SyncRoute = withAllSeries(SyncStack);
-const AccountRoute = withAllSeries(AccountScreen);
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export const Tabs: React.FC = () => (
   <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
     <Tab.Screen name="SeriesTab" component={SeriesStack} />
-    <Tab.Screen name="SyncTab" component={SyncRoute} />
-    <Tab.Screen name="AccountTab" component={AccountRoute} />
+    <Tab.Screen name="SyncTab" component={SyncStack} />
+    <Tab.Screen name="AccountTab" component={AccountScreen} />
   </Tab.Navigator>
 );

@@ -17,7 +17,11 @@ export type Reason =
 const LONG_RUN = 4;
 
 /** It has values from before the month, none for it, and can be typed in. */
-export const lacksMonth = (doc: SeriesDoc, month: Month): boolean => {
+export const lacksMonth = (
+  doc: SeriesDoc,
+  month: Month,
+  accountId: string | null,
+): boolean => {
   const { start, values } = doc.observations;
   const at = monthsBetween(start, month);
   const firstActualAt = values.findIndex(value => value !== null);
@@ -25,7 +29,7 @@ export const lacksMonth = (doc: SeriesDoc, month: Month): boolean => {
     (values[at] ?? null) === null &&
     firstActualAt >= 0 &&
     firstActualAt < at &&
-    canEdit(doc)
+    canEdit(doc, accountId)
   );
 };
 
@@ -73,8 +77,9 @@ export const reasonsOf = (
   doc: SeriesDoc,
   cached: CachedForecast | undefined,
   lastMonth: Month,
+  accountId: string | null,
 ): Reason[] => {
-  const reasons: Reason[] = lacksMonth(doc, lastMonth)
+  const reasons: Reason[] = lacksMonth(doc, lastMonth, accountId)
     ? [{ kind: 'missing', month: lastMonth }]
     : [];
   const review = reviewOf(doc, cached);

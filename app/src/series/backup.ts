@@ -1,52 +1,56 @@
-import { Mark, type MonthColumn, type SeriesDoc } from '../types/seriesDoc';
-import { cellsOf, emptyColumn, withCells } from './column';
-import { changeSeries, checkSpan, liveEventsOf } from './edits';
-import { mergeDocs } from './merge';
-import { canEdit, isOwner } from './rights';
+import { latestAllowedStamp } from '@monthcast/domain';
+import {
+  dropRecords,
+  isLive,
+  overKinds,
+  recordsOf,
+  type Doc,
+} from '../records/access';
+import { changeRecords, queueAll, tallyOf } from '../records/marks';
+import type { AccountDoc } from '../types/accountDoc';
+import type { SeriesDoc } from '../types/seriesDoc';
 
-const asPending = <Item>(record: Item) => ({ ...record, mark: Mark.pending });
+/** Loses to every edit. */
+const OLDEST_STAMP = 1;
 
-const filledCellsOf = (column: MonthColumn): MonthColumn =>
-  withCells(
-    emptyColumn(column.start),
-    cellsOf(column)
-      .filter(cell => cell.value !== null)
-      .map(asPending),
-  );
+/** With no record of a deletion, restoring it can erase nothing. */
+const liveAndPending = <D extends Doc>(doc: D): D => {
+  const { total, live, pending } = tallyOf(doc);
+  const kept =
+    live === total
+      ? doc
+      : overKinds(doc, (rest, kind) =>
+          dropRecords(
+            rest,
+            kind,
+            recordsOf(doc, kind).filter(record => !isLive(record)),
+          ),
+        );
+  return pending === total ? kept : queueAll(kept);
+};
+
+/** A series as a backup holds it: tied to no account, and without its code. */
+export const toPortable = (doc: SeriesDoc): SeriesDoc =>
+  liveAndPending({
+    ...doc,
+    series: { ...doc.series, ownerId: null, shareCode: null, deleted: false },
+    link: null,
+    restoredAs: doc.link?.role ?? doc.restoredAs ?? 'owner',
+    otherCopies: [],
+  });
+
+export const toPortableAccount = (doc: AccountDoc): AccountDoc =>
+  liveAndPending({ ...doc, accountId: null });
 
 /**
- * A series as a backup holds it: tied to no account, without its share code,
- * and with no record of a deletion, so that restoring it can erase nothing.
+ * A stamp that is still to come was made by a wrong clock, and says nothing of
+ * which edit was later. Its record then only fills a gap.
  */
-export const toPortable = (doc: SeriesDoc): SeriesDoc => ({
-  series: { ...doc.series, ownerId: null, shareCode: null, deleted: false },
-  seriesMark: Mark.pending,
-  observations: filledCellsOf(doc.observations),
-  overrides: filledCellsOf(doc.overrides),
-  events: liveEventsOf(doc).map(asPending),
-  link: null,
-});
-
-/** Ours, with whatever the backup has that is newer; the same document if nothing is. */
-export const withBackup = (
-  ours: SeriesDoc | undefined,
-  saved: SeriesDoc,
-  now: number,
-): SeriesDoc => {
-  if (!ours) {
-    return toPortable(saved);
-  }
-  if (!canEdit(ours)) {
-    return ours;
-  }
-  const theirs = toPortable(
-    isOwner(ours) ? saved : { ...saved, series: ours.series },
-  );
-  const { ownerId, shareCode } = ours.series;
-  const merged = mergeDocs(ours, {
-    ...theirs,
-    series: { ...theirs.series, ownerId, shareCode },
-  });
-  checkSpan(ours, 'observations', merged.observations);
-  return changeSeries({ deleted: false })(merged, now);
+export const withoutFutureStamps = <D extends Doc>(doc: D, now: number): D => {
+  const latest = latestAllowedStamp(now);
+  return tallyOf(doc).latestStamp > latest
+    ? changeRecords(doc, ({ updatedAt }) => updatedAt > latest, {
+        updatedAt: OLDEST_STAMP,
+      })
+    : doc;
 };

@@ -1,35 +1,22 @@
 import {
+  CHILD_KINDS,
   DEFAULT_HORIZON,
   DEFAULT_SETTINGS,
-  LIMITS,
-  isMonth,
   type EventKind,
   type Month,
   type Series,
   type SeriesEvent,
 } from '@monthcast/domain';
 import { v4 as uuid } from 'uuid';
-import {
-  Mark,
-  type Cell,
-  type MonthColumn,
-  type SeriesDoc,
-} from '../types/seriesDoc';
-import { Refusal } from '../utils/refusal';
-import { cellAt, emptyColumn, extendedTo, withCells } from './column';
+import { emptySeriesDoc, isLive, recordsOf } from '../records/access';
+import { contentOf } from '../records/content';
+import { stampAfter, writeRecords } from '../records/write';
+import { Mark, type MonthKind, type MonthValue } from '../types/records';
+import type { SeriesDoc } from '../types/seriesDoc';
+import { withSeriesId } from './link';
 
-/**
- * A user's change, made at `now`. It stamps what it changes and marks it
- * pending. When it changes nothing it returns the same document.
- */
-export type Edit = (doc: SeriesDoc, now: number) => SeriesDoc;
-
-export interface MonthValue {
-  month: Month;
-  value: number | null;
-}
-
-export type ColumnName = 'observations' | 'overrides';
+/** A user's change, made at `now`. If it changes nothing, the same document. */
+export type Edit<Edited = SeriesDoc> = (doc: Edited, now: number) => Edited;
 
 export type NewSeries = Pick<
   Series,
@@ -42,100 +29,33 @@ export type SeriesChanges = Partial<
 
 export type EventFields = Omit<SeriesEvent, 'seriesId' | 'updatedAt'>;
 
-/** An edit beats the value that it replaces, even on a clock that is behind. */
-const stampAfter = (previous: number, now: number): number =>
-  Math.max(now, previous + 1);
-
-const differs = <Fields extends object>(
-  record: Fields,
-  changes: Partial<Fields>,
-): boolean =>
-  (Object.keys(changes) as (keyof Fields)[]).some(
-    field => changes[field] !== record[field],
-  );
-
-/** Refuses a column that has grown past the limit. */
-export const checkSpan = (
-  doc: SeriesDoc,
-  name: ColumnName,
-  column: MonthColumn,
-): void => {
-  const allowed = Math.max(LIMITS.monthsPerSeries, doc[name].values.length);
-  if (column.values.length > allowed) {
-    throw new Refusal(
-      `“${doc.series.name}” would be too long: a series spans at most ${LIMITS.monthsPerSeries / 12} years.`,
-    );
-  }
-};
-
-const withColumn = (
-  doc: SeriesDoc,
-  name: ColumnName,
-  column: MonthColumn,
-): SeriesDoc => {
-  checkSpan(doc, name, column);
-  return column === doc[name] ? doc : { ...doc, [name]: column };
-};
-
-const checkMonth = (month: Month): void => {
-  if (!isMonth(month)) {
-    throw new Refusal('Months run from 1900 to 2199.');
-  }
-};
-
-export const newDoc = (fields: NewSeries, now: number): SeriesDoc => ({
-  series: {
+export const newDoc = (fields: NewSeries, now: number): SeriesDoc =>
+  emptySeriesDoc({
     ...DEFAULT_SETTINGS,
     ...fields,
     horizon: DEFAULT_HORIZON,
     ownerId: null,
     shareCode: null,
-    updatedAt: stampAfter(0, now),
+    updatedAt: stampAfter(undefined, now),
     deleted: false,
-  },
-  seriesMark: Mark.pending,
-  observations: emptyColumn(fields.startMonth),
-  overrides: emptyColumn(fields.startMonth),
-  events: [],
-  link: null,
-});
+    mark: Mark.pending,
+  });
 
 export const changeSeries =
   (changes: SeriesChanges): Edit =>
   (doc, now) =>
-    differs(doc.series, changes)
-      ? {
-          ...doc,
-          series: {
-            ...doc.series,
-            ...changes,
-            updatedAt: stampAfter(doc.series.updatedAt, now),
-          },
-          seriesMark: Mark.pending,
-        }
-      : doc;
+    writeRecords(doc, 'series', [{ ...changes, id: doc.series.id }], now);
 
 export const setValues =
-  (name: ColumnName, entries: readonly MonthValue[]): Edit =>
-  (doc, now) => {
-    const changed: Cell[] = [];
-    for (const { month, value } of entries) {
-      const old = cellAt(doc[name], month);
-      if (old.value !== value) {
-        checkMonth(month);
-        const updatedAt = stampAfter(old.updatedAt, now);
-        changed.push({ month, value, updatedAt, mark: Mark.pending });
-      }
-    }
-    return withColumn(doc, name, withCells(doc[name], changed));
-  };
+  (kind: MonthKind, entries: readonly MonthValue[]): Edit =>
+  (doc, now) =>
+    writeRecords(doc, kind, entries, now);
 
 /** Changes nothing, but is refused if a value for the month would be. */
 export const checkRoomForMonth =
   (month: Month): Edit =>
-  doc => {
-    checkMonth(month);
-    checkSpan(doc, 'observations', extendedTo(doc.observations, [month]));
+  (doc, now) => {
+    setValues('observations', [{ month, value: 0 }])(doc, now);
     return doc;
   };
 
@@ -146,27 +66,36 @@ export const liveEventsOf = (doc: SeriesDoc): SeriesDoc['events'] =>
 export const putEvent =
   ({ id, month, kind, label, upliftPct, deleted }: EventFields): Edit =>
   (doc, now) => {
-    const fields = { id, month, kind, label, upliftPct, deleted };
-    const old = doc.events.find(event => event.id === id);
-    if (old && !differs<EventFields>(old, fields)) {
-      return doc;
-    }
-    checkMonth(month);
-    const adds = !deleted && (!old || old.deleted);
-    if (adds && liveEventsOf(doc).length >= LIMITS.eventsPerSeries) {
-      throw new Refusal(
-        `A series can have at most ${LIMITS.eventsPerSeries} events.`,
-      );
-    }
-    const event = {
-      ...fields,
-      seriesId: doc.series.id,
-      updatedAt: stampAfter(old?.updatedAt ?? 0, now),
-      mark: Mark.pending,
-    };
-    const others = doc.events.filter(other => other !== old);
-    return { ...doc, events: [...others, event] };
+    const seriesId = doc.series.id;
+    const event = { id, seriesId, month, kind, label, upliftPct, deleted };
+    return writeRecords(doc, 'events', [event], now);
   };
 
 export const addEvent = (month: Month, kind: EventKind, label: string): Edit =>
   putEvent({ id: uuid(), month, kind, label, upliftPct: null, deleted: false });
+
+/** Changes only these fields of an event, if the series still has it. */
+export const changeEvent =
+  (id: string, changes: Partial<Omit<EventFields, 'id'>>): Edit =>
+  (doc, now) =>
+    doc.events.some(event => event.id === id)
+      ? writeRecords(doc, 'events', [{ ...changes, id }], now)
+      : doc;
+
+/** Fills a new series with all that belongs to another. */
+export const copyRecordsOf =
+  (source: SeriesDoc): Edit =>
+  (doc, now) => {
+    // An id need only be unique within its series, so the copies keep theirs.
+    const copy = withSeriesId(source, doc.series.id);
+    return CHILD_KINDS.reduce(
+      (filled, kind) =>
+        writeRecords(
+          filled,
+          kind,
+          recordsOf(copy, kind).filter(isLive).map(contentOf),
+          now,
+        ),
+      doc,
+    );
+  };

@@ -3,7 +3,7 @@ import { EVENT_KIND_NAMES } from '../config/labels';
 import type { Forecast } from '../forecast';
 import type { ExportRow } from '../tables';
 import type { SeriesDoc } from '../types/seriesDoc';
-import { cellsOf, valueAt } from './column';
+import { monthRecordsOf, valueAt } from './column';
 import { liveEventsOf } from './edits';
 import { planOf } from './plan';
 
@@ -24,7 +24,7 @@ export const exportRowsOf = (
   );
   const events = liveEventsOf(doc);
   const cells = [doc.observations, doc.overrides]
-    .flatMap(cellsOf)
+    .flatMap(monthRecordsOf)
     .filter(cell => cell.value !== null);
   const months = [
     ...byMonth([...cells, ...planned.values(), ...events]).keys(),

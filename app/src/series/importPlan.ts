@@ -1,7 +1,7 @@
 import { addMonths, monthsBetween, type Month } from '@monthcast/domain';
 import type { MonthlyValues } from '../tables';
-import type { MonthColumn, SeriesDoc } from '../types/seriesDoc';
-import { canEdit } from './rights';
+import type { MonthColumn } from '../types/records';
+import type { SeriesDoc } from '../types/seriesDoc';
 
 export interface Incoming extends MonthlyValues {
   name: string;
@@ -135,7 +135,7 @@ export const importPlanner = (
   const spelled = new Set(names);
   const spellings = new Map(names.map(name => [name.toLowerCase(), name]));
   const namesakes = new Map<string | undefined, SeriesDoc[]>();
-  for (const doc of docs.filter(canEdit)) {
+  for (const doc of docs) {
     const { name, unit } = doc.series;
     const key = spelled.has(name)
       ? name

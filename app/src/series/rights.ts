@@ -1,7 +1,37 @@
+import { KIND_RULES, type RecordKind, type Role } from '@monthcast/domain';
 import type { SeriesDoc } from '../types/seriesDoc';
 
-/** May rename, tune, share and delete the series. */
-export const isOwner = (doc: SeriesDoc): boolean => doc.link?.role !== 'editor';
+// Rights are those of whoever is signed in or, while nobody is, of the last
+// account that was. `accountId` is null on a device that has had none.
+
+export const isOfOtherAccount = (
+  doc: SeriesDoc,
+  accountId: string | null,
+): boolean =>
+  accountId !== null && doc.link !== null && doc.link.accountId !== accountId;
+
+export const roleOf = (doc: SeriesDoc): Role => doc.link?.role ?? 'owner';
+
+export const mayWrite = (role: Role, kind: RecordKind): boolean =>
+  role === 'owner' || KIND_RULES[kind].writer === role;
 
 /** May change values, events and overrides. */
-export const canEdit = (doc: SeriesDoc): boolean => !doc.link?.readOnly;
+export const canEdit = (doc: SeriesDoc, accountId: string | null): boolean =>
+  !isOfOtherAccount(doc, accountId) && !doc.link?.readOnly;
+
+/** May also rename, tune, share and delete the series, and set its targets. */
+export const isOwner = (doc: SeriesDoc, accountId: string | null): boolean =>
+  canEdit(doc, accountId) && roleOf(doc) === 'owner';
+
+/** Why the series cannot be edited, worded for the user; null if it can. */
+export const whyReadOnly = (
+  doc: SeriesDoc,
+  accountId: string | null,
+): string | null => {
+  if (canEdit(doc, accountId)) {
+    return null;
+  }
+  return isOfOtherAccount(doc, accountId)
+    ? 'This series belongs to another account, so it is read-only. To edit it, sign in with that account.'
+    : 'This copy is read-only. To edit it, join again with a new code from its owner.';
+};

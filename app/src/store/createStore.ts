@@ -1,31 +1,28 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { createShelf } from '../services/storage/shelf';
+import { createDeviceStore } from '../services/storage/deviceStore';
 import type { Services } from '../services/types';
+import { createSyncQueue } from '../sync/syncQueue';
+import { createTraffic } from '../sync/traffic';
 import { Cancelled } from '../utils/runInSlices';
-import { rememberFirstRows } from './listeners/firstRows';
 import {
   dropForecastsOfRemovedSeries,
   forecastCurrentSeries,
   forecastInBackground,
 } from './listeners/forecasting';
 import { retryFailedSaves, saveEveryChange } from './listeners/saving';
-import { syncAtStart } from './listeners/syncing';
+import { syncAfterEdits, syncAtStart } from './listeners/syncing';
 import { rootReducer } from './rootReducer';
-import { createSaver } from './saver';
-import { createServerLine } from './serverLine';
 import { connectivityChanged } from './slices/syncSlice';
 import { reportError } from './thunks/errors';
 import type { AppDispatch, RootState, ThunkExtra } from './types';
 
 /** A device's store. It saves every change once `openStorage` has run. */
 export const createStore = (services: Services) => {
-  const shelf = createShelf(services.storage);
-  const saver = createSaver(shelf, () => store.getState());
   const extra: ThunkExtra = {
     services,
-    shelf,
-    saver,
-    line: createServerLine(),
+    deviceStore: createDeviceStore(services.storage),
+    syncQueue: createSyncQueue(),
+    traffic: createTraffic(),
   };
   const { middleware, startListening } = createListenerMiddleware<
     RootState,
@@ -56,7 +53,7 @@ export const createStore = (services: Services) => {
     const stops = [
       retryFailedSaves,
       syncAtStart,
-      rememberFirstRows,
+      syncAfterEdits,
       forecastCurrentSeries,
       forecastInBackground,
       dropForecastsOfRemovedSeries,

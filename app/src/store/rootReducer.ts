@@ -1,4 +1,5 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { accountDocsSlice } from './slices/accountDocsSlice';
 import { forecastsSlice } from './slices/forecastsSlice';
 import { importSlice } from './slices/importSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
@@ -8,6 +9,7 @@ import { syncSlice } from './slices/syncSlice';
 
 export const rootReducer = combineSlices(
   seriesSlice,
+  accountDocsSlice,
   forecastsSlice,
   importSlice,
   preferencesSlice,

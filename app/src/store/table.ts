@@ -12,8 +12,12 @@ export const emptyTable = <Row>(): Table<Row> => ({ rows: [], positions: {} });
 export const rowOf = <Row>(table: Table<Row>, id: string): Row | undefined =>
   table.rows[table.positions[id]];
 
+// Immer does not walk into what is frozen, which spares it every row and month.
 export const tableTools = <Row extends object>(idOf: (row: Row) => string) => ({
   put: (table: Table<Row>, incoming: readonly Row[]): Table<Row> => {
+    if (incoming.length === 0) {
+      return table;
+    }
     const rows = table.rows.slice();
     let { positions } = table;
     for (const row of incoming) {
@@ -23,30 +27,20 @@ export const tableTools = <Row extends object>(idOf: (row: Row) => string) => ({
           positions === table.positions ? { ...positions } : positions;
         positions[id] = rows.length;
       }
-      // Immer does not walk into a frozen row, which saves it every month.
-      rows[positions[id]] = Object.freeze(row);
+      rows[positions[id]] = row;
     }
-    return { rows, positions };
+    return Object.freeze({ rows, positions });
   },
 
   remove: (table: Table<Row>, ids: readonly string[]): Table<Row> => {
+    if (ids.length === 0) {
+      return table;
+    }
     const removed = new Set(ids);
     const rows = table.rows.filter(row => !removed.has(idOf(row)));
     const positions = Object.fromEntries(
       rows.map((row, at) => [idOf(row), at]),
     );
-    return { rows, positions };
-  },
-
-  /** The rows that were added, replaced or removed. */
-  changedIds: (before: Table<Row>, after: Table<Row>): string[] => {
-    const put = after.rows.filter(
-      (row, at) => row !== before.rows[at] && row !== rowOf(before, idOf(row)),
-    );
-    const removed =
-      before.positions === after.positions
-        ? []
-        : before.rows.filter(row => !(idOf(row) in after.positions));
-    return put.concat(removed).map(idOf);
+    return Object.freeze({ rows, positions });
   },
 });

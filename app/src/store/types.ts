@@ -4,25 +4,19 @@ import type {
   TypedStartListening,
   UnknownAction,
 } from '@reduxjs/toolkit';
-import type { Shelf } from '../services/storage/shelf';
+import type { DeviceStore } from '../services/storage/deviceStore';
 import type { Services } from '../services/types';
+import type { SyncQueue } from '../sync/syncQueue';
+import type { Traffic } from '../sync/traffic';
 import type { rootReducer } from './rootReducer';
-import type { ServerLine } from './serverLine';
 
 export type RootState = ReturnType<typeof rootReducer>;
 
-export interface Saver {
-  /** Counts what differs between the two states as unsaved. */
-  note(before: RootState, after: RootState): void;
-  /** Resolves once the state as it is now is stored; rejects if it is not. */
-  save(): Promise<void>;
-}
-
 export interface ThunkExtra {
   services: Services;
-  shelf: Shelf;
-  saver: Saver;
-  line: ServerLine;
+  deviceStore: DeviceStore;
+  syncQueue: SyncQueue;
+  traffic: Traffic;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;

@@ -1,179 +1,191 @@
-import type {
-  PushResult,
-  RecordBatch,
-  RecordKind,
-  RecordsByKind,
-} from '@monthcast/domain';
-import { cellAt, withCells } from '../series/column';
-import type { ColumnName } from '../series/edits';
-import { refusedCountOf } from '../series/marks';
-import { isOwner } from '../series/rights';
-import { Mark, type SeriesDoc } from '../types/seriesDoc';
-import { RECORD_KINDS, emptyBatch, seriesIdOf } from './gatherPush';
-import { cutOff, isAcknowledged } from './link';
-import { queueAll, queueRefused, refusePending } from './remark';
 import {
-  departureOf,
-  isDeparture,
-  type Departure,
-  type Revision,
-} from './revision';
-import { mergeChildren, mergeSeries } from './serverCopies';
+  byKind,
+  pairId,
+  RECORD_KINDS,
+  type PushReply,
+} from '@monthcast/domain';
+import { omit } from 'es-toolkit';
+import {
+  finderOf,
+  keyOf,
+  overKinds,
+  putRecords,
+  type Doc,
+} from '../records/access';
+import { withoutShownCopy } from '../records/copies';
+import { queueAll, queueRefused, refusePending } from '../records/marks';
+import { cutOff, withSeriesId } from '../series/link';
+import type { Outcome } from '../series/revision';
+import { roleOf } from '../series/rights';
+import type { AccountDoc } from '../types/accountDoc';
+import { Mark, type HeldRecord } from '../types/records';
+import type { SeriesDoc } from '../types/seriesDoc';
+import type { PushPart } from './gatherPush';
+import { removal } from './notices';
+import {
+  mergeSeries,
+  mergeServerCopies,
+  type RecordLists,
+} from './serverCopies';
+import { fromWire } from './wire';
 
-type Results = { [Kind in RecordKind]: PushResult<RecordsByKind[Kind]>[] };
-
-/** What a push's reply says of one series. */
+/** What a push's reply says of one document. */
 interface Answer {
   /** The server's copies: the records that it took, or those that beat them. */
-  stored: RecordBatch;
-  refused: RecordBatch;
-  missing: 'noSeries' | 'gone' | null;
+  stored: RecordLists;
+  refused: RecordLists;
+  /** `taken`: another account has a series of this id. */
+  trouble?: 'noSeries' | 'gone' | 'taken';
+  /** Of the Series record, if the push held it. */
+  sentStamp?: number;
 }
 
 interface PushContext {
   accountId: string;
+  /** As this sync's pull gave it. */
+  latestStamp: number;
   /** No further push follows in this sync. */
   lastTry: boolean;
 }
 
-const answersOf = (sent: RecordBatch, reply: Results): Map<string, Answer> => {
+const asSynced = (record: HeldRecord): HeldRecord => ({
+  ...('id' in record ? omit(record, ['unsent']) : record),
+  mark: Mark.synced,
+});
+
+/** By the id of each document that the push held. */
+export const answersOf = (
+  parts: readonly PushPart[],
+  reply: PushReply,
+  ownerId: string,
+): Map<string, Answer> => {
   const answers = new Map<string, Answer>();
-  const sortKind = <Kind extends RecordKind>(kind: Kind): void =>
-    sent[kind].forEach((record, at) => {
-      const seriesId = seriesIdOf(record);
-      const answer = answers.get(seriesId) ?? {
-        stored: emptyBatch(),
-        refused: emptyBatch(),
-        missing: null,
-      };
-      answers.set(seriesId, answer);
-      const result = reply[kind][at];
-      switch (result.status) {
+  const positions = byKind(RECORD_KINDS, () => 0);
+  for (const { docId, kind, records } of parts) {
+    const answer = answers.get(docId) ?? { stored: {}, refused: {} };
+    answers.set(docId, answer);
+    const stored = (answer.stored[kind] ??= []);
+    const refused = (answer.refused[kind] ??= []);
+    const isSeries = kind === 'series';
+    answer.sentStamp ??= isSeries ? records[0].updatedAt : undefined;
+
+    for (const record of records) {
+      const result = reply[kind].at(positions[kind]++);
+      switch (result?.status) {
         case 'applied':
-          answer.stored[kind].push(record);
+          stored.push({ ...asSynced(record), ...(isSeries && { ownerId }) });
           break;
         case 'stale':
-          answer.stored[kind].push(result.record);
+          stored.push(fromWire(kind, result.record));
           break;
         case 'noSeries':
         case 'gone':
-          answer.missing = result.status;
+          answer.trouble ??= result.status;
           break;
         case 'clock':
+        case undefined:
           // It stays pending, and its stamp is lowered before the next push.
           break;
         default:
-          answer.refused[kind].push(record);
+          refused.push(record);
+          if (isSeries && result?.status === 'forbidden') {
+            answer.trouble = 'taken';
+          }
       }
-    });
-  RECORD_KINDS.forEach(sortKind);
+    }
+  }
   return answers;
 };
 
 /** A record that was edited since it was sent has a new stamp, and a new try. */
-const markRefused = (doc: SeriesDoc, refused: RecordBatch): SeriesDoc => {
-  const markColumn = (name: ColumnName) =>
-    withCells(
-      doc[name],
-      refused[name].flatMap(({ month, updatedAt }) => {
-        const cell = cellAt(doc[name], month);
-        return cell.updatedAt === updatedAt
-          ? { ...cell, mark: Mark.refused }
-          : [];
-      }),
+const markRefused = <D extends Doc>(doc: D, refused: RecordLists): D =>
+  overKinds(doc, (marked, kind) => {
+    const find = finderOf(doc, kind);
+    return putRecords(
+      marked,
+      kind,
+      (refused[kind] ?? [])
+        .filter(sent => find(keyOf(sent))?.updatedAt === sent.updatedAt)
+        .map(sent => ({ ...sent, mark: Mark.refused })),
     );
-  const stamps = new Map(
-    [...refused.series, ...refused.events].map(record => [
-      record.id,
-      record.updatedAt,
-    ]),
-  );
-  const isRefused = (record: { id: string; updatedAt: number }): boolean =>
-    stamps.get(record.id) === record.updatedAt;
-  return {
-    ...doc,
-    seriesMark: isRefused(doc.series) ? Mark.refused : doc.seriesMark,
-    observations: markColumn('observations'),
-    overrides: markColumn('overrides'),
-    events: doc.events.map(event =>
-      isRefused(event) ? { ...event, mark: Mark.refused } : event,
-    ),
-  };
-};
+  });
 
 /** A server that lacks the series lacks all of its records too. */
 const answerNoSeries = (doc: SeriesDoc, lastTry: boolean): SeriesDoc => {
-  if (!isOwner(doc)) {
+  if (roleOf(doc) === 'editor') {
     return cutOff(doc);
   }
-  return lastTry && doc.seriesMark === Mark.refused
+  return lastTry && doc.series.mark === Mark.refused
     ? refusePending(doc)
     : queueAll(doc);
 };
 
-const wasSent = ({ series }: SeriesDoc, sent: RecordBatch): boolean =>
-  sent.series.some(
-    ({ id, updatedAt }) => id === series.id && updatedAt === series.updatedAt,
-  );
+/** One whose return from deletion was refused, for want of room, stays here. */
+const answerGone = (doc: SeriesDoc): Outcome =>
+  doc.series.mark === Mark.refused
+    ? { doc: refusePending(doc) }
+    : removal(doc, roleOf(doc) === 'owner' ? 'deleted' : 'revoked');
 
-const answerGone = (
-  doc: SeriesDoc,
-  sent: RecordBatch,
-): SeriesDoc | Departure => {
-  // Settings changed since the push left may yet bring the series back.
-  if (doc.seriesMark === Mark.pending && !wasSent(doc, sent)) {
-    return doc;
+/** A purged series is taken again if it is stamped after its purge. */
+const retryRestored = (doc: SeriesDoc, latestStamp: number): SeriesDoc => {
+  if (roleOf(doc) === 'editor') {
+    return cutOff(doc);
   }
-  return isAcknowledged(doc) && doc.seriesMark !== Mark.refused
-    ? departureOf(doc, isOwner(doc) ? 'deleted' : 'revoked')
+  return doc.series.updatedAt < latestStamp
+    ? queueRefused({
+        ...doc,
+        series: { ...doc.series, updatedAt: latestStamp },
+      })
     : refusePending(doc);
 };
 
-/** Once the server has the series, what it refused before gets another try. */
-const acknowledgeSeries = (
-  doc: SeriesDoc,
-  [stored]: RecordBatch['series'],
-  accountId: string,
-): SeriesDoc | Departure =>
-  stored
-    ? mergeSeries(
-        refusedCountOf(doc) > 0 ? queueRefused(doc) : doc,
-        { ...stored, ownerId: accountId },
-        { restored: !isAcknowledged(doc) },
-      )
-    : doc;
+/**
+ * Someone has uploaded a backup of the owner's series before the owner did. It
+ * goes on under an id that each of the owner's devices works out alike.
+ */
+const moveToNewId = (doc: SeriesDoc, accountId: string): Outcome => ({
+  doc: withoutShownCopy(doc),
+  moved: queueAll(cutOff(withSeriesId(doc, pairId(doc.series.id, accountId)))),
+});
 
-const applyAnswer = (
-  held: SeriesDoc,
-  { stored, refused, missing }: Answer,
-  sent: RecordBatch,
-  { accountId, lastTry }: PushContext,
-): SeriesDoc | Departure => {
-  const acknowledged = acknowledgeSeries(held, stored.series, accountId);
-  if (isDeparture(acknowledged)) {
-    return acknowledged;
+export const applySeriesAnswer = (
+  held: SeriesDoc | undefined,
+  { stored, refused, trouble, sentStamp }: Answer,
+  { accountId, latestStamp, lastTry }: PushContext,
+): Outcome => {
+  if (held?.link?.accountId !== accountId) {
+    return { doc: held };
   }
-  const doc = markRefused(mergeChildren(acknowledged, stored), refused);
-  if (doc.series.deleted) {
-    // A tombstone stays until it has had an answer of its own.
-    const turnedDown =
-      doc.seriesMark === Mark.refused ||
-      (missing === 'gone' && wasSent(doc, sent));
-    return turnedDown ? departureOf(doc, 'deleted') : doc;
+  // Once the server has the series, what it refused before gets another try.
+  const outcome = mergeSeries(
+    stored.series?.length ? queueRefused(held) : held,
+    stored,
+  );
+  if (outcome.doc?.link?.accountId !== accountId) {
+    return outcome;
   }
-  if (missing === 'noSeries') {
-    return answerNoSeries(doc, lastTry);
+  const doc = markRefused(outcome.doc, refused);
+  const { deleted, mark, updatedAt } = doc.series;
+  // A Series record changed since the push left awaits an answer of its own.
+  const gone =
+    trouble === 'gone' && (mark !== Mark.pending || updatedAt === sentStamp);
+  if (deleted) {
+    return gone || mark === Mark.refused ? removal(doc, 'deleted') : { doc };
   }
-  return missing === 'gone' ? answerGone(doc, sent) : doc;
+  if (gone) {
+    return doc.restoredAs
+      ? { doc: retryRestored(doc, latestStamp) }
+      : answerGone(doc);
+  }
+  if (trouble === 'taken' && !doc.restoredAs) {
+    return moveToNewId(doc, accountId);
+  }
+  return trouble && trouble !== 'gone'
+    ? { doc: answerNoSeries(doc, lastTry) }
+    : { ...outcome, doc };
 };
 
-export const revisionsOfPush = (
-  sent: RecordBatch,
-  reply: Results,
-  context: PushContext,
-): Revision[] =>
-  [...answersOf(sent, reply)].map(([seriesId, answer]) => ({
-    seriesId,
-    revise: held =>
-      held?.link ? applyAnswer(held, answer, sent, context) : held,
-  }));
+export const applyAccountAnswer = (
+  doc: AccountDoc,
+  { stored, refused }: Answer,
+): AccountDoc => markRefused(mergeServerCopies(doc, stored), refused);

@@ -1,112 +1,144 @@
-import type {
-  Month,
-  PulledSeries,
-  PullReply,
-  Removal,
-  Series,
+import {
+  ACCOUNT_KINDS,
+  byKind,
+  SERIES_KINDS,
+  type PulledAccount,
+  type PulledSeries,
+  type PullReply,
+  type Removal,
+  type Role,
 } from '@monthcast/domain';
-import { cellsOf, emptyColumn, withCells } from '../series/column';
-import { refusedCountOf } from '../series/marks';
-import { Mark, type MonthColumn, type SeriesDoc } from '../types/seriesDoc';
+import { partition } from 'es-toolkit';
+import {
+  dropRecords,
+  emptySeriesDoc,
+  keyOf,
+  overKinds,
+  putRecords,
+  recordsOf,
+  type Doc,
+} from '../records/access';
+import { combineCopies } from '../records/copies';
+import { queueRefused } from '../records/marks';
+import { isInCloud } from '../series/link';
+import type { Outcome, Revision } from '../series/revision';
+import { isOfOtherAccount, mayWrite } from '../series/rights';
+import type { AccountDoc } from '../types/accountDoc';
+import { Mark, type HeldRecord } from '../types/records';
+import type { SeriesDoc } from '../types/seriesDoc';
 import { withFields } from '../utils/withFields';
-import { isAcknowledged, isOfOtherAccount } from './link';
-import { queueRefused } from './remark';
-import { departureOf, type Revised, type Revision } from './revision';
-import { mergeChildren, mergeSeries } from './serverCopies';
+import { removal, revival } from './notices';
+import {
+  mergeSeries,
+  mergeServerCopies,
+  type RecordLists,
+} from './serverCopies';
+import { lowerStamps } from './stamps';
+import { fromWire } from './wire';
 
-const emptyDocOf = (series: Series): SeriesDoc => ({
-  series,
-  seriesMark: Mark.synced,
-  observations: emptyColumn(series.startMonth),
-  overrides: emptyColumn(series.startMonth),
-  events: [],
-  link: null,
-});
-
-const queueAbsentCells = (
-  column: MonthColumn,
-  stored: readonly { month: Month }[],
-): MonthColumn => {
-  const months = new Set(stored.map(record => record.month));
-  return withCells(
-    column,
-    cellsOf(column)
-      .filter(cell => cell.mark === Mark.synced && !months.has(cell.month))
-      .map(cell => ({ ...cell, mark: Mark.pending })),
-  );
-};
-
-/** An absent event was either deleted and purged, or lost by the server. */
-const settleAbsentEvents = (
-  { events }: SeriesDoc,
-  pulled: PulledSeries,
-): SeriesDoc['events'] => {
-  const ids = new Set(pulled.events.map(event => event.id));
-  const absent = new Set(
-    events.filter(event => event.mark === Mark.synced && !ids.has(event.id)),
-  );
-  return absent.size === 0
-    ? events
-    : events
-        .filter(
-          event => !absent.has(event) || event.updatedAt > pulled.purgedThrough,
-        )
-        .map(event =>
-          absent.has(event) ? { ...event, mark: Mark.pending } : event,
-        );
-};
-
-/** A whole series shows what the server lacks, which is then sent again. */
-const queueAbsent = (doc: SeriesDoc, pulled: PulledSeries): SeriesDoc => {
-  const queued = withFields(doc, {
-    observations: queueAbsentCells(doc.observations, pulled.observations),
-    overrides: queueAbsentCells(doc.overrides, pulled.overrides),
-    events: settleAbsentEvents(doc, pulled),
+/**
+ * Whole lists show what the server lacks. That was either deleted and purged,
+ * and is dropped, or lost by the server, and is sent again.
+ */
+const settleAbsent = <D extends Doc>(
+  doc: D,
+  copies: RecordLists,
+  { purgedThrough, role = 'owner' }: { purgedThrough: number; role?: Role },
+): D => {
+  const wasPurged = (record: HeldRecord) =>
+    'id' in record &&
+    record.mark === Mark.synced &&
+    record.updatedAt <= purgedThrough;
+  return overKinds(queueRefused(doc), (settled, kind) => {
+    const keys = new Set(copies[kind]?.map(keyOf));
+    const [dropped, lost] = partition(
+      recordsOf(settled, kind).filter(record => !keys.has(keyOf(record))),
+      record => wasPurged(record) || !mayWrite(role, kind),
+    );
+    return putRecords(
+      dropRecords(settled, kind, dropped),
+      kind,
+      lost
+        .filter(({ mark }) => mark === Mark.synced)
+        .map(record => ({ ...record, mark: Mark.pending })),
+    );
   });
-  return refusedCountOf(queued) > 0 ? queueRefused(queued) : queued;
 };
+
+const ownCopyOf = (held: SeriesDoc | undefined, accountId: string) =>
+  held && !isOfOtherAccount(held, accountId) ? held : undefined;
 
 const mergePulled = (
   held: SeriesDoc | undefined,
   pulled: PulledSeries,
   accountId: string,
-): Revised => {
-  const { series, role, shared, whole } = pulled;
-  if (held ? isOfOtherAccount(held, accountId) : series.deleted) {
-    return held;
+  latestStamp: number,
+): Outcome => {
+  const { series, role, shared, whole, revived } = pulled;
+  const own = ownCopyOf(held, accountId);
+  if (!own && series.deleted) {
+    return { doc: held };
   }
-  const doc = held ?? emptyDocOf(series);
-  const link = { accountId, role, shared, readOnly: false };
-  const linked = withFields(doc, { link: withFields(doc.link ?? link, link) });
-  const queued =
-    whole && !series.deleted ? queueAbsent(linked, pulled) : linked;
-  return mergeSeries(mergeChildren(queued, pulled), series, {
-    restored: doc.link === null,
+  const link = { accountId, role, shared, readOnly: false, sent: true };
+  const copies = byKind(SERIES_KINDS, kind =>
+    (kind === 'series' ? [series] : pulled[kind]).map(record =>
+      fromWire(kind, record),
+    ),
+  );
+  if (!own) {
+    const blank = emptySeriesDoc({ ...series, mark: Mark.synced });
+    const fresh = mergeServerCopies<SeriesDoc>({ ...blank, link }, copies);
+    const doc = held ? combineCopies(fresh, held) : fresh;
+    return revived && role === 'owner' ? revival(doc) : { doc };
+  }
+  const linked = withFields(lowerStamps(own, latestStamp), {
+    link: withFields(own.link ?? link, link),
   });
+  return mergeSeries(
+    whole && !series.deleted ? settleAbsent(linked, copies, pulled) : linked,
+    copies,
+  );
 };
 
 const applyRemoval = (
   held: SeriesDoc | undefined,
   { reason }: Removal,
   accountId: string,
-): Revised =>
-  held && isAcknowledged(held) && !isOfOtherAccount(held, accountId)
-    ? departureOf(held, reason)
-    : held;
+): Outcome => {
+  if (held?.link?.accountId !== accountId) {
+    return { doc: held };
+  }
+  return held.restoredAs ? { doc: queueRefused(held) } : removal(held, reason);
+};
 
 export const revisionsOfPull = (
-  { changes, removed }: PullReply,
+  { changes, removed, latestStamp }: PullReply,
   accountId: string,
 ): Revision[] => [
   ...changes.map((pulled): Revision => ({
     seriesId: pulled.series.id,
-    revise: held => mergePulled(held, pulled, accountId),
+    revise: held => mergePulled(held, pulled, accountId, latestStamp),
   })),
-  ...removed.map((removal): Revision => ({
-    seriesId: removal.seriesId,
-    revise: held => applyRemoval(held, removal, accountId),
+  ...removed.map((ended): Revision => ({
+    seriesId: ended.seriesId,
+    revise: held => applyRemoval(held, ended, accountId),
   })),
 ];
+
+export const mergePulledAccount = (
+  held: AccountDoc,
+  pulled: PulledAccount,
+  latestStamp: number,
+): AccountDoc => {
+  const copies = byKind(ACCOUNT_KINDS, kind =>
+    pulled[kind].map(record => fromWire(kind, record)),
+  );
+  const doc = lowerStamps(held, latestStamp);
+  return mergeServerCopies(
+    pulled.whole ? settleAbsent(doc, copies, pulled) : doc,
+    copies,
+  );
+};
 
 /**
  * Changes alone cannot rebuild a series that the device has lost, say to a
@@ -115,4 +147,8 @@ export const revisionsOfPull = (
 export const needsWhole = (
   held: SeriesDoc | undefined,
   { whole, series }: PulledSeries,
-): boolean => !whole && !series.deleted && !(held && isAcknowledged(held));
+  accountId: string,
+): boolean => {
+  const own = ownCopyOf(held, accountId);
+  return !whole && !series.deleted && !(own && isInCloud(own));
+};

@@ -1,108 +1,66 @@
-import {
-  beatsServerCopy,
-  type Observation,
-  type Override,
-  type RecordBatch,
-  type Series,
-  type SeriesEvent,
-} from '@monthcast/domain';
-import { cellAt, withCells } from '../series/column';
-import { isOwner } from '../series/rights';
-import {
-  Mark,
-  type Cell,
-  type MarkedEvent,
-  type MonthColumn,
-  type SeriesDoc,
-} from '../types/seriesDoc';
+import type { RecordKind, Role } from '@monthcast/domain';
+import { overKinds, type Doc } from '../records/access';
+import { mergeRecords } from '../records/merge';
+import { stampAfter } from '../records/write';
+import type { Outcome } from '../series/revision';
+import { mayWrite, roleOf } from '../series/rights';
+import { Mark, type HeldRecord } from '../types/records';
+import type { SeriesDoc } from '../types/seriesDoc';
 import { withFields } from '../utils/withFields';
-import { departureOf, type Departure } from './revision';
+import { resolveConflict } from './conflicts';
+import { removal, revival } from './notices';
 
-export type Children = Omit<RecordBatch, 'series'>;
+/** Some of one document's records. */
+export type RecordLists = Partial<Record<RecordKind, HeldRecord[]>>;
 
-/** A record that beats the server's copy must be sent, even if it once was. */
-const unsent = (mark: Mark): Mark =>
-  mark === Mark.synced ? Mark.pending : mark;
-
-const winnerOf = <Item extends Cell | MarkedEvent>(
-  local: Item,
-  server: Item,
-): Item =>
-  withFields(
-    local,
-    beatsServerCopy(local, server)
-      ? { ...local, mark: unsent(local.mark) }
-      : server,
+/** Merges records that the server holds. What the role may not write is taken as it is. */
+export const mergeServerCopies = <D extends Doc>(
+  doc: D,
+  copies: RecordLists,
+  role: Role = 'owner',
+): D =>
+  overKinds(doc, (merged, kind) =>
+    mergeRecords(merged, kind, copies[kind] ?? [], (local, server) =>
+      mayWrite(role, kind) ? resolveConflict(kind, local, server) : server,
+    ),
   );
 
-const toCell = (record: Observation | Override): Cell => {
-  const value = 'value' in record ? record.value : record.override;
-  return {
-    month: record.month,
-    value: record.deleted ? null : value,
-    updatedAt: record.updatedAt,
-    mark: Mark.synced,
-  };
-};
+type SeriesRecord = SeriesDoc['series'];
 
-const mergeColumn = (
-  column: MonthColumn,
-  records: readonly (Observation | Override)[],
-): MonthColumn =>
-  withCells(
-    column,
-    records.flatMap(record => {
-      const local = cellAt(column, record.month);
-      const winner = winnerOf(local, toCell(record));
-      return winner === local ? [] : winner;
-    }),
+/** Restoring a backup is the later act, whatever its stamps say. */
+const outliving = (doc: SeriesDoc, tombstone: SeriesRecord): SeriesDoc => ({
+  ...doc,
+  series: {
+    ...doc.series,
+    updatedAt: stampAfter(tombstone, doc.series.updatedAt),
+    mark: Mark.pending,
+    unsent: undefined,
+  },
+});
+
+/** Merges the server's copies of a series' records, which may remove it. */
+export const mergeSeries = (held: SeriesDoc, copies: RecordLists): Outcome => {
+  const stored = copies.series?.[0] as SeriesRecord | undefined;
+  const restoring = held.restoredAs !== null && !held.series.deleted;
+  const merged = mergeServerCopies(
+    stored?.deleted && restoring ? outliving(held, stored) : held,
+    copies,
+    roleOf(held),
   );
-
-const mergeEvents = (
-  events: MarkedEvent[],
-  records: readonly SeriesEvent[],
-): MarkedEvent[] => {
-  const byId = new Map(events.map(event => [event.id, event]));
-  for (const record of records) {
-    const server: MarkedEvent = { ...record, mark: Mark.synced };
-    byId.set(record.id, winnerOf(byId.get(record.id) ?? server, server));
+  if (!stored) {
+    return { doc: merged };
   }
-  const merged = [...byId.values()];
-  return merged.every((event, at) => event === events[at]) ? events : merged;
-};
-
-/** Merges months, overrides and events that the server holds. */
-export const mergeChildren = (doc: SeriesDoc, stored: Children): SeriesDoc =>
-  withFields(doc, {
-    observations: mergeColumn(doc.observations, stored.observations),
-    overrides: mergeColumn(doc.overrides, stored.overrides),
-    events: mergeEvents(doc.events, stored.events),
-  });
-
-/**
- * Merges the Series record that the server holds. A `restored` copy outlives a
- * tombstone: restoring a backup is the later act, whatever its stamps say.
- */
-export const mergeSeries = (
-  doc: SeriesDoc,
-  stored: Series,
-  { restored }: { restored: boolean },
-): SeriesDoc | Departure => {
+  if (merged.series.deleted && merged.series.mark === Mark.synced) {
+    return removal(held, 'deleted');
+  }
   const { ownerId, shareCode } = stored;
-  const updatedAt =
-    restored && stored.deleted && !doc.series.deleted
-      ? Math.max(doc.series.updatedAt, stored.updatedAt + 1)
-      : doc.series.updatedAt;
-  if (isOwner(doc) && beatsServerCopy({ updatedAt }, stored)) {
-    return withFields(doc, {
-      series: withFields(doc.series, { ownerId, shareCode, updatedAt }),
-      seriesMark: unsent(doc.seriesMark),
-    });
-  }
-  return stored.deleted
-    ? departureOf(doc, 'deleted')
-    : withFields(doc, {
-        series: withFields(doc.series, stored),
-        seriesMark: Mark.synced,
-      });
+  const doc = withFields(merged, {
+    series: withFields(merged.series, { ownerId, shareCode }),
+    restoredAs: stored.deleted ? merged.restoredAs : null,
+  });
+  const returned =
+    !doc.series.deleted && (stored.deleted || held.series.deleted);
+  const onPurpose =
+    restoring || (stored.deleted && held.series.unsent?.replaced.deleted);
+  return returned && !onPurpose ? revival(doc) : { doc };
 };

@@ -1,43 +1,37 @@
-import { latestAllowedStamp } from '@monthcast/domain';
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import { Mark, type MonthColumn, type SeriesDoc } from '../types/seriesDoc';
-import { changeRecords } from './remark';
-
-const TOMBSTONE_LIFE_MS = 90 * 24 * 60 * 60 * 1000;
-
-const pendingStampsOf = ({ stamps, marks }: MonthColumn): number[] =>
-  stamps.filter((_, at) => marks[at] === Mark.pending);
-
-const latestPendingStampOf = weakMapMemoize((doc: SeriesDoc): number =>
-  Math.max(
-    doc.seriesMark === Mark.pending ? doc.series.updatedAt : 0,
-    ...pendingStampsOf(doc.observations),
-    ...pendingStampsOf(doc.overrides),
-    ...doc.events
-      .filter(event => event.mark === Mark.pending)
-      .map(event => event.updatedAt),
-  ),
-);
+import { KIND_RULES, TOMBSTONE_LIFE_MS } from '@monthcast/domain';
+import {
+  dropRecords,
+  isLive,
+  isSeriesDoc,
+  overKinds,
+  recordsOf,
+  type Doc,
+} from '../records/access';
+import { changeRecords, tallyOf } from '../records/marks';
+import { Mark, type HeldRecord } from '../types/records';
 
 /** Caps unsent stamps, so that a fast clock cannot outvote later edits. */
-export const lowerStamps = (doc: SeriesDoc, serverTime: number): SeriesDoc => {
-  const limit = latestAllowedStamp(serverTime);
-  return latestPendingStampOf(doc) > limit
+export const lowerStamps = <D extends Doc>(doc: D, latestStamp: number): D =>
+  tallyOf(doc).latestPendingStamp > latestStamp
     ? changeRecords(
         doc,
-        ({ mark, updatedAt }) => mark === Mark.pending && updatedAt > limit,
-        { updatedAt: limit },
+        ({ mark, updatedAt }) =>
+          mark === Mark.pending && updatedAt > latestStamp,
+        { updatedAt: latestStamp },
       )
     : doc;
-};
 
-/** Drops events deleted 90 days ago, unless the server has yet to hear. */
-export const dropOldTombstones = (doc: SeriesDoc, now: number): SeriesDoc => {
-  const events = doc.events.filter(
-    ({ deleted, updatedAt, mark }) =>
-      !deleted ||
-      updatedAt > now - TOMBSTONE_LIFE_MS ||
-      (doc.link !== null && mark !== Mark.synced),
+/** Forgets old deletions, unless the server has yet to hear of them. */
+export const dropOldTombstones = <D extends Doc>(doc: D, now: number): D => {
+  const held: Doc = doc;
+  const mayBeOnServer = isSeriesDoc(held) ? held.link?.sent : held.accountId;
+  const isOld = (record: HeldRecord) =>
+    !isLive(record) &&
+    record.updatedAt <= now - TOMBSTONE_LIFE_MS &&
+    (record.mark === Mark.synced || !mayBeOnServer);
+  return overKinds(doc, (kept, kind) =>
+    KIND_RULES[kind].layout === 'list'
+      ? dropRecords(kept, kind, recordsOf(doc, kind).filter(isOld))
+      : kept,
   );
-  return events.length === doc.events.length ? doc : { ...doc, events };
 };

@@ -1,34 +1,7 @@
-import type { Month, Role, Series, SeriesEvent } from '@monthcast/domain';
+import type { Role, SeriesKind } from '@monthcast/domain';
+import type { RecordsOf } from './records';
 
-/** Where a record stands with the server. Stored, so the numbers are fixed. */
-export const Mark = { synced: 0, pending: 1, refused: 2 } as const;
-export type Mark = (typeof Mark)[keyof typeof Mark];
-
-/**
- * Consecutive months as parallel arrays, which is how they are stored and how
- * the engine reads them. A stamp of 0 is a gap: an empty cell that nobody
- * typed, which is never sent and loses to any real record.
- */
-export interface MonthColumn {
-  start: Month;
-  values: (number | null)[];
-  stamps: number[];
-  marks: Mark[];
-}
-
-/** One month of a column. */
-export interface Cell {
-  month: Month;
-  value: number | null;
-  updatedAt: number;
-  mark: Mark;
-}
-
-export interface MarkedEvent extends SeriesEvent {
-  mark: Mark;
-}
-
-/** What ties a series to the cloud, from its first push or pull. */
+/** What ties a series to the one account under which it syncs. */
 export interface CloudLink {
   accountId: string;
   role: Role;
@@ -36,15 +9,19 @@ export interface CloudLink {
   shared: boolean;
   /** A joined copy that the server no longer serves. */
   readOnly: boolean;
+  /** The server may have it, so deleting it must leave a tombstone. */
+  sent: boolean;
 }
 
 /** Everything that the device holds of one series. */
-export interface SeriesDoc {
-  series: Series;
-  seriesMark: Mark;
-  observations: MonthColumn;
-  overrides: MonthColumn;
-  /** Deleted events stay, as tombstones. */
-  events: MarkedEvent[];
+export interface SeriesDoc extends RecordsOf<SeriesKind> {
+  /** Null if it was made while signed out, until an account claims it. */
   link: CloudLink | null;
+  /**
+   * The role that a backup gave it, until the server has accepted it. This may
+   * be the only copy, so meanwhile no reply removes it.
+   */
+  restoredAs: Role | null;
+  /** Other accounts' copies, set aside until those accounts sign in. */
+  otherCopies: SeriesDoc[];
 }

@@ -1,4 +1,7 @@
-const sameFields = <Fields extends object>(a: Fields, b: Fields): boolean =>
+export const sameFields = <Fields extends object>(
+  a: Fields,
+  b: Fields,
+): boolean =>
   (Object.keys(b) as (keyof Fields)[]).every(field => a[field] === b[field]);
 
 /**

@@ -1,8 +1,9 @@
 import React from 'react';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useRights } from '../../hooks/useRights';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { isOwner } from '../../series/rights';
+import { isOfOtherAccount } from '../../series/rights';
 import { selectAccountId } from '../../store/selectors/sync';
 import { deleteSeries } from '../../store/thunks/series';
 import { leaveSeries } from '../../store/thunks/sharing';
@@ -23,15 +24,17 @@ export const RemoveDialog: React.FC<RemoveDialogProps> = ({
 }) => {
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
-  const { verb, done, loss } = removalOf(docs, useAppSelector(selectAccountId));
   const [first] = docs;
+  const { accountId, isOwner } = useRights(first);
+  const signedIn = useAppSelector(selectAccountId) !== null;
+  const { verb, done, loss } = removalOf(docs, { accountId, signedIn });
   const subject =
     docs.length === 1
       ? `“${first.series.name}”`
       : `${formatCount(docs.length)} series`;
 
   const remove = async () => {
-    if (isOwner(first)) {
+    if (isOwner || isOfOtherAccount(first, accountId)) {
       const undo = dispatch(deleteSeries(docs.map(doc => doc.series.id)));
       showSnackbar(`${done} ${subject}`, () => dispatch(undo));
     } else {

@@ -1,46 +1,55 @@
-import { pendingCountOf } from '../../series/marks';
-import { isOwner } from '../../series/rights';
-import { isOfOtherAccount } from '../../sync/link';
+import { unsentCountOf } from '../../records/marks';
+import { isDeletedEverywhere } from '../../series/deletion';
+import { isInCloud } from '../../series/link';
+import { isOfOtherAccount, isOwner } from '../../series/rights';
 import type { SeriesDoc } from '../../types/seriesDoc';
 
-export const removalVerbOf = (doc: SeriesDoc): string =>
-  isOwner(doc) ? 'Delete' : 'Leave';
+interface Viewer {
+  /** Whose rights hold. */
+  accountId: string | null;
+  signedIn: boolean;
+}
 
-const deletionOf = (
-  docs: readonly SeriesDoc[],
+export const removalVerbOf = (
+  doc: SeriesDoc,
   accountId: string | null,
 ): string => {
-  const synced = docs.some(
-    doc => doc.link && !isOfOtherAccount(doc, accountId),
-  );
-  const where = synced
-    ? ' on all your devices, and for anyone you share with'
-    : '';
-  return `${docs.length === 1 ? 'Its' : 'Their'} values, events and overrides will be deleted${where}.`;
+  if (isOwner(doc, accountId)) {
+    return 'Delete';
+  }
+  return isOfOtherAccount(doc, accountId) ? 'Remove' : 'Leave';
 };
+
+const unsentWarningOf = (doc: SeriesDoc): string =>
+  unsentCountOf(doc) > 0 ? ' Changes that have not synced may be lost.' : '';
+
+/** The cloud may have lost the series since, so nothing is promised. */
+const localLossOf = (doc: SeriesDoc): string =>
+  isInCloud(doc)
+    ? `Only this device’s copy goes. It was in its account’s cloud at the last sync here, and can come back only if it is still there.${unsentWarningOf(doc)}`
+    : 'This device knows of no other copy, so its values, events and overrides may be lost for good.';
 
 /** What removing these series is called, and what it loses. */
 export const removalOf = (
   docs: readonly SeriesDoc[],
-  accountId: string | null,
+  { accountId, signedIn }: Viewer,
 ) => {
-  const unsent = docs.some(pendingCountOf)
-    ? ' Changes that have not synced may be lost.'
-    : '';
-  const outOfReach = (doc: SeriesDoc) =>
-    isOfOtherAccount(doc, accountId) || (!isOwner(doc) && accountId === null);
-  if (docs.every(outOfReach)) {
+  const [first] = docs;
+  if (isOwner(first, accountId)) {
+    const where = docs.some(doc => isDeletedEverywhere(doc, accountId))
+      ? ' on all your devices, and for anyone you share with'
+      : '';
     return {
-      verb: 'Remove',
-      done: 'Removed',
-      loss: `Only this device’s copy goes. It returns when its account signs in here and syncs.${unsent}`,
+      verb: 'Delete',
+      done: 'Deleted',
+      loss: `${docs.length === 1 ? 'Its' : 'Their'} values, events and overrides will be deleted${where}.`,
     };
   }
-  return isOwner(docs[0])
-    ? { verb: 'Delete', done: 'Deleted', loss: deletionOf(docs, accountId) }
-    : {
+  return signedIn && !isOfOtherAccount(first, accountId)
+    ? {
         verb: 'Leave',
         done: 'You left',
-        loss: `Your copy will be removed. The owner keeps the series, and you will need a code to join again.${unsent}`,
-      };
+        loss: `Your copy will be removed. The owner keeps the series, and you will need a code to join again.${unsentWarningOf(first)}`,
+      }
+    : { verb: 'Remove', done: 'Removed', loss: localLossOf(first) };
 };

@@ -1,8 +1,10 @@
 import React, { type PropsWithChildren } from 'react';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { messageOf } from '../../services/api/wording';
 import { selectAccount, selectSubscription } from '../../store/selectors/sync';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { Notice } from '../Notice';
 import { Offer } from '../Offer';
 import { SignInCard } from '../SignInCard';
 
@@ -17,7 +19,7 @@ export const SubscribersOnly: React.FC<SubscribersOnlyProps> = ({
   children,
 }) => {
   const account = useAppSelector(selectAccount);
-  const { active } = useAppSelector(selectSubscription);
+  const { active, unchecked } = useAppSelector(selectSubscription);
   if (!account) {
     return (
       <SignInCard
@@ -25,6 +27,9 @@ export const SubscribersOnly: React.FC<SubscribersOnlyProps> = ({
         hint="Shared series go through cloud sync, so each person needs an account and a subscription."
       />
     );
+  }
+  if (unchecked) {
+    return <Notice kind="warning" message={messageOf('BILLING_UNAVAILABLE')} />;
   }
   return active ? (
     children

@@ -1,7 +1,6 @@
 import React from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { IconDisc } from '../../components/IconDisc';
 import { Initial } from '../../components/Initial';
 import { ListCard } from '../../components/ListCard';
@@ -16,12 +15,11 @@ import { APP_VERSION } from '../../config/version';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useOverlay } from '../../hooks/useOverlay';
-import { useSnackbar } from '../../hooks/useSnackbar';
 import { selectAccount } from '../../store/selectors/sync';
 import { preferencesChanged } from '../../store/slices/preferencesSlice';
-import { signOut } from '../../store/thunks/account';
 import { CloudSection } from './CloudSection';
 import { DataSection } from './DataSection';
+import { SignOutButton } from './SignOutButton';
 import { useStyles } from './styles';
 import { SubscriptionSection } from './SubscriptionSection';
 
@@ -31,7 +29,6 @@ export const AccountScreen: React.FC = () => {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const open = useOverlay();
-  const showSnackbar = useSnackbar();
   const account = useAppSelector(selectAccount);
   const technique = useAppSelector(
     state => state.preferences.newSeriesTechnique,
@@ -47,10 +44,6 @@ export const AccountScreen: React.FC = () => {
         }
       />,
     );
-  const leave = () => {
-    dispatch(signOut());
-    showSnackbar('Signed out. Your series stay on this device.');
-  };
 
   return (
     <TabPage
@@ -91,12 +84,7 @@ export const AccountScreen: React.FC = () => {
       {account && (
         <>
           <CloudSection />
-          <Button
-            variant="secondary"
-            label="Sign out"
-            onPress={leave}
-            style={styles.signOut}
-          />
+          <SignOutButton email={account.email} />
         </>
       )}
       <AppText variant="caption" tone="muted" align="center">

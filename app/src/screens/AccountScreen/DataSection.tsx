@@ -3,30 +3,26 @@ import { ExportSheet } from '../../components/ExportSheet';
 import { IconDisc } from '../../components/IconDisc';
 import { JobSheet } from '../../components/JobSheet';
 import { ListCard } from '../../components/ListCard';
+import { RestoreSheet } from '../../components/RestoreSheet';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useScreenSelector } from '../../hooks/useScreenSelector';
 import { useSnackbar } from '../../hooks/useSnackbar';
+import { useTask } from '../../hooks/useTask';
+import { selectOwnDocs } from '../../store/selectors/ownership';
 import { selectSeriesCount } from '../../store/selectors/series';
-import {
-  backUp,
-  restoreBackup,
-  type Restored,
-} from '../../store/thunks/backup';
+import { backUp } from '../../store/thunks/backup';
+import { pickFile } from '../../store/thunks/importing';
 import { formatCount } from '../../utils/formatNumber';
-
-const describe = ({ addedCount, updatedCount }: Restored): string =>
-  addedCount + updatedCount === 0
-    ? 'This device already has everything in that backup'
-    : `Restored: ${formatCount(addedCount)} series added, ${formatCount(updatedCount)} updated`;
 
 export const DataSection: React.FC = () => {
   const dispatch = useAppDispatch();
   const open = useOverlay();
-  const showSnackbar = useSnackbar();
+  const { run } = useTask(useSnackbar());
   const count = useScreenSelector(selectSeriesCount);
+  const ownCount = useScreenSelector(state => selectOwnDocs(state).length);
 
   const startBackup = () =>
     open(
@@ -37,17 +33,10 @@ export const DataSection: React.FC = () => {
       />,
     );
   const startRestore = () =>
-    open(
-      <JobSheet
-        title="Restore"
-        label="Merging the backup that you choose…"
-        job={options =>
-          dispatch(restoreBackup(options)).then(
-            restored => restored && showSnackbar(describe(restored)),
-          )
-        }
-      />,
-    );
+    run(async () => {
+      const file = await dispatch(pickFile());
+      return file && open(<RestoreSheet file={file} />);
+    });
 
   return (
     <Section title="Your data">
@@ -69,14 +58,18 @@ export const DataSection: React.FC = () => {
             key="backup"
             leading={<IconDisc icon="box-archive" accent="violet" />}
             title="Back up"
-            caption="One file with everything on this device"
+            caption={
+              ownCount === count
+                ? 'One file with everything on this device'
+                : 'One file, without other accounts’ series'
+            }
             onPress={startBackup}
           />,
         ]}
         <Row
           leading={<IconDisc icon="clock-rotate-left" accent="cyan" />}
           title="Restore a backup"
-          caption="Adds what is missing, keeps newer work"
+          caption="Shows what differs before anything changes"
           onPress={startRestore}
         />
       </ListCard>

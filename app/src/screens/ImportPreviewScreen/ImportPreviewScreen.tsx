@@ -3,19 +3,15 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { InnerHeader } from '../../components/InnerHeader';
 import { Progress } from '../../components/Progress';
+import { useImportFile } from '../../components/RestoreSheet';
 import { Screen } from '../../components/Screen';
 import { ScrollArea } from '../../components/ScrollArea';
-import { useAppDispatch } from '../../hooks/useAppDispatch';
-import { useSnackbar } from '../../hooks/useSnackbar';
-import { useTask } from '../../hooks/useTask';
-import { pickTable } from '../../store/thunks/importing';
 import { FoundList } from './FoundList';
 import { useReading } from './useReading';
 
 export const ImportPreviewScreen: React.FC = () => {
-  const dispatch = useAppDispatch();
   const { reading, fraction, splitBy, answer } = useReading();
-  const { run, busy } = useTask(useSnackbar());
+  const { importFile, busy } = useImportFile();
 
   if (reading?.status === 'found') {
     return <FoundList found={reading} splitBy={splitBy} onAnswer={answer} />;
@@ -54,7 +50,7 @@ export const ImportPreviewScreen: React.FC = () => {
             <Button
               label="Choose another file"
               busy={busy}
-              onPress={() => run(() => dispatch(pickTable()))}
+              onPress={importFile}
             />
           </EmptyState>
         )}

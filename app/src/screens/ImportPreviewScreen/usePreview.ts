@@ -3,7 +3,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCalendar } from '../../hooks/useCalendar';
 import { importPlanner, type PlannedImport } from '../../series/importPlan';
-import { selectDocs } from '../../store/selectors/series';
+import { selectEditableDocs } from '../../store/selectors/ownership';
 import {
   hasUnfinishedMonths,
   valuesToImport,
@@ -41,7 +41,7 @@ export const usePreview = (series: readonly FoundSeries[]) => {
   // Remembered, so that ticking one row does not compare every month again.
   const planOf = useMemo(() => {
     const plan = importPlanner(
-      selectDocs(store.getState()),
+      selectEditableDocs(store.getState()),
       series.map(({ name }) => name),
     );
     return weakMapMemoize(({ name, unit }: FoundSeries) =>

@@ -14,6 +14,7 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { changeSeries, type Edit } from '../../series/edits';
 import { isOwner } from '../../series/rights';
+import { selectActingId } from '../../store/selectors/ownership';
 import { selectDoc } from '../../store/selectors/series';
 import { editSeries } from '../../store/thunks/series';
 import { formatCount } from '../../utils/formatNumber';
@@ -31,8 +32,9 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({ ids, onDone }) => {
     state => [...ids].flatMap(id => selectDoc(state, id) ?? []),
     shallowEqual,
   );
-  const owned = docs.filter(isOwner);
-  const joinedCount = docs.length - owned.length;
+  const accountId = useAppSelector(selectActingId);
+  const owned = docs.filter(doc => isOwner(doc, accountId));
+  const othersCount = docs.length - owned.length;
 
   const changeTechnique = (technique: Technique) => {
     const before = Object.fromEntries(
@@ -53,8 +55,8 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({ ids, onDone }) => {
     <>
       <AppText variant="emphasis" aria-live="polite">
         {formatCount(docs.length)} selected
-        {joinedCount > 0 &&
-          ` · ${formatCount(joinedCount)} joined can only be exported`}
+        {othersCount > 0 &&
+          ` · ${formatCount(othersCount)} that you don’t own can only be exported`}
       </AppText>
       <Wrap>
         <Pill

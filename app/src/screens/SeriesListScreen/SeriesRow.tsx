@@ -8,6 +8,7 @@ import { SwipeRow } from '../../components/SwipeRow';
 import { Touchable } from '../../components/Touchable';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOverlay } from '../../hooks/useOverlay';
+import { useRights } from '../../hooks/useRights';
 import { useScreenSelector } from '../../hooks/useScreenSelector';
 import { expectedOf, reasonsOf } from '../../series/attention';
 import { lastActualOf } from '../../series/column';
@@ -50,6 +51,7 @@ const RowView: React.FC<RowViewProps> = memo(
   }) => {
     const navigation = useAppNavigation();
     const open = useOverlay();
+    const { accountId } = useRights(doc);
     const { id: seriesId, name, unit } = doc.series;
     const last = lastActualOf(doc.observations);
     const expected = showMiss ? expectedOf(doc, cached) : null;
@@ -60,7 +62,7 @@ const RowView: React.FC<RowViewProps> = memo(
         ? []
         : [{ label: `Forecast was ${formatRounded(expected)}` }]),
       ...(showReasons
-        ? reasonsOf(doc, cached, lastMonth).map(reasonChipOf)
+        ? reasonsOf(doc, cached, lastMonth, accountId).map(reasonChipOf)
         : []),
     ];
     const summary = {
@@ -77,7 +79,7 @@ const RowView: React.FC<RowViewProps> = memo(
         label={spokenSummary(summary)}
         onPress={() => navigation.navigate('SeriesDetail', { seriesId })}
         onLongPress={() => onToggle(seriesId)}
-        actionLabel={removalVerbOf(doc)}
+        actionLabel={removalVerbOf(doc, accountId)}
         onAction={() => open(<RemoveDialog docs={[doc]} />)}>
         <SeriesSummary {...summary} />
       </SwipeRow>

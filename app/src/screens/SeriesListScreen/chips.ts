@@ -12,6 +12,7 @@ const BADGE_CHIPS: [keyof Badges, ChipProps][] = [
   ],
   ['otherAccount', { label: 'Other account', icon: 'user' }],
   ['readOnly', { label: 'Read-only', icon: 'lock' }],
+  ['unclaimed', { label: 'This device only', icon: 'mobile-screen' }],
 ];
 
 export const badgeChipsOf = (badges: Badges): ChipProps[] =>

@@ -1,14 +1,13 @@
 import React from 'react';
 import { MenuSheet } from '../../components/MenuSheet';
+import { useImportFile } from '../../components/RestoreSheet';
 import { SeriesSheet } from '../../components/SeriesSheet';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useOverlay } from '../../hooks/useOverlay';
-import { useSnackbar } from '../../hooks/useSnackbar';
-import { useTask } from '../../hooks/useTask';
 import { exampleSeries } from '../../series/example';
-import { pasteTable, pickTable } from '../../store/thunks/importing';
+import { pasteTable } from '../../store/thunks/importing';
 import { createSeries } from '../../store/thunks/series';
 import { PasteSheet } from './PasteSheet';
 
@@ -18,7 +17,7 @@ export const useNewSeries = () => {
   const navigation = useAppNavigation();
   const open = useOverlay();
   const { lastMonth } = useCalendar();
-  const { run, busy } = useTask(useSnackbar());
+  const { importFile, busy } = useImportFile();
 
   const create = () =>
     open(
@@ -40,11 +39,6 @@ export const useNewSeries = () => {
     });
   };
 
-  const importFile = () =>
-    run(
-      async () =>
-        (await dispatch(pickTable())) && navigation.navigate('ImportPreview'),
-    );
   const importCells = (text: string) => {
     dispatch(pasteTable(text));
     navigation.navigate('ImportPreview');

@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { TextField } from '../../components/TextField';
 import { Wrap } from '../../components/Wrap';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useTask } from '../../hooks/useTask';
 import { requestCode, verifyCode } from '../../store/thunks/account';
@@ -41,6 +42,7 @@ export const CodeStep: React.FC<CodeStepProps> = ({
 }) => {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const showSnackbar = useSnackbar();
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -51,8 +53,16 @@ export const CodeStep: React.FC<CodeStepProps> = ({
   const signIn = () =>
     run(
       form.handleSubmit(async ({ code }) => {
-        await dispatch(verifyCode({ challengeId, code })).unwrap();
-        onSignedIn();
+        const attempt = dispatch(verifyCode({ challengeId, code }));
+        // Leaving the screen, by any way, cancels the sign-in.
+        const stopWatching = navigation.addListener('beforeRemove', () =>
+          attempt.abort(),
+        );
+        const ended = await attempt.finally(stopWatching);
+        if (!(verifyCode.rejected.match(ended) && ended.meta.aborted)) {
+          await attempt.unwrap();
+          onSignedIn();
+        }
       }),
     );
   const resend = () =>

@@ -3,13 +3,16 @@ import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
+import { ClaimDialog } from '../../components/ClaimDialog';
 import { Gradient } from '../../components/Gradient';
 import { IconButton } from '../../components/IconButton';
 import { ScrollArea } from '../../components/ScrollArea';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useOverlay } from '../../hooks/useOverlay';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { MESSAGES } from '../../services/api/wording';
+import { selectUnclaimedNames } from '../../store/selectors/ownership';
 import { selectAccount } from '../../store/selectors/sync';
 import { useTheme } from '../../styles';
 import { CodeStep, type Challenge } from './CodeStep';
@@ -22,6 +25,7 @@ export const SignInScreen: React.FC = () => {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const store = useAppStore();
+  const open = useOverlay();
   const showSnackbar = useSnackbar();
   const [email, setEmail] = useState('');
   const [challengeId, setChallengeId] = useState<string | null>(null);
@@ -39,6 +43,15 @@ export const SignInScreen: React.FC = () => {
   const awaitCode = (challenge: Challenge) => {
     setEmail(challenge.email);
     setChallengeId(challenge.challengeId);
+  };
+
+  const finish = () => {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+    if (selectUnclaimedNames(store.getState()).length > 0) {
+      open(<ClaimDialog />);
+    }
   };
 
   return (
@@ -69,7 +82,7 @@ export const SignInScreen: React.FC = () => {
                 challenge={{ email, challengeId }}
                 onResent={awaitCode}
                 onOtherAddress={() => setChallengeId(null)}
-                onSignedIn={() => navigation.isFocused() && navigation.goBack()}
+                onSignedIn={finish}
               />
             )}
           </ScrollArea>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { ClaimNotice } from '../../components/ClaimNotice';
 import { IconDisc } from '../../components/IconDisc';
 import { ListCard } from '../../components/ListCard';
 import { Notice } from '../../components/Notice';
@@ -27,7 +28,8 @@ import { useSyncNow } from './useSyncNow';
 export const SyncScreen: React.FC = () => {
   const navigation = useAppNavigation();
   const account = useScreenSelector(selectAccount);
-  const { active, lapsed, expiresAt } = useScreenSelector(selectSubscription);
+  const { active, lapsed, unchecked, expiresAt } =
+    useScreenSelector(selectSubscription);
   const status = useScreenSelector(selectStatus);
   const failure = useScreenSelector(selectSyncFailure);
   const { sync, busy } = useSyncNow();
@@ -45,6 +47,7 @@ export const SyncScreen: React.FC = () => {
         </TabHeader>
       }>
       <SyncNotices />
+      <ClaimNotice />
       {!account && (
         <SignInCard
           title="Your series, on every device"
@@ -57,7 +60,7 @@ export const SyncScreen: React.FC = () => {
           message={`Your subscription ended on ${formatDay(expiresAt)}. Your series are still on this device.`}
         />
       )}
-      {account && !active && (
+      {account && !active && !unchecked && (
         <Card>
           <AppText role="heading" variant="section">
             Monthcast Sync
@@ -65,13 +68,13 @@ export const SyncScreen: React.FC = () => {
           <Offer />
         </Card>
       )}
-      {active && <SyncFigures />}
+      {(active || unchecked) && <SyncFigures />}
       <Notice kind="error" message={failure} />
       {account && (
         <Button
           label="Sync Now"
           icon="arrows-rotate"
-          variant={active ? 'primary' : 'secondary'}
+          variant={active || unchecked ? 'primary' : 'secondary'}
           busy={busy}
           onPress={sync}
         />

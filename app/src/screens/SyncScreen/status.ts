@@ -1,3 +1,4 @@
+import { MESSAGES } from '../../services/api/wording';
 import {
   selectAccount,
   selectCloudReset,
@@ -9,12 +10,16 @@ import {
   selectSyncFailure,
   selectSyncing,
 } from '../../store/selectors/sync';
-import type { SyncProgress } from '../../store/slices/syncSlice';
 import type { RootState } from '../../store/types';
+import type { SyncProgress } from '../../sync/replica';
 import { countOf, formatCount } from '../../utils/formatNumber';
 
 /** The first that holds is the header's word for where sync stands. */
 const STATUSES: [(state: RootState) => boolean, string][] = [
+  [
+    state => selectSubscription(state).unchecked,
+    MESSAGES.subscriptionUnchecked,
+  ],
   [state => selectSubscription(state).lapsed, 'Stopped'],
   [state => !selectAccount(state) || !selectSubscription(state).active, 'Off'],
   [selectSyncing, 'Syncing…'],

@@ -20,8 +20,7 @@ export const MESSAGES = {
     'Sync is paused because this device can’t save. Free some space, then sync again.',
   interrupted: 'That was interrupted by a change of account. Try again.',
   unexpected: 'Something went wrong. Your series are safe on this device.',
-  heldForOtherAccount:
-    'You joined, but this device holds that series for another account. Use that account here, or open it on another device.',
+  subscriptionUnchecked: "Can't be checked now",
 } as const;
 
 const OUT_OF_DATE =

@@ -42,7 +42,6 @@ const reviewSchema = z.object({
 });
 
 export const forecastFormat = versionedFormat<CachedForecast>(
-  1,
   z.object({
     seriesId: z.string(),
     inputKey: z.string(),

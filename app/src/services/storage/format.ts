@@ -1,46 +1,76 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 export type UnreadableReason = 'damaged' | 'newerVersion';
 
-type Decoded<Value> =
+export type Decoded<Value> =
   { ok: true; value: Value } | { ok: false; reason: UnreadableReason };
 
 export interface Format<Value> {
+  version: number;
   encode(value: Value): string;
   decode(text: string | null): Decoded<Value>;
+  /** The `data` alone, for a file that holds many values of one version. */
+  pack(value: Value): unknown;
+  unpack(data: unknown, version: number): Decoded<Value>;
 }
 
-const envelopeSchema = z.object({
-  version: z.int(),
-  data: z.unknown().optional(),
-});
+type Data = Record<string, unknown>;
 
-const parseJson = (text: string | null): unknown => {
+interface FormatOptions<Value> {
+  /** Shapes a value for storage. The schema checks it and shapes it back. */
+  pack?: (value: Value) => unknown;
+  /** The first turns version 1 into version 2, and so on. */
+  migrations?: ((data: Data) => Data)[];
+}
+
+const parseJson = (text: string | null): Data | null => {
   try {
     return JSON.parse(text ?? '');
   } catch {
-    return undefined;
+    return null;
   }
 };
 
+const DAMAGED = { ok: false, reason: 'damaged' } as const;
+const NEWER = { ok: false, reason: 'newerVersion' } as const;
+
 /**
- * JSON of the form `{version, data}`. `pack` shapes a value for storage, and
- * the schema checks it and shapes it back.
+ * JSON of the form `{version, data}`. Where the schema is strict, a key that it
+ * lacks counts as a newer version's, so adding a key needs no new version.
  */
 export const versionedFormat = <Value>(
-  version: number,
   schema: z.ZodType<Value>,
-  pack: (value: Value) => unknown = value => value,
-): Format<Value> => ({
-  encode: value => JSON.stringify({ version, data: pack(value) }),
-  decode: text => {
-    const stored = envelopeSchema.safeParse(parseJson(text)).data;
-    if (stored && stored.version > version) {
-      return { ok: false, reason: 'newerVersion' };
+  { pack = value => value, migrations = [] }: FormatOptions<Value> = {},
+): Format<Value> => {
+  const version = migrations.length + 1;
+
+  const unpack: Format<Value>['unpack'] = (data, storedVersion) => {
+    if (storedVersion > version) {
+      return NEWER;
     }
-    const parsed = schema.safeParse(stored?.data);
-    return parsed.success
-      ? { ok: true, value: parsed.data }
-      : { ok: false, reason: 'damaged' };
-  },
-});
+    const parsed = schema.safeParse(
+      migrations
+        .slice(storedVersion - 1)
+        .reduce((older, migrate) => migrate(older), Object(data)),
+    );
+    if (parsed.success) {
+      return { ok: true, value: parsed.data };
+    }
+    return parsed.error.issues.every(({ code }) => code === 'unrecognized_keys')
+      ? NEWER
+      : DAMAGED;
+  };
+
+  return {
+    version,
+    pack,
+    unpack,
+    encode: value => JSON.stringify({ version, data: pack(value) }),
+    decode: text => {
+      const stored = parseJson(text);
+      return typeof stored?.version === 'number'
+        ? unpack(stored.data, stored.version)
+        : DAMAGED;
+    },
+  };
+};

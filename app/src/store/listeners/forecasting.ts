@@ -1,9 +1,8 @@
+import type { Steps } from '@monthcast/domain';
 import { reviewSteps } from '../../forecast';
-import type { Steps } from '../../forecast/types';
 import { requestOf } from '../../series/forecastInput';
 import type { CachedForecast } from '../../types/cachedForecast';
 import { runInSlices } from '../../utils/runInSlices';
-import { KEYS } from '../saver';
 import { selectFreshForecast } from '../selectors/forecasts';
 import { selectCurrentDoc } from '../selectors/series';
 import { selectDocsByName } from '../selectors/seriesList';
@@ -85,5 +84,5 @@ export const dropForecastsOfRemovedSeries = (startListening: StartListening) =>
   startListening({
     actionCreator: seriesRemoved,
     effect: ({ payload: ids }, { extra }) =>
-      extra.shelf.write({ put: {}, remove: ids.map(id => KEYS.forecast + id) }),
+      extra.deviceStore.writeForecasts(ids.map(id => [id, null])),
   });

@@ -1,15 +1,16 @@
-import { needsSaving } from '../saver';
+import { sameFields } from '../../utils/withFields';
 import { saveEnded } from '../slices/storageSlice';
-import { saveNow } from '../thunks/storage';
+import { contentsOf, saveNow } from '../thunks/storage';
 import type { StartListening } from '../types';
 
 const RETRY_MS = 3000;
 
 export const saveEveryChange = (startListening: StartListening) =>
   startListening({
-    predicate: needsSaving,
+    predicate: (_action, state, before) =>
+      before.storage.status === 'ready' &&
+      !sameFields(contentsOf(before), contentsOf(state)),
     effect: async (_action, api) => {
-      api.extra.saver.note(api.getOriginalState(), api.getState());
       await api.dispatch(saveNow());
     },
   });

@@ -6,6 +6,7 @@ import type { CachedForecast } from '../../types/cachedForecast';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { rowOf } from '../table';
 import type { RootState } from '../types';
+import { selectActingId } from './ownership';
 
 export const selectCachedForecast = (
   state: RootState,
@@ -28,8 +29,9 @@ export const selectFreshForecast = (
 };
 
 export const selectHorizon = (state: RootState, doc: SeriesDoc): number =>
-  (isOwner(doc) ? null : state.preferences.localHorizons[doc.series.id]) ??
-  doc.series.horizon;
+  (isOwner(doc, selectActingId(state))
+    ? null
+    : state.preferences.localHorizons[doc.series.id]) ?? doc.series.horizon;
 
 /** Defined only for a month that is flagged as an outlier. */
 export const selectCorrectedValue = (

@@ -18,7 +18,7 @@ export const selectDocs = createSelector(
 );
 
 export const selectSeriesCount = (state: RootState): number =>
-  selectDocs(state).length + state.storage.unreadCount;
+  selectDocs(state).length;
 
 /** The series that was opened last, or else any. */
 export const selectCurrentDoc = (state: RootState): SeriesDoc | undefined =>

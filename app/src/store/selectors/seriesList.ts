@@ -1,5 +1,6 @@
 import type { Month, Series } from '@monthcast/domain';
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { tallyOf } from '../../records/marks';
 import { lacksMonth, missShareOf, reasonsOf } from '../../series/attention';
 import { valueAt } from '../../series/column';
 import type { CachedForecast } from '../../types/cachedForecast';
@@ -8,6 +9,7 @@ import { foldText } from '../../utils/foldText';
 import type { SortOrder } from '../slices/preferencesSlice';
 import { rowOf } from '../table';
 import type { RootState } from '../types';
+import { selectActingId } from './ownership';
 import { selectDocs } from './series';
 
 export interface ListQuery {
@@ -24,15 +26,6 @@ const sortKeyOf = weakMapMemoize(({ name }: Series) =>
 
 const searchTextOf = weakMapMemoize(({ name, unit }: Series) =>
   foldText(`${name} ${unit}`),
-);
-
-const lastChangeOf = weakMapMemoize((doc: SeriesDoc) =>
-  Math.max(
-    doc.series.updatedAt,
-    ...doc.observations.stamps,
-    ...doc.overrides.stamps,
-    ...doc.events.map(event => event.updatedAt),
-  ),
 );
 
 const sortedBy = <Key extends string | number>(
@@ -54,8 +47,9 @@ const selectMonth = (_state: RootState, month: Month) => month;
 const selectForecasts = (state: RootState) => state.forecasts;
 
 export const selectDocsLacking = createSelector(
-  [selectDocsByName, selectMonth],
-  (docs, month) => docs.filter(doc => lacksMonth(doc, month)),
+  [selectDocsByName, selectMonth, selectActingId],
+  (docs, month, accountId) =>
+    docs.filter(doc => lacksMonth(doc, month, accountId)),
 );
 
 /** How many of these series have a value for the month. */
@@ -75,17 +69,24 @@ export const selectFilledCount = createSelector(
 /** Each series remembers its last verdict, so a new forecast redoes only one. */
 const needsAttention = weakMapMemoize((doc: SeriesDoc) =>
   lruMemoize(
-    (cached: CachedForecast | undefined, lastMonth: Month) =>
-      reasonsOf(doc, cached, lastMonth).length > 0,
+    (
+      cached: CachedForecast | undefined,
+      lastMonth: Month,
+      accountId: string | null,
+    ) => reasonsOf(doc, cached, lastMonth, accountId).length > 0,
   ),
 );
 
 export const selectNeedingAttention = createSelector(
-  [selectDocs, selectForecasts, selectMonth],
-  (docs, forecasts, lastMonth) =>
+  [selectDocs, selectForecasts, selectMonth, selectActingId],
+  (docs, forecasts, lastMonth, accountId) =>
     new Set(
       docs.filter(doc =>
-        needsAttention(doc)(rowOf(forecasts, doc.series.id), lastMonth),
+        needsAttention(doc)(
+          rowOf(forecasts, doc.series.id),
+          lastMonth,
+          accountId,
+        ),
       ),
     ),
 );
@@ -93,7 +94,7 @@ export const selectNeedingAttention = createSelector(
 const SELECT_SORTED: Record<SortOrder, (state: RootState) => SeriesDoc[]> = {
   name: selectDocsByName,
   recent: createSelector([selectDocsByName], docs =>
-    sortedBy(docs, doc => -lastChangeOf(doc)),
+    sortedBy(docs, doc => -tallyOf(doc).latestStamp),
   ),
   miss: createSelector([selectDocsByName, selectForecasts], (docs, forecasts) =>
     sortedBy(
@@ -102,11 +103,6 @@ const SELECT_SORTED: Record<SortOrder, (state: RootState) => SeriesDoc[]> = {
     ),
   ),
 };
-
-export const selectSortedDocs = (
-  state: RootState,
-  order: SortOrder,
-): SeriesDoc[] => SELECT_SORTED[order](state);
 
 /** A series is found when its name or unit holds every word of the search. */
 export const selectListedIds = (
@@ -117,7 +113,7 @@ export const selectListedIds = (
   const wanted = query.onlyNeedingAttention
     ? selectNeedingAttention(state, query.lastMonth)
     : null;
-  return selectSortedDocs(state, query.sortOrder)
+  return SELECT_SORTED[query.sortOrder](state)
     .filter(
       doc =>
         (!wanted || wanted.has(doc)) &&

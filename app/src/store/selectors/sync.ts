@@ -1,14 +1,22 @@
 import type { Account } from '@monthcast/domain';
 import { createSelector } from '@reduxjs/toolkit';
-import { refusedCountOf } from '../../series/marks';
-import { canEdit } from '../../series/rights';
+import { sumBy } from 'es-toolkit';
+import { tallyOf, unsentCountOf } from '../../records/marks';
+import { canEdit, isOfOtherAccount } from '../../series/rights';
 import { messageOf } from '../../services/api/wording';
 import { queuedCountOf } from '../../sync/gatherPush';
-import { isOfOtherAccount, isSendable } from '../../sync/link';
-import { wordRemoval } from '../../sync/notices';
+import { wordNotice } from '../../sync/notices';
+import type { SyncProgress } from '../../sync/replica';
 import type { SeriesDoc } from '../../types/seriesDoc';
-import type { NoticeId, SyncProgress } from '../slices/syncSlice';
+import type { NoticeId } from '../slices/syncSlice';
 import type { RootState } from '../types';
+import {
+  selectAccountDoc,
+  selectActingId,
+  selectEditableDocs,
+  selectEditableRows,
+  selectMustAskToClaim,
+} from './ownership';
 
 /** Who is signed in (`id`, `email`), or null. */
 export const selectAccount = (state: RootState): Account | null =>
@@ -22,6 +30,8 @@ export interface Subscription {
   expiresAt: number | null;
   /** It was active once, and ended at `expiresAt`. */
   lapsed: boolean;
+  /** It may have renewed, but the store could not be asked. */
+  unchecked: boolean;
 }
 
 /** As the server last confirmed it. */
@@ -30,7 +40,9 @@ export const selectSubscription = createSelector(
   (account): Subscription => {
     const active = account?.subscriptionActive ?? false;
     const expiresAt = account?.expiresAt ?? null;
-    return { active, expiresAt, lapsed: !active && expiresAt !== null };
+    const unchecked = account?.subscriptionUnchecked ?? false;
+    const lapsed = !active && !unchecked && expiresAt !== null;
+    return { active, expiresAt, lapsed, unchecked };
   },
 );
 
@@ -60,20 +72,24 @@ export const selectSyncing = (state: RootState): boolean =>
 export const selectSyncFailure = (state: RootState): string | null =>
   state.sync.lastFailure;
 
-const totalOf = (count: (doc: SeriesDoc, accountId: string | null) => number) =>
-  createSelector(
-    [(state: RootState) => state.series.rows, selectAccountId],
-    (docs, accountId) =>
-      docs.reduce((total, doc) => total + count(doc, accountId), 0),
-  );
-
 /** The records that the next sync will send. */
-export const selectPendingCount = totalOf(queuedCountOf);
+export const selectPendingCount = createSelector(
+  [selectEditableRows, selectAccountDoc],
+  (docs, account) => sumBy(docs, queuedCountOf) + tallyOf(account).pending,
+);
 
 /** The records that the server would not take. They stay on the device. */
-export const selectRefusedCount = totalOf((doc, accountId) =>
-  isSendable(doc, accountId) && !doc.series.deleted ? refusedCountOf(doc) : 0,
+export const selectRefusedCount = createSelector(
+  [selectEditableDocs, selectAccountDoc],
+  (docs, account) => sumBy([account, ...docs], doc => tallyOf(doc).refused),
 );
+
+/** The changes that only the signed-in account can send. */
+export const selectUnsentCount = (state: RootState): number => {
+  const account = selectAccountDoc(state);
+  const docs = selectEditableRows(state).filter(doc => doc.link);
+  return sumBy(account.accountId ? [account, ...docs] : docs, unsentCountOf);
+};
 
 export interface Notice {
   /** For the `noticeDismissed` action. */
@@ -84,13 +100,13 @@ export interface Notice {
 /** What sync did unasked. Each stays, across restarts, until dismissed. */
 export const selectNotices = createSelector(
   [
-    (state: RootState) => state.sync.saved.removalNotices,
+    (state: RootState) => state.sync.saved.notices,
     (state: RootState) => state.sync.saved.signedOutNotice,
   ],
-  (removals, signedOut): Notice[] => {
-    const notices = removals.map((removal): Notice => ({
-      id: removal.reason,
-      message: wordRemoval(removal),
+  (news, signedOut): Notice[] => {
+    const notices = news.map((notice): Notice => ({
+      id: notice.reason,
+      message: wordNotice(notice),
     }));
     return signedOut
       ? [...notices, { id: 'signedOut', message: messageOf('UNAUTHENTICATED') }]
@@ -104,28 +120,44 @@ export interface Badges {
   notSynced: boolean;
   otherAccount: boolean;
   readOnly: boolean;
+  /** It has no account, and is not sent until the user claims it. */
+  unclaimed: boolean;
 }
+
+const selectUnclaimed = (state: RootState, doc: SeriesDoc): boolean =>
+  !doc.link && selectMustAskToClaim(state);
 
 /** Someone who is online and has sync off is not told of unsent changes. */
 const selectSyncPending = (state: RootState, doc: SeriesDoc): boolean =>
   (selectSyncOn(state) || !selectOnline(state)) &&
-  queuedCountOf(doc, selectAccountId(state)) > 0;
+  canEdit(doc, selectActingId(state)) &&
+  !selectUnclaimed(state, doc) &&
+  queuedCountOf(doc) > 0;
 
 /** `selectBadges(state, doc)`: the same object for as long as they hold. */
 export const selectBadges = createSelector(
   [
     (_state: RootState, doc: SeriesDoc) => doc.link?.shared ?? false,
     selectSyncPending,
-    (_state: RootState, doc: SeriesDoc) => refusedCountOf(doc) > 0,
+    (_state: RootState, doc: SeriesDoc) => tallyOf(doc).refused > 0,
     (state: RootState, doc: SeriesDoc) =>
-      isOfOtherAccount(doc, selectAccountId(state)),
-    (_state: RootState, doc: SeriesDoc) => !canEdit(doc),
+      isOfOtherAccount(doc, selectActingId(state)),
+    (_state: RootState, doc: SeriesDoc) => doc.link?.readOnly ?? false,
+    selectUnclaimed,
   ],
-  (shared, syncPending, notSynced, otherAccount, readOnly): Badges => ({
+  (
     shared,
     syncPending,
     notSynced,
     otherAccount,
     readOnly,
+    unclaimed,
+  ): Badges => ({
+    shared,
+    syncPending,
+    notSynced,
+    otherAccount,
+    readOnly,
+    unclaimed,
   }),
 );

@@ -1,8 +1,9 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { emptyTable, tableTools } from '../table';
+import { storageOpened } from './storageSlice';
 
-export const seriesTable = tableTools<SeriesDoc>(doc => doc.series.id);
+const seriesTable = tableTools<SeriesDoc>(doc => doc.series.id);
 
 /** One document per series, deleted ones included until the server knows. */
 export const seriesSlice = createSlice({
@@ -13,6 +14,11 @@ export const seriesSlice = createSlice({
       seriesTable.put(original(state) ?? state, payload),
     seriesRemoved: (state, { payload }: PayloadAction<string[]>) =>
       seriesTable.remove(original(state) ?? state, payload),
+  },
+  extraReducers: builder => {
+    builder.addCase(storageOpened, (_state, { payload }) =>
+      seriesTable.put(emptyTable(), payload.contents.series),
+    );
   },
 });
 

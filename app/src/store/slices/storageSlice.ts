@@ -1,22 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { UnreadableReason } from '../../services/storage/format';
+import type { Opened } from '../../services/storage/deviceStore';
 
-interface Opened {
-  /** One reason for each entry that could not be read. */
-  unreadable: UnreadableReason[];
-}
-
-interface StorageState extends Opened {
-  /** `partial`: the first series can be used, and `unreadCount` are to come. */
-  status: 'loading' | 'partial' | 'ready' | 'failed';
-  unreadCount: number;
+interface StorageState extends Pick<Opened, 'unreadable'> {
+  status: 'loading' | 'ready' | 'failed';
   saveFailed: boolean;
   unreadableSeen: boolean;
 }
 
 const initialState: StorageState = {
   status: 'loading',
-  unreadCount: 0,
   saveFailed: false,
   unreadable: [],
   unreadableSeen: false,
@@ -26,16 +18,8 @@ export const storageSlice = createSlice({
   name: 'storage',
   initialState,
   reducers: {
-    firstSeriesRead: (
-      state,
-      { payload }: PayloadAction<{ unreadCount: number }>,
-    ) => {
-      state.status = 'partial';
-      state.unreadCount = payload.unreadCount;
-    },
     storageOpened: (state, { payload }: PayloadAction<Opened>) => {
       state.unreadable = payload.unreadable;
-      state.unreadCount = 0;
       state.status = 'ready';
     },
     storageOpenFailed: state => {
@@ -51,7 +35,6 @@ export const storageSlice = createSlice({
 });
 
 export const {
-  firstSeriesRead,
   storageOpened,
   storageOpenFailed,
   saveEnded,

@@ -1,55 +1,23 @@
-import { accountSchema, type Account } from '@monthcast/domain';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod';
-import { versionedFormat } from '../../services/storage/format';
+import type { Account } from '@monthcast/domain';
 import {
-  removalNoticeSchema,
-  withDeparture,
-  type RemovalNotice,
-} from '../../sync/notices';
-import type { Departure } from '../../sync/revision';
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import {
+  START_CURSOR,
+  type Cursor,
+  type SavedSync,
+} from '../../services/storage/syncFormat';
+import { withNotice } from '../../sync/notices';
+import type { SyncProgress } from '../../sync/replica';
+import type { SyncNotice } from '../../types/syncNotice';
+import { storageOpened } from './storageSlice';
 
-const cursorSchema = z.object({
-  /** The last version received, in the server's own count. */
-  lastPulledAt: z.number(),
-  /** Where an interrupted pull goes on. */
-  nextPage: z.string().nullable(),
-});
-export type Cursor = z.infer<typeof cursorSchema>;
+export type NoticeId = SyncNotice['reason'] | 'signedOut';
 
-export const START_CURSOR: Cursor = { lastPulledAt: 0, nextPage: null };
-
-const savedSyncSchema = z.object({
-  /** The server's time less the device's. */
-  clockOffsetMs: z.number(),
-  /** Who is signed in, as the server last described them. */
-  account: accountSchema.nullable(),
-  cursor: cursorSchema,
-  /** By the device's clock. */
-  lastSyncAt: z.number().nullable(),
-  /**
-   * By account id, the cloud copy that this device may upload to; null once it
-   * is known to be gone. It outlives a sign-out, so that signing in again
-   * cannot put deleted data back unasked.
-   */
-  cloudIds: z.record(z.string(), z.string().nullable()),
-  /** Accounts that began a purchase which the server has yet to hear of. */
-  buyerIds: z.array(z.string()),
-  /** How many entries of storage could not be read at the last start. */
-  unreadableCount: z.int(),
-  removalNotices: z.array(removalNoticeSchema),
-  signedOutNotice: z.boolean(),
-});
-export type SavedSync = z.infer<typeof savedSyncSchema>;
-
-export const syncFormat = versionedFormat(1, savedSyncSchema);
-
-export type NoticeId = RemovalNotice['reason'] | 'signedOut';
-
-/** A pull counts series, and cannot know their total; a push counts records. */
-export type SyncProgress =
-  | { phase: 'pull'; seriesCount: number }
-  | { phase: 'push'; sent: number; total: number };
+/** The user has changed something that syncs. */
+export const recordsEdited = createAction('sync/recordsEdited');
 
 interface SyncState {
   /** The part that is stored, in the same write as the series. */
@@ -65,12 +33,14 @@ const initialState: SyncState = {
   saved: {
     clockOffsetMs: 0,
     account: null,
+    lastAccountId: null,
     cursor: START_CURSOR,
+    cursorReadBy: null,
     lastSyncAt: null,
     cloudIds: {},
     buyerIds: [],
     unreadableCount: 0,
-    removalNotices: [],
+    notices: [],
     signedOutNotice: false,
   },
   online: true,
@@ -83,6 +53,7 @@ const initialState: SyncState = {
 // device may have dropped or skipped a series that this one can see.
 const changeAccount = (state: SyncState, account: Account | null): void => {
   state.saved.account = account;
+  state.saved.lastAccountId = account?.id ?? state.saved.lastAccountId;
   state.saved.cursor = START_CURSOR;
   state.saved.lastSyncAt = null;
   state.saved.signedOutNotice = false;
@@ -93,9 +64,6 @@ export const syncSlice = createSlice({
   name: 'sync',
   initialState,
   reducers: {
-    syncRestored: (state, { payload }: PayloadAction<SavedSync>) => {
-      state.saved = payload;
-    },
     /** A pull from the start brings back what a damaged entry held. */
     appStarted: (
       state,
@@ -150,6 +118,13 @@ export const syncSlice = createSlice({
     purchaseSettled: ({ saved }, { payload }: PayloadAction<string>) => {
       saved.buyerIds = saved.buyerIds.filter(id => id !== payload);
     },
+    /** A pull from the start brings what an older version had to pass over. */
+    readerIdentified: ({ saved }, { payload }: PayloadAction<string>) => {
+      if (saved.cursorReadBy !== payload) {
+        saved.cursorReadBy = payload;
+        saved.cursor = START_CURSOR;
+      }
+    },
     cursorMoved: ({ saved }, { payload }: PayloadAction<Cursor>) => {
       Object.assign(saved.cursor, payload);
     },
@@ -166,23 +141,22 @@ export const syncSlice = createSlice({
       state.progress = null;
       state.lastFailure = payload.failure;
     },
-    seriesDeparted: ({ saved }, { payload }: PayloadAction<Departure[]>) => {
-      saved.removalNotices = payload.reduce(
-        withDeparture,
-        saved.removalNotices,
-      );
+    noticesAdded: ({ saved }, { payload }: PayloadAction<SyncNotice[]>) => {
+      saved.notices = payload.reduce(withNotice, saved.notices);
     },
     noticeDismissed: ({ saved }, { payload }: PayloadAction<NoticeId>) => {
       saved.signedOutNotice &&= payload !== 'signedOut';
-      saved.removalNotices = saved.removalNotices.filter(
-        notice => notice.reason !== payload,
-      );
+      saved.notices = saved.notices.filter(notice => notice.reason !== payload);
     },
+  },
+  extraReducers: builder => {
+    builder.addCase(storageOpened, (state, { payload }) => {
+      state.saved = payload.contents.sync;
+    });
   },
 });
 
 export const {
-  syncRestored,
   appStarted,
   connectivityChanged,
   clockOffsetMeasured,
@@ -193,10 +167,11 @@ export const {
   cloudChosen,
   purchaseBegun,
   purchaseSettled,
+  readerIdentified,
   cursorMoved,
   syncProgressed,
   syncSucceeded,
   syncEnded,
-  seriesDeparted,
+  noticesAdded,
   noticeDismissed,
 } = syncSlice.actions;

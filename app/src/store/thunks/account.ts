@@ -1,16 +1,21 @@
 import type { Account, SignInRequest } from '@monthcast/domain';
+import { showCopyOf } from '../../records/copies';
 import { createApi } from '../../services/api/client';
 import { MESSAGES } from '../../services/api/wording';
+import { Cancelled } from '../../utils/runInSlices';
+import { selectUnsentCount } from '../selectors/sync';
 import { cloudChosen, signedIn } from '../slices/syncSlice';
 import type { AppThunk } from '../types';
 import {
+  clearToken,
   createCloudThunk,
   endSignIn,
   requireAccount,
-} from './cloud/connection';
-import { forgetCloud } from './cloud/revise';
+} from './connection';
+import { forgetCloud, releaseOwned } from './ownership';
+import { changeAll } from './revisions';
 import { saveNow } from './storage';
-import { syncNow } from './sync';
+import { sendPending, syncNow } from './sync';
 
 const asSignInFailure = (message: string): string =>
   `${MESSAGES.signInIncomplete}. ${message}`;
@@ -31,23 +36,44 @@ export const requestCode = createCloudThunk(
 const welcome =
   (account: Account): AppThunk =>
   (dispatch, getState) => {
-    const { sync, series } = getState();
-    const known =
-      account.id in sync.saved.cloudIds ||
-      series.rows.some(doc => doc.link?.accountId === account.id);
-    if (!known) {
+    const isKnown = (id: string) => id in getState().sync.saved.cloudIds;
+    for (const { link } of getState().series.rows) {
+      if (link && !isKnown(link.accountId)) {
+        dispatch(cloudChosen({ id: link.accountId, cloudId: null }));
+      }
+    }
+    if (!isKnown(account.id)) {
       dispatch(cloudChosen(account));
     }
     dispatch(signedIn(account));
+    dispatch(changeAll(doc => showCopyOf(doc, account.id)));
   };
 
-/** Signs in with the mailed code. The first sync goes on in the background. */
+/** If the server cannot be told, its copy of the token expires by itself. */
+const endToken = (apiUrl: string, token: string | null): Promise<unknown> =>
+  createApi({ apiUrl, readToken: async () => token })
+    .signOut()
+    .catch(() => undefined);
+
+/**
+ * Signs in with the mailed code, unless it is aborted first. The first sync
+ * goes on in the background.
+ */
 export const verifyCode = createCloudThunk(
   'account/verifyCode',
-  async (request: SignInRequest, { api, dispatch, services }) => {
+  async (request: SignInRequest, { api, dispatch, services, abortSignal }) => {
     const { token, account } = await api.signIn(request);
+    const stopIfAborted = async (cleanUp?: AppThunk<Promise<void>>) => {
+      if (abortSignal.aborted) {
+        await (cleanUp && dispatch(cleanUp));
+        await endToken(services.apiUrl, token);
+        throw new Cancelled();
+      }
+    };
+    await stopIfAborted();
     await dispatch(endSignIn({ byServer: false }));
     await services.tokenStore.write(token);
+    await stopIfAborted(clearToken());
     dispatch(welcome(account));
     await dispatch(saveNow());
     dispatch(syncNow());
@@ -55,23 +81,27 @@ export const verifyCode = createCloudThunk(
   asSignInFailure,
 );
 
+/** Sends what it can, and resolves to how many changes are still unsent. */
+export const syncBeforeSignOut =
+  (): AppThunk<Promise<number>> => async (dispatch, getState) => {
+    await dispatch(sendPending());
+    return selectUnsentCount(getState());
+  };
+
 /** Signs out at once, also offline. Every series stays on the device. */
 export const signOut = createCloudThunk(
   'account/signOut',
   async (_: void, { dispatch, services: { apiUrl, tokenStore } }) => {
     const token = await tokenStore.read().catch(() => null);
     await dispatch(endSignIn({ byServer: false }));
-    // If the server cannot be told, its copy of the token expires by itself.
-    await createApi({ apiUrl, readToken: async () => token })
-      .signOut()
-      .catch(() => undefined);
+    await endToken(apiUrl, token);
   },
 );
 
 const stopSyncing =
   (accountId: string): AppThunk =>
-  (dispatch, _getState, { line }) => {
-    line.hangUp();
+  (dispatch, _getState, { syncQueue }) => {
+    syncQueue.cancel();
     dispatch(forgetCloud(accountId));
   };
 
@@ -91,7 +121,8 @@ export const deleteAccount = createCloudThunk(
   async (_: void, { api, dispatch, getState }) => {
     const { id } = requireAccount(getState());
     await api.deleteAccount();
-    dispatch(forgetCloud(id));
+    dispatch(stopSyncing(id));
+    await dispatch(releaseOwned(id));
     await dispatch(endSignIn({ byServer: false }));
   },
 );

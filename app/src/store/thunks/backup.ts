@@ -1,79 +1,116 @@
-import { ensureString } from 'ensure-string';
-import { toPortable, withBackup } from '../../series/backup';
-import { BACKUP_KIND, backupFormat } from '../../services/storage/backupFormat';
-import type { ShareOutcome } from '../../services/types';
-import { Refusal } from '../../utils/refusal';
+import { toPortable, toPortableAccount } from '../../series/backup';
 import {
-  mapInSteps,
-  runInSlices,
-  type SliceOptions,
-} from '../../utils/runInSlices';
-import { selectDocs, selectSeriesCount } from '../selectors/series';
+  restoreAccount,
+  revisionsOfRestore,
+  type RestoreChoices,
+} from '../../series/restore';
+import { planRestore, type RestorePlan } from '../../series/restorePlan';
+import {
+  BACKUP_KIND,
+  readBackup,
+  writeBackup,
+} from '../../services/storage/backupFile';
+import type { PickedFile, ShareOutcome } from '../../services/types';
+import { runInSlices, type SliceOptions } from '../../utils/runInSlices';
+import {
+  selectAccountDoc,
+  selectActingId,
+  selectEditableDocs,
+  selectOwnDocs,
+} from '../selectors/ownership';
+import { selectSeriesCount } from '../selectors/series';
+import { selectAccountId } from '../selectors/sync';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import type { AppThunk } from '../types';
-import { changeInBulk, type BulkChange } from './bulk';
+import { changeInBulk, type BulkResult } from './bulk';
+import { sizeOf } from './limits';
 import { shareTextFile } from './shareOut';
-import { currentDay } from './time';
+import { currentDay, stampTime } from './time';
 
-/** Above the backup of a device that is full to every limit. */
-const LARGEST_MEGABYTES = 200;
-
-const UNREADABLE = {
-  damaged:
-    'That file isn’t a Monthcast backup, or it is damaged. Nothing was changed.',
-  newerVersion:
-    'That backup is from a newer Monthcast. Update the app, then restore it.',
-};
-
+/** Other accounts' series stay out, or restoring it would hand them over. */
 export const backUp =
   (options?: SliceOptions): AppThunk<Promise<ShareOutcome>> =>
-  async (dispatch, getState) => {
+  (dispatch, getState) => {
     const state = getState();
-    const text = backupFormat.encode({
-      kind: BACKUP_KIND,
+    const backup = {
       newSeriesTechnique: state.preferences.newSeriesTechnique,
-      series: await runInSlices(
-        mapInSteps(selectDocs(state), toPortable),
+      account: toPortableAccount(selectAccountDoc(state)),
+      series: selectOwnDocs(state),
+    };
+    return dispatch(
+      shareTextFile(
+        `${BACKUP_KIND} ${dispatch(currentDay())}`,
+        'json',
+        append => writeBackup(backup, toPortable, append),
         options,
       ),
-    });
-    return dispatch(
-      shareTextFile(`${BACKUP_KIND} ${dispatch(currentDay())}`, 'json', text),
     );
   };
 
-export interface Restored {
+/** Reads a backup and compares it with the device. It stores nothing. */
+export const previewRestore =
+  (file: PickedFile, options?: SliceOptions): AppThunk<Promise<RestorePlan>> =>
+  async (dispatch, getState) => {
+    const backup = await readBackup(file, options);
+    const state = getState();
+    const device = {
+      docs: state.series.rows,
+      mergeable: selectEditableDocs(state),
+      accountDoc: selectAccountDoc(state),
+      accountId: selectActingId(state),
+      now: dispatch(stampTime()),
+    };
+    return runInSlices(planRestore(backup, device), {
+      signal: options?.signal,
+      onProgress: () => options?.onProgress?.(1),
+    });
+  };
+
+export interface Restored extends Pick<BulkResult, 'undo'> {
   addedCount: number;
   updatedCount: number;
 }
 
-/** Merges the backup that the user picks. Null if they pick none. */
 export const restoreBackup =
-  (options?: SliceOptions): AppThunk<Promise<Restored | null>> =>
-  async (dispatch, getState, { services }) => {
-    const file = await services.filePicker.pick();
-    if (!file) {
-      return null;
-    }
-    if ((file.sizeBytes ?? 0) > LARGEST_MEGABYTES * 2 ** 20) {
-      throw new Refusal(
-        `That file is over ${LARGEST_MEGABYTES} MB, which is too large for a backup.`,
-      );
-    }
-    const backup = backupFormat.decode(ensureString(await file.read()));
-    if (!backup.ok) {
-      throw new Refusal(UNREADABLE[backup.reason]);
-    }
-    const { series, newSeriesTechnique } = backup.value;
-    const deviceWasEmpty = selectSeriesCount(getState()) === 0;
-    const changes = series.map((saved): BulkChange => ({
-      seriesId: saved.series.id,
-      apply: (ours, now) => withBackup(ours, saved, now),
-    }));
-    const { added, updated } = await dispatch(changeInBulk(changes, options));
+  (
+    plan: RestorePlan,
+    choices: RestoreChoices,
+    options?: SliceOptions,
+  ): AppThunk<Promise<Restored>> =>
+  async (dispatch, getState) => {
+    const state = getState();
+    const revisions = revisionsOfRestore(plan, {
+      ...choices,
+      signedInId: selectAccountId(state),
+      accountId: selectActingId(state),
+      now: dispatch(stampTime()),
+    });
+    const { changes, undo } = await dispatch(
+      changeInBulk(
+        {
+          revisions,
+          editAccount: made => restoreAccount(plan, choices, made),
+          // Whatever a device has backed up, an empty one takes.
+          roomFor: sizeOf([plan.account, ...plan.series].map(one => one.saved)),
+          unsavedMessage:
+            'This device couldn’t save the backup’s series, so nothing was restored. Free some space and try again.',
+        },
+        options,
+      ),
+    );
     // A device that is in use has made its own, newer choice.
-    if (deviceWasEmpty) {
-      dispatch(preferencesChanged({ newSeriesTechnique }));
-    }
-    return { addedCount: added.length, updatedCount: updated.length };
+    const { newSeriesTechnique } =
+      selectSeriesCount(state) === 0 ? plan : state.preferences;
+    dispatch(preferencesChanged({ newSeriesTechnique }));
+
+    const updatedCount = sizeOf(changes.map(change => change.before)).series;
+    return {
+      addedCount: changes.length - updatedCount,
+      updatedCount,
+      undo: () => {
+        const { newSeriesTechnique: earlier } = state.preferences;
+        dispatch(preferencesChanged({ newSeriesTechnique: earlier }));
+        return dispatch(undo);
+      },
+    };
   };

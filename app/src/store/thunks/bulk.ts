@@ -1,54 +1,81 @@
-import type { SeriesDoc } from '../../types/seriesDoc';
-import {
-  mapInSteps,
-  runInSlices,
-  type SliceOptions,
-} from '../../utils/runInSlices';
-import { seriesPut } from '../slices/seriesSlice';
-import { rowOf } from '../table';
+import { undoChange } from '../../records/undo';
+import type { Edit } from '../../series/edits';
+import type { Revised, Revision } from '../../series/revision';
+import { revisionsOfUndo } from '../../series/undo';
+import type { AccountDoc } from '../../types/accountDoc';
+import { Refusal } from '../../utils/refusal';
+import type { SliceOptions } from '../../utils/runInSlices';
+import { selectAccountDoc, selectActingId } from '../selectors/ownership';
+import { recordsEdited } from '../slices/syncSlice';
 import type { AppThunk } from '../types';
-import { checkRoomFor, stampTime } from './series';
+import { putAccountDoc } from './accountDoc';
+import { checkRoomFor, growthOf, type Size } from './limits';
+import { commitChanges, revise } from './revisions';
+import { saveNow } from './storage';
+import { stampTime } from './time';
 
-export interface BulkChange {
-  seriesId: string;
-  /** `stored` is undefined for a series that the device does not have. */
-  apply: (stored: SeriesDoc | undefined, now: number) => SeriesDoc | undefined;
+interface BulkChange {
+  revisions: readonly Revision[];
+  editAccount?: (changes: readonly Revised[]) => Edit<AccountDoc>;
+  /** The device may grow to this, even past its limits. */
+  roomFor?: Size;
+  /** What the user is told if the device cannot store it. */
+  unsavedMessage: string;
 }
 
+export interface BulkResult {
+  changes: readonly Revised[];
+  undo: AppThunk<Promise<void>>;
+}
+
+const commitAndSave =
+  (
+    changes: readonly Revised[],
+    { editAccount, roomFor, unsavedMessage }: BulkChange,
+  ): AppThunk<Promise<BulkResult>> =>
+  async (dispatch, getState, { traffic }) => {
+    const before = selectAccountDoc(getState());
+    const edited =
+      editAccount?.(changes)(before, dispatch(stampTime())) ?? before;
+    const growth = growthOf(
+      [before, ...changes.map(change => change.before)],
+      [edited, ...changes.map(({ doc, moved }) => moved ?? doc)],
+    );
+    dispatch(checkRoomFor(growth, roomFor));
+    dispatch(putAccountDoc(edited));
+    dispatch(commitChanges(changes));
+    const after = selectAccountDoc(getState());
+    const handled = traffic.watch();
+
+    const undo = async () => {
+      const now = dispatch(stampTime());
+      const accountId = selectActingId(getState());
+      const synced =
+        accountId !== null &&
+        (handled('pulled', accountId) || handled('pushed', accountId));
+      const held = selectAccountDoc(getState());
+      dispatch(putAccountDoc(undoChange(held, { before, after, synced, now })));
+      const revisions = revisionsOfUndo(changes, { handled, accountId, now });
+      await dispatch(revise(revisions, commitChanges));
+      dispatch(recordsEdited());
+    };
+
+    if (!(await dispatch(saveNow()))) {
+      await undo();
+      await dispatch(saveNow());
+      throw new Refusal(unsavedMessage);
+    }
+    dispatch(recordsEdited());
+    return { changes, undo };
+  };
+
 /**
- * Works out many changes in slices, then makes them all at once or, on a
- * `Refusal`, none. Gives the ids of the series added and of those updated.
+ * Works out many changes in slices, then makes and stores them all at once or,
+ * rejecting with a `Refusal`, none.
  */
 export const changeInBulk =
-  (
-    changes: readonly BulkChange[],
-    options?: SliceOptions,
-  ): AppThunk<Promise<{ added: string[]; updated: string[] }>> =>
-  async (dispatch, getState) => {
-    const now = dispatch(stampTime());
-    const storedOf = ({ seriesId }: BulkChange) =>
-      rowOf(getState().series, seriesId);
-    const workOut = (change: BulkChange) => {
-      const before = storedOf(change);
-      return { change, before, after: change.apply(before, now) };
-    };
-    const drafts = await runInSlices(mapInSteps(changes, workOut), options);
-
-    const docs: SeriesDoc[] = [];
-    const added: string[] = [];
-    const updated: string[] = [];
-    for (const draft of drafts) {
-      // A sync may have changed the series since its turn.
-      const { before, after } =
-        storedOf(draft.change) === draft.before ? draft : workOut(draft.change);
-      if (after && after !== before) {
-        docs.push(after);
-        (before && !before.series.deleted ? updated : added).push(
-          after.series.id,
-        );
-      }
-    }
-    dispatch(checkRoomFor(added.length));
-    dispatch(seriesPut(docs));
-    return { added, updated };
-  };
+  (bulk: BulkChange, options?: SliceOptions): AppThunk<Promise<BulkResult>> =>
+  async dispatch =>
+    dispatch(
+      revise(bulk.revisions, changes => commitAndSave(changes, bulk), options),
+    );

@@ -1,11 +1,9 @@
+import type { Steps } from '@monthcast/domain';
 import { forecastSteps } from '../../forecast';
-import type { Steps } from '../../forecast/types';
 import { inputKeyOf, requestOf } from '../../series/forecastInput';
-import { forecastFormat } from '../../services/storage/forecastFormat';
 import type { CachedForecast } from '../../types/cachedForecast';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { runInSlices } from '../../utils/runInSlices';
-import { KEYS } from '../saver';
 import { selectFreshForecast } from '../selectors/forecasts';
 import { selectDoc } from '../selectors/series';
 import { forecastsPut } from '../slices/forecastsSlice';
@@ -32,7 +30,7 @@ export const cachedForecastSteps = (
 /** Shows and stores the results whose series have not changed meanwhile. */
 export const keepForecasts =
   (results: readonly CachedForecast[]): AppThunk =>
-  (dispatch, getState, { shelf }) => {
+  (dispatch, getState, { deviceStore }) => {
     const state = getState();
     const news = results.filter(result => {
       const doc = selectDoc(state, result.seriesId);
@@ -46,14 +44,7 @@ export const keepForecasts =
       return;
     }
     dispatch(forecastsPut(news));
-    const put = Object.fromEntries(
-      news.map(result => [
-        KEYS.forecast + result.seriesId,
-        forecastFormat.encode(result),
-      ]),
-    );
-    // A forecast that could not be stored is computed again at the next start.
-    shelf.write({ put, remove: [] }).catch(() => undefined);
+    deviceStore.writeForecasts(news.map(result => [result.seriesId, result]));
   };
 
 export const refreshForecast =
@@ -68,14 +59,8 @@ export const refreshForecast =
 
 export const loadStoredForecasts =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { shelf }) => {
-    const { values } = await shelf.load(
-      shelf.keysOf(KEYS.forecast),
-      forecastFormat,
-      {
-        disposable: true,
-      },
-    );
+  async (dispatch, getState, { deviceStore }) => {
+    const values = await deviceStore.readForecasts();
     const state = getState();
     const isWanted = ({ seriesId }: CachedForecast) =>
       selectDoc(state, seriesId) && !rowOf(state.forecasts, seriesId);

@@ -1,36 +1,42 @@
+import { sumBy } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
-import { valueAt } from '../../series/column';
-import { newDoc, setValues } from '../../series/edits';
-import {
-  differencesOf,
-  type Difference,
-  type PlannedImport,
-} from '../../series/importPlan';
+import { setValues } from '../../series/edits';
+import { differencesOf, type PlannedImport } from '../../series/importPlan';
+import type { Revision } from '../../series/revision';
 import { canEdit } from '../../series/rights';
-import { checkFileSize, openFile, openText } from '../../tables';
-import type { SeriesDoc } from '../../types/seriesDoc';
+import type { PickedFile } from '../../services/types';
+import {
+  checkFileSize,
+  LARGEST_FILE_BYTES,
+  openFile,
+  openText,
+} from '../../tables';
 import { Refusal } from '../../utils/refusal';
 import type { SliceOptions } from '../../utils/runInSlices';
+import { selectActingId } from '../selectors/ownership';
 import { selectDocs } from '../selectors/series';
 import { sourceChosen } from '../slices/importSlice';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import type { AppThunk } from '../types';
-import { changeInBulk, type BulkChange } from './bulk';
-import { checkRoomFor, deleteSeries } from './series';
-import { saveNow } from './storage';
+import { changeInBulk, type BulkResult } from './bulk';
+import { checkRoomFor } from './limits';
+import { seriesMaker } from './series';
+import { stampTime } from './time';
 
-/** Resolves to whether a file was picked. One that is too large is not read. */
-export const pickTable =
-  (): AppThunk<Promise<boolean>> =>
-  async (dispatch, _getState, { services }) => {
-    const file = await services.filePicker.pick();
-    if (file) {
-      const source =
-        checkFileSize(file.sizeBytes ?? 0) ??
-        (await openFile(file.name, await file.read()));
-      dispatch(sourceChosen(source));
-    }
-    return file !== null;
+/** Null when the user cancels. */
+export const pickFile =
+  (): AppThunk<Promise<PickedFile | null>> =>
+  (_dispatch, _getState, { services }) =>
+    services.filePicker.pick();
+
+/** Opens a file for the preview. One that is too large is not read. */
+export const chooseTable =
+  (file: PickedFile): AppThunk<Promise<void>> =>
+  async dispatch => {
+    const source =
+      checkFileSize(file.sizeBytes ?? 0) ??
+      (await openFile(file.name, await file.read(0, LARGEST_FILE_BYTES + 1)));
+    dispatch(sourceChosen(source));
   };
 
 /** Cells without a heading get a name that no series has, so they update none. */
@@ -47,71 +53,43 @@ export const pasteTable =
     dispatch(sourceChosen(openText(text, name)));
   };
 
-const isWritable = (doc: SeriesDoc | undefined): doc is SeriesDoc =>
-  doc !== undefined && !doc.series.deleted && canEdit(doc);
-
-/** Puts back each month that still holds what was imported. */
-const reverting = ([seriesId, differences]: [
-  string,
-  Difference[],
-]): BulkChange => ({
-  seriesId,
-  apply: (doc, now) => {
-    if (!isWritable(doc)) {
-      return doc;
-    }
-    const entries = differences
-      .filter(({ month, value }) => valueAt(doc.observations, month) === value)
-      .map(({ month, before }) => ({ month, value: before }));
-    return setValues('observations', entries)(doc, now);
-  },
-});
-
 /** Imports all of the series or none. Resolves to the thunk that undoes it. */
 export const importSeries =
   (
     plans: readonly PlannedImport[],
     options?: SliceOptions,
-  ): AppThunk<Promise<AppThunk<Promise<void>>>> =>
+  ): AppThunk<Promise<BulkResult['undo']>> =>
   async (dispatch, getState) => {
-    dispatch(checkRoomFor(plans.filter(plan => !plan.target).length));
-    const technique = getState().preferences.newSeriesTechnique;
-    const overwritten = new Map<string, Difference[]>();
+    const series = plans.filter(plan => !plan.target).length;
+    const records = series + sumBy(plans, plan => plan.newCount);
+    dispatch(checkRoomFor({ series, records }));
+    const makeSeries = dispatch(seriesMaker());
+    const now = dispatch(stampTime());
 
-    const changes = plans.map(({ incoming, target }): BulkChange => {
+    const revisions = plans.map(({ incoming, target }): Revision => {
       const { name, unit, start: startMonth } = incoming;
       const id = target?.series.id ?? uuid();
-      const apply: BulkChange['apply'] = (stored, now) => {
-        const doc = target
-          ? stored
-          : newDoc({ id, name, unit, startMonth, technique }, now);
-        if (!isWritable(doc)) {
+      const revise: Revision['revise'] = held => {
+        const doc = target ? held : makeSeries({ id, name, unit, startMonth });
+        const accountId = selectActingId(getState());
+        if (!doc || doc.series.deleted || !canEdit(doc, accountId)) {
           throw new Refusal(
             `“${name}” can no longer be edited, so nothing was imported.`,
           );
         }
         const differences = differencesOf(incoming, doc.observations);
-        if (target) {
-          overwritten.set(id, differences);
-        }
-        return setValues('observations', differences)(doc, now);
+        return { doc: setValues('observations', differences)(doc, now) };
       };
-      return { seriesId: id, apply };
+      return { seriesId: id, revise };
     });
-    const { added } = await dispatch(changeInBulk(changes, options));
-
-    const undo = async () => {
-      await dispatch(changeInBulk([...overwritten].map(reverting)));
-      dispatch(deleteSeries(added));
-    };
-    if (!(await dispatch(saveNow()))) {
-      await undo();
-      throw new Refusal(
-        'This device couldn’t save the import, so nothing was imported. Free some space and try again.',
-      );
-    }
-    if (added.length > 0) {
-      dispatch(preferencesChanged({ lastOpenedId: added[0] }));
+    const unsavedMessage =
+      'This device couldn’t save the import, so nothing was imported. Free some space and try again.';
+    const { changes, undo } = await dispatch(
+      changeInBulk({ revisions, unsavedMessage }, options),
+    );
+    const firstAdded = changes.find(change => !change.before);
+    if (firstAdded) {
+      dispatch(preferencesChanged({ lastOpenedId: firstAdded.seriesId }));
     }
     return undo;
   };

@@ -1,43 +1,49 @@
-import { LIMITS, toPlainText } from '@monthcast/domain';
+import {
+  KIND_RULES,
+  LIMITS,
+  SERIES_KINDS,
+  toPlainText,
+} from '@monthcast/domain';
 import { v4 as uuid } from 'uuid';
-import { cellsOf } from '../../series/column';
+import { afterDeletion } from '../../series/deletion';
 import {
   changeSeries,
-  liveEventsOf,
+  copyRecordsOf,
   newDoc,
-  putEvent,
-  setValues,
   type Edit,
   type NewSeries,
 } from '../../series/edits';
 import { settingsOf } from '../../series/forecastInput';
-import { canEdit, isOwner } from '../../series/rights';
-import { isOfOtherAccount } from '../../sync/link';
+import { bindTo } from '../../series/link';
+import {
+  isOfOtherAccount,
+  isOwner,
+  mayWrite,
+  roleOf,
+  whyReadOnly,
+} from '../../series/rights';
 import type { SeriesDoc } from '../../types/seriesDoc';
-import { formatCount } from '../../utils/formatNumber';
 import { Refusal } from '../../utils/refusal';
-import { selectDoc, selectSeriesCount } from '../selectors/series';
+import { selectActingId } from '../selectors/ownership';
+import { selectDoc } from '../selectors/series';
 import { selectAccountId } from '../selectors/sync';
 import { preferencesChanged } from '../slices/preferencesSlice';
-import { seriesPut, seriesRemoved } from '../slices/seriesSlice';
+import { seriesPut } from '../slices/seriesSlice';
+import { recordsEdited } from '../slices/syncSlice';
 import { rowOf } from '../table';
 import type { AppThunk } from '../types';
+import { checkRoomFor, growthOf } from './limits';
+import { commitChanges } from './revisions';
+import { stampTime } from './time';
 
-/** The time to stamp an edit with: the device's, corrected to the server's. */
-export const stampTime =
-  (): AppThunk<number> =>
-  (_dispatch, getState, { services }) =>
-    Math.round(services.clock.now() + getState().sync.saved.clockOffsetMs);
-
-export const checkRoomFor =
-  (newSeriesCount: number): AppThunk =>
-  (_dispatch, getState) => {
-    const total = selectSeriesCount(getState()) + newSeriesCount;
-    if (newSeriesCount > 0 && total > LIMITS.series) {
-      throw new Refusal(
-        `Monthcast holds at most ${formatCount(LIMITS.series)} series.`,
-      );
-    }
+/** Gives the maker of new, empty series. They belong to whoever is signed in. */
+export const seriesMaker =
+  (): AppThunk<(fields: Omit<NewSeries, 'technique'>) => SeriesDoc> =>
+  (dispatch, getState) => {
+    const now = dispatch(stampTime());
+    const accountId = selectAccountId(getState());
+    const technique = getState().preferences.newSeriesTechnique;
+    return fields => bindTo(newDoc({ ...fields, technique }, now), accountId);
   };
 
 /** Returns the new series' id. `edits` fill it before it is first stored. */
@@ -47,12 +53,13 @@ export const createSeries =
     edits: readonly Edit[] = [],
   ): AppThunk<string> =>
   (dispatch, getState) => {
-    dispatch(checkRoomFor(1));
-    const now = dispatch(stampTime());
     const id = uuid();
-    const technique = getState().preferences.newSeriesTechnique;
-    const blank = newDoc({ ...fields, id, technique }, now);
-    dispatch(seriesPut([edits.reduce((doc, edit) => edit(doc, now), blank)]));
+    const blank = dispatch(seriesMaker())({ ...fields, id });
+    const now = dispatch(stampTime());
+    const filled = edits.reduce((doc, edit) => edit(doc, now), blank);
+    dispatch(checkRoomFor(growthOf([], [filled])));
+    dispatch(seriesPut([filled]));
+    dispatch(recordsEdited());
     return id;
   };
 
@@ -64,18 +71,26 @@ export const copySeries = (doc: SeriesDoc): AppThunk<string> => {
   );
   return createSeries({ name, unit, startMonth }, [
     changeSeries({ ...settingsOf(doc.series), horizon }),
-    setValues('observations', cellsOf(doc.observations)),
-    setValues('overrides', cellsOf(doc.overrides)),
-    ...liveEventsOf(doc).map(event => putEvent({ ...event, id: uuid() })),
+    copyRecordsOf(doc),
   ]);
 };
 
-const checkRights = (before: SeriesDoc, after: SeriesDoc): void => {
-  if (!canEdit(before)) {
-    throw new Refusal('This copy is read-only. Join it again to edit it.');
+const checkRights = (
+  before: SeriesDoc,
+  after: SeriesDoc,
+  accountId: string | null,
+): void => {
+  const readOnly = whyReadOnly(before, accountId);
+  if (readOnly) {
+    throw new Refusal(readOnly);
   }
-  if (!isOwner(before) && after.series !== before.series) {
-    throw new Refusal('Only the owner can change this series’ settings.');
+  const barred = SERIES_KINDS.find(
+    kind => before[kind] !== after[kind] && !mayWrite(roleOf(before), kind),
+  );
+  if (barred) {
+    throw new Refusal(
+      `Only the owner can change this series’ ${KIND_RULES[barred].noun}s.`,
+    );
   }
 };
 
@@ -98,46 +113,59 @@ export const editSeries =
       if (after === before) {
         return [];
       }
-      checkRights(before, after);
-      return [after];
+      checkRights(before, after, selectActingId(getState()));
+      return { before, after };
     });
-    if (edited.length > 0) {
-      dispatch(seriesPut(edited));
+    if (edited.length === 0) {
+      return false;
     }
-    return edited.length > 0;
+    const docs = edited.map(({ after }) => after);
+    dispatch(
+      checkRoomFor(
+        growthOf(
+          edited.map(({ before }) => before),
+          docs,
+        ),
+      ),
+    );
+    dispatch(seriesPut(docs));
+    dispatch(recordsEdited());
+    return true;
   };
 
 /**
- * Deletes the series that the user owns. One that the server knows stays as a
- * tombstone, to be sent, unless it is another account's: that one only leaves
- * this device. Returns the thunk that undoes it.
+ * Deletes series that the user owns, and removes this device's copy of another
+ * account's. Returns the thunk that undoes it.
  */
 export const deleteSeries =
   (ids: readonly string[]): AppThunk<AppThunk> =>
   (dispatch, getState) => {
     const now = dispatch(stampTime());
-    const tombstones = ids
+    const accountId = selectActingId(getState());
+    const changes = ids
       .flatMap(id => selectDoc(getState(), id) ?? [])
-      .filter(isOwner)
-      .map(doc => changeSeries({ deleted: true })(doc, now));
-    const accountId = selectAccountId(getState());
-    const isSent = (doc: SeriesDoc) =>
-      doc.link !== null && !isOfOtherAccount(doc, accountId);
-    const dropped = tombstones.filter(doc => !isSent(doc));
-    dispatch(seriesPut(tombstones.filter(isSent)));
-    dispatch(seriesRemoved(dropped.map(doc => doc.series.id)));
+      .filter(
+        doc => isOwner(doc, accountId) || isOfOtherAccount(doc, accountId),
+      )
+      .map(before => ({
+        seriesId: before.series.id,
+        before,
+        doc: afterDeletion(before, accountId, now),
+      }));
+    dispatch(commitChanges(changes));
+    dispatch(recordsEdited());
 
     return () => {
       const revive = changeSeries({ deleted: false });
       const later = dispatch(stampTime());
-      const { series } = getState();
-      dispatch(
-        seriesPut(
-          tombstones.map(doc =>
-            revive(rowOf(series, doc.series.id) ?? doc, later),
-          ),
-        ),
-      );
+      const docs = changes.map(({ seriesId, before, doc }) => {
+        const isSameCopy = (other?: SeriesDoc) =>
+          other?.link && other.link.accountId === before.link?.accountId;
+        const held = rowOf(getState().series, seriesId);
+        return revive([held, doc].find(isSameCopy) ?? before, later);
+      });
+      dispatch(seriesPut(docs));
+      dispatch(recordsEdited());
     };
   };
 
@@ -145,7 +173,7 @@ export const setHorizon =
   (doc: SeriesDoc, horizon: number): AppThunk =>
   (dispatch, getState) => {
     const { id } = doc.series;
-    if (isOwner(doc)) {
+    if (isOwner(doc, selectActingId(getState()))) {
       dispatch(editSeries(id, changeSeries({ horizon })));
       return;
     }

@@ -3,13 +3,13 @@ import {
   normalizeShareCode,
   type RevokeRequest,
 } from '@monthcast/domain';
-import { canEdit, isOwner } from '../../series/rights';
+import { withoutShownCopy } from '../../records/copies';
+import { withLink } from '../../series/link';
+import { canEdit, isOfOtherAccount, roleOf } from '../../series/rights';
 import type { Api } from '../../services/api/client';
 import { ApiFailure, failedWith } from '../../services/api/failure';
-import { MESSAGES, joinedButNotPulled } from '../../services/api/wording';
+import { joinedButNotPulled } from '../../services/api/wording';
 import { queuedCountOf } from '../../sync/gatherPush';
-import { isOfOtherAccount, withLink } from '../../sync/link';
-import type { SeriesDoc } from '../../types/seriesDoc';
 import { Refusal } from '../../utils/refusal';
 import { selectDoc } from '../selectors/series';
 import {
@@ -17,10 +17,10 @@ import {
   selectCloudReset,
   selectSyncOn,
 } from '../selectors/sync';
-import { seriesPut, seriesRemoved } from '../slices/seriesSlice';
-import { START_CURSOR, cursorMoved } from '../slices/syncSlice';
+import { seriesPut } from '../slices/seriesSlice';
 import type { AppThunk } from '../types';
-import { createCloudThunk } from './cloud/connection';
+import { createCloudThunk } from './connection';
+import { commitChanges } from './revisions';
 import { syncNow } from './sync';
 
 const syncOrRefuse = (): AppThunk<Promise<void>> => async dispatch => {
@@ -91,11 +91,8 @@ export const joinSeries = createCloudThunk(
     const { seriesId, name } = await api.join({ shareCode });
     await dispatch(syncNow());
     const doc = selectDoc(getState(), seriesId);
-    if (!doc) {
+    if (!doc || isOfOtherAccount(doc, selectAccountId(getState()))) {
       throw new Refusal(joinedButNotPulled(name));
-    }
-    if (isOfOtherAccount(doc, selectAccountId(getState()))) {
-      throw new Refusal(MESSAGES.heldForOtherAccount);
     }
     return seriesId;
   },
@@ -103,23 +100,25 @@ export const joinSeries = createCloudThunk(
 
 /** Between syncs, so that no pull under way brings the series back. */
 const dropCopy =
-  (doc: SeriesDoc, api: Api): AppThunk<Promise<void>> =>
-  (dispatch, getState, { line }) =>
-    line.inTurn(async () => {
-      const seriesId = doc.series.id;
-      const userId = selectAccountId(getState());
-      if (isOfOtherAccount(doc, userId)) {
-        // It may have stood in the way of this account's copy of the series.
-        dispatch(cursorMoved(START_CURSOR));
-      } else if (userId !== null && canEdit(doc)) {
+  (seriesId: string, api: Api): AppThunk<Promise<void>> =>
+  (dispatch, getState, { syncQueue }) => {
+    const userId = selectAccountId(getState());
+    const { link } = selectDoc(getState(), seriesId) ?? {};
+    return syncQueue.run(async () => {
+      if (link?.accountId === userId && !link.readOnly) {
         await api
           .revoke({ seriesId, userId })
           .catch(
             error => failedWith(error, 'NOT_FOUND') || Promise.reject(error),
           );
       }
-      dispatch(seriesRemoved([seriesId]));
+      const before = selectDoc(getState(), seriesId);
+      if (before && before.link?.accountId === link?.accountId) {
+        const doc = withoutShownCopy(before);
+        dispatch(commitChanges([{ seriesId, before, doc }]));
+      }
     });
+  };
 
 /**
  * Leaves a joined series, after sending its last edits if sync is on. A copy
@@ -131,12 +130,16 @@ export const leaveSeries = createCloudThunk(
   async (seriesId: string, { api, dispatch, getState }) => {
     const state = getState();
     const doc = selectDoc(state, seriesId);
-    if (!doc || isOwner(doc)) {
+    if (!doc || roleOf(doc) === 'owner') {
       return;
     }
-    if (selectSyncOn(state) && queuedCountOf(doc, selectAccountId(state)) > 0) {
+    if (
+      selectSyncOn(state) &&
+      canEdit(doc, selectAccountId(state)) &&
+      queuedCountOf(doc) > 0
+    ) {
       await dispatch(syncOrRefuse());
     }
-    await dispatch(dropCopy(doc, api));
+    await dispatch(dropCopy(seriesId, api));
   },
 );

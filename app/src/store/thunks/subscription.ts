@@ -5,8 +5,8 @@ import { Refusal } from '../../utils/refusal';
 import { selectSubscription } from '../selectors/sync';
 import { purchaseBegun } from '../slices/syncSlice';
 import type { AppThunk } from '../types';
-import { createCloudThunk, requireAccount } from './cloud/connection';
-import { askStore, settlePurchase } from './cloud/entitlement';
+import { createCloudThunk, requireAccount } from './connection';
+import { askStore, settlePurchase } from './entitlement';
 import { saveNow } from './storage';
 import { syncNow } from './sync';
 
@@ -26,9 +26,9 @@ const REFUSALS = {
 /** It takes a sync's turn, since closing the store's sheet starts one. */
 const purchase =
   (api: Api, buy: Buy): AppThunk<Promise<PurchaseResult['status']>> =>
-  (dispatch, getState, { services, line }) => {
+  (dispatch, getState, { services, syncQueue }) => {
     const accountId = requireAccount(getState()).id;
-    return line.inTurn(async () => {
+    return syncQueue.run(async () => {
       const result = await askStore(services, async store => {
         dispatch(purchaseBegun(accountId));
         await dispatch(saveNow());

@@ -1,34 +1,42 @@
-import { isOwner } from '../../series/rights';
+import { describeRecords } from '@monthcast/domain';
+import { once } from 'es-toolkit';
 import { ApiFailure, failedWith } from '../../services/api/failure';
-import { queueAll } from '../../sync/remark';
-import type { Revision } from '../../sync/revision';
+import { exchangeChanges } from '../../sync/exchange';
 import { dropOldTombstones } from '../../sync/stamps';
+import { fingerprint } from '../../utils/fingerprint';
 import { Cancelled } from '../../utils/runInSlices';
+import { selectAccountDoc, selectMustAskToClaim } from '../selectors/ownership';
 import {
   selectAccount,
   selectCloudReset,
+  selectOnline,
+  selectPendingCount,
   selectSubscription,
+  selectSyncOn,
 } from '../selectors/sync';
 import {
   appStarted,
   cloudChosen,
+  readerIdentified,
   syncEnded,
   syncProgressed,
   syncSucceeded,
 } from '../slices/syncSlice';
 import type { AppThunk, RootState } from '../types';
+import { putAccountDoc } from './accountDoc';
 import {
   absorbFailure,
   clearToken,
   connect,
   requireAccount,
   type Connection,
-} from './cloud/connection';
-import { refreshAccount } from './cloud/entitlement';
-import { exchangeChanges } from './cloud/exchange';
-import { applyRevisions, changeAll, forgetCloud } from './cloud/revise';
-import { stampTime } from './series';
+} from './connection';
+import { refreshAccount } from './entitlement';
+import { claimUnbound, forgetCloud, queueOwned } from './ownership';
+import { openReplica } from './replica';
+import { changeAll } from './revisions';
 import { saveNow } from './storage';
+import { stampTime } from './time';
 
 /**
  * `offer`: show the subscription offer. `cloudReset`: ask, then dispatch
@@ -38,53 +46,53 @@ export type SyncOutcome =
   | { status: 'done' }
   | { status: 'offer' | 'cloudReset' | 'failed'; message: string };
 
-/** Queues all that the account owns for the cloud copy that it has now. */
-const adoptNewCloud =
-  ({ signal }: Connection): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    const account = requireAccount(getState());
-    const revisions = getState()
-      .series.rows.filter(
-        doc => doc.link?.accountId === account.id && isOwner(doc),
-      )
-      .map(({ series }): Revision => ({
-        seriesId: series.id,
-        revise: doc => doc && queueAll(doc),
-      }));
-    await dispatch(applyRevisions(revisions, signal));
-    dispatch(forgetCloud(account.id));
-    dispatch(cloudChosen(account));
-  };
+const readerFingerprint = once(() => fingerprint(describeRecords()));
 
 const attemptSync =
-  (connection: Connection, mayUploadAgain: boolean): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { services }) => {
-    if (connection.signal.aborted) {
+  (
+    { api, signal }: Connection,
+    mayUploadAgain: boolean,
+  ): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { services, traffic }) => {
+    if (signal.aborted) {
       throw new Cancelled();
     }
     dispatch(syncProgressed({ phase: 'pull', seriesCount: 0 }));
-    await dispatch(refreshAccount(connection.api));
+    await dispatch(refreshAccount(api));
+    if (signal.aborted) {
+      throw new Cancelled();
+    }
     const account = requireAccount(getState());
     if (!account.subscriptionActive) {
-      throw new ApiFailure('SUBSCRIPTION_REQUIRED');
+      throw new ApiFailure(
+        account.subscriptionUnchecked
+          ? 'BILLING_UNAVAILABLE'
+          : 'SUBSCRIPTION_REQUIRED',
+      );
     }
     if (selectCloudReset(getState())) {
       if (!mayUploadAgain) {
         throw new ApiFailure('CLOUD_RESET');
       }
-      await dispatch(adoptNewCloud(connection));
+      await dispatch(queueOwned(account.id, signal));
+      dispatch(forgetCloud(account.id));
+      dispatch(cloudChosen(account));
     }
-    await dispatch(exchangeChanges({ ...connection, account }));
+    if (!selectMustAskToClaim(getState())) {
+      dispatch(claimUnbound());
+    }
+    dispatch(readerIdentified(readerFingerprint()));
+    const replica = dispatch(openReplica(signal));
+    await exchangeChanges({ api, account, replica, traffic });
     dispatch(syncSucceeded({ now: services.clock.now() }));
   };
 
-/** Someone who has paid, and waits for the server to hear, gets no offer. */
+/** Someone who has paid, and waits for that to be confirmed, gets no offer. */
 const needsOffer = (state: RootState): boolean => {
   const { account, buyerIds } = state.sync.saved;
+  const { active, unchecked } = selectSubscription(state);
   return (
-    account !== null &&
-    !selectSubscription(state).active &&
-    !buyerIds.includes(account.id)
+    account !== null && !active && !unchecked && !buyerIds.includes(account.id)
   );
 };
 
@@ -104,9 +112,9 @@ const outcomeOfFailure =
 
 const syncInTurn =
   (mayUploadAgain: boolean): AppThunk<Promise<SyncOutcome>> =>
-  (dispatch, _getState, { line }) => {
+  (dispatch, _getState, { syncQueue }) => {
     const connection = dispatch(connect());
-    return line.inTurn(async () => {
+    return syncQueue.run(async () => {
       const outcome = await dispatch(
         attemptSync(connection, mayUploadAgain),
       ).then(
@@ -127,6 +135,27 @@ export const syncNow = (): AppThunk<Promise<SyncOutcome>> => syncInTurn(false);
 export const uploadAgain = (): AppThunk<Promise<SyncOutcome>> =>
   syncInTurn(true);
 
+/** Syncs unasked, if there is something to send and sync can run. */
+export const sendPending =
+  (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+    // On leaving the app, a value that is being typed is saved in the same turn.
+    await Promise.resolve();
+    const state = getState();
+    if (
+      selectSyncOn(state) &&
+      selectOnline(state) &&
+      selectPendingCount(state) > 0
+    ) {
+      await dispatch(syncNow());
+    }
+  };
+
+/** The user's yes to moving what has no account into theirs. */
+export const claimAndSync = (): AppThunk => dispatch => {
+  dispatch(claimUnbound());
+  dispatch(sendPending());
+};
+
 /**
  * For the app's start, once storage is open, and each return to the
  * foreground. It syncs if someone is signed in, and never rejects.
@@ -142,6 +171,9 @@ export const appBecameActive =
     }
     const now = dispatch(stampTime());
     dispatch(changeAll(doc => dropOldTombstones(doc, now)));
+    dispatch(
+      putAccountDoc(dropOldTombstones(selectAccountDoc(getState()), now)),
+    );
     if (selectAccount(getState())) {
       await dispatch(syncNow());
     } else if (!sync.started) {

@@ -6,6 +6,10 @@ export const deviceTime =
   (_dispatch, _getState, { services }) =>
     services.clock.now();
 
+/** The time to stamp an edit with: the device's, corrected to the server's. */
+export const stampTime = (): AppThunk<number> => (dispatch, getState) =>
+  Math.round(dispatch(deviceTime()) + getState().sync.saved.clockOffsetMs);
+
 export const currentMonth = (): AppThunk<Month> => dispatch =>
   localMonthOf(new Date(dispatch(deviceTime())));
 

@@ -1,0 +1,93 @@
+import { isMonth, KIND_RULES } from '@monthcast/domain';
+import { lowerCase, upperFirst } from 'es-toolkit';
+import { EVENT_KIND_NAMES, TECHNIQUE_NAMES } from '../../config/labels';
+import { isLive } from '../../records/access';
+import { changedNames, fieldsOf, type Fields } from '../../records/content';
+import {
+  isNewerInBackup,
+  type Difference,
+  type Preference,
+} from '../../records/differences';
+import type { HeldRecord } from '../../types/records';
+import { formatMonth } from '../../utils/formatDate';
+import { formatExact } from '../../utils/formatNumber';
+import type { ChipProps } from '../Chip';
+
+/** Where a field's own name does not read well. */
+const FIELD_LABELS: Record<string, string> = {
+  smaWindow: 'SMA window',
+  upliftPct: 'uplift %',
+};
+
+const VALUE_NAMES: Record<string, Record<string, string>> = {
+  technique: TECHNIQUE_NAMES,
+  kind: EVENT_KIND_NAMES,
+};
+
+const wordValue = (name: string, value: unknown): string => {
+  if (typeof value === 'boolean') {
+    return value ? 'on' : 'off';
+  }
+  if (typeof value === 'number') {
+    return formatExact(value);
+  }
+  if (/month$/i.test(name) && isMonth(value)) {
+    return formatMonth(value);
+  }
+  return value ? (VALUE_NAMES[name]?.[`${value}`] ?? `“${value}”`) : 'none';
+};
+
+const liveFieldsOf = (record?: HeldRecord): Fields =>
+  record && 'id' in record && isLive(record) ? fieldsOf(record) : {};
+
+/** What tells a record from the other copy of it, whose row names `month`. */
+const wordRecord = (
+  record: HeldRecord,
+  other: HeldRecord | undefined,
+  month: unknown,
+): string => {
+  if (!('id' in record)) {
+    return record.value === null ? 'no value' : formatExact(record.value);
+  }
+  const fields = liveFieldsOf(record);
+  const words = changedNames({ month, ...liveFieldsOf(other) }, fields)
+    .filter(name => !/^(id|deleted)$|Id$/.test(name))
+    .map(
+      name =>
+        `${FIELD_LABELS[name] ?? lowerCase(name)} ${wordValue(name, fields[name])}`,
+    );
+  return record.deleted ? 'deleted' : words.join(', ');
+};
+
+const CHIPS = {
+  added: { label: 'Added', accent: 'green' },
+  changes: { label: 'Changes', accent: 'amber' },
+  stays: { label: 'Stays' },
+} satisfies Record<string, ChipProps>;
+
+/** A row: the record as it would be after restoring, over its other copy. */
+export const describeDifference = (
+  difference: Difference,
+  prefer: Preference,
+) => {
+  const { kind, here, saved } = difference;
+  const month = 'month' in saved && isMonth(saved.month) ? saved.month : null;
+  const noun = kind === 'series' ? 'settings' : KIND_RULES[kind].noun;
+  const title = upperFirst(
+    [month && formatMonth(month), kind !== 'observations' && noun]
+      .filter(Boolean)
+      .join(' '),
+  );
+  const backups = wordRecord(saved, here, month);
+  const ours = here ? wordRecord(here, saved, month) : 'nothing';
+  if (prefer === 'backup' || isNewerInBackup(difference)) {
+    const chip = here ? CHIPS.changes : CHIPS.added;
+    return { title, chip, value: upperFirst(backups), caption: `Now: ${ours}` };
+  }
+  return {
+    title,
+    chip: CHIPS.stays,
+    value: upperFirst(ours),
+    caption: `Backup: ${backups}`,
+  };
+};

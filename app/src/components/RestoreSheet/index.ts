@@ -1,0 +1,2 @@
+export * from './RestoreSheet';
+export { useImportFile } from './useImportFile';

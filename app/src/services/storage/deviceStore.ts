@@ -1,0 +1,173 @@
+import { chunk, noop } from 'es-toolkit';
+import pLimit from 'p-limit';
+import type { CachedForecast } from '../../types/cachedForecast';
+import type { KeyValueStorage } from '../types';
+import {
+  changedEntries,
+  SECTIONS,
+  type Contents,
+  type Section,
+} from './entries';
+import { forecastFormat } from './forecastFormat';
+import type { Decoded, Format, UnreadableReason } from './format';
+import {
+  BATCH_KEYS,
+  emptyJournal,
+  readJournal,
+  writeAtomically,
+  writeTexts,
+  type Change,
+} from './journal';
+
+const FORECAST_PREFIX = 'forecast:';
+/** Follows the key of an entry that stands in for an unreadable one. */
+const ASIDE = '+';
+/** The next batch is fetched while one is decoded. */
+const READS_AT_ONCE = 2;
+
+export interface Opened {
+  contents: Required<Contents>;
+  /** One reason for each entry that could not be read. */
+  unreadable: UnreadableReason[];
+}
+
+export type DeviceStore = ReturnType<typeof createDeviceStore>;
+
+/**
+ * All of a device's storage. A save is atomic at any size, and an entry that
+ * could not be read is never overwritten or removed.
+ */
+export const createDeviceStore = (storage: KeyValueStorage) => {
+  const inTurn = pLimit(1);
+  let journal = emptyJournal();
+  let keysAtOpen: string[] = [];
+  const unreadableKeys = new Map<string, UnreadableReason>();
+  /** By key, the further readable entries that its next write replaces. */
+  const spareEntries = new Map<string, Change[]>();
+  /** What a restart would find; null until the store is open. */
+  let stored: Contents | null = null;
+  let waitingSave: Promise<void> | null = null;
+
+  // One bad entry fails its whole batch, so the others are then read singly.
+  const readTexts = (keys: string[]): Promise<(string | null)[]> =>
+    storage.getMany(keys).then(
+      found => keys.map(key => journal.texts[key] ?? found[key]),
+      async () =>
+        keys.length === 1
+          ? [null]
+          : (await Promise.all(keys.map(key => readTexts([key])))).flat(),
+    );
+
+  const readEntries = async <Value>(
+    prefix: string,
+    format: Format<Value>,
+  ): Promise<[key: string, Decoded<Value>][]> => {
+    const keys = keysAtOpen.filter(key => key.startsWith(prefix)).sort();
+    const batches = await pLimit(READS_AT_ONCE).map(
+      chunk(keys, BATCH_KEYS),
+      async batch => (await readTexts(batch)).map(format.decode),
+    );
+    return batches.flat().map((decoded, at) => [keys[at], decoded]);
+  };
+
+  const readSection = async <Value>(section: Section<Value>) => {
+    const { prefix, format, merge, contentsOf } = section;
+    const values = new Map<string, Value>();
+    for (const [key, decoded] of await readEntries(prefix, format)) {
+      const [mainKey] = key.split(ASIDE);
+      const first = values.get(mainKey);
+      if (!decoded.ok) {
+        unreadableKeys.set(key, decoded.reason);
+      } else if (first) {
+        values.set(mainKey, merge(first, decoded.value));
+        spareEntries.set(mainKey, [
+          ...(spareEntries.get(mainKey) ?? []),
+          {
+            key,
+            before: () => format.encode(decoded.value),
+            after: () => null,
+          },
+        ]);
+      } else {
+        values.set(mainKey, decoded.value);
+      }
+    }
+    return contentsOf([...values.values()]);
+  };
+
+  const writableKey = (key: string): string =>
+    unreadableKeys.has(key) ? writableKey(key + ASIDE) : key;
+
+  const write = async (old: Contents, current: Contents): Promise<void> => {
+    const puts: Change[] = [];
+    const removals: Change[] = [];
+    const keys: string[] = [];
+    for (const section of SECTIONS) {
+      const textOf = (value: unknown) => () =>
+        value === undefined ? null : section.format.encode(value);
+      for (const entry of changedEntries(section, old, current)) {
+        keys.push(entry.key);
+        removals.push(...(spareEntries.get(entry.key) ?? []));
+        (entry.after === undefined ? removals : puts).push({
+          key: writableKey(entry.key),
+          before: textOf(entry.before),
+          after: textOf(entry.after),
+        });
+      }
+    }
+    await writeAtomically(storage, journal, { puts, removals });
+    keys.forEach(key => spareEntries.delete(key));
+    stored = current;
+  };
+
+  return {
+    /**
+     * Reads everything, as it was before any write that did not finish, and in
+     * the current formats. It writes nothing, so it works on a full disk.
+     */
+    open: (defaults: Required<Contents>): Promise<Opened> =>
+      inTurn(async () => {
+        const keys = await storage.getAllKeys();
+        journal = await readJournal(storage, keys);
+        keysAtOpen = [
+          ...new Set([...keys, ...Object.keys(journal.texts)]),
+        ].filter(key => journal.texts[key] !== null);
+        const parts = await Promise.all(SECTIONS.map(readSection));
+        const contents = Object.assign({ ...defaults }, ...parts);
+        stored = contents;
+        return { contents, unreadable: [...unreadableKeys.values()] };
+      }),
+
+    /**
+     * Stores what differs from the last save that succeeded, so it covers a
+     * failed one. Calls that wait for the same turn share one write.
+     */
+    save: (read: () => Contents): Promise<void> =>
+      (waitingSave ??= inTurn(async () => {
+        waitingSave = null;
+        if (!stored) {
+          throw new Error('The device store is not open.');
+        }
+        await write(stored, read());
+      })),
+
+    /** One that cannot be read is left out, and may be overwritten. */
+    readForecasts: async (): Promise<CachedForecast[]> =>
+      (await readEntries(FORECAST_PREFIX, forecastFormat)).flatMap(
+        ([, decoded]) => (decoded.ok ? decoded.value : []),
+      ),
+
+    /** Null removes one. One that is not stored is computed again at the next start. */
+    writeForecasts: (
+      forecasts: [seriesId: string, CachedForecast | null][],
+    ): Promise<void> => {
+      const entries = forecasts.map(([seriesId, forecast]) => [
+        FORECAST_PREFIX + seriesId,
+        forecast && forecastFormat.encode(forecast),
+      ]);
+      return inTurn(() =>
+        writeTexts(storage, Object.fromEntries(entries)).catch(noop),
+      );
+    },
+  };
+};

@@ -1,0 +1,97 @@
+import {
+  ACCOUNT_KINDS,
+  byKind,
+  CHILD_KINDS,
+  KIND_RULES,
+  roleSchema,
+  stampSchema,
+  type RecordKind,
+} from '@monthcast/domain';
+import { z } from 'zod';
+import { emptyAccountDoc, emptySeriesDoc } from '../../records/access';
+import type { AccountDoc } from '../../types/accountDoc';
+import { Mark, type MonthColumn } from '../../types/records';
+import type { SeriesDoc } from '../../types/seriesDoc';
+import { columnSchema, packColumn } from './columnFormat';
+import { versionedFormat } from './format';
+
+const isColumn = (kind: RecordKind) => KIND_RULES[kind].layout === 'months';
+
+const recordSchemaOf = (kind: RecordKind) =>
+  z.object({
+    ...KIND_RULES[kind].schema.shape,
+    mark: z.enum(Mark),
+    unsent: z
+      .object({
+        baseStamp: stampSchema,
+        replaced: z.record(z.string(), z.array(z.unknown())),
+      })
+      .optional(),
+    unknown: z.record(z.string(), z.unknown()).optional(),
+  });
+
+/** A kind that is newer than the entry is absent from it. */
+const listsOf = <Kind extends RecordKind>(kinds: Kind[]) =>
+  byKind(kinds, kind =>
+    z.optional<z.ZodType>(
+      isColumn(kind) ? columnSchema : z.array(recordSchemaOf(kind)),
+    ),
+  );
+
+const seriesDocSchema: z.ZodType<SeriesDoc> = z
+  .strictObject({
+    series: recordSchemaOf('series'),
+    ...listsOf(CHILD_KINDS),
+    link: z
+      .object({
+        accountId: z.string(),
+        role: roleSchema,
+        shared: z.boolean(),
+        readOnly: z.boolean(),
+        sent: z.boolean(),
+      })
+      .nullable(),
+    restoredAs: roleSchema.nullable(),
+    otherCopies: z.array(z.lazy(() => seriesDocSchema)),
+  })
+  .transform(
+    stored =>
+      ({
+        ...emptySeriesDoc(stored.series as SeriesDoc['series']),
+        ...stored,
+      }) as SeriesDoc,
+  );
+
+const packSeriesDoc = (doc: SeriesDoc): unknown => ({
+  ...doc,
+  ...byKind(CHILD_KINDS.filter(isColumn), kind =>
+    packColumn(doc[kind] as MonthColumn),
+  ),
+  otherCopies: doc.otherCopies.map(packSeriesDoc),
+});
+
+export const seriesFormat = versionedFormat(seriesDocSchema, {
+  pack: packSeriesDoc,
+  migrations: [
+    ({ series, seriesMark, link, ...lists }) => ({
+      ...lists,
+      series: { ...Object(series), mark: seriesMark },
+      // Version 1 linked a series at its first push.
+      link: link && { ...link, sent: true },
+      // It did not note whether a series came from a backup, so any may have.
+      restoredAs: Object(series).ownerId === null ? 'owner' : null,
+      otherCopies: [],
+    }),
+  ],
+});
+
+export const accountFormat = versionedFormat(
+  z
+    .strictObject({
+      accountId: z.string().nullable(),
+      ...listsOf(ACCOUNT_KINDS),
+    })
+    .transform(
+      stored => ({ ...emptyAccountDoc(null), ...stored }) as AccountDoc,
+    ),
+);

@@ -1,0 +1,126 @@
+import { ACCOUNT_KINDS, byKind } from '@monthcast/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { groupBy, isEqual } from 'es-toolkit';
+import { emptyAccountDoc, recordsOf } from '../../records/access';
+import { combineCopies } from '../../records/copies';
+import { mergeDocs } from '../../records/merge';
+import type { AccountDoc } from '../../types/accountDoc';
+import type { FieldRecord } from '../../types/records';
+import type { SeriesDoc } from '../../types/seriesDoc';
+import { accountFormat, seriesFormat } from './docFormats';
+import type { Format } from './format';
+import { preferencesFormat, type Preferences } from './preferencesFormat';
+import { syncFormat, type SavedSync } from './syncFormat';
+
+/** All that a device stores, but for its cached forecasts. */
+export interface Contents {
+  series: readonly SeriesDoc[];
+  accounts: readonly AccountDoc[];
+  preferences?: Preferences;
+  sync?: SavedSync;
+}
+
+/** How a part of the contents is divided among keys that share a prefix. */
+export interface Section<Value> {
+  prefix: string;
+  format: Format<Value>;
+  valuesOf(contents: Contents): readonly Value[];
+  /** What follows the prefix in a value's key. */
+  idOf(value: Value): string;
+  isSame?(one: Value, other: Value): boolean;
+  /** For a key that has a second entry, because the first was once unreadable. */
+  merge(first: Value, second: Value): Value;
+  contentsOf(values: Value[]): Partial<Contents>;
+}
+
+const series: Section<SeriesDoc> = {
+  prefix: 'series:',
+  format: seriesFormat,
+  valuesOf: contents => contents.series,
+  idOf: doc => doc.series.id,
+  merge: combineCopies,
+  contentsOf: docs => ({ series: docs }),
+};
+
+// An account's records could pass the size of one entry, so they are stored in
+// parts, by the first two digits of their ids.
+const partIdOf = ({ id }: FieldRecord): string => id.slice(0, 2);
+
+const partsOf = weakMapMemoize((doc: AccountDoc): AccountDoc[] => {
+  const parts: Record<string, AccountDoc> = {};
+  for (const kind of ACCOUNT_KINDS) {
+    for (const record of doc[kind]) {
+      const part = (parts[partIdOf(record)] ??= emptyAccountDoc(doc.accountId));
+      (part[kind] as FieldRecord[]).push(record);
+    }
+  }
+  return Object.values(parts);
+});
+
+const joinParts = (parts: AccountDoc[]) =>
+  ({
+    accountId: parts[0].accountId,
+    ...byKind(ACCOUNT_KINDS, kind =>
+      parts.flatMap(part => recordsOf(part, kind)),
+    ),
+  }) as AccountDoc;
+
+const holderOf = (doc: AccountDoc): string => doc.accountId ?? 'device';
+
+const accounts: Section<AccountDoc> = {
+  prefix: 'account:',
+  format: accountFormat,
+  valuesOf: contents => contents.accounts.flatMap(doc => partsOf(doc)),
+  idOf: part => {
+    const [first] = ACCOUNT_KINDS.flatMap<FieldRecord>(kind => part[kind]);
+    return `${holderOf(part)}:${partIdOf(first)}`;
+  },
+  isSame: isEqual,
+  merge: mergeDocs,
+  contentsOf: parts => ({
+    accounts: Object.values(groupBy(parts, holderOf)).map(joinParts),
+  }),
+};
+
+const singleEntry = <Name extends 'preferences' | 'sync'>(
+  name: Name,
+  format: Format<NonNullable<Contents[Name]>>,
+): Section<NonNullable<Contents[Name]>> => ({
+  prefix: name,
+  format,
+  valuesOf: ({ [name]: value }) => (value ? [value] : []),
+  idOf: () => '',
+  merge: first => first,
+  contentsOf: ([value]) => (value ? { [name]: value } : {}),
+});
+
+export const SECTIONS: Section<unknown>[] = [
+  series,
+  accounts,
+  singleEntry('preferences', preferencesFormat),
+  singleEntry('sync', syncFormat),
+];
+
+/** The entries of a section that differ, with undefined for one that is absent. */
+export const changedEntries = <Value>(
+  { prefix, valuesOf, idOf, isSame = Object.is }: Section<Value>,
+  stored: Contents,
+  current: Contents,
+) => {
+  // Nearly every value is where it was, which spares looking it up.
+  const displaced = (values: readonly Value[], others: readonly Value[]) =>
+    new Map(
+      values
+        .filter((value, at) => value !== others[at])
+        .map(value => [prefix + idOf(value), value]),
+    );
+  const [oldValues, newValues] = [valuesOf(stored), valuesOf(current)];
+  if (oldValues === newValues) {
+    return [];
+  }
+  const olds = displaced(oldValues, newValues);
+  const news = displaced(newValues, oldValues);
+  return [...new Set([...olds.keys(), ...news.keys()])]
+    .map(key => ({ key, before: olds.get(key), after: news.get(key) }))
+    .filter(({ before, after }) => !(before && after && isSame(before, after)));
+};

@@ -1,0 +1,50 @@
+import { emptyAccountDoc } from '../../records/access';
+import { queueAll } from '../../records/marks';
+import { mergeDocs } from '../../records/merge';
+import type { Edit } from '../../series/edits';
+import type { AccountDoc } from '../../types/accountDoc';
+import { selectAccountDoc, selectAccountDocOf } from '../selectors/ownership';
+import { selectAccountId } from '../selectors/sync';
+import { accountDocPut, accountDocRemoved } from '../slices/accountDocsSlice';
+import { recordsEdited } from '../slices/syncSlice';
+import type { AppThunk } from '../types';
+import { checkRoomFor, growthOf } from './limits';
+import { stampTime } from './time';
+
+/** Replaces the document that `selectAccountDoc` gives. */
+export const putAccountDoc =
+  (doc: AccountDoc): AppThunk =>
+  (dispatch, getState) => {
+    if (doc !== selectAccountDoc(getState())) {
+      dispatch(accountDocPut(doc));
+    }
+  };
+
+/** Hands records from the device (null) to an account, or back. */
+export const moveAccountDoc =
+  (fromId: string | null, toId: string | null): AppThunk =>
+  (dispatch, getState) => {
+    const from = selectAccountDocOf(getState(), fromId);
+    if (from && fromId !== toId) {
+      const to = selectAccountDocOf(getState(), toId) ?? emptyAccountDoc(toId);
+      dispatch(accountDocRemoved(fromId));
+      dispatch(accountDocPut(mergeDocs(to, queueAll(from))));
+    }
+  };
+
+/** Edits the user's groups and other account records, or throws a `Refusal`. */
+export const editAccount =
+  (edit: Edit<AccountDoc>): AppThunk =>
+  (dispatch, getState) => {
+    const before = selectAccountDoc(getState());
+    const after = edit(before, dispatch(stampTime()));
+    if (after === before) {
+      return;
+    }
+    dispatch(checkRoomFor(growthOf([before], [after])));
+    dispatch(accountDocPut(after));
+    if (after.accountId === null) {
+      dispatch(moveAccountDoc(null, selectAccountId(getState())));
+    }
+    dispatch(recordsEdited());
+  };

@@ -1,0 +1,157 @@
+import type { Account } from '@monthcast/domain';
+import { sumBy, uniq } from 'es-toolkit';
+import { tallyOf } from '../records/marks';
+import { withLink } from '../series/link';
+import type { Revision } from '../series/revision';
+import { canEdit } from '../series/rights';
+import type { Api } from '../services/api/client';
+import { START_CURSOR } from '../services/storage/syncFormat';
+import type { SeriesDoc } from '../types/seriesDoc';
+import { answersOf, applyAccountAnswer, applySeriesAnswer } from './applyPush';
+import {
+  gatherPushes,
+  listsOf,
+  queuedCountOf,
+  type PushPart,
+} from './gatherPush';
+import { mergePulledAccount, needsWhole, revisionsOfPull } from './mergePull';
+import type { Replica } from './replica';
+import { lowerStamps } from './stamps';
+import type { Traffic } from './traffic';
+
+interface Session {
+  api: Pick<Api, 'pull' | 'push'>;
+  account: Pick<Account, 'id' | 'cloudId'>;
+  replica: Replica;
+  traffic: Traffic;
+}
+
+interface Pass {
+  /** The `latestStamp` of this sync's pull. */
+  latestStamp: number;
+  lastTry: boolean;
+}
+
+/** Resolves, as `push` does, to the `latestStamp` of the last reply. */
+const pull = async (session: Session): Promise<number> => {
+  const { api, account, replica, traffic } = session;
+  const noting = ({ seriesId, revise }: Revision): Revision => ({
+    seriesId,
+    revise: held => {
+      traffic.note('pulled', seriesId);
+      return revise(held);
+    },
+  });
+  let seriesCount = 0;
+  for (;;) {
+    const { lastPulledAt: since, nextPage: page } = replica.cursor();
+    const { cloudId } = account;
+    const reply = await api.pull({ cloudId, since, page: page ?? undefined });
+    const { changes, accountRecords, latestStamp, cursor, nextPage } = reply;
+    const incomplete = changes.some(pulled =>
+      needsWhole(replica.doc(pulled.series.id), pulled, account.id),
+    );
+    if (incomplete && since > 0) {
+      replica.moveCursor(START_CURSOR);
+      continue;
+    }
+    if (accountRecords) {
+      traffic.note('pulled', account.id);
+      replica.putAccountDoc(
+        mergePulledAccount(replica.accountDoc(), accountRecords, latestStamp),
+      );
+    }
+    await replica.revise(revisionsOfPull(reply, account.id).map(noting));
+    await replica.checkpoint();
+    replica.moveCursor({ lastPulledAt: cursor, nextPage });
+    if (nextPage === null) {
+      return latestStamp;
+    }
+    seriesCount += changes.length;
+    replica.report({ phase: 'pull', seriesCount });
+  }
+};
+
+const changeEach = (
+  replica: Replica,
+  docs: readonly SeriesDoc[],
+  change: (doc: SeriesDoc) => SeriesDoc,
+): void => replica.put(docs.map(change).filter((doc, at) => doc !== docs[at]));
+
+const pushOnce = async (
+  { api, account, replica, traffic }: Session,
+  parts: PushPart[],
+  pass: Pass,
+): Promise<number> => {
+  const { id: accountId, cloudId } = account;
+  const docIds = uniq(parts.map(part => part.docId));
+  docIds.forEach(id => traffic.note('pushed', id));
+  // Stored first: if the reply is lost, a later deletion must still be sent.
+  changeEach(
+    replica,
+    docIds.flatMap(id => replica.doc(id) ?? []),
+    doc => withLink(doc, { sent: true }),
+  );
+  await replica.checkpoint();
+
+  const since = replica.cursor().lastPulledAt;
+  const reply = await api.push({ cloudId, since, ...listsOf(parts) });
+  const revisions: Revision[] = [];
+  answersOf(parts, reply, accountId).forEach((answer, docId) => {
+    if (docId === accountId) {
+      replica.putAccountDoc(applyAccountAnswer(replica.accountDoc(), answer));
+    } else {
+      revisions.push({
+        seriesId: docId,
+        revise: held => applySeriesAnswer(held, answer, { ...pass, accountId }),
+      });
+    }
+  });
+  await replica.revise(revisions);
+  await replica.checkpoint();
+  if (reply.cursor !== null) {
+    replica.moveCursor({ lastPulledAt: reply.cursor, nextPage: null });
+  }
+  return reply.latestStamp;
+};
+
+const push = async (
+  session: Session,
+  cap: number,
+  pass: Pass,
+): Promise<number> => {
+  const { account, replica } = session;
+  const countOf = (doc: SeriesDoc) =>
+    doc.link && canEdit(doc, account.id) ? queuedCountOf(doc) : 0;
+  const queued = replica.docs().filter(doc => countOf(doc) > 0);
+  changeEach(replica, queued, doc => lowerStamps(doc, cap));
+  replica.putAccountDoc(lowerStamps(replica.accountDoc(), cap));
+
+  const total = sumBy(queued, countOf) + tallyOf(replica.accountDoc()).pending;
+  const read = (id: string) => {
+    if (id === account.id) {
+      return replica.accountDoc();
+    }
+    const doc = replica.doc(id);
+    return doc && countOf(doc) > 0 ? doc : undefined;
+  };
+  const docIds = [...queued.map(doc => doc.series.id), account.id];
+  let sent = 0;
+  let latestStamp = cap;
+  for (const parts of gatherPushes(docIds, read)) {
+    replica.report({ phase: 'push', sent: Math.min(sent, total), total });
+    latestStamp = await pushOnce(session, parts, pass);
+    sent += sumBy(parts, part => part.records.length);
+  }
+  return latestStamp;
+};
+
+/**
+ * Pulls, then pushes. The second push is the one retry of what the server sent
+ * back for a fault that the device can mend; it takes newer edits along.
+ */
+export const exchangeChanges = async (session: Session): Promise<void> => {
+  const latestStamp = await pull(session);
+  const cap = await push(session, latestStamp, { latestStamp, lastTry: false });
+  await push(session, cap, { latestStamp, lastTry: true });
+};
