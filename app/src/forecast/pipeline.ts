@@ -1,4 +1,8 @@
-import { addMonths, type ForecastSettings } from '@monthcast/domain';
+import {
+  addMonths,
+  type ForecastSettings,
+  type Steps,
+} from '@monthcast/domain';
 import { autoSteps } from './auto/auto';
 import { blendSteps } from './blend/blend';
 import { cleanSteps } from './cleaning/clean';
@@ -8,7 +12,7 @@ import type { CleanHistory, Model } from './model';
 import { spreadOf } from './range/spread';
 import { fitHoltWinters } from './techniques/holtWinters';
 import { fitSma } from './techniques/sma';
-import type { Forecast, ForecastRequest, ReadyForecast, Steps } from './types';
+import type { Forecast, ForecastRequest, ReadyForecast } from './types';
 
 function* techniqueSteps(
   history: CleanHistory,

@@ -5,9 +5,6 @@ import type {
   Technique,
 } from '@monthcast/domain';
 
-/** Work that pauses at each `yield`, so that a caller can run it in slices. */
-export type Steps<Result> = Generator<void, Result, void>;
-
 export interface ForecastEvent {
   month: Month;
   kind: EventKind;

@@ -1,5 +1,5 @@
+import type { Steps } from '@monthcast/domain';
 import { useEffect, useRef, useState } from 'react';
-import type { Steps } from '../forecast';
 import { reportError } from '../store/thunks/errors';
 import { Cancelled, runInSlices } from '../utils/runInSlices';
 import { useAppDispatch } from './useAppDispatch';

@@ -1,3 +1,4 @@
+import type { Steps } from '@monthcast/domain';
 import {
   filledTexts,
   loneTexts,
@@ -17,7 +18,6 @@ import { readDown } from './shapes/down/read';
 import { locate } from './shapes/locate';
 import type { Answers } from './types';
 import { spellCount } from './wording';
-import type { Work } from './work';
 
 export interface SheetReading {
   lines: Line[];
@@ -66,7 +66,10 @@ const habitsOf = ({ rows, commaSeparated }: Sheet): Habits => ({
 });
 
 /** Reads every table of a sheet, be they stacked or side by side. */
-export function* readSheet(sheet: Sheet, answers: Answers): Work<SheetReading> {
+export function* readSheet(
+  sheet: Sheet,
+  answers: Answers,
+): Steps<SheetReading> {
   checkExtent(sheet.rows);
   const tables = [];
   const waiting = [sheet.rows];

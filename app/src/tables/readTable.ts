@@ -1,3 +1,4 @@
+import { withProgress, type Steps } from '@monthcast/domain';
 import type { Sheet } from './cells/cell';
 import { isExportHeader } from './exportFormat';
 import { outcomeOf, refuse } from './halt';
@@ -9,9 +10,8 @@ import { joinStretches } from './series/join';
 import { readOwnExport } from './shapes/ownExport';
 import { splitText } from './source/delimited';
 import type { TableSource } from './source/open';
-import type { Answers, Found, Progress, Reading, Refusal } from './types';
+import type { Answers, Found, Reading, Refusal } from './types';
 import { quote } from './wording';
-import { asProgress, type Work } from './work';
 
 const MOST_NOTES = 8;
 
@@ -21,6 +21,18 @@ const SPLITTING_SHARE = 0.25;
 /** A cell of figures is visited twice: to parse it, and to place it. */
 const PASSES = 2;
 
+/**
+ * The reader's steps each yield the number of cells or characters that they
+ * handled. This adds them up, out of about `expected`, to a place on the bar.
+ */
+const progressBetween = (from: number, to: number, expected: number) => {
+  let done = 0;
+  return (count: number): number => {
+    done += count;
+    return Math.min(to, from + ((to - from) * done) / Math.max(1, expected));
+  };
+};
+
 /** Dashes without a label are a ruled line, and not a row of zeros. */
 const withoutRules = (sheet: Sheet): Sheet => ({
   ...sheet,
@@ -28,7 +40,7 @@ const withoutRules = (sheet: Sheet): Sheet => ({
 });
 
 /** A sheet that cannot be read is noted, and blocks none of the others. */
-function* readSheets(sheets: Sheet[], answers: Answers): Work<SheetReading> {
+function* readSheets(sheets: Sheet[], answers: Answers): Steps<SheetReading> {
   const readings: SheetReading[] = [];
   const refusals: Refusal[] = [];
   for (const sheet of sheets) {
@@ -79,7 +91,7 @@ function* findSeries(
   sheets: Sheet[],
   sourceName: string,
   answers: Answers,
-): Work<Found> {
+): Steps<Found> {
   if (sheets.length === 0) {
     throw refuse('empty', 'The table is empty. Export or copy it again.');
   }
@@ -104,12 +116,13 @@ function* findSeries(
 /**
  * Finds the monthly series in a file or in pasted cells. Bad input ends in a
  * refusal or a question, never in an exception. Questions come one at a time:
- * read the same source again with all the answers so far.
+ * read the same source again with all the answers so far. It yields the share
+ * that is done, from 0 to 1.
  */
 export function* readTable(
   source: TableSource,
   answers: Answers = {},
-): Progress<Reading> {
+): Steps<Reading> {
   if (source.status === 'refused') {
     return source;
   }
@@ -118,19 +131,18 @@ export function* readTable(
       source.status === 'workbook'
         ? source.sheets
         : [
-            yield* asProgress(splitText(source.text), source.text.length, [
-              0,
-              SPLITTING_SHARE,
-            ]),
+            yield* withProgress(
+              splitText(source.text),
+              progressBetween(0, SPLITTING_SHARE, source.text.length),
+            ),
           ];
     const sheets = all.map(withoutRules).filter(sheet => sheet.rows.length > 0);
     const cellCount = sheets
       .flatMap(sheet => sheet.rows)
       .reduce((sum, row) => sum + row.cells.length, 0);
-    return yield* asProgress(
+    return yield* withProgress(
       findSeries(sheets, source.name, answers),
-      cellCount * PASSES,
-      [SPLITTING_SHARE, 1],
+      progressBetween(SPLITTING_SHARE, 1, cellCount * PASSES),
     );
   } catch (error) {
     return outcomeOf(error);

@@ -1,8 +1,5 @@
 import type { Month } from '@monthcast/domain';
 
-/** Work that pauses at each `yield`, giving how far it is, from 0 to 1. */
-export type Progress<Result> = Generator<number, Result, void>;
-
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 export type DecimalMark = '.' | ',';
 

@@ -1,4 +1,5 @@
-import { Cancelled, mapInSteps, runInSlices } from './runInSlices';
+import { mapInSteps } from '@monthcast/domain';
+import { Cancelled, runInSlices } from './runInSlices';
 
 test('gives the result of the steps', async () => {
   expect(await runInSlices(mapInSteps([1, 2, 3], item => item * 2))).toEqual([

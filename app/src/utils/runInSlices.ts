@@ -46,27 +46,3 @@ export const runInSlices = async <Result>(
     }
   }
 };
-
-/** `Array.map` a step at a time, yielding the share that is done. */
-export function* mapInSteps<Item, Result>(
-  items: readonly Item[],
-  map: (item: Item) => Result,
-): Steps<Result[]> {
-  const results: Result[] = [];
-  for (const item of items) {
-    yield results.push(map(item)) / items.length;
-  }
-  return results;
-}
-
-/** The same steps, with their progress told as part of a larger job's. */
-export function* withProgress<Own, Result>(
-  steps: Generator<Own, Result, void>,
-  overall: (own: Own) => number,
-): Generator<number, Result, void> {
-  let step = steps.next();
-  for (; !step.done; step = steps.next()) {
-    yield overall(step.value);
-  }
-  return step.value;
-}

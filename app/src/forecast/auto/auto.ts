@@ -1,5 +1,5 @@
+import type { Steps } from '@monthcast/domain';
 import type { CleanHistory, Model } from '../model';
-import type { Steps } from '../types';
 import { chooseFamily } from './choice';
 import { refitHoltWinters, refitSma } from './refit';
 import { trialSteps } from './trial';

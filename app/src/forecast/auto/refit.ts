@@ -1,3 +1,4 @@
+import type { Steps } from '@monthcast/domain';
 import { PERIOD } from '../constants';
 import { lineOf } from '../line';
 import type { Model } from '../model';
@@ -9,7 +10,6 @@ import {
   startTrace,
 } from '../techniques/holtWinters';
 import { fitSma, SMA_WINDOWS, smaTrace } from '../techniques/sma';
-import type { Steps } from '../types';
 import { refitError } from './refitError';
 
 const USUAL_ALPHA = 0.3;

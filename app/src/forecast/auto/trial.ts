@@ -1,16 +1,16 @@
+import { inBatches, type Steps } from '@monthcast/domain';
 import { PERIOD } from '../constants';
 import type { CleanHistory } from '../model';
-import { inSlices } from '../steps';
 import { smooth, type Smoothing, startTrace } from '../techniques/holtWinters';
 import { SMA_WINDOWS, smaTrace } from '../techniques/sma';
 import type { Trace } from '../techniques/trace';
-import type { AutoChoice, Steps } from '../types';
+import type { AutoChoice } from '../types';
 
 const MAX_HELD_OUT = 6;
 const ORIGINS = 12;
 /** Older months say nothing about which family suits the series today. */
 const TRAINING_MONTHS = 6 * PERIOD;
-const CANDIDATES_PER_SLICE = 50;
+const CANDIDATES_PER_BATCH = 50;
 
 /** Step 0.1 from the slider's minimum: from 0.1, a trend cannot hold still. */
 const GRID = Array.from({ length: 10 }, (_, step) => (10 * step + 1) / 100);
@@ -90,12 +90,14 @@ function* lowestSmoothingError(
 ): Steps<number> {
   const { training, firstOrigin } = trial;
   let lowest = Infinity;
-  yield* inSlices(candidates.length, CANDIDATES_PER_SLICE, (from, to) => {
-    for (let index = from; index < to; index++) {
-      smooth(training, trace, candidates[index], firstOrigin);
+  yield* inBatches(
+    candidates.length,
+    at => {
+      smooth(training, trace, candidates[at], firstOrigin);
       lowest = totalError(trial, trace, lowest);
-    }
-  });
+    },
+    CANDIDATES_PER_BATCH,
+  );
   return lowest;
 }
 

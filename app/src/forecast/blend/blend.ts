@@ -1,7 +1,7 @@
+import type { Steps } from '@monthcast/domain';
 import { MIN_ACTUALS, MIN_SEASONAL_ACTUALS, PERIOD } from '../constants';
 import type { CleanHistory, Model } from '../model';
 import { meanOf } from '../numbers';
-import type { Steps } from '../types';
 import { isScattered, slowMembersOf } from './intermittent';
 import { memberSteps } from './members';
 import { type Season, seasonSteps } from './season';

@@ -1,6 +1,6 @@
+import type { Steps } from '@monthcast/domain';
 import { PERIOD } from '../constants';
 import { meanOf } from '../numbers';
-import type { Steps } from '../types';
 import { jumpLimitOf, withoutJump } from '../jumps';
 import { driftOf, type Line, lineOf } from '../line';
 import {

@@ -1,6 +1,6 @@
+import type { Steps } from '@monthcast/domain';
 import { PERIOD, ROUNDING } from '../constants';
 import { meanOf } from '../numbers';
-import type { Steps } from '../types';
 import { withoutShifts } from '../jumps';
 import { MONTH_WEIGHT, YEAR_WEIGHT } from './recency';
 

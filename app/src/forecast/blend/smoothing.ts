@@ -1,5 +1,4 @@
-import { LIMITS } from '@monthcast/domain';
-import type { Steps } from '../types';
+import { LIMITS, type Steps } from '@monthcast/domain';
 import { MONTH_WEIGHT } from './recency';
 
 const ALPHAS = [0.05, 0.12, 0.22, 0.35, 0.5, 0.7, 0.95];

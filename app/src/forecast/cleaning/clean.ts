@@ -1,14 +1,9 @@
-import { addMonths, monthsBetween } from '@monthcast/domain';
+import { addMonths, monthsBetween, type Steps } from '@monthcast/domain';
 import { isPromotion } from '../events';
 import { type History, interpolate } from '../history';
 import type { CleanHistory } from '../model';
 import { meanOf } from '../numbers';
-import type {
-  Correction,
-  ForecastEvent,
-  ForecastRequest,
-  Steps,
-} from '../types';
+import type { Correction, ForecastEvent, ForecastRequest } from '../types';
 import { replacementSteps } from './replacements';
 
 /** Positions in the history of the events' months that have an actual. */

@@ -1,7 +1,6 @@
+import { inBatches, type Steps } from '@monthcast/domain';
 import { MIN_SEASONAL_ACTUALS, ROUNDING } from '../constants';
 import type { History } from '../history';
-import { inSlices } from '../steps';
-import type { Steps } from '../types';
 import { baselineAt, type Sales, sideOf, YEAR_OFFSETS } from './baseline';
 import { edgeWitnessesOf, isEdge } from './edges';
 import { type BaselineFit, limitOf, residualOf } from './residuals';
@@ -20,7 +19,7 @@ const SHORTFALL = 0.3;
 /** Scattered orders are too few for a MAD, and one unit or four is ordinary. */
 const ORDINARY_ORDER = Math.log(4) + ROUNDING;
 const SHORTEST_SELLING_SEASON = 4;
-const SUSPECTS_PER_SLICE = 10;
+const SUSPECTS_PER_BATCH = 10;
 
 const areScattered = (months: readonly number[]): boolean => {
   const runs = months.filter(
@@ -116,19 +115,24 @@ export function* outlierSteps(
     .filter((_, index) => exceeds(residuals[index], limit))
     .concat(loneZeros)
     .map(month => ({ month, actual: actuals[month] ?? 0, badness: 0 }));
-  yield* inSlices(suspects.length, SUSPECTS_PER_SLICE, (from, to) => {
-    for (const suspect of suspects.slice(from, to)) {
+  yield* inBatches(
+    suspects.length,
+    at => {
+      const suspect = suspects[at];
       const badness = badnessOf(sales, fit, suspect.month, suspect.actual);
       // Rounded, so that equal suspects keep their order in any unit.
       suspect.badness = Math.round(badness / ROUNDING);
-    }
-  });
+    },
+    SUSPECTS_PER_BATCH,
+  );
   suspects.sort((a, b) => b.badness - a.badness || b.month - a.month);
 
   const flagged: number[] = [];
   let salesLeft = months.length;
-  yield* inSlices(suspects.length, SUSPECTS_PER_SLICE, (from, to) => {
-    for (const { month, actual } of suspects.slice(from, to)) {
+  yield* inBatches(
+    suspects.length,
+    at => {
+      const { month, actual } = suspects[at];
       if (
         salesLeft >= MIN_SALES &&
         isOutlier(actuals, sales, fit, month, actual, limitAt(month))
@@ -137,7 +141,8 @@ export function* outlierSteps(
         salesLeft -= Math.sign(actual);
         sales[month] = 0;
       }
-    }
-  });
+    },
+    SUSPECTS_PER_BATCH,
+  );
   return flagged;
 }

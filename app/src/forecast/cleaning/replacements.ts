@@ -1,11 +1,10 @@
+import { inBatches, type Steps } from '@monthcast/domain';
 import type { History } from '../history';
-import { inSlices } from '../steps';
-import type { Steps } from '../types';
 import { outlierSteps } from './outliers';
 import { type BaselineFit, baselineFitSteps, replacementAt } from './residuals';
 import { hasIdleSeason, loneZerosOf, wouldBeIdle } from './zeros';
 
-const MONTHS_PER_SLICE = 10;
+const MONTHS_PER_BATCH = 10;
 
 /** Fitted values, by position in the history, earliest first. */
 interface Replacements {
@@ -38,8 +37,10 @@ function* fittedSteps(
   fittedAt: (month: number) => number,
 ): Steps<Map<number, number>> {
   const fitted = new Map<number, number>();
-  yield* inSlices(months.length, MONTHS_PER_SLICE, (from, to) =>
-    months.slice(from, to).forEach(month => fitted.set(month, fittedAt(month))),
+  yield* inBatches(
+    months.length,
+    at => fitted.set(months[at], fittedAt(months[at])),
+    MONTHS_PER_BATCH,
   );
   return fitted;
 }

@@ -1,7 +1,6 @@
+import { inBatches, type Steps } from '@monthcast/domain';
 import { PERIOD, ROUNDING } from '../constants';
 import { meanOf, medianOf } from '../numbers';
-import { inSlices } from '../steps';
-import type { Steps } from '../types';
 import { baselineAt, type Sales, type SeasonShape } from './baseline';
 
 const MADS = 3;
@@ -12,7 +11,7 @@ const MEAN_FACTOR = 1.2533;
 const TYPED_ROUNDING = 0.01;
 const SEASONS = ['proportional', 'fixed'] as const;
 const SHAPE_SALES = 5 * PERIOD;
-const MONTHS_PER_SLICE = 150;
+const MONTHS_PER_BATCH = 150;
 
 /**
  * actual − fitted, in proportion to the level. It is taken between logarithms,
@@ -61,8 +60,13 @@ export function* baselineFitSteps(sales: Sales): Steps<BaselineFit> {
     }
   }
   const older: number[] = [];
-  yield* inSlices(months.length - recent.length, MONTHS_PER_SLICE, (from, to) =>
-    older.push(...residualsOf(sales, shape, months.slice(from, to))),
+  yield* inBatches(
+    months.length - recent.length,
+    at => {
+      const month = months[at];
+      older.push(residualOf(sales[month], baselineAt(sales, shape, month)));
+    },
+    MONTHS_PER_BATCH,
   );
   return { shape, months, residuals: older.concat(best), plainResiduals };
 }

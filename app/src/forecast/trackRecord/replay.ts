@@ -1,9 +1,13 @@
-import { addMonths, type ForecastSettings } from '@monthcast/domain';
+import {
+  addMonths,
+  type ForecastSettings,
+  type Steps,
+} from '@monthcast/domain';
 import { MIN_SEASONAL_ACTUALS, PERIOD } from '../constants';
 import type { CleanHistory } from '../model';
 import { cleanHistorySteps, fitSteps } from '../pipeline';
 import { withoutEvents } from '../range/misses';
-import type { ForecastRequest, Steps } from '../types';
+import type { ForecastRequest } from '../types';
 import { requestBefore } from './earlier';
 import { isScored } from './score';
 import type { TrackMonth } from './types';

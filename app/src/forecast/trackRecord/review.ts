@@ -1,11 +1,16 @@
-import { addMonths, LIMITS, monthsBetween } from '@monthcast/domain';
+import {
+  addMonths,
+  LIMITS,
+  monthsBetween,
+  type Steps,
+} from '@monthcast/domain';
 import { historyOf } from '../history';
 import type { CleanHistory, Model } from '../model';
 import { medianOf, roundingErrorOf } from '../numbers';
 import { modelSteps, readyForecastOf } from '../pipeline';
 import { planForecast } from '../plan';
 import { recentMissesOf, rootMiss } from '../range/misses';
-import type { ForecastRequest, Review, Steps } from '../types';
+import type { ForecastRequest, Review } from '../types';
 import { requestBefore } from './earlier';
 
 /** Between square roots, this share is a miss of half a percent. */

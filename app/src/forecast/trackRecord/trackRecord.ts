@@ -1,5 +1,5 @@
-import type { Technique } from '@monthcast/domain';
-import type { ForecastRequest, Steps } from '../types';
+import type { Technique, Steps } from '@monthcast/domain';
+import type { ForecastRequest } from '../types';
 import {
   lastYearMonthsOf,
   MONTHS_AHEAD,

@@ -1,9 +1,9 @@
+import { inBatches, type Steps } from '@monthcast/domain';
 import { readAmount } from '../cells/amount';
 import { textOf, type Cell } from '../cells/cell';
 import { ask } from '../halt';
 import type { Answers, DecimalMark, Place } from '../types';
 import { spellPlace } from '../wording';
-import { inBatches, type Work } from '../work';
 
 /** Stands for text among figures, and spoils any total that it is added to. */
 const UNREADABLE = Infinity;
@@ -27,7 +27,7 @@ export function* readFigures(
   count: number,
   cellOf: (at: number) => Cell,
   rowOf: (at: number) => number,
-): Work<Figures> {
+): Steps<Figures> {
   const figures: Figures = {
     values: [],
     placeOf: at => ({ row: rowOf(at), text: textOf(cellOf(at)) }),
@@ -124,7 +124,7 @@ export function* settleDecimalMark(
   lines: readonly Figures[],
   habits: Habits,
   answers: Answers,
-): Work<void> {
+): Steps<void> {
   const proved = lines.flatMap(line => line.proved);
   const ofTable =
     onlyMark(proved.length > 0 ? proved : lines.flatMap(impliedMarks)) ??

@@ -1,3 +1,4 @@
+import { inBatches, type Steps } from '@monthcast/domain';
 import { sameName, tidy } from '../cells/cell';
 import {
   holdsItemWord,
@@ -9,7 +10,6 @@ import {
 } from '../cells/headings';
 import { bestOf } from '../lists';
 import type { TotalSign } from '../series/line';
-import { inBatches, type Work } from '../work';
 
 /** Rows sorted into classes, numbered from 0 in order of first appearance. */
 interface Classes {
@@ -40,7 +40,7 @@ export function* readLabels(
   { column, heading }: { column: number; heading: string },
   rowCount: number,
   textOf: (at: number) => string,
-): Work<Labels> {
+): Steps<Labels> {
   const bySpelling = new Map<string, number>();
   const byName = new Map<string, number>();
   const texts: string[] = [];
@@ -93,7 +93,7 @@ export function* extendKey(
   key: readonly Labels[],
   candidates: readonly Labels[],
   slots: readonly number[],
-): Work<Labels[]> {
+): Steps<Labels[]> {
   const chosen = [...key];
   let told: Classes = key.reduce<Classes>(
     (classes, labels) => cross(classes.ofRow, labels),

@@ -1,9 +1,8 @@
-import { LIMITS } from '@monthcast/domain';
+import { LIMITS, type Steps } from '@monthcast/domain';
 import { spellUnit } from '../cells/units';
 import { refuse } from '../halt';
 import type { FaultCode, FoundSeries, SetAsideReason } from '../types';
 import { quote, shorten } from '../wording';
-import type { Work } from '../work';
 import { judge } from './judge';
 import type { Line } from './line';
 import { uniqueNames } from './names';
@@ -26,7 +25,7 @@ export const refuseWithoutFigures = () =>
 export function* buildSeries(
   lines: readonly Line[],
   sourceName: string,
-): Work<{ series: FoundSeries[]; notes: string[] }> {
+): Steps<{ series: FoundSeries[]; notes: string[] }> {
   yield 0;
   const names = uniqueNames(lines, sourceName);
   // With nothing under them, the totals are what the user came for.

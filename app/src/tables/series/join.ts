@@ -1,3 +1,4 @@
+import type { Steps } from '@monthcast/domain';
 import { sameName } from '../cells/cell';
 import { wordsOf } from '../cells/headings';
 import { monthNumberOfName } from '../cells/monthNames';
@@ -5,7 +6,6 @@ import { monthOf } from '../cells/stamp';
 import { refuseRepeat } from '../lines/cadence';
 import type { Figures } from '../lines/figures';
 import { groupBy } from '../lists';
-import type { Work } from '../work';
 import type { Line } from './line';
 
 /** "Sales 2023" and "Sales 2024" are one scope, and so are "Jan" and "Feb". */
@@ -74,7 +74,7 @@ const joined = (lines: readonly Line[]): Line => {
 export function* joinStretches(
   lines: readonly Line[],
   within: 'table' | 'file',
-): Work<Line[]> {
+): Steps<Line[]> {
   const several = (group: Line[]) => group.length > 1;
   const namesakes = groupBy(lines, line =>
     sameName(`${line.item}\n${line.measure}`),

@@ -1,7 +1,7 @@
+import { inBatches, type Steps } from '@monthcast/domain';
 import { dayOf, monthOf } from '../cells/stamp';
 import { checkMonthSpan } from '../limits';
 import type { Method } from '../types';
-import { inBatches, type Work } from '../work';
 import type { Line } from './line';
 
 /** A line by month, in each way that it can be taken. NaN is an empty month. */
@@ -36,7 +36,7 @@ function* tallyRows(
   { stamps, figures, quantities }: Line,
   firstMonth: number,
   filled: (value: number) => number[],
-): Work<Tally> {
+): Steps<Tally> {
   const sums = filled(0);
   const counts = filled(0);
   const outgoings = filled(0);
@@ -94,7 +94,7 @@ function* tallyMonths(
   { stamps, figures, quantities }: Line,
   firstMonth: number,
   filled: (value: number) => number[],
-): Work<Tally> {
+): Steps<Tally> {
   const plain = filled(NaN);
   const others: Tally['others'] = quantities
     ? { timesQuantity: filled(NaN) }
@@ -117,7 +117,7 @@ function* tallyMonths(
 }
 
 /** Null for a line without a single figure. */
-export function* tally(line: Line): Work<Tally | null> {
+export function* tally(line: Line): Steps<Tally | null> {
   const [firstMonth, lastMonth] = spanOf(line);
   if (firstMonth > lastMonth) {
     return null;

@@ -1,6 +1,6 @@
+import type { Steps } from '@monthcast/domain';
 import { monthOf } from '../cells/stamp';
 import { groupBy } from '../lists';
-import type { Work } from '../work';
 import type { Line } from './line';
 
 const addTo = (sums: Map<number, number>, line: Line): void =>
@@ -44,7 +44,7 @@ const addsUp = (peers: readonly Line[], at: number, step: 1 | -1): boolean => {
 };
 
 /** Decides by arithmetic the lines whose label only suggests a total. */
-export function* settleTotals(lines: readonly Line[]): Work<void> {
+export function* settleTotals(lines: readonly Line[]): Steps<void> {
   for (const peers of groupBy(lines, line => line.peers)) {
     for (const [at, line] of peers.entries()) {
       if (line.total === 'ifItAddsUp') {

@@ -1,3 +1,4 @@
+import type { Steps } from '@monthcast/domain';
 import { isFigure } from '../cells/amount';
 import {
   cellAt,
@@ -24,7 +25,6 @@ import { bestOf, countOf, upTo } from '../lists';
 import { refuseWithoutFigures } from '../series/build';
 import { notANumber } from '../series/judge';
 import { quote } from '../wording';
-import type { Work } from '../work';
 import { readMonthHeadings } from './monthHeadings';
 
 export interface DateColumn extends PeriodReader {
@@ -164,7 +164,7 @@ const refuseUndated = (top: readonly Row[]): Halt => {
 };
 
 /** Finds the first table in `rows`, and which way its dates run. */
-export function* locate(rows: readonly Row[]): Work<Layout> {
+export function* locate(rows: readonly Row[]): Steps<Layout> {
   const top = rows.slice(0, TOP_ROWS);
   const monthCounts: number[] = [];
   for (let at = 0; at < top.length; at++) {

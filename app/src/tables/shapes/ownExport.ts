@@ -1,3 +1,4 @@
+import { inBatches, type Steps } from '@monthcast/domain';
 import { cellAt, placeAt, textAt, type Sheet } from '../cells/cell';
 import type { Period } from '../cells/period';
 import { monthOf } from '../cells/stamp';
@@ -9,7 +10,6 @@ import { periodReaderFor } from '../lines/periodReader';
 import { groupBy, upTo } from '../lists';
 import type { Line } from '../series/line';
 import type { Answers } from '../types';
-import { inBatches, type Work } from '../work';
 
 const SAMPLE_ROWS = 50;
 
@@ -32,7 +32,7 @@ const splitAtRepeats = (picks: number[], months: number[]): number[][] => {
  * Reads the app's own export. Nothing is inferred: a series called "Total" is
  * a series, and one with a value every third month is not quarterly data.
  */
-export function* readOwnExport(sheet: Sheet, answers: Answers): Work<Line[]> {
+export function* readOwnExport(sheet: Sheet, answers: Answers): Steps<Line[]> {
   const [name, unit, month, actual] = (
     ['Series', 'Unit', 'Month', 'Actual'] as const
   ).map(heading => columnOfHeading(sheet.rows[0].cells, heading));

@@ -1,7 +1,7 @@
+import type { Steps } from '@monthcast/domain';
 import Papa from 'papaparse';
 import type { Row, Sheet } from '../cells/cell';
 import { refuse } from '../halt';
-import type { Work } from '../work';
 import { chooseSeparator } from './separator';
 
 const CHUNK_CHARACTERS = 32 * 1024;
@@ -23,7 +23,7 @@ const isBinary = (text: string): boolean => {
 };
 
 /** Splits text into cells. Its unit of work is the character. */
-export function* splitText(written: string): Work<Sheet> {
+export function* splitText(written: string): Steps<Sheet> {
   if (isBinary(written)) {
     throw refuse(
       'unreadableFile',

@@ -1,3 +1,4 @@
+import { inBatches, type Steps } from '@monthcast/domain';
 import { isFigure, isText } from '../../cells/amount';
 import { cellAt, filledTexts, textAt, tidy, type Row } from '../../cells/cell';
 import {
@@ -10,7 +11,6 @@ import { findYear } from '../../cells/year';
 import { periodReaderFor } from '../../lines/periodReader';
 import { countOf, upTo } from '../../lists';
 import { quote } from '../../wording';
-import { inBatches, type Work } from '../../work';
 import { isQuantity } from '../locate';
 import { readMonthHeadings } from '../monthHeadings';
 import type { AcrossHeader } from './header';
@@ -36,7 +36,7 @@ export function* readAcrossBody(
   rows: readonly Row[],
   headerAt: number,
   { columns, bodyAt }: AcrossHeader,
-): Work<AcrossBody> {
+): Steps<AcrossBody> {
   const { read } = periodReaderFor(rows[headerAt].cells);
   const isHeader = (row: Row): boolean => {
     const first = cellAt(row, columns[0].column);

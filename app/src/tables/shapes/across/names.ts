@@ -1,3 +1,4 @@
+import type { Steps } from '@monthcast/domain';
 import { textAt } from '../../cells/cell';
 import {
   holdsTotalWord,
@@ -17,7 +18,6 @@ import {
 } from '../../lines/labels';
 import type { Line, TotalSign } from '../../series/line';
 import { joinParts } from '../../wording';
-import type { Work } from '../../work';
 import type { AcrossBody } from './body';
 
 interface LabelLayout {
@@ -46,7 +46,7 @@ const fillOutline = (rows: string[][]): string[][] => {
 export function* nameRows(
   { items, sections }: Omit<AcrossBody, 'rest'>,
   { headings, labelColumns, yearColumn, slots }: LabelLayout,
-): Work<(at: number) => Pick<Line, 'item' | 'unit' | 'total'>> {
+): Steps<(at: number) => Pick<Line, 'item' | 'unit' | 'total'>> {
   const leftToRight = [...labelColumns].sort((a, b) => a - b);
   const written = items.map(({ row }) =>
     leftToRight.map(column => textAt(row, column)),

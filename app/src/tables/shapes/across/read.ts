@@ -1,3 +1,4 @@
+import { inBatches, type Steps } from '@monthcast/domain';
 import { cellAt, placeAt, textAt, type Sheet } from '../../cells/cell';
 import { isQuantityHeading, isSummary } from '../../cells/headings';
 import type { Stamp } from '../../cells/stamp';
@@ -13,7 +14,6 @@ import { groupBy } from '../../lists';
 import type { Line, Table } from '../../series/line';
 import type { Answers } from '../../types';
 import { joinParts, spellPlace } from '../../wording';
-import { inBatches, type Work } from '../../work';
 import { checkRowWidths } from '../rowWidth';
 import {
   findLabelColumns,
@@ -25,7 +25,7 @@ import {
 import { readAcrossHeader, type MonthColumn } from './header';
 import { nameRows } from './names';
 
-const NAMING_COST = 20;
+const NAMES_PER_BATCH = 50;
 
 interface YearRow extends ItemRow {
   year: YearLabel | null;
@@ -77,7 +77,7 @@ export function* readAcross(
   sheet: Sheet,
   headerAt: number,
   answers: Answers,
-): Work<Table> {
+): Steps<Table> {
   const titles = sheet.rows.slice(0, headerAt);
   const header = readAcrossHeader(sheet.rows, headerAt);
   const body = yield* readAcrossBody(sheet.rows, headerAt, header);
@@ -120,7 +120,7 @@ export function* readAcross(
   yield* inBatches(
     items.length,
     at => described.push(describe(at)),
-    NAMING_COST,
+    NAMES_PER_BATCH,
   );
   const measures = measuresOf(header.columns);
   const parts = described.filter(({ total }) => total === 'none');

@@ -1,3 +1,4 @@
+import { inBatches, type Steps } from '@monthcast/domain';
 import { isFigure, roughValue } from '../../cells/amount';
 import {
   cellAt,
@@ -12,7 +13,6 @@ import type { Period } from '../../cells/period';
 import { findYear, isYear, type YearLabel } from '../../cells/year';
 import { refuse } from '../../halt';
 import { refuseBadDate } from '../../lines/dates';
-import { inBatches, type Work } from '../../work';
 import { isQuantity, type DateColumn } from '../locate';
 import { readMonthHeadings } from '../monthHeadings';
 import type { DownHeader } from './header';
@@ -36,7 +36,7 @@ export function* readDownBody(
   rows: readonly Row[],
   { column, read }: DateColumn,
   header: DownHeader,
-): Work<DownBody> {
+): Steps<DownBody> {
   const body: DownBody = {
     rows: [],
     periods: [],

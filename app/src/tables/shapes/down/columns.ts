@@ -1,3 +1,4 @@
+import type { Steps } from '@monthcast/domain';
 import { isFigure, isText, readAmount, roughValue } from '../../cells/amount';
 import { cellAt, textOf, type Cell, type Row } from '../../cells/cell';
 import {
@@ -8,7 +9,6 @@ import {
 import { cautionByMonth, cautionOfColumn } from '../../lines/caution';
 import { bestOf, changesIn, countOf } from '../../lists';
 import type { Caution } from '../../series/line';
-import type { Work } from '../../work';
 
 export interface Column {
   column: number;
@@ -85,7 +85,7 @@ export function* sortColumns(
   headings: readonly string[],
   dateColumns: readonly number[],
   datesRepeat: boolean,
-): Work<DownColumns> {
+): Steps<DownColumns> {
   const measures: Column[] = [];
   const labels: Column[] = [];
   for (const [at, heading] of headings.entries()) {

@@ -1,3 +1,4 @@
+import type { Steps } from '@monthcast/domain';
 import { cellAt, placeAt, textAt, textOf, type Row } from '../../cells/cell';
 import {
   isDescriptionHeading,
@@ -16,7 +17,6 @@ import {
   type Labels,
 } from '../../lines/labels';
 import { changesIn, countOf, groupBy, upTo } from '../../lists';
-import type { Work } from '../../work';
 import { areUnsigned, type Column } from './columns';
 
 export interface DatedRows {
@@ -44,7 +44,7 @@ export function* readLabelColumns(
   rows: readonly Row[],
   columns: readonly Column[],
   outlineBefore = 0,
-): Work<Labels[]> {
+): Steps<Labels[]> {
   const read: Labels[] = [];
   for (const labels of columns) {
     const { column } = labels;
@@ -116,7 +116,7 @@ const checkRepeatsAreMeant = (
   }
 };
 
-function* groupMonths(dated: DatedRows, splitBy?: Column): Work<Grouping> {
+function* groupMonths(dated: DatedRows, splitBy?: Column): Steps<Grouping> {
   const { rows, stamps } = dated;
   const dateCount = new Set(stamps).size;
   const columns = yield* readLabelColumns(rows, dated.labels, dated.dateColumn);
@@ -145,7 +145,7 @@ function* groupMonths(dated: DatedRows, splitBy?: Column): Work<Grouping> {
 }
 
 /** Sales are added up whole, unless each item has a row on nearly every day. */
-function* groupDays(dated: DatedRows, splitBy?: Column): Work<Grouping> {
+function* groupDays(dated: DatedRows, splitBy?: Column): Steps<Grouping> {
   const { rows, stamps, labels } = dated;
   const columns = yield* readLabelColumns(
     rows,
@@ -181,7 +181,7 @@ export const groupRows = (
   dated: DatedRows,
   monthly: boolean,
   splitBy: string | undefined,
-): Work<Grouping> => {
+): Steps<Grouping> => {
   const chosen = dated.labels.find(({ heading }) => heading === splitBy);
   return monthly
     ? groupMonths(dated, chosen)

@@ -1,3 +1,4 @@
+import type { Steps } from '@monthcast/domain';
 import { cellAt, type Row } from '../../cells/cell';
 import { isBareTotal, isProfitLine } from '../../cells/headings';
 import type { Stamp } from '../../cells/stamp';
@@ -8,7 +9,6 @@ import { labelAt, totalSignOf, type Labels } from '../../lines/labels';
 import { groupBy } from '../../lists';
 import type { Caution, Line, TotalSign } from '../../series/line';
 import { joinParts } from '../../wording';
-import type { Work } from '../../work';
 import type { Column } from './columns';
 import type { Grouping } from './groups';
 
@@ -50,7 +50,7 @@ const splitByUnit = (group: number[], units: Labels | undefined) =>
     : [{ picks: group, unit: spellUnit(units?.texts.find(Boolean) ?? '') }];
 
 /** A line for each item and measure. */
-export function* readDownLines(plan: Plan): Work<Line[]> {
+export function* readDownLines(plan: Plan): Steps<Line[]> {
   const { rows, key, groups, measures, summed, quantity } = plan;
   const measureCount = new Set(measures.map(({ name }) => name)).size;
   const items = groups.map(group => {
@@ -65,7 +65,7 @@ export function* readDownLines(plan: Plan): Work<Line[]> {
       ).length,
   );
 
-  const read = (picks: number[], { column }: Column): Work<Figures> =>
+  const read = (picks: number[], { column }: Column): Steps<Figures> =>
     readFigures(
       picks.length,
       at => cellAt(rows[picks[at]], column),

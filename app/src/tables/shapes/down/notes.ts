@@ -1,3 +1,4 @@
+import type { Steps } from '@monthcast/domain';
 import { isFigure } from '../../cells/amount';
 import {
   isRefund,
@@ -8,7 +9,6 @@ import {
 import { isDate } from '../../lines/dates';
 import type { Labels } from '../../lines/labels';
 import { quote } from '../../wording';
-import type { Work } from '../../work';
 import type { DownLayout } from '../locate';
 import { areUnsigned, type Column } from './columns';
 import { readLabelColumns, type DatedRows } from './groups';
@@ -48,7 +48,7 @@ export const noteCodes = (
 export function* noteVoidRows(
   { rows, labels, measures }: DatedRows,
   key: readonly Labels[],
-): Work<string[]> {
+): Steps<string[]> {
   const statuses = yield* readLabelColumns(
     rows,
     outside(key, labels).filter(({ heading }) => isStatusHeading(heading)),

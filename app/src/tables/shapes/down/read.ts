@@ -1,3 +1,4 @@
+import type { Steps } from '@monthcast/domain';
 import { isFigure } from '../../cells/amount';
 import { cellAt, type Row, type Sheet } from '../../cells/cell';
 import { findYear } from '../../cells/year';
@@ -5,7 +6,6 @@ import { cadenceOf } from '../../lines/cadence';
 import { refuseWithoutFigures } from '../../series/build';
 import type { Table } from '../../series/line';
 import type { Answers } from '../../types';
-import type { Work } from '../../work';
 import type { DownLayout } from '../locate';
 import { checkRowWidths } from '../rowWidth';
 import { checkUndatedRows, readDownBody } from './body';
@@ -47,7 +47,7 @@ export function* readDown(
   sheet: Sheet,
   layout: DownLayout,
   answers: Answers,
-): Work<Table> {
+): Steps<Table> {
   const dateColumn = layout.dates.column;
   const header = readDownHeader(sheet.rows, layout.dates);
   const { titles, headings } = header;

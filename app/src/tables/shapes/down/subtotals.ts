@@ -1,8 +1,8 @@
+import { inBatches, type Steps } from '@monthcast/domain';
 import { roughValue } from '../../cells/amount';
 import { cellAt, textAt } from '../../cells/cell';
 import { holdsTotalWord } from '../../cells/headings';
 import { monthOf } from '../../cells/stamp';
-import { inBatches, type Work } from '../../work';
 import type { DatedRows } from './groups';
 
 // Spares nearly every label of a long list the search for a whole word.
@@ -17,7 +17,7 @@ export function* findDatedTotals({
   stamps,
   labels,
   measures,
-}: DatedRows): Work<Set<number>> {
+}: DatedRows): Steps<Set<number>> {
   const suspects = new Set<number>();
   for (const { column } of labels) {
     yield* inBatches(rows.length, at => {
