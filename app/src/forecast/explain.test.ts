@@ -53,10 +53,10 @@ it.each(TECHNIQUES)('describes the very forecast that %s makes', technique => {
 });
 
 it('says why no season was allowed', () => {
-  expect(explain(RETAIL).seasonBar).toBeNull();
-  expect(explain(UNEVEN).seasonBar).toBe('tooFewMonths');
+  expect(explain(RETAIL).noSeasonReason).toBeNull();
+  expect(explain(UNEVEN).noSeasonReason).toBe('tooFewMonths');
   expect(explain(RETAIL, { seasonal: false })).toMatchObject({
-    seasonBar: 'turnedOff',
+    noSeasonReason: 'turnedOff',
     auto: { heldOutMae: { seasonal: null } },
   });
 });

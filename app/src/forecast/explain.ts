@@ -61,7 +61,7 @@ export function* explainSteps(
     seasonalEffects:
       model.season &&
       fromJanuary(model.season, history).map(effect => effect - shared),
-    seasonBar: history.seasonBar,
+    noSeasonReason: history.noSeasonReason,
     outliers: history.outliers,
     baselines: history.baselines,
     auto: model.choice ?? null,

@@ -1,7 +1,7 @@
 import { addMonths, type Month } from '@monthcast/domain';
 import { MIN_ACTUALS, MIN_SEASONAL_ACTUALS } from './constants';
 import { statisticsOf } from './statistics';
-import type { ForecastRequest, SeasonBar } from './types';
+import type { ForecastRequest, NoSeasonReason } from './types';
 
 const INTERMITTENT_ZERO_PCT = 30;
 /** Less than this counts as 0, so that no ratio of two actuals overflows. */
@@ -14,7 +14,7 @@ export interface History {
   /** More than 30% of the actuals are 0. */
   intermittent: boolean;
   /** Why no model may have a season; null when one may. */
-  seasonBar: SeasonBar | null;
+  noSeasonReason: NoSeasonReason | null;
 }
 
 /** Null when there are too few actuals to forecast from. */
@@ -35,12 +35,13 @@ export const historyOf = ({
   while (values[end - 1] === null) {
     end--;
   }
-  const toggleBar = settings.seasonal ? null : 'turnedOff';
+  const bySetting = settings.seasonal ? null : 'turnedOff';
   return {
     start: addMonths(start, first),
     actuals: values.slice(first, end),
     intermittent: 100 * zeroCount > INTERMITTENT_ZERO_PCT * actualCount,
-    seasonBar: actualCount < MIN_SEASONAL_ACTUALS ? 'tooFewMonths' : toggleBar,
+    noSeasonReason:
+      actualCount < MIN_SEASONAL_ACTUALS ? 'tooFewMonths' : bySetting,
   };
 };
 

@@ -22,7 +22,7 @@ const middleOfThree = (one: number, two: number, three: number) =>
 /**
  * Two years or more of positive values, with their steps to a new level taken
  * out. A month's growth is a jump by what it exceeds the same month's growth in
- * the two nearest years. Of only two years, the calmer one is believed.
+ * the two nearest years. With only two years, the growth nearer 0 is the norm.
  */
 export const withoutShifts = (values: readonly number[]): number[] => {
   const growths = values

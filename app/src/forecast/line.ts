@@ -1,21 +1,20 @@
 import { jumpLimitOf, withoutJump } from './jumps';
 
-/** At this length a line is believed in proportion to its R². */
+/** At this length a line's credibility equals its R². */
 const CREDIBLE_MONTHS = 180;
 
 export interface Line {
   /** Per month. */
   slope: number;
-  /** R², from 0 to 1. */
-  straightness: number;
+  rSquared: number;
   /** The share of the slope that can be counted on, from 0 to 1. */
-  belief: number;
+  credibility: number;
 }
 
 /**
- * The least-squares line, believed by its R² to the power 180 / months: a short
- * history must be very straight. Jumps are taken out first, since a step to a
- * new level is not a slope.
+ * The least-squares line. Its credibility is R² to the power 180 / months, so a
+ * short history must be very straight for its slope to count. Jumps are taken
+ * out first, since a step to a new level is not a slope.
  */
 export const lineOf = (values: readonly number[]): Line => {
   const count = values.length;
@@ -33,16 +32,17 @@ export const lineOf = (values: readonly number[]): Line => {
   }
   const variation = squares - (sum * sum) / count;
   if (variation <= 0) {
-    return { slope: 0, straightness: 0, belief: 0 };
+    return { slope: 0, rSquared: 0, credibility: 0 };
   }
   const slope = (12 * products) / (count * (count * count - 1));
-  const straightness = Math.min(1, (slope * products) / variation);
+  const rSquared = Math.min(1, (slope * products) / variation);
   return {
     slope,
-    straightness,
-    belief: straightness ** (CREDIBLE_MONTHS / count),
+    rSquared,
+    credibility: rSquared ** (CREDIBLE_MONTHS / count),
   };
 };
 
 /** The monthly growth that can be counted on. */
-export const driftOf = ({ slope, belief }: Line): number => slope * belief;
+export const driftOf = ({ slope, credibility }: Line): number =>
+  slope * credibility;

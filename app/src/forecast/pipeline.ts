@@ -18,12 +18,12 @@ function* techniqueSteps(
   history: CleanHistory,
   settings: ForecastSettings,
 ): Steps<Model> {
-  const { values, seasonBar } = history;
+  const { values, noSeasonReason } = history;
   switch (settings.technique) {
     case 'sma':
       return fitSma(values, settings.smaWindow);
     case 'hw':
-      return fitHoltWinters(values, seasonBar === null, settings);
+      return fitHoltWinters(values, noSeasonReason === null, settings);
     case 'blend':
       return yield* blendSteps(history);
     case 'auto':

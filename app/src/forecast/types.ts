@@ -124,7 +124,7 @@ export interface AutoChoice {
   decidedBy: 'lowestError' | 'tie' | 'intermittent';
 }
 
-export type SeasonBar = 'tooFewMonths' | 'turnedOff';
+export type NoSeasonReason = 'tooFewMonths' | 'turnedOff';
 
 export type FlatReason =
   /** Every month of the corrected history is 0. */
@@ -148,7 +148,7 @@ export interface Explanation {
   /** What each month adds to the level, January first. They sum to 0. */
   seasonalEffects: number[] | null;
   /** Why no season was allowed; null when one was. */
-  seasonBar: SeasonBar | null;
+  noSeasonReason: NoSeasonReason | null;
   outliers: Correction[];
   baselines: Correction[];
   /** Null unless the technique is Auto. */

@@ -1,6 +1,6 @@
 import { LIMITS } from '@monthcast/domain';
-import { refusal, refuse } from './halt';
-import type { Refusal } from './types';
+import { refused, refuse } from './halt';
+import type { Refused } from './types';
 import { spellCount, spellMonth } from './wording';
 
 const MEGABYTE = 1024 * 1024;
@@ -9,9 +9,9 @@ const UNPACKED_MEGABYTES = 60;
 
 const sizeCheck =
   (megabytes: number, subject: string) =>
-  (sizeBytes: number): Refusal | null =>
+  (sizeBytes: number): Refused | null =>
     sizeBytes > megabytes * MEGABYTE
-      ? refusal(
+      ? refused(
           'fileTooLarge',
           `${subject} is over the limit of ${megabytes} MB. Remove the columns you don’t need, or split it into smaller files.`,
         )

@@ -1,9 +1,9 @@
 import { LIMITS, runToEnd } from '@monthcast/domain';
 import { isText } from './cells/amount';
-import { refusal } from './halt';
+import { refused } from './halt';
 import { readFigures, settleDecimalMark } from './lines/figures';
 import { withLineFeeds } from './source/delimited';
-import type { DecimalMark, Refusal } from './types';
+import type { DecimalMark, Refused } from './types';
 import { quote, spellCount } from './wording';
 
 interface PastedValues {
@@ -16,20 +16,20 @@ const refuseValue = (
   value: number,
   text: string,
   position: number,
-): Refusal => {
+): Refused => {
   const cell = `Value ${position}, ${quote(text)},`;
   if (isText(text)) {
-    return refusal(
+    return refused(
       'notANumber',
       `${cell} is not a number. Copy the figures only.`,
     );
   }
   return value < 0
-    ? refusal(
+    ? refused(
         'negativeMonth',
         `${cell} is negative. Values must be zero or more.`,
       )
-    : refusal(
+    : refused(
         'valueTooLarge',
         `${cell} is too large. Give it in thousands or millions.`,
       );
@@ -42,13 +42,13 @@ const refuseValue = (
 export const readPastedValues = (
   text: string,
   deviceMark: DecimalMark,
-): PastedValues | Refusal => {
+): PastedValues | Refused => {
   const lines = withLineFeeds(text).trimEnd().split('\n');
   const cells = (lines.length === 1 ? lines[0].split(/[\t;]/) : lines).map(
     cell => cell.trim(),
   );
   if (cells.some(cell => cell.includes('\t'))) {
-    return refusal(
+    return refused(
       'brokenRow',
       'That is more than one column. Copy only the figures, or use Import for a whole table.',
     );
@@ -57,7 +57,7 @@ export const readPastedValues = (
     cells.shift();
   }
   if (cells.length > LIMITS.monthsPerSeries) {
-    return refusal(
+    return refused(
       'tooManyMonths',
       `A series holds at most ${spellCount(LIMITS.monthsPerSeries)} months. Copy fewer figures.`,
     );
@@ -76,7 +76,7 @@ export const readPastedValues = (
     return refuseValue(values[badAt], cells[badAt], badAt + 1);
   }
   return values.every(Number.isNaN)
-    ? refusal('empty', 'There are no figures to paste. Copy them again.')
+    ? refused('empty', 'There are no figures to paste. Copy them again.')
     : {
         status: 'found',
         values: values.map(value =>

@@ -8,7 +8,7 @@ import {
 } from './cells/cell';
 import { refuse } from './halt';
 import { checkFilledMonths } from './lines/cadence';
-import { settleDecimalMark, type Habits } from './lines/figures';
+import { settleDecimalMark, type MarkHints } from './lines/figures';
 import { joinStretches } from './series/join';
 import type { Line } from './series/line';
 import { asName } from './series/names';
@@ -55,7 +55,7 @@ const SAMPLE_ROWS = 20;
  * Where commas separate the cells, they are not the decimal mark. If the dates
  * are ISO too, a program wrote the file, and programs do not group by points.
  */
-const habitsOf = ({ rows, commaSeparated }: Sheet): Habits => ({
+const markHintsOf = ({ rows, commaSeparated }: Sheet): MarkHints => ({
   commasGroup: commaSeparated,
   pointsDivide:
     commaSeparated &&
@@ -88,7 +88,7 @@ export function* readSheet(
       .flatMap(({ figures, quantities }) =>
         quantities ? [figures, quantities] : figures,
       ),
-    habitsOf(sheet),
+    markHintsOf(sheet),
     answers,
   );
 

@@ -10,7 +10,7 @@ import { joinStretches } from './series/join';
 import { readOwnExport } from './shapes/ownExport';
 import { splitText } from './source/delimited';
 import type { TableSource } from './source/open';
-import type { Answers, Found, Reading, Refusal } from './types';
+import type { Answers, Found, Reading, Refused } from './types';
 import { quote } from './wording';
 
 const MOST_NOTES = 8;
@@ -42,7 +42,7 @@ const withoutRules = (sheet: Sheet): Sheet => ({
 /** A sheet that cannot be read is noted, and blocks none of the others. */
 function* readSheets(sheets: Sheet[], answers: Answers): Steps<SheetReading> {
   const readings: SheetReading[] = [];
-  const refusals: Refusal[] = [];
+  const refusals: Refused[] = [];
   for (const sheet of sheets) {
     try {
       readings.push(yield* readSheet(sheet, answers));

@@ -74,7 +74,7 @@ export interface FoundSeries extends MonthlyValues {
   choices: Choice[];
 }
 
-export type RefusalCode =
+export type RefusedCode =
   | FaultCode
   | 'fileTooLarge'
   | 'tooManySeries'
@@ -89,9 +89,9 @@ export type RefusalCode =
   | 'duplicateMonth'
   | 'noFigures';
 
-export interface Refusal {
+export interface Refused {
   status: 'refused';
-  code: RefusalCode;
+  code: RefusedCode;
   /** For the user: the cause, where it is, and the fix. */
   message: string;
 }
@@ -110,4 +110,4 @@ export interface Found {
   splits: string[];
 }
 
-export type Reading = Found | Asking | Refusal;
+export type Reading = Found | Asking | Refused;

@@ -1,6 +1,6 @@
 import { toPlainText } from '@monthcast/domain';
 import { ENGLISH_MONTHS } from './cells/monthNames';
-import { dayOf, monthOf, type Stamp } from './cells/stamp';
+import { dayOf, monthOf, type PackedDate } from './cells/packedDate';
 import type { Place } from './types';
 
 /** Plain text of at most `length` characters, with no emoji cut in half. */
@@ -19,8 +19,8 @@ export const spellPlace = ({ row, text }: Place): string =>
 export const spellMonth = (index: number): string =>
   `${ENGLISH_MONTHS[index % 12]} ${Math.floor(index / 12)}`;
 
-export const spellDate = (stamp: Stamp): string =>
-  `${dayOf(stamp) || ''} ${spellMonth(monthOf(stamp))}`.trim();
+export const spellDate = (date: PackedDate): string =>
+  `${dayOf(date) || ''} ${spellMonth(monthOf(date))}`.trim();
 
 export const spellCount = (count: number): string =>
   String(count).replace(/\B(?=(\d{3})+$)/g, ',');

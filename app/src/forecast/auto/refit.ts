@@ -18,24 +18,24 @@ const USUAL_ALPHA = 0.3;
 const usualGammaFor = (months: number) => 0.2 + PERIOD / months;
 
 /**
- * A few dozen months cannot pin three parameters down, so an unusual value has
- * to earn its place: its error is marked up. A restless trend costs the most.
+ * A few dozen months cannot pin three parameters down, so the error of unusual
+ * values is multiplied by a penalty. A high beta is penalised the most.
  */
-const smoothingMarkup = (
+const smoothingPenalty = (
   { alpha, beta, gamma }: Smoothing,
   usualGamma: number,
-  trendDoubt: number,
+  betaPenalty: number,
 ) =>
   1 +
   0.3 * (alpha - USUAL_ALPHA) ** 2 +
-  trendDoubt * Math.sqrt(beta) +
+  betaPenalty * Math.sqrt(beta) +
   (gamma - usualGamma) ** 2;
 
 /** In a short history a few rises are often chance, unless they lie on a line. */
-const trendDoubtOf = (values: readonly number[]) =>
-  0.5 + (PERIOD / values.length) * (1 - lineOf(values).belief);
+const betaPenaltyOf = (values: readonly number[]) =>
+  0.5 + (PERIOD / values.length) * (1 - lineOf(values).credibility);
 
-const windowMarkup = (window: number) => 1 + 0.3 / window;
+const windowPenalty = (window: number) => 1 + 0.3 / window;
 
 /** Alpha, beta and gamma in hundredths, the sliders' own step. */
 type Point = readonly number[];
@@ -101,7 +101,7 @@ export function* refitHoltWinters(
 ): Steps<Model> {
   const trace = startTrace(values, seasonal);
   const usualGamma = seasonal ? usualGammaFor(values.length) : 0;
-  const trendDoubt = trendDoubtOf(values);
+  const betaPenalty = betaPenaltyOf(values);
   const gamma = Math.round(100 * usualGamma);
   const starts = startingPoints(seasonal ? [gamma, 90] : [gamma]);
   const axes = seasonal ? [0, 1, 2] : [0, 1];
@@ -110,7 +110,7 @@ export function* refitHoltWinters(
     smooth(values, trace, smoothing);
     return (
       refitError(values, trace) *
-      smoothingMarkup(smoothing, usualGamma, trendDoubt)
+      smoothingPenalty(smoothing, usualGamma, betaPenalty)
     );
   });
   yield* tryEach(search, starts);
@@ -129,7 +129,7 @@ export function* refitSma(values: readonly number[]): Steps<Model> {
     values,
     SMA_WINDOWS[0],
     window =>
-      refitError(values, smaTrace(values, window)) * windowMarkup(window),
+      refitError(values, smaTrace(values, window)) * windowPenalty(window),
   );
   yield* tryEach(
     search,

@@ -5,7 +5,7 @@ const trialOf = values =>
   runToEnd(
     trialSteps({
       values,
-      seasonBar: values.length < 24 ? 'tooFewMonths' : null,
+      noSeasonReason: values.length < 24 ? 'tooFewMonths' : null,
     }),
   );
 

@@ -120,7 +120,7 @@ export function* trialSteps(
   const heldOutMonths = Math.max(1, Math.min(MAX_HELD_OUT, quarter));
   const values = history.values.slice(-(TRAINING_MONTHS + heldOutMonths));
   const training = values.slice(0, -heldOutMonths);
-  const seasonAllowed = history.seasonBar === null;
+  const seasonAllowed = history.noSeasonReason === null;
   // Every family is tried from the same origins.
   const origins = Math.min(
     ORIGINS,

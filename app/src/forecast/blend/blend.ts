@@ -56,7 +56,7 @@ export function* blendSteps(history: CleanHistory): Steps<Model> {
   const values = sinceLaunch(history.values);
   const intermittent = history.intermittent && values.includes(0);
   const spare = values.length - MIN_SEASONAL_ACTUALS;
-  const maySeason = history.seasonBar === null && spare >= 0;
+  const maySeason = history.noSeasonReason === null && spare >= 0;
   // A season is looked for from the first sale, or as near it as two years allow.
   const season = maySeason
     ? yield* seasonSteps(

@@ -11,13 +11,13 @@ import {
   TREND_SMOOTHERS,
 } from './smoothing';
 
-/** What is left of a good or bad spell after a month. */
-const SPELL_FADE = 0.92;
+/** The share of a deviation from the year's level that is left after a month. */
+const DEVIATION_DECAY = 0.92;
 
-/** Only a line that is all but exact survives this power of its belief. */
+/** Credibility to this power is near 0 unless the line is almost exact. */
 const EXACT_POWER = 8;
 
-const exactnessOf = ({ belief }: Line) => belief ** EXACT_POWER;
+const exactnessOf = ({ credibility }: Line) => credibility ** EXACT_POWER;
 
 /** A trend that is learnt from recent months and dies away, unless it is exact. */
 const dampedTrendSteps = (adjusted: Adjusted, line: Line) =>
@@ -27,7 +27,7 @@ const dampedTrendSteps = (adjusted: Adjusted, line: Line) =>
 const thetaSteps = (adjusted: Adjusted, line: Line) =>
   smoothingSteps(adjusted, LEVEL_SMOOTHERS, driftOf(line));
 
-/** Theta that takes the latest level for a spell, and returns to the year's. */
+/** Theta that reverts from the latest level to the last year's mean level. */
 function* revertingThetaSteps(
   adjusted: Adjusted,
   line: Line,
@@ -35,15 +35,15 @@ function* revertingThetaSteps(
   const { values } = adjusted;
   const theta = yield* thetaSteps(adjusted, line);
   const months = Math.min(PERIOD, values.length);
-  // The year's mean is brought up to date, so that a climb is not a spell.
+  // The mean is moved along the trend, so that steady growth is not reverted.
   const yearLevel =
     meanOf(values, values.length - months) +
-    (line.slope * line.straightness * (months - 1)) / 2;
-  const spell = withoutJump(theta.level - yearLevel, jumpLimitOf(values));
+    (line.slope * line.rSquared * (months - 1)) / 2;
+  const deviation = withoutJump(theta.level - yearLevel, jumpLimitOf(values));
   return {
     ...theta,
     ahead: theta.ahead.map(
-      (value, step) => value - spell * (1 - SPELL_FADE ** (step + 1)),
+      (value, step) => value - deviation * (1 - DEVIATION_DECAY ** (step + 1)),
     ),
   };
 }

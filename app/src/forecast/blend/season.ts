@@ -97,7 +97,10 @@ const noiseOf = (ratios: readonly number[]): number => {
   return squares / weights / 2;
 };
 
-/** A quiet month would be noise over a tiny index: the level stands in. */
+/**
+ * Divides the season out. Dividing by a tiny index would magnify noise, so such
+ * a month is mixed with the level.
+ */
 const adjust = (
   values: readonly number[],
   levels: readonly number[],
@@ -105,10 +108,10 @@ const adjust = (
 ): Adjustment => ({
   indices,
   adjusted: values.map((value, month) => {
-    const trust = indices[month] / QUIET_INDEX;
-    return trust >= 1
+    const weight = indices[month] / QUIET_INDEX;
+    return weight >= 1
       ? value / indices[month]
-      : (trust * value) / QUIET_INDEX + (1 - trust * trust) * levels[month];
+      : (weight * value) / QUIET_INDEX + (1 - weight * weight) * levels[month];
   }),
 });
 

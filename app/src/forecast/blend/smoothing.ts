@@ -17,7 +17,7 @@ interface Smoother {
   prior: number;
 }
 
-/** Slow smoothers start ahead: a quick one has to earn its place. */
+/** The prior favours low alpha and beta, so high ones need a lower error. */
 const smootherOf = (alpha: number, beta: number): Smoother => ({
   alpha,
   beta,

@@ -47,10 +47,10 @@ const floored = (shifted: number, scaled: number) =>
   shifted > scaled / 2 ? shifted : scaled / 2;
 
 /**
- * Where two years meet, no other year has both the month and its neighbour.
- * The month's own other year then serves, moved by the neighbour's growth.
+ * The estimate when no other year has both the month and its neighbour: the
+ * month's sale a year away, adjusted by the neighbour's growth over a year.
  */
-const unpairedReadingOf = (
+const unpairedEstimateFrom = (
   sales: Sales,
   fixed: boolean,
   month: number,
@@ -68,10 +68,10 @@ const unpairedReadingOf = (
 };
 
 /**
- * What one neighbour says that a month should be: its own sale, moved by the
+ * Estimates a month from one neighbour: the neighbour's sale, adjusted by the
  * median of how the two months compared in up to four other years.
  */
-const readingOf = (
+const estimateFrom = (
   sales: Sales,
   shape: SeasonShape,
   month: number,
@@ -99,18 +99,18 @@ const readingOf = (
     const to = sales[month + offset];
     if (from > 0 && to > 0) {
       const scaled = (sale / from) * to;
-      const reading = fixed ? floored(sale - from + to, scaled) : scaled;
+      const estimate = fixed ? floored(sale - from + to, scaled) : scaled;
       if (years === 3) {
-        return medianOfFour(a, b, c, reading);
+        return medianOfFour(a, b, c, estimate);
       }
       years++;
       c = b;
       b = a;
-      a = reading;
+      a = estimate;
     }
   }
   if (years === 0) {
-    return unpairedReadingOf(sales, fixed, month, neighbour);
+    return unpairedEstimateFrom(sales, fixed, month, neighbour);
   }
   if (years === 3) {
     return medianOfThree(a, b, c);
@@ -118,9 +118,9 @@ const readingOf = (
   return years === 2 ? (a + b) / 2 : a;
 };
 
-/** What the nearest sales on one side say about a month, nearest first. */
+/** A month's estimates from the sales on one side of it, nearest first. */
 interface Side {
-  readings: number[];
+  estimates: number[];
   distances: number[];
 }
 
@@ -131,40 +131,40 @@ export const sideOf = (
   direction: number,
   count: number,
 ): Side => {
-  const readings: number[] = [];
+  const estimates: number[] = [];
   const distances: number[] = [];
   let other = nextSale(sales, month, direction);
-  while (other >= 0 && readings.length < count) {
-    readings.push(readingOf(sales, shape, month, other));
+  while (other >= 0 && estimates.length < count) {
+    estimates.push(estimateFrom(sales, shape, month, other));
     distances.push(direction * (other - month));
     other = nextSale(sales, other, direction);
   }
-  return { readings, distances };
+  return { estimates, distances };
 };
 
 /** A trend is not carried across an idle season or a long gap. */
 const TREND_REACH = 3;
 
 /**
- * Where three or more readings that all rise, or all fall, lead: from the one
- * at `anchor`, by equal steps and at an equal rate. Empty for any other side.
- * The steepest step is passed over, since it may be a spike.
+ * Extends three or more estimates that all rise, or all fall, from the one at
+ * `anchor` to the month itself: once linearly and once exponentially. Empty for
+ * any other side. The steepest step is ignored, since it may be a spike.
  */
-export const continuationsOf = (
-  { readings, distances }: Side,
+export const extrapolationsOf = (
+  { estimates, distances }: Side,
   anchor: number,
 ): number[] => {
-  const sign = readings[0] > readings[1] ? 1 : -1;
+  const sign = estimates[0] > estimates[1] ? 1 : -1;
   const steps: number[] = [];
   const rates: number[] = [];
-  for (let index = 1; index < readings.length; index++) {
+  for (let index = 1; index < estimates.length; index++) {
     const months = sign * (distances[index] - distances[index - 1]);
-    const rate = Math.log(readings[index - 1] / readings[index]) / months;
+    const rate = Math.log(estimates[index - 1] / estimates[index]) / months;
     if (rate <= ROUNDING) {
       return [];
     }
     rates.push(rate);
-    steps.push((readings[index - 1] - readings[index]) / months);
+    steps.push((estimates[index - 1] - estimates[index]) / months);
   }
   if (steps.length < 2 || distances[anchor] > TREND_REACH) {
     return [];
@@ -173,8 +173,8 @@ export const continuationsOf = (
   const step = medianOfThree(steps[0], steps[1], steps[2] ?? 0);
   const rate = medianOfThree(rates[0], rates[1], rates[2] ?? 0);
   return [
-    readings[anchor] + reach * step,
-    readings[anchor] * Math.exp(reach * rate),
+    estimates[anchor] + reach * step,
+    estimates[anchor] * Math.exp(reach * rate),
   ];
 };
 
@@ -188,16 +188,21 @@ const baselineNearEnd = (
 ): number => {
   const before = sideOf(sales, shape, month, -1, END_READINGS);
   const after = sideOf(sales, shape, month, 1, END_READINGS);
-  const inner = before.readings.length < after.readings.length ? after : before;
-  const outer = (inner === before ? after : before).readings;
-  const { readings } = inner;
-  const leads = continuationsOf(inner, 1);
-  if (leads.length === 0) {
-    return readings.length > 0 ? medianOf(readings.concat(outer)) : 0;
+  const inner =
+    before.estimates.length < after.estimates.length ? after : before;
+  const outer = (inner === before ? after : before).estimates;
+  const { estimates } = inner;
+  const extrapolations = extrapolationsOf(inner, 1);
+  if (extrapolations.length === 0) {
+    return estimates.length > 0 ? medianOf(estimates.concat(outer)) : 0;
   }
-  // The more cautious of the two: steps upward, and a rate downward.
-  const continued = medianOfThree(readings[1], leads[0], leads[1]);
-  return medianOfThree(readings[0], continued, outer[0] ?? continued);
+  // The more cautious of the two: linear for a rise, exponential for a fall.
+  const continued = medianOfThree(
+    estimates[1],
+    extrapolations[0],
+    extrapolations[1],
+  );
+  return medianOfThree(estimates[0], continued, outer[0] ?? continued);
 };
 
 /** A gentler monthly change may be noise, and a steeper one an outlier. */
@@ -205,8 +210,9 @@ const GENTLEST_RAMP = 1.2 + ROUNDING;
 const STEEPEST_RAMP = 4 + ROUNDING;
 
 /**
- * Sales that ramp down toward an idle spell go on at their last rate, where a
- * median would lift the shoulder to the peak. Null for any other month.
+ * The baseline of a shoulder: the month between a steady rise or fall and a
+ * spell without sales. It continues the last rate of change, since a median of
+ * the busier months beside it would be too high. Null for any other month.
  */
 const shoulderAt = (
   sales: Sales,
@@ -217,8 +223,8 @@ const shoulderAt = (
   if (sales[month - inward] !== 0 || sales[month - 2 * inward] > 0) {
     return null;
   }
-  const { readings, distances } = sideOf(sales, shape, month, inward, 3);
-  const [near, middle, far] = readings;
+  const { estimates, distances } = sideOf(sales, shape, month, inward, 3);
+  const [near, middle, far] = estimates;
   const rate = middle / near;
   const steady = distances[2] === 3 && far / middle > 1 + ROUNDING;
   return steady && rate > GENTLEST_RAMP && rate < STEEPEST_RAMP
@@ -228,7 +234,7 @@ const shoulderAt = (
 
 /**
  * A month's fitted value, which its own actual has no part in: the median
- * reading of the two sales on each side. It is 0 only with no other sale.
+ * estimate from the two sales on each side. It is 0 only with no other sale.
  */
 export const baselineAt = (
   sales: Sales,
@@ -251,9 +257,9 @@ export const baselineAt = (
     return baselineNearEnd(sales, shape, month);
   }
   return medianOfFour(
-    readingOf(sales, shape, month, earlier),
-    readingOf(sales, shape, month, before),
-    readingOf(sales, shape, month, after),
-    readingOf(sales, shape, month, later),
+    estimateFrom(sales, shape, month, earlier),
+    estimateFrom(sales, shape, month, before),
+    estimateFrom(sales, shape, month, after),
+    estimateFrom(sales, shape, month, later),
   );
 };

@@ -1,7 +1,7 @@
 import type { History } from '../history';
 import { type Sales, sideOf } from './baseline';
 import { residualOf } from './residuals';
-import { peersOf } from './witnesses';
+import { peersOf } from './estimates';
 
 type Actuals = History['actuals'];
 
@@ -18,11 +18,12 @@ export const isEdge = (actuals: Actuals, month: number): boolean =>
   stopsAt(actuals, month - 1) || stopsAt(actuals, month + 1);
 
 /**
- * Inside a ramp a month lies between its neighbours. An edge has only one, so
- * these stand in for the other: the zero beside it, and where the ramp may
- * lead. Away from zeros, a step no larger than `noise` is no ramp.
+ * Further estimates for an edge month, which has sales on one side only. A
+ * shoulder, which is a month beside a zero, may sell a fraction of its
+ * neighbour, and a ramp (a steady rise or fall) may go on more steeply. Away
+ * from zeros, a step no larger than `noise` does not count as a ramp.
  */
-export const edgeWitnessesOf = (
+export const edgeEstimatesOf = (
   actuals: Actuals,
   sales: Sales,
   month: number,
@@ -31,15 +32,15 @@ export const edgeWitnessesOf = (
   const isShoulder = (at: number) =>
     actuals[at - 1] === 0 || actuals[at + 1] === 0;
   const shoulder = isShoulder(month);
-  // The same shoulder in another year is a better witness than a guess.
+  // If the month was a shoulder in another year too, that sale is the estimate.
   const peer = peersOf(sales, month).find(isShoulder);
   if (shoulder && peer !== undefined) {
     return [sales[peer]];
   }
   return [-1, 1].flatMap(direction => {
-    // Seasonal readings, so that a step that other years also took is no ramp.
+    // Seasonal estimates, so that a step that other years also took is no ramp.
     const side = sideOf(sales, 'proportional', month, direction, 2);
-    const [near, far] = side.readings;
+    const [near, far] = side.estimates;
     const endsRamp =
       stopsAt(actuals, month - direction) &&
       side.distances[1] === 2 &&

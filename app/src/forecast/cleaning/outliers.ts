@@ -2,20 +2,20 @@ import { inBatches, type Steps } from '@monthcast/domain';
 import { MIN_SEASONAL_ACTUALS, ROUNDING } from '../constants';
 import type { History } from '../history';
 import { baselineAt, type Sales, sideOf, YEAR_OFFSETS } from './baseline';
-import { edgeWitnessesOf, isEdge } from './edges';
+import { edgeEstimatesOf, isEdge } from './edges';
 import { type BaselineFit, limitOf, residualOf } from './residuals';
-import { peersOf, unexplainedOf } from './witnesses';
+import { peersOf, unexplainedOf } from './estimates';
 
-/** It takes two sales to outvote a third, and one more to measure a MAD. */
+/** Judging a sale takes two others, and measuring a MAD takes one more. */
 const MIN_SALES = 3;
 /** Fivefold, or a fifth, is an outlier whatever the MAD. */
 const SPIKE = Math.log(5) + ROUNDING;
-/** However noisy the series, a value half as high again does not agree. */
+/** However noisy the series, 1.5 times an estimate does not agree with it. */
 const WIDEST_AGREEMENT = Math.log(1.5) + ROUNDING;
 /** A season may double or halve the sales from one month to the next. */
 const SEASONAL_TURN = Math.log(2) + ROUNDING;
-/** However exact the series, a witness may leave this share unexplained. */
-const SHORTFALL = 0.3;
+/** An estimate that leaves only this share of the residual always agrees. */
+const UNEXPLAINED_SHARE = 0.3;
 /** Scattered orders are too few for a MAD, and one unit or four is ordinary. */
 const ORDINARY_ORDER = Math.log(4) + ROUNDING;
 const SHORTEST_SELLING_SEASON = 4;
@@ -32,7 +32,7 @@ const areScattered = (months: readonly number[]): boolean => {
  * Of two months a year apart that disagree, each is as far from its baseline
  * as the other. The one that is also far from its neighbours is the worse.
  */
-const badnessOf = (
+const severityOf = (
   sales: Sales,
   { shape }: BaselineFit,
   month: number,
@@ -40,7 +40,7 @@ const badnessOf = (
 ): number => {
   const distanceTo = (other: number) => Math.abs(residualOf(actual, other));
   const [before, after] = [-1, 1].map(
-    direction => sideOf(sales, 'none', month, direction, 2).readings,
+    direction => sideOf(sales, 'none', month, direction, 2).estimates,
   );
   // At an end both come from one side, as the nearest may be the spike.
   const neighbours = [before[0] ?? after[1], after[0] ?? before[1]];
@@ -53,7 +53,7 @@ const badnessOf = (
 const exceeds = (residual: number, limit: number) =>
   Math.abs(residual) > Math.min(limit, SPIKE);
 
-/** The baseline follows a month that a witness agrees with. */
+/** An outlier is far from its baseline and from every other estimate of it. */
 const isOutlier = (
   actuals: History['actuals'],
   sales: Sales,
@@ -68,12 +68,17 @@ const isOutlier = (
   }
   // Until every month has been seen twice, any edge may be a season's turn,
   // and the MAD measures that season rather than the noise.
-  const young = actuals.length < MIN_SEASONAL_ACTUALS;
-  const edge = edgeWitnessesOf(actuals, sales, month, young ? 0 : limit);
+  const underTwoYears = actuals.length < MIN_SEASONAL_ACTUALS;
+  const edge = edgeEstimatesOf(
+    actuals,
+    sales,
+    month,
+    underTwoYears ? 0 : limit,
+  );
   const agreement = Math.max(
-    young && isEdge(actuals, month) ? SEASONAL_TURN : 0,
+    underTwoYears && isEdge(actuals, month) ? SEASONAL_TURN : 0,
     Math.min(limit, WIDEST_AGREEMENT),
-    SHORTFALL * Math.abs(residual) + ROUNDING,
+    UNEXPLAINED_SHARE * Math.abs(residual) + ROUNDING,
   );
   return exceeds(unexplainedOf(sales, shape, month, actual, edge), agreement);
 };
@@ -81,7 +86,7 @@ const isOutlier = (
 /**
  * Flags the months whose residual exceeds 3 × MAD, and takes them out of
  * `sales`. The worst goes first and each later one is fitted afresh without
- * it, so that one spike cannot accuse its neighbours or other years.
+ * it, so that one spike does not get its neighbours or other years flagged.
  */
 export function* outlierSteps(
   { actuals, intermittent }: History,
@@ -98,8 +103,8 @@ export function* outlierSteps(
     months.length > MIN_SALES ? Math.max(limitOf(residuals), floor) : Infinity;
   yield;
   let plainLimit: number | undefined;
-  // A month with no peer has no season in its baseline, which fits less well.
-  // If its peers were flagged or tagged, it may well be a yearly peak.
+  // A month with no sale in another year has no season in its baseline, so its
+  // limit is wider. If such sales were flagged or tagged, it may be a yearly peak.
   const limitAt = (month: number): number => {
     if (peersOf(sales, month).length > 0) {
       return limit;
@@ -114,18 +119,18 @@ export function* outlierSteps(
   const suspects = months
     .filter((_, index) => exceeds(residuals[index], limit))
     .concat(loneZeros)
-    .map(month => ({ month, actual: actuals[month] ?? 0, badness: 0 }));
+    .map(month => ({ month, actual: actuals[month] ?? 0, severity: 0 }));
   yield* inBatches(
     suspects.length,
     at => {
       const suspect = suspects[at];
-      const badness = badnessOf(sales, fit, suspect.month, suspect.actual);
+      const severity = severityOf(sales, fit, suspect.month, suspect.actual);
       // Rounded, so that equal suspects keep their order in any unit.
-      suspect.badness = Math.round(badness / ROUNDING);
+      suspect.severity = Math.round(severity / ROUNDING);
     },
     SUSPECTS_PER_BATCH,
   );
-  suspects.sort((a, b) => b.badness - a.badness || b.month - a.month);
+  suspects.sort((a, b) => b.severity - a.severity || b.month - a.month);
 
   const flagged: number[] = [];
   let salesLeft = months.length;

@@ -84,8 +84,9 @@ export const limitOf = (residuals: readonly number[]): number => {
 };
 
 /**
- * What replaces a month that has left `sales`. A season of one peak loses its
- * evidence with that month, so other years are heard if they differ enough.
+ * What replaces a month that was taken out of `sales`. Taking out a yearly peak
+ * can make the series seem to have no season, so the seasonal baseline is still
+ * used where it differs clearly from the plain one.
  */
 export const replacementAt = (
   sales: Sales,

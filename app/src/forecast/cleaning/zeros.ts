@@ -4,7 +4,7 @@ import { YEAR_OFFSETS } from './baseline';
 /** The actuals, less the tagged ones. */
 type Untagged = readonly (number | null)[];
 
-const COMPANY = [-1, 1, ...YEAR_OFFSETS];
+const NEIGHBOURS_AND_OTHER_YEARS = [-1, 1, ...YEAR_OFFSETS];
 const AROUND = [-2, -1, 1, 2];
 
 /** A zero that lasts two months, or returns in another year, is no outlier. */
@@ -13,7 +13,7 @@ export const loneZerosOf = (actuals: Untagged): number[] => {
   actuals.forEach((actual, month) => {
     if (
       actual === 0 &&
-      COMPANY.every(offset => actuals[month + offset] !== 0)
+      NEIGHBOURS_AND_OTHER_YEARS.every(offset => actuals[month + offset] !== 0)
     ) {
       months.push(month);
     }

@@ -9,7 +9,7 @@ import {
   withoutEvents,
 } from './misses';
 
-/** What a miss counts for, beside that of the month after it. */
+/** A miss's weight, relative to the miss of the month after it. */
 const RECENCY = 0.95;
 
 /** Outliers will come again, but none counts for more than this many misses. */
@@ -21,7 +21,7 @@ const QUIET_SHARE = 0.2 - ROUNDING;
 /** Quiet months are given at most this many times the others' miss. */
 const MAX_QUIET_FACTOR = 4;
 
-/** What says how wrong a forecast may be, on the scale of square roots. */
+/** The measures that a range's width is worked out from, on the scale of square roots. */
 export interface Evidence {
   /** The typical one-month-ahead miss, outside the quiet months. */
   miss: number;

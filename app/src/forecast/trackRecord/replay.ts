@@ -36,9 +36,13 @@ interface Round {
  * Up to a year is replayed. Where it can be helped, no round goes back to
  * before the season was allowed, as it would test another model than today's.
  */
-const replayedCount = (actualCount: number, { seasonBar }: CleanHistory) => {
+const replayedCount = (
+  actualCount: number,
+  { noSeasonReason }: CleanHistory,
+) => {
   const spare =
-    actualCount - (seasonBar === null ? MIN_SEASONAL_ACTUALS : MIN_TRAINING);
+    actualCount -
+    (noSeasonReason === null ? MIN_SEASONAL_ACTUALS : MIN_TRAINING);
   const whole = spare - (spare % MONTHS_AHEAD);
   return Math.max(MIN_REPLAYED, Math.min(PERIOD, whole));
 };

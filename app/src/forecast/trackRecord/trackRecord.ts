@@ -25,7 +25,7 @@ function* scoreSteps(
  * months that follow, so Blend is not offered on it.
  */
 const mayOffer = ({ whole }: Replay, technique: Technique) =>
-  technique !== 'auto' || whole.seasonBar !== 'tooFewMonths';
+  technique !== 'auto' || whole.noSeasonReason !== 'tooFewMonths';
 
 /**
  * How each technique would have done on the series' own recent past; null with
@@ -52,7 +52,8 @@ export function* trackRecordSteps(
     lastYear: lastYear && scoreOf(lastYear),
     monthsAhead: MONTHS_AHEAD,
     beforeSeason:
-      whole.seasonBar === null && rounds[0].history.seasonBar !== null,
+      whole.noSeasonReason === null &&
+      rounds[0].history.noSeasonReason !== null,
     blendOffer: mayOffer(replay, technique)
       ? blendOfferOf(techniques[technique], techniques.blend)
       : null,

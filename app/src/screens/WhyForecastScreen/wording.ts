@@ -28,11 +28,15 @@ const FLAT_REASONS: Record<FlatReason, string> = {
 export const whyFlat = ({ flatReason }: Explanation): string | null =>
   flatReason && `This forecast is flat because ${FLAT_REASONS[flatReason]}.`;
 
-export const whyNoSeason = ({ seasonBar, auto, fit }: Explanation): string => {
-  if (seasonBar === 'tooFewMonths') {
+export const whyNoSeason = ({
+  noSeasonReason,
+  auto,
+  fit,
+}: Explanation): string => {
+  if (noSeasonReason === 'tooFewMonths') {
     return `A season needs ${MIN_SEASONAL_ACTUALS} months with a value, so that each month is seen twice.`;
   }
-  if (seasonBar === 'turnedOff') {
+  if (noSeasonReason === 'turnedOff') {
     return 'Seasonal is turned off in Tuning.';
   }
   return !auto && fit.technique === 'sma'

@@ -23,7 +23,7 @@ test.each([
   ['18.00 DR', -18, ''],
   ['$ -', 0, '$'],
 ])('reads %s', (text, value, unit) => {
-  expect(readAmount(text)).toMatchObject({ value, unit, doubt: null });
+  expect(readAmount(text)).toMatchObject({ value, unit, ambiguousMark: null });
 });
 
 test.each(['', ':', '.', '--', 'n/a', '#N/A', 'NaN'])(

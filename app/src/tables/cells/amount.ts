@@ -3,20 +3,20 @@ import type { Cell } from './cell';
 import { isUnit } from './units';
 
 export interface Amount {
-  /** With a doubt, the whole number: 1234 for "1.234". */
+  /** With an ambiguous mark, the whole number: 1234 for "1.234". */
   value: number;
   unit: string;
   /** The decimal mark that this spelling shows the writer to use. */
-  proves: DecimalMark | null;
+  provenMark: DecimalMark | null;
   /** A mark that could set off thousands or three decimals. */
-  doubt: DecimalMark | null;
+  ambiguousMark: DecimalMark | null;
 }
 
 const amountOf = (
   value: number,
-  proves: DecimalMark | null = null,
-  doubt: DecimalMark | null = null,
-): Amount => ({ value, unit: '', proves, doubt });
+  provenMark: DecimalMark | null = null,
+  ambiguousMark: DecimalMark | null = null,
+): Amount => ({ value, unit: '', provenMark, ambiguousMark });
 
 const WHOLE = /^-?\d+$/;
 const ONE_MARK = /^(\d*)([.,])(\d+)$/;
@@ -53,8 +53,8 @@ const readDigits = (digits: string, exponent: string): Amount | null => {
     : null;
 };
 
-/** What stands around the digits. */
-interface Dressing {
+/** What the text before and after the digits says, as in "-$12" or "12 kg". */
+interface Affixes {
   negative: boolean;
   unit: string;
 }
@@ -63,7 +63,7 @@ interface Dressing {
 const SUFFIX_NOISE =
   /^[.,][-–]*|\s(?:[bdefprsuEP]|[bde][ep])$|\s?(?:C[Rr]|D[Rr])$/g;
 
-const readDressing = (before: string, after: string): Dressing | null => {
+const readAffixes = (before: string, after: string): Affixes | null => {
   const around = `${before} ${after.replace(SUFFIX_NOISE, '')}`;
   const unit = around.replace(/[\s()+−–*='"\u200e\u200f-]/g, '');
   const bracketed = before.includes('(') && after.includes(')');
@@ -75,21 +75,21 @@ const readDressing = (before: string, after: string): Dressing | null => {
     : null;
 };
 
-// A column repeats a handful of dressings, and each costs several patterns.
-const dressings = new Map<string, Dressing | null>();
-const MOST_DRESSINGS = 200;
+// A column repeats a handful of affixes, and each costs several patterns.
+const affixCache = new Map<string, Affixes | null>();
+const AFFIX_CACHE_SIZE = 200;
 
-const dressingOf = (before: string, after: string): Dressing | null => {
+const affixesOf = (before: string, after: string): Affixes | null => {
   const key = `${before}0${after}`;
-  let dressing = dressings.get(key);
-  if (dressing === undefined) {
-    if (dressings.size >= MOST_DRESSINGS) {
-      dressings.clear();
+  let affixes = affixCache.get(key);
+  if (affixes === undefined) {
+    if (affixCache.size >= AFFIX_CACHE_SIZE) {
+      affixCache.clear();
     }
-    dressing = readDressing(before, after);
-    dressings.set(key, dressing);
+    affixes = readAffixes(before, after);
+    affixCache.set(key, affixes);
   }
-  return dressing;
+  return affixes;
 };
 
 // Most cells of a long list of sales, which one pattern reads in place of four.
@@ -108,16 +108,21 @@ const readDigitless = (text: string): Amount | 'empty' | 'text' => {
   }
   // Accounting formats print zero as a dash.
   const dash = DASH.exec(text);
-  const dressing = dash && readDressing(dash[1], dash[2]);
-  if (dressing) {
-    return { ...amountOf(0), unit: dressing.unit };
+  const affixes = dash && readAffixes(dash[1], dash[2]);
+  if (affixes) {
+    return { ...amountOf(0), unit: affixes.unit };
   }
   return FULL_WIDTH.test(text) ? readAmount(text.normalize('NFKC')) : 'text';
 };
 
 export const readAmount = (cell: Cell): Amount | 'empty' | 'text' => {
   if (typeof cell !== 'string') {
-    return { value: cell.value, unit: cell.unit, proves: null, doubt: null };
+    return {
+      value: cell.value,
+      unit: cell.unit,
+      provenMark: null,
+      ambiguousMark: null,
+    };
   }
   if (cell === '') {
     return 'empty';
@@ -133,8 +138,8 @@ export const readAmount = (cell: Cell): Amount | 'empty' | 'text' => {
     return {
       value: Number(cell.slice(unit.length)),
       unit,
-      proves: '.',
-      doubt: null,
+      provenMark: '.',
+      ambiguousMark: null,
     };
   }
   const parts = PARTS.exec(cell);
@@ -153,12 +158,12 @@ export const readAmount = (cell: Cell): Amount | 'empty' | 'text' => {
   if (!amount || (before === '' && after === '')) {
     return amount ?? 'text';
   }
-  const dressing = dressingOf(before, after);
-  if (!dressing) {
+  const affixes = affixesOf(before, after);
+  if (!affixes) {
     return 'text';
   }
-  amount.unit = dressing.unit;
-  amount.value *= dressing.negative ? -1 : 1;
+  amount.unit = affixes.unit;
+  amount.value *= affixes.negative ? -1 : 1;
   return amount;
 };
 

@@ -24,7 +24,7 @@ const LANGUAGES = [
 
 const SHORTEST = 3;
 
-/** Every start of every name. The earlier language keeps one they share. */
+/** Maps each prefix of a name to its month. In a clash, the first language wins. */
 const buildIndex = (): Map<string, number> => {
   const index = new Map<string, number>();
   for (const language of LANGUAGES) {

@@ -1,10 +1,10 @@
 import type { DateOrder } from '../types';
 import { fold } from './cell';
 import { monthNumberOfName } from './monthNames';
-import { dayOf, fullYear, stampOf, type Stamp } from './stamp';
+import { dayOf, fullYear, packDate, type PackedDate } from './packedDate';
 
 /** A date under each order of its parts; NaN where that order cannot be. */
-export interface WrittenDate extends Record<DateOrder, Stamp> {
+export interface WrittenDate extends Record<DateOrder, PackedDate> {
   kind: 'date';
   /** The 24 of "Jan 24", taken as a year though it could be a day. */
   shortYear: number | null;
@@ -23,17 +23,17 @@ export type Period = WrittenDate | BareMonth;
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 
 const dateOf = (
-  dayFirst: Stamp,
-  monthFirst: Stamp,
-  yearFirst: Stamp,
+  dayFirst: PackedDate,
+  monthFirst: PackedDate,
+  yearFirst: PackedDate,
   shortYear: number | null = null,
 ): WrittenDate | null =>
   dayFirst || monthFirst || yearFirst
     ? { kind: 'date', dayFirst, monthFirst, yearFirst, shortYear }
     : null;
 
-export const certainDate = (stamp: Stamp): WrittenDate | null =>
-  dateOf(stamp, stamp, stamp);
+export const certainDate = (date: PackedDate): WrittenDate | null =>
+  dateOf(date, date, date);
 
 export const numberedMonth = (monthNumber: number): BareMonth | null =>
   Number.isInteger(monthNumber) && monthNumber >= 1 && monthNumber <= 12
@@ -42,8 +42,8 @@ export const numberedMonth = (monthNumber: number): BareMonth | null =>
 
 const monthAndYear = (monthNumber: number, year: string) => {
   const isShort = year.length <= 2;
-  const stamp = stampOf(fullYear(year.padStart(2, '0')), monthNumber);
-  return dateOf(stamp, stamp, stamp, isShort ? Number(year) : null);
+  const date = packDate(fullYear(year.padStart(2, '0')), monthNumber);
+  return dateOf(date, date, date, isShort ? Number(year) : null);
 };
 
 const THREE_NUMBERS = /^(\d{1,4})([-/._ ]) ?(\d{1,2})\2 ?(\d{1,4})[.z]?$/;
@@ -55,12 +55,12 @@ const readNumbers = (text: string): Period | null => {
   const three = THREE_NUMBERS.exec(text);
   if (three) {
     const [, first, , middle, last] = three;
-    const yearFirst = stampOf(fullYear(first), Number(middle), Number(last));
+    const yearFirst = packDate(fullYear(first), Number(middle), Number(last));
     return first.length === 4
       ? certainDate(yearFirst)
       : dateOf(
-          stampOf(fullYear(last), Number(middle), Number(first)),
-          stampOf(fullYear(last), Number(first), Number(middle)),
+          packDate(fullYear(last), Number(middle), Number(first)),
+          packDate(fullYear(last), Number(first), Number(middle)),
           yearFirst,
         );
   }
@@ -99,7 +99,7 @@ const readWords = (text: string): Period | null => {
   }
   const startsWithYear = first.length === 4 && nameAt === 1;
   const [year, day] = startsWithYear ? [first, second] : [second, first];
-  return certainDate(stampOf(fullYear(year), monthNumber, Number(day)));
+  return certainDate(packDate(fullYear(year), monthNumber, Number(day)));
 };
 
 const WEEKDAY =

@@ -1,4 +1,4 @@
-import { fullYear } from './stamp';
+import { fullYear } from './packedDate';
 
 export interface YearLabel {
   /** For a split year such as 2023/24, the first of the two. */

@@ -1,5 +1,10 @@
 import { cadenceOfHeading } from '../cells/headings';
-import { dayOf, daysBetween, monthOf, type Stamp } from '../cells/stamp';
+import {
+  dayOf,
+  daysBetween,
+  monthOf,
+  type PackedDate,
+} from '../cells/packedDate';
 import { refuse, type Halt } from '../halt';
 import { countOf } from '../lists';
 import type { Line } from '../series/line';
@@ -12,10 +17,14 @@ export const refuseCadence = (cadence: string, evidence: string): Halt =>
     `This is ${cadence} data: ${evidence}. Forecasts need a figure for each month, so export it by month or by day.`,
   );
 
-export const refuseRepeat = (stamp: Stamp, first: Place, again: Place): Halt =>
+export const refuseRepeat = (
+  date: PackedDate,
+  first: Place,
+  again: Place,
+): Halt =>
   refuse(
     'duplicateMonth',
-    `Row ${again.row}: ${spellMonth(monthOf(stamp))} appears twice${first.row === again.row ? '' : `, here and in row ${first.row}`}. Remove one, or correct its date.`,
+    `Row ${again.row}: ${spellMonth(monthOf(date))} appears twice${first.row === again.row ? '' : `, here and in row ${first.row}`}. Remove one, or correct its date.`,
   );
 
 const COARSE_CADENCES = [
@@ -34,8 +43,8 @@ const checkNotCoarse = (months: number[]): void => {
   }
 };
 
-/** Where sums of regular rows will be uneven through no fault of the sales. */
-const notesOnDays = (days: Stamp[]): string[] => {
+/** Warns where the calendar makes sums uneven: part months, five-week months. */
+const notesOnDays = (days: PackedDate[]): string[] => {
   const gaps = days.slice(1).map((day, at) => daysBetween(days[at], day));
   const step = [1, 7].find(
     length =>
@@ -46,7 +55,7 @@ const notesOnDays = (days: Stamp[]): string[] => {
   }
   const first = days[0];
   const last = days[days.length - 1];
-  const partMonth = (verb: string, day: Stamp) =>
+  const partMonth = (verb: string, day: PackedDate) =>
     `The dates ${verb} on ${spellDate(day)}, so that month may be incomplete.`;
   return [
     step === 7 &&
@@ -81,24 +90,27 @@ interface Cadence {
   notes: string[];
 }
 
-export const cadenceOf = (stamps: readonly Stamp[], heading = ''): Cadence => {
-  const dates = [...new Set(stamps)].sort((a, b) => a - b);
-  const months = [...new Set(dates.map(monthOf))];
+export const cadenceOf = (
+  dates: readonly PackedDate[],
+  heading = '',
+): Cadence => {
+  const distinct = [...new Set(dates)].sort((a, b) => a - b);
+  const months = [...new Set(distinct.map(monthOf))];
   const notes = notesOnGaps(months);
-  const datesRepeat = dates.length < stamps.length;
-  if (months.length < dates.length) {
+  const datesRepeat = distinct.length < dates.length;
+  if (months.length < distinct.length) {
     return {
       monthly: false,
       datesRepeat,
-      notes: [...notes, ...notesOnDays(dates)],
+      notes: [...notes, ...notesOnDays(distinct)],
     };
   }
   // Under "Week" or "Quarter", 2024-03 is not March.
   const named = cadenceOfHeading(heading);
-  if (named && !dates.some(dayOf)) {
+  if (named && !distinct.some(dayOf)) {
     throw refuseCadence(named, `its dates are headed ${quote(heading)}`);
   }
-  const areMonths = standForMonths(dates.map(dayOf));
+  const areMonths = standForMonths(distinct.map(dayOf));
   // Three sales may fall a quarter apart by chance; five bills do not.
   if (areMonths || months.length >= 5) {
     checkNotCoarse(months);
@@ -110,14 +122,14 @@ export const cadenceOf = (stamps: readonly Stamp[], heading = ''): Cadence => {
 export const checkFilledMonths = (lines: readonly Line[]): void => {
   const filled = new Set<number>();
   const phases = new Set<number>();
-  for (const { stamps, figures, summed } of lines) {
+  for (const { dates, figures, summed } of lines) {
     if (summed) {
       return;
     }
     figures.values.forEach((value, at) => {
       if (!Number.isNaN(value)) {
-        filled.add(monthOf(stamps[at]));
-        phases.add(monthOf(stamps[at]) % 3);
+        filled.add(monthOf(dates[at]));
+        phases.add(monthOf(dates[at]) % 3);
       }
     });
     if (phases.size > 1) {

@@ -1,5 +1,5 @@
 import { DATE_ORDERS, type Period, type WrittenDate } from '../cells/period';
-import { monthOf, yearOfStamp, type Stamp } from '../cells/stamp';
+import { monthOf, yearOfDate, type PackedDate } from '../cells/packedDate';
 import { ask, refuse, type Halt } from '../halt';
 import { changesIn } from '../lists';
 import type { Answers, DateOrder, Place } from '../types';
@@ -35,9 +35,9 @@ const shortYearsAreDays = (dates: readonly WrittenDate[]): boolean => {
   );
 };
 
-/** In 24-01-31 the first number is a year only if it is one that lasts. */
+/** The 24 of 24-01-31 is a year only if it is recent, and seldom changes. */
 const mayStartWithYear = (dates: readonly WrittenDate[]): boolean => {
-  const years = dates.map(date => yearOfStamp(date.yearFirst));
+  const years = dates.map(date => yearOfDate(date.yearFirst));
   return (
     years.length > 2 &&
     years.every(year => year > 2012) &&
@@ -84,15 +84,15 @@ const askForOrder = (orders: DateOrder[], date: WrittenDate, example: Place) =>
   });
 
 /**
- * One order of day and month for a whole line of dates. `witnesses` gives the
+ * One order of day and month for a whole line of dates. `readOtherDates` gives the
  * table's other dates, which may prove it where these do not.
  */
 export const settleDates = (
   periods: readonly Period[],
   placeOf: PlaceOf,
   answers: Answers,
-  witnesses: () => WrittenDate[] = () => [],
-): Stamp[] => {
+  readOtherDates: () => WrittenDate[] = () => [],
+): PackedDate[] => {
   const dates = periods.filter(isDate);
   if (dates.length < periods.length) {
     throw refuseWithoutYear(placeOf(periods.findIndex(one => !isDate(one))));
@@ -110,7 +110,7 @@ export const settleDates = (
     orders.some(other => monthOf(date[other]) !== monthOf(date[orders[0]])),
   );
   if (doubtful) {
-    const others = witnesses();
+    const others = readOtherDates();
     const proved = orders.filter(one => others.every(date => date[one] > 0));
     order =
       proved.length === 1

@@ -16,7 +16,7 @@ export interface Figures {
   units: string[];
   firstText: Place | null;
   /** Where "1.234" or "1,234" stands, held as 1234 until the mark is settled. */
-  doubts: { at: number; mark: DecimalMark }[];
+  ambiguous: { at: number; mark: DecimalMark }[];
   proved: DecimalMark[];
   proofCount: number;
   /** A number from 1 to 999 is written with no mark at all. */
@@ -33,12 +33,12 @@ export function* readFigures(
     placeOf: at => ({ row: rowOf(at), text: textOf(cellOf(at)) }),
     units: [],
     firstText: null,
-    doubts: [],
+    ambiguous: [],
     proved: [],
     proofCount: 0,
     hasSmallWhole: false,
   };
-  const { values, units, doubts, proved } = figures;
+  const { values, units, ambiguous, proved } = figures;
   yield* inBatches(count, at => {
     const amount = readAmount(cellOf(at));
     if (amount === 'empty') {
@@ -50,19 +50,19 @@ export function* readFigures(
       figures.firstText ??= figures.placeOf(at);
       return;
     }
-    const { value, unit, proves, doubt } = amount;
+    const { value, unit, provenMark, ambiguousMark } = amount;
     values.push(value);
     if (unit !== '' && !units.includes(unit)) {
       units.push(unit);
     }
-    if (doubt) {
-      doubts.push({ at, mark: doubt });
-    } else if (!proves) {
+    if (ambiguousMark) {
+      ambiguous.push({ at, mark: ambiguousMark });
+    } else if (!provenMark) {
       figures.hasSmallWhole ||= value > 0 && value < 1000;
     } else {
       figures.proofCount++;
-      if (!proved.includes(proves)) {
-        proved.push(proves);
+      if (!proved.includes(provenMark)) {
+        proved.push(provenMark);
       }
     }
   });
@@ -81,7 +81,7 @@ const onlyMark = (marks: readonly DecimalMark[]): DecimalMark | undefined =>
  */
 const impliedMarks = (line: Figures): DecimalMark[] => {
   const groupsByComma = line.units.includes('$') || line.units.includes('£');
-  const telling = line.doubts.find(
+  const telling = line.ambiguous.find(
     ({ at, mark }) =>
       (groupsByComma && mark === ',') ||
       (line.hasSmallWhole && line.values[at] % 10 === 0),
@@ -111,7 +111,7 @@ const askForMark = (line: Figures, at: number, mark: DecimalMark) => {
 };
 
 /** What the way that a file is written suggests, short of proof. */
-export interface Habits {
+export interface MarkHints {
   commasGroup?: boolean;
   pointsDivide?: boolean;
 }
@@ -122,7 +122,7 @@ export interface Habits {
  */
 export function* settleDecimalMark(
   lines: readonly Figures[],
-  habits: Habits,
+  hints: MarkHints,
   answers: Answers,
 ): Steps<void> {
   const proved = lines.flatMap(line => line.proved);
@@ -132,15 +132,15 @@ export function* settleDecimalMark(
   const isHabitual = (line: Figures, mark: DecimalMark) =>
     proved.length === 0 &&
     (mark === ','
-      ? habits.commasGroup
-      : habits.pointsDivide && !line.hasSmallWhole && line.units.length === 0);
+      ? hints.commasGroup
+      : hints.pointsDivide && !line.hasSmallWhole && line.units.length === 0);
 
-  for (const line of lines.filter(({ doubts }) => doubts.length > 0)) {
+  for (const line of lines.filter(({ ambiguous }) => ambiguous.length > 0)) {
     // A stray cell does not outweigh the rest of the table.
-    const own = line.proofCount >= line.doubts.length ? line.proved : [];
+    const own = line.proofCount >= line.ambiguous.length ? line.proved : [];
     const decimalMark =
       onlyMark(line.proofCount > 0 ? own : impliedMarks(line)) ?? ofTable;
-    line.doubts.forEach(({ at, mark }) => {
+    line.ambiguous.forEach(({ at, mark }) => {
       if (!decimalMark && !isHabitual(line, mark)) {
         throw askForMark(line, at, mark);
       }

@@ -7,7 +7,7 @@ import {
   withoutTime,
   type Period,
 } from '../cells/period';
-import { dayOf, stampOf, stampOfSerial } from '../cells/stamp';
+import { dayOf, packDate, dateOfSerial } from '../cells/packedDate';
 import { isYear } from '../cells/year';
 import { countOf } from '../lists';
 
@@ -29,25 +29,25 @@ const readCompact: TextReader = text => {
   if (yearFirst) {
     const [, year, month, day = '0', dotted] = yearFirst;
     return certainDate(
-      stampOf(Number(year), Number(month ?? dotted), Number(day)),
+      packDate(Number(year), Number(month ?? dotted), Number(day)),
     );
   }
   const [, month, year] = /^(\d\d?)\.(\d{4})$/.exec(text) ?? [];
-  return certainDate(stampOf(Number(year), Number(month)));
+  return certainDate(packDate(Number(year), Number(month)));
 };
 
 /** From 1954 to 2064, which leaves most amounts and counts outside. */
 const readSerial: TextReader = text => {
   const serial = toNumber(text);
   return serial >= 20_000 && serial <= 60_000
-    ? certainDate(stampOfSerial(serial))
+    ? certainDate(dateOfSerial(serial))
     : null;
 };
 
 const readMonthNumber: TextReader = text => numberedMonth(toNumber(text));
 
 const isMonthEdge = (text: string): boolean =>
-  [0, 1].some(days => dayOf(stampOfSerial(toNumber(text) + days)) === 1);
+  [0, 1].some(days => dayOf(dateOfSerial(toNumber(text) + days)) === 1);
 
 const countsOneToTwelve = (numbers: string[]): boolean =>
   numbers.length >= 12 &&

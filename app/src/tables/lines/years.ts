@@ -1,6 +1,6 @@
 import { filledTexts, type Row } from '../cells/cell';
 import type { BareMonth, Period } from '../cells/period';
-import { stampOf, type Stamp } from '../cells/stamp';
+import { packDate, type PackedDate } from '../cells/packedDate';
 import { findYear, type YearLabel } from '../cells/year';
 import { ask, refuse } from '../halt';
 import type { Answers } from '../types';
@@ -49,7 +49,7 @@ export const dateMonths = (
   yearOf: (at: number) => YearLabel | null,
   placeOf: PlaceOf,
   answers: Answers,
-): Stamp[] => {
+): PackedDate[] => {
   const years = months.map((_, at) => {
     const year = yearOf(at);
     if (!year) {
@@ -73,8 +73,8 @@ export const dateMonths = (
     }
     const turned = monthNumber < firstMonth ? 1 : 0;
     const readings = {
-      starts: stampOf(year + turned, monthNumber),
-      ends: stampOf(year + turned - 1, monthNumber),
+      starts: packDate(year + turned, monthNumber),
+      ends: packDate(year + turned - 1, monthNumber),
     };
     const naming =
       firstMonth === 1 || kind === 'split' ? 'starts' : answers.fiscalYear;

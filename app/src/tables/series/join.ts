@@ -2,7 +2,7 @@ import type { Steps } from '@monthcast/domain';
 import { sameName } from '../cells/cell';
 import { wordsOf } from '../cells/headings';
 import { monthNumberOfName } from '../cells/monthNames';
-import { monthOf } from '../cells/stamp';
+import { monthOf } from '../cells/packedDate';
 import { refuseRepeat } from '../lines/cadence';
 import type { Figures } from '../lines/figures';
 import { groupBy } from '../lists';
@@ -38,11 +38,11 @@ const findOverlap = (lines: readonly Line[]) => {
       if (Number.isNaN(value)) {
         continue;
       }
-      const month = monthOf(line.stamps[at]);
+      const month = monthOf(line.dates[at]);
       const owner = owners.get(month) ?? { line, at };
       if (owner.line !== line) {
         return refuseRepeat(
-          line.stamps[at],
+          line.dates[at],
           owner.line.figures.placeOf(owner.at),
           line.figures.placeOf(at),
         );
@@ -57,7 +57,7 @@ const joined = (lines: readonly Line[]): Line => {
   const quantities = lines.flatMap(line => line.quantities ?? []);
   return {
     ...lines[0],
-    stamps: lines.flatMap(line => line.stamps),
+    dates: lines.flatMap(line => line.dates),
     figures: concatenate(lines.map(line => line.figures)),
     summed: lines.some(line => line.summed),
     until: Math.max(...lines.map(line => line.until ?? -Infinity)),
@@ -88,7 +88,7 @@ export function* joinStretches(
   const replacements = new Map<Line, Line[]>();
   for (const group of namesakes) {
     const overlap = findOverlap(group);
-    const staggered = group.some(line => line.stamps[0] !== group[0].stamps[0]);
+    const staggered = group.some(line => line.dates[0] !== group[0].dates[0]);
     if (!overlap) {
       group.forEach((line, at) =>
         replacements.set(line, at === 0 ? [joined(group)] : []),

@@ -1,5 +1,5 @@
 import { indexToMonth, LIMITS, type Month } from '@monthcast/domain';
-import { monthOf } from '../cells/stamp';
+import { monthOf } from '../cells/packedDate';
 import { bestOf, upTo } from '../lists';
 import { trimmed } from '../monthlyValues';
 import type { Choice, Method, Place, SetAsideReason } from '../types';
@@ -14,7 +14,7 @@ const CAUTIONS: Record<Caution, string> = {
     'Looks like a running level, such as a balance, and not a monthly sum.',
 };
 
-/** What to offer before the plain reading. */
+/** For each reason to set a series aside, the methods to suggest first. */
 const SUGGESTIONS: Partial<Record<SetAsideReason['code'], Method[]>> = {
   unitPrice: ['timesQuantity', 'average'],
   rate: ['average'],
@@ -26,10 +26,10 @@ export const notANumber = (place: Place): string =>
   `${spellPlace(place)} is not a number. Write it in plain digits, or empty the cell.`;
 
 /** The cell that does most to put a month out of range. */
-const culpritOf = ({ stamps, figures }: Line, month: number, sign: 1 | -1) =>
+const worstCellOf = ({ dates, figures }: Line, month: number, sign: 1 | -1) =>
   figures.placeOf(
     bestOf(
-      upTo(stamps.length).filter(at => monthOf(stamps[at]) === month),
+      upTo(dates.length).filter(at => monthOf(dates[at]) === month),
       at => [sign * figures.values[at] || 0],
     ) ?? 0,
   );
@@ -61,7 +61,7 @@ const reasonOf = (line: Line, tally: Tally): SetAsideReason | null => {
   if (tally.plain[at] > 0) {
     return {
       code: 'valueTooLarge',
-      message: `${spellPlace(culpritOf(line, index, 1))} makes ${month} too large to store. Give the figures in thousands or millions.`,
+      message: `${spellPlace(worstCellOf(line, index, 1))} makes ${month} too large to store. Give the figures in thousands or millions.`,
     };
   }
   if (!tally.plain.some(value => value > 0)) {
@@ -71,7 +71,7 @@ const reasonOf = (line: Line, tally: Tally): SetAsideReason | null => {
         'Its monthly totals are negative, and a series holds zero or more. It can come in without the minus sign.',
     };
   }
-  const { row, text } = culpritOf(line, index, -1);
+  const { row, text } = worstCellOf(line, index, -1);
   return {
     code: 'negativeMonth',
     message: `The total for ${month} is negative, through ${quote(text)} in row ${row}, and a series holds zero or more. If that is a refund, move it to the month of its sale.`,

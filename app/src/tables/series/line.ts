@@ -1,5 +1,5 @@
 import type { Row } from '../cells/cell';
-import type { Stamp } from '../cells/stamp';
+import type { PackedDate } from '../cells/packedDate';
 import type { Figures } from '../lines/figures';
 
 /** What a label says about being a total. "Total care feed" need not be one. */
@@ -17,14 +17,14 @@ export interface Line {
   /** From a heading or a unit column; the cells may carry their own. */
   unit: string;
   total: TotalSign;
-  /** Lines that a total among them could be the sum of share this. */
+  /** A key for the lines of one group. A total adds up lines of its group. */
   peers: string;
-  stamps: readonly Stamp[];
+  dates: readonly PackedDate[];
   figures: Figures;
   /** The figures are days or sales, and not whole months. */
   summed: boolean;
   /** The end of a list of sales: an item that stopped selling is 0 up to it. */
-  until?: Stamp;
+  until?: PackedDate;
   caution: Caution | null;
   /** What to multiply a unit price by. */
   quantities: Figures | null;

@@ -30,7 +30,7 @@ const named = (line: Line, sourceName: string): Line => {
   return { ...line, item: line.total === 'certain' ? 'Total' : ofTable };
 };
 
-/** A long item gives way, so that the measure still tells its series apart. */
+/** Shortens the item first, since the measure tells its series apart. */
 const nameOf = (item: string, measure: string, length: number): string => {
   if (!item || !measure) {
     return shorten(item || measure, length);

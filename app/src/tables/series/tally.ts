@@ -1,5 +1,5 @@
 import { inBatches, type Steps } from '@monthcast/domain';
-import { dayOf, monthOf } from '../cells/stamp';
+import { dayOf, monthOf } from '../cells/packedDate';
 import { checkMonthSpan } from '../limits';
 import type { Method } from '../types';
 import type { Line } from './line';
@@ -12,28 +12,28 @@ export interface Tally {
   others: Partial<Record<Method, number[]>>;
 }
 
-/** Removes the binary dust of a long sum: 0.1 + 0.2 − 0.3 must be 0. */
-const dusted = (sum: number): number => {
+/** Removes the floating-point error of a long sum: 0.1 + 0.2 − 0.3 must be 0. */
+const withoutFloatError = (sum: number): number => {
   const cents = Math.round(sum * 100) / 100;
   return Math.abs(sum - cents) < 1e-9 + Math.abs(sum) * 1e-12
     ? cents
     : Number(sum.toPrecision(12));
 };
 
-const spanOf = ({ stamps, figures, until = -Infinity }: Line) => {
+const spanOf = ({ dates, figures, until = -Infinity }: Line) => {
   let first = Infinity;
   let last = until;
-  for (let at = 0; at < stamps.length; at++) {
+  for (let at = 0; at < dates.length; at++) {
     if (!Number.isNaN(figures.values[at])) {
-      first = stamps[at] < first ? stamps[at] : first;
-      last = stamps[at] > last ? stamps[at] : last;
+      first = dates[at] < first ? dates[at] : first;
+      last = dates[at] > last ? dates[at] : last;
     }
   }
   return [monthOf(first), monthOf(last)];
 };
 
 function* tallyRows(
-  { stamps, figures, quantities }: Line,
+  { dates, figures, quantities }: Line,
   firstMonth: number,
   filled: (value: number) => number[],
 ): Steps<Tally> {
@@ -42,20 +42,20 @@ function* tallyRows(
   const outgoings = filled(0);
   const products = filled(0);
   const lasts = filled(NaN);
-  const lastStamps = filled(0);
+  const lastDates = filled(0);
   // Of one day's rows, the latest stands first in a list that runs backwards.
-  const laterRowWins = stamps[0] <= stamps[stamps.length - 1];
+  const laterRowWins = dates[0] <= dates[dates.length - 1];
   const daily = new Set(
-    stamps.every(dayOf) ? [] : stamps.filter(dayOf).map(monthOf),
+    dates.every(dayOf) ? [] : dates.filter(dayOf).map(monthOf),
   );
 
-  yield* inBatches(stamps.length, at => {
+  yield* inBatches(dates.length, at => {
     const value = figures.values[at];
-    const stamp = stamps[at];
-    const month = monthOf(stamp) - firstMonth;
+    const date = dates[at];
+    const month = monthOf(date) - firstMonth;
     // "March 2024" among the days of March is their subtotal.
     const isSubtotal =
-      daily.size > 0 && !dayOf(stamp) && daily.has(monthOf(stamp));
+      daily.size > 0 && !dayOf(date) && daily.has(monthOf(date));
     if (Number.isNaN(value) || isSubtotal) {
       return;
     }
@@ -68,30 +68,32 @@ function* tallyRows(
       products[month] += value * (quantities.values[at] || 0);
     }
     if (
-      stamp > lastStamps[month] ||
-      (stamp === lastStamps[month] && laterRowWins)
+      date > lastDates[month] ||
+      (date === lastDates[month] && laterRowWins)
     ) {
-      lastStamps[month] = stamp;
+      lastDates[month] = date;
       lasts[month] = value;
     }
   });
 
   const others: Tally['others'] = {
     last: lasts,
-    average: sums.map((sum, at) => dusted(sum / counts[at])),
+    average: sums.map((sum, at) => withoutFloatError(sum / counts[at])),
   };
   if (quantities) {
-    others.timesQuantity = products.map(dusted);
+    others.timesQuantity = products.map(withoutFloatError);
   }
   if (outgoings.some(Boolean)) {
-    others.positives = sums.map((sum, at) => dusted(sum + outgoings[at]));
-    others.negatives = outgoings.map(dusted);
+    others.positives = sums.map((sum, at) =>
+      withoutFloatError(sum + outgoings[at]),
+    );
+    others.negatives = outgoings.map(withoutFloatError);
   }
-  return { firstMonth, plain: sums.map(dusted), others };
+  return { firstMonth, plain: sums.map(withoutFloatError), others };
 }
 
 function* tallyMonths(
-  { stamps, figures, quantities }: Line,
+  { dates, figures, quantities }: Line,
   firstMonth: number,
   filled: (value: number) => number[],
 ): Steps<Tally> {
@@ -100,13 +102,13 @@ function* tallyMonths(
     ? { timesQuantity: filled(NaN) }
     : {};
   const products = others.timesQuantity;
-  yield* inBatches(stamps.length, at => {
+  yield* inBatches(dates.length, at => {
     const value = figures.values[at];
     if (!Number.isNaN(value)) {
-      const month = monthOf(stamps[at]) - firstMonth;
+      const month = monthOf(dates[at]) - firstMonth;
       plain[month] = value;
       if (products && quantities) {
-        products[month] = dusted(value * quantities.values[at]);
+        products[month] = withoutFloatError(value * quantities.values[at]);
       }
     }
   });

@@ -1,12 +1,12 @@
 import type { Steps } from '@monthcast/domain';
-import { monthOf } from '../cells/stamp';
+import { monthOf } from '../cells/packedDate';
 import { groupBy } from '../lists';
 import type { Line } from './line';
 
 const addTo = (sums: Map<number, number>, line: Line): void =>
   line.figures.values.forEach((value, at) => {
     if (Number.isFinite(value)) {
-      const month = monthOf(line.stamps[at]);
+      const month = monthOf(line.dates[at]);
       sums.set(month, (sums.get(month) ?? 0) + value);
     }
   });

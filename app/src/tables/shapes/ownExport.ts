@@ -1,7 +1,7 @@
 import { inBatches, type Steps } from '@monthcast/domain';
 import { cellAt, placeAt, textAt, type Sheet } from '../cells/cell';
 import type { Period } from '../cells/period';
-import { monthOf } from '../cells/stamp';
+import { monthOf } from '../cells/packedDate';
 import { columnOfHeading, withoutFormulaGuard } from '../exportFormat';
 import { checkSeriesCount } from '../limits';
 import { refuseBadDate, settleDates } from '../lines/dates';
@@ -50,8 +50,8 @@ export function* readOwnExport(sheet: Sheet, answers: Answers): Steps<Line[]> {
     }
     periods.push(period);
   });
-  const stamps = settleDates(periods, placeOf, answers);
-  const months = stamps.map(monthOf);
+  const dates = settleDates(periods, placeOf, answers);
+  const months = dates.map(monthOf);
   const labelAt = (at: number, column: number) =>
     withoutFormulaGuard(textAt(rows[at], column));
   const series = groupBy(
@@ -69,7 +69,7 @@ export function* readOwnExport(sheet: Sheet, answers: Answers): Steps<Line[]> {
       unit: labelAt(picks[0], unit),
       total: 'none',
       peers: '',
-      stamps: picks.map(at => stamps[at]),
+      dates: picks.map(at => dates[at]),
       figures: yield* readFigures(
         picks.length,
         at => cellAt(rows[picks[at]], actual),

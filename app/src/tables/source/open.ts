@@ -1,7 +1,7 @@
 import { ensureString } from 'ensure-string';
 import type { Sheet } from '../cells/cell';
 import { checkFileSize } from '../limits';
-import type { Refusal } from '../types';
+import type { Refused } from '../types';
 
 /**
  * What `readTable` takes; keep it to read again with answers. `name` is for a
@@ -10,7 +10,7 @@ import type { Refusal } from '../types';
 export type TableSource =
   | { status: 'text'; name: string; text: string }
   | { status: 'workbook'; name: string; sheets: Sheet[] }
-  | Refusal;
+  | Refused;
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 // The container of .xls files, and of an .xlsx that has a password.

@@ -3,9 +3,9 @@ import { isMonth, monthsBetween, yearOf } from '@monthcast/domain';
 import { unzipSync } from 'fflate';
 import { textOf, type Cell, type Row, type Sheet } from '../cells/cell';
 import { isUnit } from '../cells/units';
-import { refusal } from '../halt';
+import { refused } from '../halt';
 import { checkUnpackedSize } from '../limits';
-import type { Refusal } from '../types';
+import type { Refused } from '../types';
 
 /** From the archive's directory: the filter lets nothing be inflated. */
 const unpackedSize = (bytes: Uint8Array): number => {
@@ -116,7 +116,7 @@ const sheetsOf = (book: WorkBook): Sheet[] => {
 export const readWorkbook = (
   bytes: Uint8Array,
   zipped: boolean,
-): Sheet[] | Refusal => {
+): Sheet[] | Refused => {
   try {
     return (
       (zipped ? checkUnpackedSize(unpackedSize(bytes)) : null) ??
@@ -131,7 +131,7 @@ export const readWorkbook = (
       )
     );
   } catch {
-    return refusal(
+    return refused(
       'unreadableFile',
       'This file can’t be opened as a workbook: it is damaged, has a password, or is another kind of file. Save it again as .xlsx or CSV, without a password.',
     );

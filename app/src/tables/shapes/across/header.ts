@@ -8,7 +8,7 @@ import {
   type Row,
 } from '../../cells/cell';
 import { isSubtotalLabel, isYearHeading } from '../../cells/headings';
-import { monthOf } from '../../cells/stamp';
+import { monthOf } from '../../cells/packedDate';
 import { findYear, type YearLabel } from '../../cells/year';
 import { isDate, refuseBadDate } from '../../lines/dates';
 import { countOf, fillForward, upTo } from '../../lists';

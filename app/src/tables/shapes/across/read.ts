@@ -1,7 +1,7 @@
 import { inBatches, type Steps } from '@monthcast/domain';
 import { cellAt, placeAt, textAt, type Sheet } from '../../cells/cell';
 import { isQuantityHeading, isSummary } from '../../cells/headings';
-import type { Stamp } from '../../cells/stamp';
+import type { PackedDate } from '../../cells/packedDate';
 import { unitInBrackets, unitInHeading } from '../../cells/units';
 import { findYear, isYear, type YearLabel } from '../../cells/year';
 import { checkSeriesCount } from '../../limits';
@@ -130,16 +130,16 @@ export function* readAcross(
     const placeOf = (at: number) =>
       placeAt(sheet.rows[headerAt], columns[at].column);
     const periods = columns.map(({ period }) => period);
-    const stamps: Stamp[] = areBareMonths(periods)
+    const dates: PackedDate[] = areBareMonths(periods)
       ? dateMonths(periods, at => columns[at].year ?? rowYear, placeOf, answers)
       : settleDates(periods, placeOf, answers);
-    if (new Set(stamps).size < stamps.length) {
-      const at = stamps.findIndex((one, own) => stamps.indexOf(one) < own);
-      throw refuseRepeat(stamps[at], placeOf(at), placeOf(at));
+    if (new Set(dates).size < dates.length) {
+      const at = dates.findIndex((one, own) => dates.indexOf(one) < own);
+      throw refuseRepeat(dates[at], placeOf(at), placeOf(at));
     }
-    const cadence = cadenceOf(stamps);
+    const cadence = cadenceOf(dates);
     notes.push(...cadence.notes);
-    return { stamps, monthly: cadence.monthly };
+    return { dates, monthly: cadence.monthly };
   };
 
   const axes = new Map<string, ReturnType<typeof readAxis>>();
@@ -157,7 +157,7 @@ export function* readAcross(
         unit: unit || unitInHeading(name) || unitInBrackets(item),
         total,
         peers,
-        stamps: axis.stamps,
+        dates: axis.dates,
         figures: yield* readFigures(
           columns.length,
           place => cellAt(row, columns[place].column),

@@ -5,7 +5,7 @@ import {
   isFiscalHeading,
   isYearHeading,
 } from '../../cells/headings';
-import { fullYear, type Stamp } from '../../cells/stamp';
+import { fullYear, type PackedDate } from '../../cells/packedDate';
 import { findYear, isYear, type YearLabel } from '../../cells/year';
 import { isDate, settleDates } from '../../lines/dates';
 import { areBareMonths, dateMonths, yearOfTitles } from '../../lines/years';
@@ -21,7 +21,7 @@ interface Dating {
   columns: number[];
   /** The headings hold the years, as when months run down and years across. */
   yearsAcross: boolean;
-  stampsFor: (headingYear: YearLabel | null) => Stamp[];
+  datesFor: (headingYear: YearLabel | null) => PackedDate[];
 }
 
 /** Under the heading Year, two digits are enough. */
@@ -73,12 +73,13 @@ export const findDating = (
   const columns = [dates, ...otherDates].map(({ column }) => column);
 
   if (!areBareMonths(periods)) {
-    const witnesses = () =>
+    const readOtherDates = () =>
       otherDates.flatMap(({ read, column }) =>
         rows.map(row => read(cellAt(row, column))).filter(isDate),
       );
-    const stampsFor = () => settleDates(periods, placeOf, answers, witnesses);
-    return { columns, yearsAcross: false, stampsFor };
+    const datesFor = () =>
+      settleDates(periods, placeOf, answers, readOtherDates);
+    return { columns, yearsAcross: false, datesFor };
   }
 
   const yearColumn = findYearColumn(body, header, dates.column);
@@ -99,9 +100,9 @@ export const findDating = (
     yearsAcross:
       yearColumn === undefined &&
       header.headings.some((text, at) => at !== dates.column && findYear(text)),
-    stampsFor: headingYear =>
+    datesFor: headingYear =>
       dateMonths(periods, at => headingYear ?? years[at], placeOf, answers).map(
-        (stamp, at) => stamp + dayOfRow(at),
+        (date, at) => date + dayOfRow(at),
       ),
   };
 };

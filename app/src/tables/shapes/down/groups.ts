@@ -6,7 +6,7 @@ import {
   isItemHeading,
   isStatusHeading,
 } from '../../cells/headings';
-import type { Stamp } from '../../cells/stamp';
+import type { PackedDate } from '../../cells/packedDate';
 import { refuseRepeat } from '../../lines/cadence';
 import {
   cross,
@@ -21,7 +21,7 @@ import { areUnsigned, type Column } from './columns';
 
 export interface DatedRows {
   rows: readonly Row[];
-  stamps: readonly Stamp[];
+  dates: readonly PackedDate[];
   dateColumn: number;
   labels: readonly Column[];
   measures: readonly Column[];
@@ -88,7 +88,7 @@ const namesSeries = (labels: Labels, dateCount: number): boolean => {
  * One stray month, or a block pasted twice, is a slip.
  */
 const checkRepeatsAreMeant = (
-  { rows, stamps, dateColumn, labels }: DatedRows,
+  { rows, dates, dateColumn, labels }: DatedRows,
   slots: readonly number[][],
 ): void => {
   const repeated = slots.filter(slot => slot.length > 1);
@@ -96,7 +96,7 @@ const checkRepeatsAreMeant = (
   const areCopies = repeated.every(
     ([first, second]) => contentOf(first) === contentOf(second),
   );
-  const startsOver = labels.length === 0 && changesIn(stamps) >= slots.length;
+  const startsOver = labels.length === 0 && changesIn(dates) >= slots.length;
   const areItemised = labels.some(
     ({ column }) =>
       rows.every(row => cellAt(row, column)) &&
@@ -112,13 +112,13 @@ const checkRepeatsAreMeant = (
       (repeated.length === 1 && repeated[0].length === 2));
   if (areCopies || startsOver || isStray) {
     const [first, again] = repeated[0].map(at => placeAt(rows[at], dateColumn));
-    throw refuseRepeat(stamps[repeated[0][0]], first, again);
+    throw refuseRepeat(dates[repeated[0][0]], first, again);
   }
 };
 
 function* groupMonths(dated: DatedRows, splitBy?: Column): Steps<Grouping> {
-  const { rows, stamps } = dated;
-  const dateCount = new Set(stamps).size;
+  const { rows, dates } = dated;
+  const dateCount = new Set(dates).size;
   const columns = yield* readLabelColumns(rows, dated.labels, dated.dateColumn);
   const candidates = columns.filter(labels => namesSeries(labels, dateCount));
   const item = itemLabels(candidates);
@@ -133,9 +133,9 @@ function* groupMonths(dated: DatedRows, splitBy?: Column): Steps<Grouping> {
     key =
       item && columns.length > MOST_DIMENSIONS
         ? start
-        : yield* extendKey(start, candidates, stamps);
+        : yield* extendKey(start, candidates, dates);
   }
-  const slots = rowsByKey(key, stamps);
+  const slots = rowsByKey(key, dates);
   const summed = slots.length < rows.length || splitBy !== undefined;
   if (summed && !splitBy) {
     checkRepeatsAreMeant(dated, slots);
@@ -146,7 +146,7 @@ function* groupMonths(dated: DatedRows, splitBy?: Column): Steps<Grouping> {
 
 /** Sales are added up whole, unless each item has a row on nearly every day. */
 function* groupDays(dated: DatedRows, splitBy?: Column): Steps<Grouping> {
-  const { rows, stamps, labels } = dated;
+  const { rows, dates, labels } = dated;
   const columns = yield* readLabelColumns(
     rows,
     labels.filter(
@@ -160,8 +160,8 @@ function* groupDays(dated: DatedRows, splitBy?: Column): Steps<Grouping> {
   const isPanel =
     item &&
     item.count > 1 &&
-    rows.length >= FULL_PANEL * item.count * new Set(stamps).size &&
-    cross(stamps, item).count === rows.length;
+    rows.length >= FULL_PANEL * item.count * new Set(dates).size &&
+    cross(dates, item).count === rows.length;
   const chosen = splitBy ?? (isPanel ? item : undefined);
   const key = columns.filter(({ column }) => column === chosen?.column);
   return { key: withDescription(key, columns), summed: true };

@@ -1,7 +1,7 @@
 import type { Steps } from '@monthcast/domain';
 import { cellAt, type Row } from '../../cells/cell';
 import { isBareTotal, isProfitLine } from '../../cells/headings';
-import type { Stamp } from '../../cells/stamp';
+import type { PackedDate } from '../../cells/packedDate';
 import { spellUnit } from '../../cells/units';
 import { checkSeriesCount } from '../../limits';
 import { readFigures, type Figures } from '../../lines/figures';
@@ -18,7 +18,7 @@ interface Measure extends Column {
   unit: string;
   units: Labels | undefined;
   caution: Caution | null;
-  stamps: readonly Stamp[];
+  dates: readonly PackedDate[];
 }
 
 interface Plan extends Grouping {
@@ -74,7 +74,7 @@ export function* readDownLines(plan: Plan): Steps<Line[]> {
 
   const until =
     summed && items.length > 1
-      ? measures[0].stamps.reduce((last, stamp) => Math.max(last, stamp))
+      ? measures[0].dates.reduce((last, date) => Math.max(last, date))
       : undefined;
   yield 0;
   const lines: Line[] = [];
@@ -101,10 +101,10 @@ export function* readDownLines(plan: Plan): Steps<Line[]> {
           unit: unit || measure.unit,
           total: total === 'none' ? totalSignOfMeasure(measure, summed) : total,
           peers: items.length > 1 ? String(measure.column) : '',
-          stamps:
+          dates:
             picks.length === rows.length
-              ? measure.stamps
-              : picks.map(at => measure.stamps[at]),
+              ? measure.dates
+              : picks.map(at => measure.dates[at]),
           figures: yield* read(picks, measure),
           summed,
           until,

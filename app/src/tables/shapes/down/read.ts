@@ -85,9 +85,9 @@ export function* readDown(
   });
   const yearOf = (heading: string) =>
     dating.yearsAcross ? findYear(heading) : null;
-  const stamps = dating.stampsFor(headings.map(yearOf).find(Boolean) ?? null);
+  const dates = dating.datesFor(headings.map(yearOf).find(Boolean) ?? null);
   yield 0;
-  const cadence = cadenceOf(stamps, headings[dateColumn]);
+  const cadence = cadenceOf(dates, headings[dateColumn]);
   const columns = yield* sortColumns(
     rows,
     headings,
@@ -106,7 +106,7 @@ export function* readDown(
     measures.map(({ column }) => column),
   );
   const { labels } = columns;
-  const dated = { rows, stamps, dateColumn, labels, measures };
+  const dated = { rows, dates, dateColumn, labels, measures };
   const grouping = yield* groupRows(dated, cadence.monthly, answers.splitBy);
   const { key, summed } = grouping;
   const totals = summed ? yield* findDatedTotals(dated) : new Set();
@@ -131,7 +131,7 @@ export function* readDown(
         unit: header.units[measure.column],
         units: unitColumnOf(measure, measures.length, unitColumns),
         caution: cautionOfMeasure(rows, measure, quantity, summed),
-        stamps: year ? dating.stampsFor(year) : stamps,
+        dates: year ? dating.datesFor(year) : dates,
       };
     }),
   });

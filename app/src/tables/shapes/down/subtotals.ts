@@ -2,10 +2,10 @@ import { inBatches, type Steps } from '@monthcast/domain';
 import { roughValue } from '../../cells/amount';
 import { cellAt, textAt } from '../../cells/cell';
 import { holdsTotalWord } from '../../cells/headings';
-import { monthOf } from '../../cells/stamp';
+import { monthOf } from '../../cells/packedDate';
 import type { DatedRows } from './groups';
 
-// Spares nearly every label of a long list the search for a whole word.
+// A quick test that rules out most labels before the slower search for a word.
 const MAY_HOLD_TOTAL = /tota|s[ou]m|gesamt|razem/i;
 
 /**
@@ -14,7 +14,7 @@ const MAY_HOLD_TOTAL = /tota|s[ou]m|gesamt|razem/i;
  */
 export function* findDatedTotals({
   rows,
-  stamps,
+  dates,
   labels,
   measures,
 }: DatedRows): Steps<Set<number>> {
@@ -41,8 +41,8 @@ export function* findDatedTotals({
     const scopes = [
       'all',
       `run ${run}`,
-      `day ${stamps[at]}`,
-      `month ${monthOf(stamps[at])}`,
+      `day ${dates[at]}`,
+      `month ${monthOf(dates[at])}`,
     ];
     if (suspects.has(at)) {
       scopesOfSuspects.set(at, scopes);

@@ -4,36 +4,40 @@ import { FIRST_MONTH, LAST_MONTH, yearOf } from '@monthcast/domain';
  * A date as written, packed so that later dates are larger: the month's index
  * times 32, plus the day. Day 0 is a whole month, and NaN is no date.
  */
-export type Stamp = number;
+export type PackedDate = number;
 
 const FIRST_YEAR = yearOf(FIRST_MONTH);
 const LAST_YEAR = yearOf(LAST_MONTH);
 const MOST_DAYS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
-export const stampOf = (year: number, monthNumber: number, day = 0): Stamp =>
+export const packDate = (
+  year: number,
+  monthNumber: number,
+  day = 0,
+): PackedDate =>
   year >= FIRST_YEAR && year <= LAST_YEAR && day <= MOST_DAYS[monthNumber - 1]
     ? (year * 12 + monthNumber - 1) * 32 + day
     : NaN;
 
-export const monthOf = (stamp: Stamp): number => Math.floor(stamp / 32);
+export const monthOf = (date: PackedDate): number => Math.floor(date / 32);
 
-export const dayOf = (stamp: Stamp): number => stamp % 32;
+export const dayOf = (date: PackedDate): number => date % 32;
 
-export const yearOfStamp = (stamp: Stamp): number =>
-  Math.floor(monthOf(stamp) / 12);
+export const yearOfDate = (date: PackedDate): number =>
+  Math.floor(monthOf(date) / 12);
 
 const DAY_MS = 86_400_000;
 
-const timeOf = (stamp: Stamp): number =>
-  Date.UTC(yearOfStamp(stamp), monthOf(stamp) % 12, dayOf(stamp));
+const timeOf = (date: PackedDate): number =>
+  Date.UTC(yearOfDate(date), monthOf(date) % 12, dayOf(date));
 
-export const daysBetween = (from: Stamp, to: Stamp): number =>
+export const daysBetween = (from: PackedDate, to: PackedDate): number =>
   (timeOf(to) - timeOf(from)) / DAY_MS;
 
 /** A spreadsheet's count of days, read in UTC so that no zone moves it. */
-export const stampOfSerial = (serial: number): Stamp => {
+export const dateOfSerial = (serial: number): PackedDate => {
   const date = new Date(Date.UTC(1899, 11, 30) + Math.floor(serial) * DAY_MS);
-  return stampOf(
+  return packDate(
     date.getUTCFullYear(),
     date.getUTCMonth() + 1,
     date.getUTCDate(),
