@@ -14,7 +14,7 @@ const onNode = {
   },
   // These ship as ES modules only.
   transformIgnorePatterns: [
-    '/node_modules/(?!uuid|ensure-string|@exodus|p-limit|yocto-queue)',
+    '/node_modules/(?!uuid|ensure-string|@exodus|d3-array|internmap|p-limit|yocto-queue)',
   ],
 };
 

@@ -1,3 +1,5 @@
+import { group } from 'd3-array';
+
 export const countOf = <Item>(
   items: readonly Item[],
   test: (item: Item, at: number) => unknown,
@@ -6,23 +8,14 @@ export const countOf = <Item>(
 export const upTo = (length: number): number[] =>
   Array.from({ length }, (_, at) => at);
 
-/** Groups in order of first appearance. */
+/**
+ * Groups in order of first appearance. d3 groups into a `Map`: a plain object
+ * would reorder keys such as "2024", and lose "__proto__".
+ */
 export const groupBy = <Item>(
   items: readonly Item[],
   keyOf: (item: Item) => string | number,
-): Item[][] => {
-  const groups = new Map<string | number, Item[]>();
-  items.forEach(item => {
-    const key = keyOf(item);
-    const group = groups.get(key);
-    if (group) {
-      group.push(item);
-    } else {
-      groups.set(key, [item]);
-    }
-  });
-  return [...groups.values()];
-};
+): Item[][] => [...group(items, keyOf).values()];
 
 /** The first item with the highest scores, which are compared in turn. */
 export const bestOf = <Item>(

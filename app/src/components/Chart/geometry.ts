@@ -1,4 +1,4 @@
-import { clamp } from '../../utils/clamp';
+import { clamp } from 'es-toolkit';
 import { valueTicks } from './axes';
 import type { ChartMonth } from './chartMonths';
 

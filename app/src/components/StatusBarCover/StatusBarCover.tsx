@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import React, { useMemo, type ReactNode } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import Animated, {
@@ -5,7 +6,6 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { clamp } from '../../utils/clamp';
 import { useStyles } from './styles';
 
 type ScrollProps = Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'>;

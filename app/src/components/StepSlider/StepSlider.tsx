@@ -1,9 +1,9 @@
+import { clamp } from 'es-toolkit';
 import React from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useScrub } from '../../hooks/useScrub';
 import { useWidth } from '../../hooks/useWidth';
-import { clamp } from '../../utils/clamp';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { Wrap } from '../Wrap';

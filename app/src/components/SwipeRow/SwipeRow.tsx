@@ -2,12 +2,12 @@ import React, { useRef, useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
+  clamp,
   useAnimatedStyle,
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
 import { SPRING } from '../../styles';
-import { clamp } from '../../utils/clamp';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';

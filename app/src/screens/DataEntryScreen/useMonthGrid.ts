@@ -5,12 +5,12 @@ import {
   yearOf,
   type Month,
 } from '@monthcast/domain';
+import { clamp } from 'es-toolkit';
 import { useCallback, useState } from 'react';
 import { useEdit } from '../../hooks/useEdit';
 import { historyLengthOf, lastActualOf } from '../../series/column';
 import { checkRoomForMonth } from '../../series/edits';
 import type { SeriesDoc } from '../../types/seriesDoc';
-import { clamp } from '../../utils/clamp';
 
 /** Every month is a text field, so a long history is shown a few years at a time. */
 const YEARS_AT_A_TIME = 4;

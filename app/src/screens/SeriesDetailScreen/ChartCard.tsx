@@ -1,10 +1,10 @@
+import { clamp } from 'es-toolkit';
 import React from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Card } from '../../components/Card';
 import { Chart } from '../../components/Chart';
 import { TextTabs } from '../../components/TextTabs';
-import { clamp } from '../../utils/clamp';
 import { useStyles } from './styles';
 import type { ChartSpan } from './useChartSpan';
 

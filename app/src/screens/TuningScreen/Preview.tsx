@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import React, { memo, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -9,7 +10,6 @@ import { TECHNIQUE_NAMES } from '../../config/labels';
 import { MIN_ACTUALS, type ReadyForecast } from '../../forecast';
 import { planOf } from '../../series/plan';
 import type { SeriesProps } from '../../types/navigation';
-import { clamp } from '../../utils/clamp';
 import { formatRounded } from '../../utils/formatNumber';
 import { useStyles } from './styles';
 

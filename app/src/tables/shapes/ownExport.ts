@@ -7,7 +7,7 @@ import { checkSeriesCount } from '../limits';
 import { refuseBadDate, settleDates } from '../lines/dates';
 import { readFigures, settleDecimalMark } from '../lines/figures';
 import { periodReaderFor } from '../lines/periodReader';
-import { groupBy, upTo } from '../lists';
+import { groupBy } from '../lists';
 import type { Line } from '../series/line';
 import type { Answers } from '../types';
 
@@ -43,21 +43,29 @@ export function* readOwnExport(sheet: Sheet, answers: Answers): Steps<Line[]> {
     'Month',
   );
   const periods: Period[] = [];
+  // Runs of rows with the same name and unit, which are quicker to group.
+  const runs: number[][] = [];
+  const isAsAbove = (at: number, column: number) =>
+    at > 0 && rows[at].cells[column] === rows[at - 1].cells[column];
   yield* inBatches(rows.length, at => {
     const period = read(cellAt(rows[at], month));
     if (!period) {
       throw refuseBadDate(placeOf(at));
     }
     periods.push(period);
+    if (!isAsAbove(at, name) || !isAsAbove(at, unit)) {
+      runs.push([]);
+    }
+    runs[runs.length - 1].push(at);
   });
   const dates = settleDates(periods, placeOf, answers);
   const months = dates.map(monthOf);
   const labelAt = (at: number, column: number) =>
     withoutFormulaGuard(textAt(rows[at], column));
   const series = groupBy(
-    upTo(rows.length),
-    at => `${labelAt(at, name)}\n${labelAt(at, unit)}`,
-  ).flatMap(picks => splitAtRepeats(picks, months));
+    runs,
+    ([at]) => `${labelAt(at, name)}\n${labelAt(at, unit)}`,
+  ).flatMap(group => splitAtRepeats(group.flat(), months));
   checkSeriesCount(series.length);
 
   const lines: Line[] = [];

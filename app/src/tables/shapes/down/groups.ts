@@ -16,7 +16,7 @@ import {
   withDescription,
   type Labels,
 } from '../../lines/labels';
-import { changesIn, countOf, groupBy, upTo } from '../../lists';
+import { changesIn, countOf } from '../../lists';
 import { areUnsigned, type Column } from './columns';
 
 export interface DatedRows {
@@ -65,11 +65,15 @@ export const rowsByKey = (
   key: readonly Labels[],
   within: readonly number[],
 ): number[][] => {
-  const classes = key.reduce(
-    (told, labels) => cross(told, labels).ofRow,
-    within,
+  const [first = { ofRow: within.map(() => 0), count: 1 }, ...others] = key;
+  const { ofRow, count } = others.reduce(
+    (classes, labels) => cross(classes.ofRow, labels),
+    cross(within, first),
   );
-  return groupBy(upTo(within.length), at => classes[at]);
+  // Classes are numbered in order, so this needs none of groupBy's lookups.
+  const rows = Array.from({ length: count }, (): number[] => []);
+  ofRow.forEach((number, at) => rows[number].push(at));
+  return rows;
 };
 
 /** Remarks are mostly empty, and invoice numbers never come again. */
