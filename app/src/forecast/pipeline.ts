@@ -1,4 +1,8 @@
-import { addMonths, type ForecastSettings } from '@monthcast/domain';
+import {
+  addMonths,
+  type ForecastSettings,
+  type Steps,
+} from '@monthcast/domain';
 import { autoSteps } from './auto/auto';
 import { blendSteps } from './blend/blend';
 import { cleanSteps } from './cleaning/clean';
@@ -8,18 +12,18 @@ import type { CleanHistory, Model } from './model';
 import { spreadOf } from './range/spread';
 import { fitHoltWinters } from './techniques/holtWinters';
 import { fitSma } from './techniques/sma';
-import type { Forecast, ForecastRequest, ReadyForecast, Steps } from './types';
+import type { Forecast, ForecastRequest, ReadyForecast } from './types';
 
 function* techniqueSteps(
   history: CleanHistory,
   settings: ForecastSettings,
 ): Steps<Model> {
-  const { values, seasonBar } = history;
+  const { values, noSeasonReason } = history;
   switch (settings.technique) {
     case 'sma':
       return fitSma(values, settings.smaWindow);
     case 'hw':
-      return fitHoltWinters(values, seasonBar === null, settings);
+      return fitHoltWinters(values, noSeasonReason === null, settings);
     case 'blend':
       return yield* blendSteps(history);
     case 'auto':

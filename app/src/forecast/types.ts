@@ -5,9 +5,6 @@ import type {
   Technique,
 } from '@monthcast/domain';
 
-/** Work that pauses at each `yield`, so that a caller can run it in slices. */
-export type Steps<Result> = Generator<void, Result, void>;
-
 export interface ForecastEvent {
   month: Month;
   kind: EventKind;
@@ -127,7 +124,7 @@ export interface AutoChoice {
   decidedBy: 'lowestError' | 'tie' | 'intermittent';
 }
 
-export type SeasonBar = 'tooFewMonths' | 'turnedOff';
+export type NoSeasonReason = 'tooFewMonths' | 'turnedOff';
 
 export type FlatReason =
   /** Every month of the corrected history is 0. */
@@ -151,7 +148,7 @@ export interface Explanation {
   /** What each month adds to the level, January first. They sum to 0. */
   seasonalEffects: number[] | null;
   /** Why no season was allowed; null when one was. */
-  seasonBar: SeasonBar | null;
+  noSeasonReason: NoSeasonReason | null;
   outliers: Correction[];
   baselines: Correction[];
   /** Null unless the technique is Auto. */

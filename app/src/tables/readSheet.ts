@@ -1,3 +1,4 @@
+import type { Steps } from '@monthcast/domain';
 import {
   filledTexts,
   loneTexts,
@@ -7,7 +8,7 @@ import {
 } from './cells/cell';
 import { refuse } from './halt';
 import { checkFilledMonths } from './lines/cadence';
-import { settleDecimalMark, type Habits } from './lines/figures';
+import { settleDecimalMark, type MarkHints } from './lines/figures';
 import { joinStretches } from './series/join';
 import type { Line } from './series/line';
 import { asName } from './series/names';
@@ -17,7 +18,6 @@ import { readDown } from './shapes/down/read';
 import { locate } from './shapes/locate';
 import type { Answers } from './types';
 import { spellCount } from './wording';
-import type { Work } from './work';
 
 export interface SheetReading {
   lines: Line[];
@@ -55,7 +55,7 @@ const SAMPLE_ROWS = 20;
  * Where commas separate the cells, they are not the decimal mark. If the dates
  * are ISO too, a program wrote the file, and programs do not group by points.
  */
-const habitsOf = ({ rows, commaSeparated }: Sheet): Habits => ({
+const markHintsOf = ({ rows, commaSeparated }: Sheet): MarkHints => ({
   commasGroup: commaSeparated,
   pointsDivide:
     commaSeparated &&
@@ -66,7 +66,10 @@ const habitsOf = ({ rows, commaSeparated }: Sheet): Habits => ({
 });
 
 /** Reads every table of a sheet, be they stacked or side by side. */
-export function* readSheet(sheet: Sheet, answers: Answers): Work<SheetReading> {
+export function* readSheet(
+  sheet: Sheet,
+  answers: Answers,
+): Steps<SheetReading> {
   checkExtent(sheet.rows);
   const tables = [];
   const waiting = [sheet.rows];
@@ -85,7 +88,7 @@ export function* readSheet(sheet: Sheet, answers: Answers): Work<SheetReading> {
       .flatMap(({ figures, quantities }) =>
         quantities ? [figures, quantities] : figures,
       ),
-    habitsOf(sheet),
+    markHintsOf(sheet),
     answers,
   );
 

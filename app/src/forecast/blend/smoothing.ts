@@ -1,5 +1,4 @@
-import { LIMITS } from '@monthcast/domain';
-import type { Steps } from '../types';
+import { LIMITS, type Steps } from '@monthcast/domain';
 import { MONTH_WEIGHT } from './recency';
 
 const ALPHAS = [0.05, 0.12, 0.22, 0.35, 0.5, 0.7, 0.95];
@@ -18,7 +17,7 @@ interface Smoother {
   prior: number;
 }
 
-/** Slow smoothers start ahead: a quick one has to earn its place. */
+/** The prior favours low alpha and beta, so high ones need a lower error. */
 const smootherOf = (alpha: number, beta: number): Smoother => ({
   alpha,
   beta,

@@ -1,9 +1,13 @@
-import { addMonths, type ForecastSettings } from '@monthcast/domain';
+import {
+  addMonths,
+  type ForecastSettings,
+  type Steps,
+} from '@monthcast/domain';
 import { MIN_SEASONAL_ACTUALS, PERIOD } from '../constants';
 import type { CleanHistory } from '../model';
 import { cleanHistorySteps, fitSteps } from '../pipeline';
 import { withoutEvents } from '../range/misses';
-import type { ForecastRequest, Steps } from '../types';
+import type { ForecastRequest } from '../types';
 import { requestBefore } from './earlier';
 import { isScored } from './score';
 import type { TrackMonth } from './types';
@@ -32,9 +36,13 @@ interface Round {
  * Up to a year is replayed. Where it can be helped, no round goes back to
  * before the season was allowed, as it would test another model than today's.
  */
-const replayedCount = (actualCount: number, { seasonBar }: CleanHistory) => {
+const replayedCount = (
+  actualCount: number,
+  { noSeasonReason }: CleanHistory,
+) => {
   const spare =
-    actualCount - (seasonBar === null ? MIN_SEASONAL_ACTUALS : MIN_TRAINING);
+    actualCount -
+    (noSeasonReason === null ? MIN_SEASONAL_ACTUALS : MIN_TRAINING);
   const whole = spare - (spare % MONTHS_AHEAD);
   return Math.max(MIN_REPLAYED, Math.min(PERIOD, whole));
 };

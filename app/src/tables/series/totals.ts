@@ -1,12 +1,12 @@
-import { monthOf } from '../cells/stamp';
+import type { Steps } from '@monthcast/domain';
+import { monthOf } from '../cells/packedDate';
 import { groupBy } from '../lists';
-import type { Work } from '../work';
 import type { Line } from './line';
 
 const addTo = (sums: Map<number, number>, line: Line): void =>
   line.figures.values.forEach((value, at) => {
     if (Number.isFinite(value)) {
-      const month = monthOf(line.stamps[at]);
+      const month = monthOf(line.dates[at]);
       sums.set(month, (sums.get(month) ?? 0) + value);
     }
   });
@@ -44,7 +44,7 @@ const addsUp = (peers: readonly Line[], at: number, step: 1 | -1): boolean => {
 };
 
 /** Decides by arithmetic the lines whose label only suggests a total. */
-export function* settleTotals(lines: readonly Line[]): Work<void> {
+export function* settleTotals(lines: readonly Line[]): Steps<void> {
   for (const peers of groupBy(lines, line => line.peers)) {
     for (const [at, line] of peers.entries()) {
       if (line.total === 'ifItAddsUp') {

@@ -1,15 +1,15 @@
+import { inBatches, type Steps } from '@monthcast/domain';
 import { cellAt, placeAt, textAt, type Sheet } from '../cells/cell';
 import type { Period } from '../cells/period';
-import { monthOf } from '../cells/stamp';
+import { monthOf } from '../cells/packedDate';
 import { columnOfHeading, withoutFormulaGuard } from '../exportFormat';
 import { checkSeriesCount } from '../limits';
 import { refuseBadDate, settleDates } from '../lines/dates';
 import { readFigures, settleDecimalMark } from '../lines/figures';
 import { periodReaderFor } from '../lines/periodReader';
-import { groupBy, upTo } from '../lists';
+import { groupBy } from '../lists';
 import type { Line } from '../series/line';
 import type { Answers } from '../types';
-import { inBatches, type Work } from '../work';
 
 const SAMPLE_ROWS = 50;
 
@@ -32,7 +32,7 @@ const splitAtRepeats = (picks: number[], months: number[]): number[][] => {
  * Reads the app's own export. Nothing is inferred: a series called "Total" is
  * a series, and one with a value every third month is not quarterly data.
  */
-export function* readOwnExport(sheet: Sheet, answers: Answers): Work<Line[]> {
+export function* readOwnExport(sheet: Sheet, answers: Answers): Steps<Line[]> {
   const [name, unit, month, actual] = (
     ['Series', 'Unit', 'Month', 'Actual'] as const
   ).map(heading => columnOfHeading(sheet.rows[0].cells, heading));
@@ -43,21 +43,29 @@ export function* readOwnExport(sheet: Sheet, answers: Answers): Work<Line[]> {
     'Month',
   );
   const periods: Period[] = [];
+  // Runs of rows with the same name and unit, which are quicker to group.
+  const runs: number[][] = [];
+  const isAsAbove = (at: number, column: number) =>
+    at > 0 && rows[at].cells[column] === rows[at - 1].cells[column];
   yield* inBatches(rows.length, at => {
     const period = read(cellAt(rows[at], month));
     if (!period) {
       throw refuseBadDate(placeOf(at));
     }
     periods.push(period);
+    if (!isAsAbove(at, name) || !isAsAbove(at, unit)) {
+      runs.push([]);
+    }
+    runs[runs.length - 1].push(at);
   });
-  const stamps = settleDates(periods, placeOf, answers);
-  const months = stamps.map(monthOf);
+  const dates = settleDates(periods, placeOf, answers);
+  const months = dates.map(monthOf);
   const labelAt = (at: number, column: number) =>
     withoutFormulaGuard(textAt(rows[at], column));
   const series = groupBy(
-    upTo(rows.length),
-    at => `${labelAt(at, name)}\n${labelAt(at, unit)}`,
-  ).flatMap(picks => splitAtRepeats(picks, months));
+    runs,
+    ([at]) => `${labelAt(at, name)}\n${labelAt(at, unit)}`,
+  ).flatMap(group => splitAtRepeats(group.flat(), months));
   checkSeriesCount(series.length);
 
   const lines: Line[] = [];
@@ -69,7 +77,7 @@ export function* readOwnExport(sheet: Sheet, answers: Answers): Work<Line[]> {
       unit: labelAt(picks[0], unit),
       total: 'none',
       peers: '',
-      stamps: picks.map(at => stamps[at]),
+      dates: picks.map(at => dates[at]),
       figures: yield* readFigures(
         picks.length,
         at => cellAt(rows[picks[at]], actual),

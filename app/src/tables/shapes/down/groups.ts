@@ -1,3 +1,4 @@
+import type { Steps } from '@monthcast/domain';
 import { cellAt, placeAt, textAt, textOf, type Row } from '../../cells/cell';
 import {
   isDescriptionHeading,
@@ -5,7 +6,7 @@ import {
   isItemHeading,
   isStatusHeading,
 } from '../../cells/headings';
-import type { Stamp } from '../../cells/stamp';
+import type { PackedDate } from '../../cells/packedDate';
 import { refuseRepeat } from '../../lines/cadence';
 import {
   cross,
@@ -15,13 +16,12 @@ import {
   withDescription,
   type Labels,
 } from '../../lines/labels';
-import { changesIn, countOf, groupBy, upTo } from '../../lists';
-import type { Work } from '../../work';
+import { changesIn, countOf } from '../../lists';
 import { areUnsigned, type Column } from './columns';
 
 export interface DatedRows {
   rows: readonly Row[];
-  stamps: readonly Stamp[];
+  dates: readonly PackedDate[];
   dateColumn: number;
   labels: readonly Column[];
   measures: readonly Column[];
@@ -44,7 +44,7 @@ export function* readLabelColumns(
   rows: readonly Row[],
   columns: readonly Column[],
   outlineBefore = 0,
-): Work<Labels[]> {
+): Steps<Labels[]> {
   const read: Labels[] = [];
   for (const labels of columns) {
     const { column } = labels;
@@ -65,11 +65,15 @@ export const rowsByKey = (
   key: readonly Labels[],
   within: readonly number[],
 ): number[][] => {
-  const classes = key.reduce(
-    (told, labels) => cross(told, labels).ofRow,
-    within,
+  const [first = { ofRow: within.map(() => 0), count: 1 }, ...others] = key;
+  const { ofRow, count } = others.reduce(
+    (classes, labels) => cross(classes.ofRow, labels),
+    cross(within, first),
   );
-  return groupBy(upTo(within.length), at => classes[at]);
+  // Classes are numbered in order, so this needs none of groupBy's lookups.
+  const rows = Array.from({ length: count }, (): number[] => []);
+  ofRow.forEach((number, at) => rows[number].push(at));
+  return rows;
 };
 
 /** Remarks are mostly empty, and invoice numbers never come again. */
@@ -88,7 +92,7 @@ const namesSeries = (labels: Labels, dateCount: number): boolean => {
  * One stray month, or a block pasted twice, is a slip.
  */
 const checkRepeatsAreMeant = (
-  { rows, stamps, dateColumn, labels }: DatedRows,
+  { rows, dates, dateColumn, labels }: DatedRows,
   slots: readonly number[][],
 ): void => {
   const repeated = slots.filter(slot => slot.length > 1);
@@ -96,7 +100,7 @@ const checkRepeatsAreMeant = (
   const areCopies = repeated.every(
     ([first, second]) => contentOf(first) === contentOf(second),
   );
-  const startsOver = labels.length === 0 && changesIn(stamps) >= slots.length;
+  const startsOver = labels.length === 0 && changesIn(dates) >= slots.length;
   const areItemised = labels.some(
     ({ column }) =>
       rows.every(row => cellAt(row, column)) &&
@@ -112,13 +116,13 @@ const checkRepeatsAreMeant = (
       (repeated.length === 1 && repeated[0].length === 2));
   if (areCopies || startsOver || isStray) {
     const [first, again] = repeated[0].map(at => placeAt(rows[at], dateColumn));
-    throw refuseRepeat(stamps[repeated[0][0]], first, again);
+    throw refuseRepeat(dates[repeated[0][0]], first, again);
   }
 };
 
-function* groupMonths(dated: DatedRows, splitBy?: Column): Work<Grouping> {
-  const { rows, stamps } = dated;
-  const dateCount = new Set(stamps).size;
+function* groupMonths(dated: DatedRows, splitBy?: Column): Steps<Grouping> {
+  const { rows, dates } = dated;
+  const dateCount = new Set(dates).size;
   const columns = yield* readLabelColumns(rows, dated.labels, dated.dateColumn);
   const candidates = columns.filter(labels => namesSeries(labels, dateCount));
   const item = itemLabels(candidates);
@@ -133,9 +137,9 @@ function* groupMonths(dated: DatedRows, splitBy?: Column): Work<Grouping> {
     key =
       item && columns.length > MOST_DIMENSIONS
         ? start
-        : yield* extendKey(start, candidates, stamps);
+        : yield* extendKey(start, candidates, dates);
   }
-  const slots = rowsByKey(key, stamps);
+  const slots = rowsByKey(key, dates);
   const summed = slots.length < rows.length || splitBy !== undefined;
   if (summed && !splitBy) {
     checkRepeatsAreMeant(dated, slots);
@@ -145,8 +149,8 @@ function* groupMonths(dated: DatedRows, splitBy?: Column): Work<Grouping> {
 }
 
 /** Sales are added up whole, unless each item has a row on nearly every day. */
-function* groupDays(dated: DatedRows, splitBy?: Column): Work<Grouping> {
-  const { rows, stamps, labels } = dated;
+function* groupDays(dated: DatedRows, splitBy?: Column): Steps<Grouping> {
+  const { rows, dates, labels } = dated;
   const columns = yield* readLabelColumns(
     rows,
     labels.filter(
@@ -160,8 +164,8 @@ function* groupDays(dated: DatedRows, splitBy?: Column): Work<Grouping> {
   const isPanel =
     item &&
     item.count > 1 &&
-    rows.length >= FULL_PANEL * item.count * new Set(stamps).size &&
-    cross(stamps, item).count === rows.length;
+    rows.length >= FULL_PANEL * item.count * new Set(dates).size &&
+    cross(dates, item).count === rows.length;
   const chosen = splitBy ?? (isPanel ? item : undefined);
   const key = columns.filter(({ column }) => column === chosen?.column);
   return { key: withDescription(key, columns), summed: true };
@@ -181,7 +185,7 @@ export const groupRows = (
   dated: DatedRows,
   monthly: boolean,
   splitBy: string | undefined,
-): Work<Grouping> => {
+): Steps<Grouping> => {
   const chosen = dated.labels.find(({ heading }) => heading === splitBy);
   return monthly
     ? groupMonths(dated, chosen)

@@ -1,6 +1,7 @@
+import type { Steps } from '@monthcast/domain';
 import { cellAt, type Row } from '../../cells/cell';
 import { isBareTotal, isProfitLine } from '../../cells/headings';
-import type { Stamp } from '../../cells/stamp';
+import type { PackedDate } from '../../cells/packedDate';
 import { spellUnit } from '../../cells/units';
 import { checkSeriesCount } from '../../limits';
 import { readFigures, type Figures } from '../../lines/figures';
@@ -8,7 +9,6 @@ import { labelAt, totalSignOf, type Labels } from '../../lines/labels';
 import { groupBy } from '../../lists';
 import type { Caution, Line, TotalSign } from '../../series/line';
 import { joinParts } from '../../wording';
-import type { Work } from '../../work';
 import type { Column } from './columns';
 import type { Grouping } from './groups';
 
@@ -18,7 +18,7 @@ interface Measure extends Column {
   unit: string;
   units: Labels | undefined;
   caution: Caution | null;
-  stamps: readonly Stamp[];
+  dates: readonly PackedDate[];
 }
 
 interface Plan extends Grouping {
@@ -50,7 +50,7 @@ const splitByUnit = (group: number[], units: Labels | undefined) =>
     : [{ picks: group, unit: spellUnit(units?.texts.find(Boolean) ?? '') }];
 
 /** A line for each item and measure. */
-export function* readDownLines(plan: Plan): Work<Line[]> {
+export function* readDownLines(plan: Plan): Steps<Line[]> {
   const { rows, key, groups, measures, summed, quantity } = plan;
   const measureCount = new Set(measures.map(({ name }) => name)).size;
   const items = groups.map(group => {
@@ -65,7 +65,7 @@ export function* readDownLines(plan: Plan): Work<Line[]> {
       ).length,
   );
 
-  const read = (picks: number[], { column }: Column): Work<Figures> =>
+  const read = (picks: number[], { column }: Column): Steps<Figures> =>
     readFigures(
       picks.length,
       at => cellAt(rows[picks[at]], column),
@@ -74,7 +74,7 @@ export function* readDownLines(plan: Plan): Work<Line[]> {
 
   const until =
     summed && items.length > 1
-      ? measures[0].stamps.reduce((last, stamp) => Math.max(last, stamp))
+      ? measures[0].dates.reduce((last, date) => Math.max(last, date))
       : undefined;
   yield 0;
   const lines: Line[] = [];
@@ -101,10 +101,10 @@ export function* readDownLines(plan: Plan): Work<Line[]> {
           unit: unit || measure.unit,
           total: total === 'none' ? totalSignOfMeasure(measure, summed) : total,
           peers: items.length > 1 ? String(measure.column) : '',
-          stamps:
+          dates:
             picks.length === rows.length
-              ? measure.stamps
-              : picks.map(at => measure.stamps[at]),
+              ? measure.dates
+              : picks.map(at => measure.dates[at]),
           figures: yield* read(picks, measure),
           summed,
           until,

@@ -1,3 +1,4 @@
+import type { Steps } from '@monthcast/domain';
 import { isFigure } from '../../cells/amount';
 import { cellAt, type Row, type Sheet } from '../../cells/cell';
 import { findYear } from '../../cells/year';
@@ -5,7 +6,6 @@ import { cadenceOf } from '../../lines/cadence';
 import { refuseWithoutFigures } from '../../series/build';
 import type { Table } from '../../series/line';
 import type { Answers } from '../../types';
-import type { Work } from '../../work';
 import type { DownLayout } from '../locate';
 import { checkRowWidths } from '../rowWidth';
 import { checkUndatedRows, readDownBody } from './body';
@@ -47,7 +47,7 @@ export function* readDown(
   sheet: Sheet,
   layout: DownLayout,
   answers: Answers,
-): Work<Table> {
+): Steps<Table> {
   const dateColumn = layout.dates.column;
   const header = readDownHeader(sheet.rows, layout.dates);
   const { titles, headings } = header;
@@ -85,9 +85,9 @@ export function* readDown(
   });
   const yearOf = (heading: string) =>
     dating.yearsAcross ? findYear(heading) : null;
-  const stamps = dating.stampsFor(headings.map(yearOf).find(Boolean) ?? null);
+  const dates = dating.datesFor(headings.map(yearOf).find(Boolean) ?? null);
   yield 0;
-  const cadence = cadenceOf(stamps, headings[dateColumn]);
+  const cadence = cadenceOf(dates, headings[dateColumn]);
   const columns = yield* sortColumns(
     rows,
     headings,
@@ -106,7 +106,7 @@ export function* readDown(
     measures.map(({ column }) => column),
   );
   const { labels } = columns;
-  const dated = { rows, stamps, dateColumn, labels, measures };
+  const dated = { rows, dates, dateColumn, labels, measures };
   const grouping = yield* groupRows(dated, cadence.monthly, answers.splitBy);
   const { key, summed } = grouping;
   const totals = summed ? yield* findDatedTotals(dated) : new Set();
@@ -131,7 +131,7 @@ export function* readDown(
         unit: header.units[measure.column],
         units: unitColumnOf(measure, measures.length, unitColumns),
         caution: cautionOfMeasure(rows, measure, quantity, summed),
-        stamps: year ? dating.stampsFor(year) : stamps,
+        dates: year ? dating.datesFor(year) : dates,
       };
     }),
   });
