@@ -4,6 +4,7 @@ import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
 import { formatMonth } from '../../app/src/utils/formatDate';
 import { watchDatePicker } from './support/datePicker';
+import { offerFile, receivedFile } from './support/files';
 import { giveViewsTag, native } from './support/nativeModules';
 import { layOut, loadEntry } from './support/phoneApp';
 
@@ -66,16 +67,7 @@ test('creates a series, forecasts typed values and keeps them', async () => {
 
 test("imports a Windows-1252 file from the system's picker", async () => {
   const csv = 'Month,Café\n2024-01,10\n2024-02,20\n2024-03,15\n';
-  native.RNDocumentPicker.pick.mockResolvedValue([
-    { uri: 'content://sales', name: 'sales.csv', size: csv.length },
-  ]);
-  native.RNDocumentPicker.keepLocalCopy.mockResolvedValue([
-    { status: 'success', localUri: 'file:///cache/1/picked' },
-  ]);
-  native.FileAccess.readFile.mockResolvedValue(
-    Buffer.from(csv, 'latin1').toString('base64'),
-  );
-  native.FileAccess.unlink.mockResolvedValue(null);
+  offerFile('sales.csv', Buffer.from(csv, 'latin1'));
   await launch('No series yet');
 
   await press('Import');
@@ -119,9 +111,10 @@ test("sends the captured chart to the system's share sheet", async () => {
   await press('Share image');
 
   await sheetIsGone('Share image');
-  expect(native.RNShare.open.mock.lastCall[0]).toMatchObject({
-    urls: ['data:image/png;base64,iVBORw0KGgo='],
-    filenames: [expect.stringMatching(/\.png$/)],
+  expect(receivedFile()).toEqual({
+    name: expect.stringMatching(/\.png$/),
+    type: 'image/png',
+    bytes: Buffer.from('\x89PNG\r\n\x1a\n', 'latin1'),
   });
 });
 

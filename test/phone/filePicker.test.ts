@@ -1,52 +1,67 @@
+import '../../app/src/native/polyfills';
+
+import { Platform } from 'react-native';
+
 import { filePicker } from '../../app/src/native/filePicker';
+import { cachedFiles, disk } from './support/disk';
+import { offerFile } from './support/files';
 import { native, nativeError } from './support/nativeModules';
 
 const { RNDocumentPicker: picker, FileAccess: files } = native;
 
 // UTF-16 with its byte order mark: reading it as text would spoil it.
 const BYTES = [0xff, 0xfe, 0xe9, 0x00];
-const DOCUMENT = { uri: 'content://sales', name: 'sales.csv', size: 4 };
 
-let cache;
+const pickFile = (contents, size) => {
+  offerFile('sales 100%.csv', Buffer.from(contents), size);
+  return filePicker.pick();
+};
 
-beforeEach(() => {
-  cache = new Map();
-  picker.pick.mockResolvedValue([{ ...DOCUMENT }]);
-  picker.keepLocalCopy.mockImplementation(async ({ files: [file] }) => {
-    const localUri = `file:///cache/1/${file.fileName}`;
-    cache.set(localUri, Buffer.from(BYTES));
-    return [{ status: 'success', sourceUri: file.uri, localUri }];
-  });
-  files.readFile.mockImplementation(async (uri, encoding) =>
-    cache.get(uri).toString(encoding),
-  );
-  files.unlink.mockImplementation(async uri => cache.delete(uri));
-});
-
-const pickAndRead = async () => [...(await (await filePicker.pick()).read())];
-
-const failCopy = copyError =>
-  picker.keepLocalCopy.mockResolvedValue([{ status: 'error', copyError }]);
+const readAll = async file => [...(await file.read(0, 20 * 2 ** 20 + 1))];
 
 test('gives the name and size before copying anything', async () => {
-  expect(await filePicker.pick()).toMatchObject({
-    name: 'sales.csv',
+  expect(await pickFile(BYTES)).toMatchObject({
+    name: 'sales 100%.csv',
     sizeBytes: 4,
   });
-  expect(picker.keepLocalCopy).not.toHaveBeenCalled();
+  expect(files.cp).not.toHaveBeenCalled();
 });
 
-test('reads the exact bytes and leaves no copy', async () => {
-  expect(await pickAndRead()).toEqual(BYTES);
-  expect(cache.size).toBe(0);
+test.each([4, null, 0, 9])(
+  'reads the exact bytes when the system gives the size as %s',
+  async size => {
+    expect(await readAll(await pickFile(BYTES, size))).toEqual(BYTES);
+  },
+);
+
+test('reads any range, again and in any order', async () => {
+  const file = await pickFile(BYTES);
+  const read = async (offset, length) => [...(await file.read(offset, length))];
+
+  expect(await read(1, 2)).toEqual([0xfe, 0xe9]);
+  expect(await read(2, 5)).toEqual([0xe9, 0x00]);
+  expect(await read(4, 5)).toEqual([]);
+  expect(await read(9, 5)).toEqual([]);
+  expect(await read(0, 4)).toEqual(BYTES);
 });
 
-test('reads a file again after iOS has moved it', async () => {
-  const file = await filePicker.pick();
-  await file.read();
-  failCopy('No such file');
+test('reads an empty file', async () => {
+  expect(await readAll(await pickFile([]))).toEqual([]);
+});
 
-  expect([...(await file.read())]).toEqual(BYTES);
+test('removes a copy when the next file is picked', async () => {
+  const first = await pickFile('first');
+  await readAll(first);
+  await readAll(await pickFile('second'));
+
+  expect(cachedFiles()).toEqual(['second']);
+  await expect(readAll(first)).rejects.toThrow('No such file');
+});
+
+test('still gives the bytes when the last copy cannot be removed', async () => {
+  files.unlink.mockRejectedValue(nativeError('ERR'));
+
+  expect(await readAll(await pickFile(BYTES))).toEqual(BYTES);
 });
 
 test('gives null when the user cancels', async () => {
@@ -61,28 +76,28 @@ test('fails when the picker does', async () => {
   await expect(filePicker.pick()).rejects.toThrow('NULL_PRESENTER');
 });
 
-test('fails when the file cannot be copied', async () => {
-  failCopy('No space left');
+if (Platform.OS === 'ios') {
+  test('keeps no copy of an earlier file that was never read', async () => {
+    offerFile('huge.csv', Buffer.from('first'));
+    await filePicker.pick();
+    await pickFile('second');
 
-  await expect(pickAndRead()).rejects.toThrow('No space left');
-});
+    expect([...disk.files.values()].map(String)).toEqual(['second']);
+  });
+} else {
+  test('fails when the file cannot be copied, and keeps no part of it', async () => {
+    files.cp.mockImplementation(async (_source, target) => {
+      disk.files.set(target, Buffer.from('fir'));
+      throw nativeError('EIO');
+    });
 
-test('reads an empty file, which Android refuses to copy', async () => {
-  picker.pick.mockResolvedValue([{ ...DOCUMENT, size: 0 }]);
-  failCopy('No data was copied to the destination file');
+    await expect(readAll(await pickFile('first'))).rejects.toThrow('EIO');
+    expect(cachedFiles()).toEqual([]);
+  });
 
-  expect(await pickAndRead()).toEqual([]);
-});
+  test('refuses a file that there is no room to copy', async () => {
+    const file = await pickFile(BYTES, disk.freeBytes);
 
-test('removes a copy that cannot be read', async () => {
-  files.readFile.mockRejectedValue(nativeError('ERR'));
-
-  await expect(pickAndRead()).rejects.toThrow('ERR');
-  expect(cache.size).toBe(0);
-});
-
-test('still gives the bytes when the copy cannot be removed', async () => {
-  files.unlink.mockRejectedValue(nativeError('ERR'));
-
-  expect(await pickAndRead()).toEqual(BYTES);
-});
+    await expect(readAll(file)).rejects.toThrow('storage is too full');
+  });
+}

@@ -3,44 +3,63 @@ import {
   type DocumentPickerResponse,
   errorCodes,
   isErrorWithCode,
-  keepLocalCopy,
   pick,
 } from '@react-native-documents/picker';
-import { FileSystem } from 'react-native-file-access';
+import { Platform } from 'react-native';
+import { Dirs, FileSystem } from 'react-native-file-access';
+import { v4 as uuid } from 'uuid';
 
 import type { FilePicker, PickedFile } from '../services/types';
+import { checkFreeSpace, removeFromCache } from './cache';
 
-const readThroughCopy = async ({
-  uri,
-  size,
-}: DocumentPickerResponse): Promise<Uint8Array> => {
-  const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: 'picked' }],
-    destination: 'cachesDirectory',
-  });
-  if (copy.status === 'error') {
-    // Android refuses to copy an empty file. The importer says it better.
-    if (size === 0) {
-      return new Uint8Array();
-    }
-    throw new Error(copy.copyError);
-  }
-  try {
-    return fromBase64(await FileSystem.readFile(copy.localUri, 'base64'));
-  } finally {
-    // A copy that won't go is no reason to fail the import: the system empties
-    // the cache when it needs room.
-    await FileSystem.unlink(copy.localUri).catch(() => {});
-  }
+// The picker's `keepLocalCopy` is not used: it gives each copy a random folder,
+// which cannot be found again after a failed copy or a restart.
+const PICKED_FOLDER = `${Dirs.CacheDir}/picked`;
+
+/** Removes the last pick's copy. Its path is not reused, so its reads fail. */
+const newCopyPath = async (): Promise<string> => {
+  await removeFromCache(PICKED_FOLDER);
+  const folder = `${PICKED_FOLDER}/${uuid()}`;
+  await FileSystem.mkdir(folder);
+  return `${folder}/copy`;
 };
 
-const toPickedFile = (document: DocumentPickerResponse): PickedFile => {
-  // iOS moves the file rather than copying it, so it can be fetched only once.
-  let bytes: Promise<Uint8Array> | undefined;
+const toPickedFile = async ({
+  uri,
+  name,
+  size,
+}: DocumentPickerResponse): Promise<PickedFile> => {
+  const path = await newCopyPath();
+  // iOS hands over a copy. Android points at the original, which is copied at
+  // the first read, so that a file refused for its size costs nothing.
+  if (Platform.OS === 'ios') {
+    await FileSystem.mv(uri, path);
+  }
+  const openCopy = async () => {
+    if (Platform.OS === 'android') {
+      await checkFreeSpace(size ?? 0);
+      await FileSystem.cp(uri, path).catch(async error => {
+        await removeFromCache(path);
+        throw error;
+      });
+    }
+    return FileSystem.stat(path);
+  };
+  let opening: ReturnType<typeof openCopy> | undefined;
+
   return {
-    name: document.name ?? 'Untitled',
-    sizeBytes: document.size,
-    read: () => (bytes ??= readThroughCopy(document)),
+    name: name ?? 'Untitled',
+    sizeBytes: size,
+    read: async (offset, length) => {
+      const copy = await (opening ??= openCopy());
+      // Android pads a read that passes the end of the file with zeros.
+      const count = Math.min(length, copy.size - offset);
+      return count > 0
+        ? fromBase64(
+            await FileSystem.readFileChunk(path, offset, count, 'base64'),
+          )
+        : new Uint8Array();
+    },
   };
 };
 
@@ -50,7 +69,7 @@ export const filePicker: FilePicker = {
       // No type filter: Android's providers disagree on a CSV's type, and would
       // grey out good files.
       const [document] = await pick({ mode: 'import' });
-      return toPickedFile(document);
+      return await toPickedFile(document);
     } catch (error) {
       if (
         isErrorWithCode(error) &&

@@ -1,6 +1,29 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+import { Dirs, FileSystem } from 'react-native-file-access';
 import Share, { type ShareOptions } from 'react-native-share';
+import { v4 as uuid } from 'uuid';
 
 import type { ShareOutcome, SharingService } from '../services/types';
+import { checkFreeSpace, removeFromCache } from './cache';
+
+// On Android, react-native-share's file provider serves the app's own cache.
+const SHARED_FOLDER = `${Dirs.CacheDir}/shared`;
+
+// Android answers as soon as an app is chosen, before that app reads the file.
+const KEEP_SHARED_MS = 60 * 60 * 1000;
+
+const removeOldFiles = async (): Promise<void> => {
+  // The folder is missing at first, and after the system has cleared the cache.
+  const entries = await FileSystem.statDir(SHARED_FOLDER).catch(() => []);
+  await Promise.all(
+    entries
+      .filter(({ lastModified }) => Date.now() - lastModified > KEEP_SHARED_MS)
+      .map(({ path }) => removeFromCache(path)),
+  );
+};
+
+const toFileUrl = (path: string): string =>
+  `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 
 const openSheet = async (options: ShareOptions): Promise<ShareOutcome> => {
   const { success } = await Share.open({ ...options, failOnCancel: false });
@@ -10,15 +33,23 @@ const openSheet = async (options: ShareOptions): Promise<ShareOutcome> => {
 export const sharing: SharingService = {
   shareText: message => openSheet({ message }),
 
-  shareFile: ({ name, mimeType, base64 }) =>
-    openSheet({
-      // With a single `url`, Android adds an extension from its own MIME table,
-      // and ".null" for a type that the table lacks.
-      urls: [`data:${mimeType};base64,${base64}`],
-      // The name becomes a path. With a slash in it, iOS never answers.
-      filenames: [name.replaceAll('/', '-')],
-      type: mimeType,
-      // The library's file provider serves only the app's private cache.
-      useInternalStorage: true,
-    }),
+  createFile: async (name, mimeType) => {
+    await removeOldFiles();
+    await checkFreeSpace(0);
+    // A folder each, as another app may still be reading a file of this name.
+    const folder = `${SHARED_FOLDER}/${uuid()}`;
+    const path = `${folder}/${name.replaceAll('/', '-')}`;
+    await FileSystem.mkdir(folder);
+    // iOS appends only to a file that exists.
+    await FileSystem.writeFile(path, '');
+    return {
+      append: async bytes => {
+        // On iOS, appending to a full disk crashes the app instead of rejecting.
+        await checkFreeSpace(bytes.length);
+        await FileSystem.appendFile(path, toBase64(bytes), 'base64');
+      },
+      share: () => openSheet({ url: toFileUrl(path), type: mimeType }),
+      discard: () => removeFromCache(folder),
+    };
+  },
 };

@@ -29,24 +29,32 @@ export interface Connectivity {
 
 export type ShareOutcome = 'shared' | 'cancelled';
 
-interface SharedFile {
-  /** With its extension. */
-  name: string;
-  mimeType: string;
-  base64: string;
+/** A file that is written piece by piece. Await each call before the next. */
+export interface OutgoingFile {
+  append(bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Opens the share sheet. The service removes the file in its own time. */
+  share(): Promise<ShareOutcome>;
+  /** Removes what was written. It never rejects. */
+  discard(): Promise<void>;
 }
 
-/** The share sheet. A failure rejects. */
+/** The share sheet. A failure rejects, with a `Refusal` if storage is full. */
 export interface SharingService {
   shareText(message: string): Promise<ShareOutcome>;
-  shareFile(file: SharedFile): Promise<ShareOutcome>;
+  /** Starts an empty file. The name includes its extension. */
+  createFile(name: string, mimeType: string): Promise<OutgoingFile>;
 }
 
+/** It can be read until another file is picked. */
 export interface PickedFile {
   name: string;
   /** Known before reading, where the system gives it. */
   sizeBytes: number | null;
-  read(): Promise<Uint8Array>;
+  /**
+   * Any range, any number of times. The result is shorter than `length` only
+   * at the end of the file, and empty past it.
+   */
+  read(offset: number, length: number): Promise<Uint8Array>;
 }
 
 export interface FilePicker {

@@ -1,7 +1,7 @@
 import { addMonths, LIMITS, toPlainText, runToEnd } from '@monthcast/domain';
 import fc from 'fast-check';
 import { readFileBytes, seriesIn } from '../../../test/support/tables';
-import { writeExportCsv } from './exportCsv';
+import { EXPORT_HEADER, writeExportRows } from './exportCsv';
 
 const row = fields => ({
   series: 'Tea',
@@ -19,7 +19,11 @@ const row = fields => ({
   ...fields,
 });
 
-const write = rows => runToEnd(writeExportCsv(rows.map(row)));
+const write = rows => {
+  const parts = [EXPORT_HEADER];
+  runToEnd(writeExportRows(rows.map(row), text => parts.push(text)));
+  return parts.join('');
+};
 
 /** The history of each series, and a forecast month that must not come back. */
 const exportOf = all =>

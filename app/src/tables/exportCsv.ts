@@ -1,7 +1,7 @@
-import type { Month } from '@monthcast/domain';
+import type { Month, Steps } from '@monthcast/domain';
+import { chunk, memoize } from 'es-toolkit';
 import Papa from 'papaparse';
 import { EXPORT_HEADINGS, FORMULA_START } from './exportFormat';
-import type { Progress } from './types';
 
 /** One month of one series. Null leaves the cell empty. */
 export interface ExportRow {
@@ -30,9 +30,13 @@ const rounded = (value: number | null): number | null =>
     ? null
     : Number(Math.abs(value) < 1 ? value.toPrecision(4) : value.toFixed(4));
 
-const cellsOf = (row: ExportRow) => [
-  row.series,
-  row.unit,
+const escapeText = (text: string): string =>
+  Papa.unparse([[text]], { escapeFormulae: FORMULA_START });
+
+/** Months and numbers need no escaping. */
+const cellsOf = (row: ExportRow, escape: typeof escapeText) => [
+  escape(row.series),
+  escape(row.unit),
   row.month,
   row.actual,
   rounded(row.corrected),
@@ -42,18 +46,24 @@ const cellsOf = (row: ExportRow) => [
   row.final === row.override ? row.final : rounded(row.final),
   rounded(row.rangeLow),
   rounded(row.rangeHigh),
-  row.events.join('; '),
+  escape(row.events.join('; ')),
 ];
 
-const linesOf = (rows: (string | number | null)[][]): string =>
-  `${Papa.unparse(rows, { escapeFormulae: FORMULA_START })}\r\n`;
+const lineOf = (cells: readonly (string | number | null)[]): string =>
+  `${cells.join(',')}\r\n`;
 
-/** The text to save as UTF-8. Give each series' rows together, oldest first. */
-export function* writeExportCsv(rows: readonly ExportRow[]): Progress<string> {
-  const parts = [BYTE_ORDER_MARK, linesOf([[...EXPORT_HEADINGS]])];
-  for (let from = 0; from < rows.length; from += BATCH_ROWS) {
-    yield from / rows.length;
-    parts.push(linesOf(rows.slice(from, from + BATCH_ROWS).map(cellsOf)));
+/** The start of an export, which is saved as UTF-8. */
+export const EXPORT_HEADER = BYTE_ORDER_MARK + lineOf(EXPORT_HEADINGS);
+
+/** Appends a line for each row. Give one series' rows, oldest first. */
+export function* writeExportRows(
+  rows: readonly ExportRow[],
+  append: (text: string) => void,
+): Steps<void> {
+  // The name and the unit repeat on every line.
+  const escape = memoize(escapeText);
+  for (const batch of chunk(rows, BATCH_ROWS)) {
+    yield;
+    append(batch.map(row => lineOf(cellsOf(row, escape))).join(''));
   }
-  return parts.join('');
 }

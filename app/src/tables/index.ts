@@ -1,4 +1,4 @@
-export { writeExportCsv, type ExportRow } from './exportCsv';
+export { EXPORT_HEADER, writeExportRows, type ExportRow } from './exportCsv';
 export { checkFileSize } from './limits';
 export { hasUnfinishedMonths, valuesToImport } from './monthlyValues';
 export { readPastedValues } from './pastedValues';

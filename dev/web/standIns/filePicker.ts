@@ -3,7 +3,8 @@ import type { FilePicker, PickedFile } from '../../../app/src/services/types';
 const toPicked = (file: File): PickedFile => ({
   name: file.name,
   sizeBytes: file.size,
-  read: async () => new Uint8Array(await file.arrayBuffer()),
+  read: async (offset, length) =>
+    new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
 });
 
 export const filePicker: FilePicker = {

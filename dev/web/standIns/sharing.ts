@@ -1,4 +1,3 @@
-import { fromBase64 } from '@exodus/bytes/base64.js';
 import type {
   ShareOutcome,
   SharingService,
@@ -14,6 +13,17 @@ const download = async (name: string, blob: Blob): Promise<ShareOutcome> => {
 /** What a phone would offer in its share sheet is downloaded. */
 export const sharing: SharingService = {
   shareText: message => download('Message.txt', new Blob([message])),
-  shareFile: ({ name, mimeType, base64 }) =>
-    download(name, new Blob([fromBase64(base64)], { type: mimeType })),
+  createFile: async (name, mimeType) => {
+    // The browser keeps a Blob's bytes outside the JavaScript heap.
+    let pieces: Blob[] = [];
+    return {
+      append: async bytes => {
+        pieces.push(new Blob([bytes]));
+      },
+      share: () => download(name, new Blob(pieces, { type: mimeType })),
+      discard: async () => {
+        pieces = [];
+      },
+    };
+  },
 };

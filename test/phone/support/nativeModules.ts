@@ -2,16 +2,14 @@ import { randomBytes } from 'node:crypto';
 
 import { NativeModules } from 'react-native';
 
+import { fileAccess } from './disk';
+
 /**
  * Stand-ins for the libraries' native halves, by their codegen specs. Each
  * library's own JavaScript runs above them.
  */
 export const native = {
-  FileAccess: {
-    getConstants: () => ({}),
-    readFile: jest.fn(),
-    unlink: jest.fn(),
-  },
+  FileAccess: fileAccess,
   RNCConfigModule: {
     getConfig: () => ({ config: { API_URL: 'https://sync.monthcast.test' } }),
   },

@@ -2,6 +2,7 @@ import '@shopify/react-native-skia/jestSetup';
 
 import { Platform } from 'react-native';
 
+import { resetDisk } from './disk';
 import { linkLibraries, resetLibraries } from './nativeModules';
 
 // Each of these is its makers' own mock.
@@ -29,3 +30,4 @@ Object.defineProperty(Platform, 'Version', {
 
 linkLibraries();
 beforeEach(resetLibraries);
+beforeEach(resetDisk);

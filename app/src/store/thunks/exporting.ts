@@ -1,11 +1,8 @@
+import type { Steps } from '@monthcast/domain';
 import { exportRowsOf } from '../../series/exportRows';
 import type { ShareOutcome } from '../../services/types';
-import { writeExportCsv, type ExportRow, type Progress } from '../../tables';
-import {
-  runInSlices,
-  withProgress,
-  type SliceOptions,
-} from '../../utils/runInSlices';
+import { EXPORT_HEADER, writeExportRows } from '../../tables';
+import type { SliceOptions } from '../../utils/runInSlices';
 import { selectHorizon } from '../selectors/forecasts';
 import { selectDocsByName } from '../selectors/seriesList';
 import type { AppThunk } from '../types';
@@ -26,28 +23,19 @@ export const exportCsv =
       doc => ids === 'all' || wanted.has(doc.series.id),
     );
 
-    function* steps(): Progress<string> {
-      const rows: ExportRow[] = [];
+    function* write(append: (text: string) => void): Steps<void> {
+      append(EXPORT_HEADER);
       for (const [at, doc] of docs.entries()) {
-        const done = at / docs.length / 2;
-        const { forecast } = yield* withProgress(
-          dispatch(cachedForecastSteps(doc)),
-          () => done,
-        );
-        rows.push(...exportRowsOf(doc, forecast, selectHorizon(state, doc)));
-        yield done;
+        const { forecast } = yield* dispatch(cachedForecastSteps(doc));
+        const rows = exportRowsOf(doc, forecast, selectHorizon(state, doc));
+        yield* writeExportRows(rows, append);
+        yield (at + 1) / docs.length;
       }
-      return yield* withProgress(
-        writeExportCsv(rows),
-        written => (1 + written) / 2,
-      );
     }
 
     const title =
       docs.length === 1
         ? docs[0].series.name
         : `Monthcast ${dispatch(currentMonth())}`;
-    return dispatch(
-      shareTextFile(title, 'csv', await runInSlices(steps(), options)),
-    );
+    return dispatch(shareTextFile(title, 'csv', write, options));
   };

@@ -1,6 +1,8 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
-import type { ShareOutcome } from '../../services/types';
+import { fromBase64 } from '@exodus/bytes/base64.js';
+import type { Steps } from '@monthcast/domain';
+import type { OutgoingFile, ShareOutcome } from '../../services/types';
+import type { SliceOptions } from '../../utils/runInSlices';
+import { writeInChunks } from '../../utils/writeInChunks';
 import type { AppThunk } from '../types';
 
 const FILE_TYPES = {
@@ -17,22 +19,41 @@ const fileNameOf = (title: string, extension: Extension): string =>
   `${title.replace(/[^\p{L}\p{M}\p{N}-]+/gu, ' ').trim() || 'Monthcast'}.${extension}`;
 
 const shareFile =
-  (title: string, extension: Extension, base64: string): Sharing =>
-  (_dispatch, _getState, { services }) =>
-    services.sharing.shareFile({
-      name: fileNameOf(title, extension),
-      mimeType: FILE_TYPES[extension],
-      base64,
-    });
+  (
+    title: string,
+    extension: Extension,
+    fill: (file: OutgoingFile) => Promise<void>,
+  ): Sharing =>
+  async (_dispatch, _getState, { services }) => {
+    const file = await services.sharing.createFile(
+      fileNameOf(title, extension),
+      FILE_TYPES[extension],
+    );
+    try {
+      await fill(file);
+      return await file.share();
+    } catch (error) {
+      await file.discard();
+      throw error;
+    }
+  };
 
 export const shareChartImage = (title: string, pngBase64: string): Sharing =>
-  shareFile(title, 'png', pngBase64);
+  shareFile(title, 'png', file => file.append(fromBase64(pngBase64)));
 
+/**
+ * Shares what `write` appends as a UTF-8 file. Text leaves memory only where
+ * `write` yields, and a number that it yields is reported as progress.
+ */
 export const shareTextFile = (
   title: string,
   extension: Extension,
-  text: string,
-): Sharing => shareFile(title, extension, toBase64(utf8fromStringLoose(text)));
+  write: (append: (text: string) => void) => Steps<void>,
+  options?: SliceOptions,
+): Sharing =>
+  shareFile(title, extension, file =>
+    writeInChunks(write, bytes => file.append(bytes), options),
+  );
 
 export const shareMessage =
   (message: string): Sharing =>
