@@ -1,10 +1,18 @@
 import { addMonths } from '@monthcast/domain';
 import { setValues } from '../../app/src/series/edits';
+import { importPlanner } from '../../app/src/series/importPlan';
 import { createStore } from '../../app/src/store/createStore';
+import { selectEditableDocs } from '../../app/src/store/selectors/ownership';
 import { selectDocsByName } from '../../app/src/store/selectors/seriesList';
-import { restoreBackup } from '../../app/src/store/thunks/backup';
+import {
+  backUp,
+  previewRestore,
+  restoreBackup,
+} from '../../app/src/store/thunks/backup';
+import { importSeries } from '../../app/src/store/thunks/importing';
 import { createSeries, editSeries } from '../../app/src/store/thunks/series';
 import { openStorage } from '../../app/src/store/thunks/storage';
+import { createMemorySharing, pickedFile } from './files';
 
 /** AsyncStorage in a Map. Set `beforeCall` to watch calls or to fail them. */
 export const createMemoryStorage = (initial = {}) => {
@@ -51,19 +59,15 @@ const createMemoryTokenStore = () => {
 /** A phone's services in memory. `reports` and `shared` hold what left it. */
 export const createDeviceServices = (overrides = {}) => {
   const reports = [];
-  const shared = [];
-  const share = async item => {
-    shared.push(item);
-    return 'shared';
-  };
+  const sharing = createMemorySharing();
   return {
     reports,
-    shared,
+    shared: sharing.shared,
     apiUrl: '',
     storage: createMemoryStorage(),
     tokenStore: createMemoryTokenStore(),
     billing: null,
-    sharing: { shareText: share, shareFile: share },
+    sharing,
     filePicker: { pick: async () => null },
     crashReporter: { record: error => reports.push(error) },
     connectivity: { subscribe: () => () => {} },
@@ -101,12 +105,34 @@ export const setValue = (device, id, month, value) =>
 /** In name order. */
 export const docsOf = device => selectDocsByName(device.getState());
 
-export const restoreFrom = (device, text) => {
-  const bytes = Buffer.from(text);
-  device.services.filePicker.pick = async () => ({
-    name: 'backup.json',
-    sizeBytes: bytes.length,
-    read: async () => bytes,
-  });
-  return device.dispatch(restoreBackup());
+/** Plans series as the import's preview does. They start in January 2024. */
+export const plansFor = (device, series) => {
+  const incoming = series.map(one => ({ unit: '', start: '2024-01', ...one }));
+  const plan = importPlanner(
+    selectEditableDocs(device.getState()),
+    incoming.map(({ name }) => name),
+  );
+  return incoming.map(one => plan(one));
 };
+
+/** Resolves to the thunk that undoes it. */
+export const importInto = (device, series, options = undefined) =>
+  device.dispatch(importSeries(plansFor(device, series), options));
+
+export const backupOf = async device => {
+  await device.dispatch(backUp());
+  return device.services.shared.at(-1).bytes.toString();
+};
+
+export const previewOf = (device, text) =>
+  device.dispatch(previewRestore(pickedFile('backup.json', text)));
+
+export const RESTORE_DEFAULTS = { prefer: 'newer', mergeNamesakes: true };
+
+export const restoreFrom = async (device, text, choices = {}) =>
+  device.dispatch(
+    restoreBackup(await previewOf(device, text), {
+      ...RESTORE_DEFAULTS,
+      ...choices,
+    }),
+  );

@@ -1,8 +1,8 @@
 import { monthsBetween, type Month } from '@monthcast/domain';
 import type { PlanRow, Review } from '../forecast';
+import { lastActualOf } from '../records/column';
 import type { CachedForecast } from '../types/cachedForecast';
 import type { SeriesDoc } from '../types/seriesDoc';
-import { lastActualOf } from './column';
 import { canEdit } from './rights';
 
 export type Side = 'above' | 'below';

@@ -1,7 +1,7 @@
-import { Mark } from '../types/seriesDoc';
-import { cellAt } from './column';
+import { monthRecordAt, valueAt } from '../records/column';
+import { tallyOf } from '../records/marks';
+import { Mark } from '../types/records';
 import { addEvent, changeSeries, newDoc, setValues } from './edits';
-import { pendingCountOf } from './marks';
 
 const blank = newDoc(
   {
@@ -33,7 +33,7 @@ test('adds an earlier month without changing the series record', () => {
     values: [3, null, 5],
   });
   expect(doc.series).toBe(blank.series);
-  expect(pendingCountOf(doc)).toBe(3);
+  expect(tallyOf(doc).pending).toBe(3);
 });
 
 test('stamps nothing when nothing changes', () => {
@@ -49,7 +49,7 @@ test('stamps nothing when nothing changes', () => {
 
 test('beats the value that it replaces on a clock that went back', () => {
   const doc = type('2024-01', 6)(type('2024-01', 5)(blank, 9000), 10);
-  expect(cellAt(doc.observations, '2024-01').updatedAt).toBe(9001);
+  expect(monthRecordAt(doc.observations, '2024-01').updatedAt).toBe(9001);
 });
 
 test('refuses what is past a limit', () => {
@@ -61,4 +61,14 @@ test('refuses what is past a limit', () => {
   const withEvent = edited => addEvent('2024-01', 'special', '')(edited, 3000);
   const full = Array.from({ length: 500 }).reduce(withEvent, doc);
   expect(() => withEvent(full)).toThrow('at most 500 events');
+});
+
+test('counts a series’ length from its values, not from months that were cleared', () => {
+  const doc = [type('1927-01', 1), type('1927-01', null)].reduce(
+    (edited, edit) => edit(edited, 3000),
+    type('2026-12', 5)(blank, 2000),
+  );
+  expect(valueAt(type('2027-01', 6)(doc, 4000).observations, '2027-01')).toBe(
+    6,
+  );
 });

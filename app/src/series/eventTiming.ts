@@ -1,6 +1,6 @@
 import { addMonths, type EventKind, type Month } from '@monthcast/domain';
+import { lastActualOf } from '../records/column';
 import type { SeriesDoc } from '../types/seriesDoc';
-import { lastActualOf } from './column';
 
 /** Past and future are judged by the last actual, not by today. */
 export const firstFutureMonthOf = (doc: SeriesDoc): Month => {

@@ -1,9 +1,9 @@
 import type { Month } from '@monthcast/domain';
 import { EVENT_KIND_NAMES } from '../config/labels';
 import type { Forecast } from '../forecast';
+import { monthRecordsOf, valueAt } from '../records/column';
 import type { ExportRow } from '../tables';
 import type { SeriesDoc } from '../types/seriesDoc';
-import { monthRecordsOf, valueAt } from './column';
 import { liveEventsOf } from './edits';
 import { planOf } from './plan';
 

@@ -1,6 +1,6 @@
 import { addMonths, type Month } from '@monthcast/domain';
+import { valueAt } from '../records/column';
 import type { SeriesDoc } from '../types/seriesDoc';
-import { valueAt } from './column';
 
 export interface YearChange {
   pct: number;

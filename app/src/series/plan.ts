@@ -1,6 +1,6 @@
 import { planForecast, type Forecast, type Plan } from '../forecast';
+import { valueAt } from '../records/column';
 import type { SeriesDoc } from '../types/seriesDoc';
-import { valueAt } from './column';
 import { requestOf } from './forecastInput';
 
 /** The forecast with this series' uplifts and overrides; null without one. */

@@ -97,7 +97,9 @@ export const pairNamesakes = ({
     name,
     startMonth,
     unit: unit || saved.series.unit,
-    ...(untuned && { updatedAt: stampAfter(ours.series, saved.series.updatedAt) }),
+    ...(untuned && {
+      updatedAt: stampAfter(ours.series, saved.series.updatedAt),
+    }),
   };
   return { ours, saved: withSeriesId({ ...saved, series }, id) };
 };

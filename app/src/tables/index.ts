@@ -1,5 +1,5 @@
 export { EXPORT_HEADER, writeExportRows, type ExportRow } from './exportCsv';
-export { checkFileSize } from './limits';
+export { checkFileSize, LARGEST_FILE_BYTES } from './limits';
 export { hasUnfinishedMonths, valuesToImport } from './monthlyValues';
 export { readPastedValues } from './pastedValues';
 export { readTable } from './readTable';

@@ -7,6 +7,8 @@ const MEGABYTE = 1024 * 1024;
 const FILE_MEGABYTES = 20;
 const UNPACKED_MEGABYTES = 60;
 
+export const LARGEST_FILE_BYTES = FILE_MEGABYTES * MEGABYTE;
+
 const sizeCheck =
   (megabytes: number, subject: string) =>
   (sizeBytes: number): Refused | null =>

@@ -1,11 +1,13 @@
 import { monthsFrom } from '@monthcast/domain';
-import { valueAt } from '../../../app/src/series/column';
+import { valueAt } from '../../../app/src/records/column';
 import {
   changeSeries,
   liveEventsOf,
   putEvent,
   setValues,
 } from '../../../app/src/series/edits';
+import { putAccountRecords } from '../../../app/src/series/groups';
+import { selectAccountDoc } from '../../../app/src/store/selectors/ownership';
 import { selectDoc, selectDocs } from '../../../app/src/store/selectors/series';
 import {
   selectAccountId,
@@ -14,6 +16,7 @@ import {
   selectPendingCount,
 } from '../../../app/src/store/selectors/sync';
 import { requestCode, verifyCode } from '../../../app/src/store/thunks/account';
+import { editAccount } from '../../../app/src/store/thunks/accountDoc';
 import {
   createSeries,
   deleteSeries,
@@ -24,6 +27,7 @@ import { appBecameActive, syncNow } from '../../../app/src/store/thunks/sync';
 import {
   createDeviceServices,
   createMemoryStorage,
+  importInto,
   launch,
 } from '../../standIns/device';
 import { createNetwork } from './relay';
@@ -47,7 +51,8 @@ const whileAlive = (service, life) =>
     get: (_, name) => (life.ended ? NEVER : service[name]),
   });
 
-const idle = (_dispatch, _getState, { line }) => line.inTurn(async () => {});
+const idle = (_dispatch, _getState, { syncQueue }) =>
+  syncQueue.run(async () => {});
 
 /** A device that runs the app's real store, with a user's verbs on it. */
 export const startPhone = async ({ server, relay }, overrides = {}) => {
@@ -97,12 +102,11 @@ export const startPhone = async ({ server, relay }, overrides = {}) => {
     },
 
     dispatch: action => phone.store.dispatch(action),
+    getState: () => phone.store.getState(),
+    /** Waits for any sync in the background. */
+    idle: () => phone.dispatch(idle),
     /** Runs an async thunk, and any sync that it leaves in the background. */
-    run: thunk =>
-      phone
-        .dispatch(thunk)
-        .unwrap()
-        .finally(() => phone.dispatch(idle)),
+    run: thunk => phone.dispatch(thunk).unwrap().finally(phone.idle),
     sync: async () => (await phone.dispatch(syncNow())).status,
     signIn: async email => {
       const challengeId = await phone.dispatch(requestCode(email)).unwrap();
@@ -131,6 +135,11 @@ export const startPhone = async ({ server, relay }, overrides = {}) => {
           ...event,
         }),
       ),
+    put: (kind, ...records) =>
+      phone.dispatch(editAccount(putAccountRecords(kind, records))),
+    /** Resolves to the thunk that undoes it. */
+    import: (name, values, start = JAN) =>
+      importInto(phone, [{ name, unit: 'USD', start, values }]),
     /** Returns the thunk that undoes it. */
     delete: id => phone.dispatch(deleteSeries([id].flat())),
 
@@ -144,6 +153,14 @@ export const startPhone = async ({ server, relay }, overrides = {}) => {
     labels: id =>
       liveEventsOf(phone.doc(id))
         .map(event => event.label)
+        .sort(),
+    /** The live records of a kind that belongs to the account. */
+    listed: kind =>
+      phone.select(selectAccountDoc)[kind].filter(record => !record.deleted),
+    names: () =>
+      phone
+        .docs()
+        .map(doc => doc.series.name)
         .sort(),
     pending: () => phone.select(selectPendingCount),
     notices: () => phone.select(selectNotices).map(notice => notice.message),

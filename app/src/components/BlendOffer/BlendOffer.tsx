@@ -2,10 +2,10 @@ import React from 'react';
 import { TECHNIQUE_NAMES } from '../../config/labels';
 import { blendOfferSteps, type TypicalMiss } from '../../forecast';
 import { useEdit } from '../../hooks/useEdit';
+import { useRights } from '../../hooks/useRights';
 import { useSteps } from '../../hooks/useSteps';
 import { changeSeries } from '../../series/edits';
 import { requestOf } from '../../series/forecastInput';
-import { isOwner } from '../../series/rights';
 import type { SeriesProps } from '../../types/navigation';
 import {
   formatPercent,
@@ -25,11 +25,12 @@ export const formatMiss = (
 
 /** Shown only where Blend did clearly better on the series' own recent past. */
 export const BlendOffer: React.FC<SeriesProps> = ({ doc }) => {
+  const { isOwner } = useRights(doc);
   const { id, technique, unit } = doc.series;
   const edit = useEdit(id);
   const offer = useSteps(
     blendOfferSteps,
-    isOwner(doc) && technique !== 'blend' ? requestOf(doc) : null,
+    isOwner && technique !== 'blend' ? requestOf(doc) : null,
   );
   if (!offer) {
     return null;

@@ -5,7 +5,7 @@ import {
   type Month,
 } from '@monthcast/domain';
 import type { Plan, Range, ReadyForecast } from '../../forecast';
-import { historyLengthOf, lastActualOf, valueAt } from '../../series/column';
+import { historyLengthOf, lastActualOf, valueAt } from '../../records/column';
 import { liveEventsOf } from '../../series/edits';
 import type { SeriesDoc } from '../../types/seriesDoc';
 

@@ -1,7 +1,7 @@
 import React from 'react';
 import { statisticsOf } from '../../forecast';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { canEdit } from '../../series/rights';
+import { useRights } from '../../hooks/useRights';
 import type { SeriesProps } from '../../types/navigation';
 import { countOf } from '../../utils/formatNumber';
 import { Button } from '../Button';
@@ -15,6 +15,7 @@ export const NeedMoreMonths: React.FC<NeedMoreMonthsProps> = ({
   doc,
   needed,
 }) => {
+  const { canEdit } = useRights(doc);
   const navigation = useAppNavigation();
   const { actualCount } = statisticsOf(doc.observations.values);
   return (
@@ -22,7 +23,7 @@ export const NeedMoreMonths: React.FC<NeedMoreMonthsProps> = ({
       icon="calendar-plus"
       title={`Need at least ${needed} months`}
       hint={`This series has ${countOf(actualCount, 'month')} with a value so far.`}>
-      {canEdit(doc) && (
+      {canEdit && (
         <Button
           label="Enter values"
           onPress={() =>

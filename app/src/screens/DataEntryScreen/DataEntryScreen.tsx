@@ -11,10 +11,10 @@ import { ScrollArea } from '../../components/ScrollArea';
 import { Section } from '../../components/Section';
 import { SeriesHeader } from '../../components/SeriesHeader';
 import { useOverlay } from '../../hooks/useOverlay';
+import { useRights } from '../../hooks/useRights';
 import { useSaveActual } from '../../hooks/useSaveActual';
-import { valueAt } from '../../series/column';
+import { valueAt } from '../../records/column';
 import { liveEventsOf } from '../../series/edits';
-import { canEdit } from '../../series/rights';
 import type { SeriesProps } from '../../types/navigation';
 import { MonthRow } from './MonthRow';
 import { OtherMonthSheet } from './OtherMonthSheet';
@@ -22,13 +22,13 @@ import { useMonthGrid } from './useMonthGrid';
 import { usePaste } from './usePaste';
 
 export const DataEntryScreen: React.FC<SeriesProps> = ({ doc }) => {
+  const { canEdit: editable } = useRights(doc);
   const open = useOverlay();
   const scrollRef = useRef<ScrollView>(null);
   const opened = useRef(false);
   const grid = useMonthGrid(doc);
   const save = useSaveActual(doc.series.id);
   const paste = usePaste(doc.series.id);
-  const editable = canEdit(doc);
   const eventKinds = useMemo(
     () => new Map(liveEventsOf(doc).map(({ month, kind }) => [month, kind])),
     [doc],

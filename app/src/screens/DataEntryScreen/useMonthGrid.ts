@@ -8,7 +8,7 @@ import {
 import { clamp } from 'es-toolkit';
 import { useCallback, useState } from 'react';
 import { useEdit } from '../../hooks/useEdit';
-import { historyLengthOf, lastActualOf } from '../../series/column';
+import { historyLengthOf, lastActualOf } from '../../records/column';
 import { checkRoomForMonth } from '../../series/edits';
 import type { SeriesDoc } from '../../types/seriesDoc';
 

@@ -13,9 +13,9 @@ import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useEdit } from '../../hooks/useEdit';
 import { useForecast } from '../../hooks/useForecast';
 import { useOverlay } from '../../hooks/useOverlay';
+import { useRights } from '../../hooks/useRights';
 import { liveEventsOf, putEvent, type EventFields } from '../../series/edits';
 import { firstFutureMonthOf, kindToday } from '../../series/eventTiming';
-import { canEdit } from '../../series/rights';
 import { editSeries } from '../../store/thunks/series';
 import type { SeriesProps } from '../../types/navigation';
 import { formatChange } from '../../utils/formatNumber';
@@ -33,6 +33,7 @@ const HINTS: Record<Time, string> = {
 };
 
 export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
+  const { canEdit } = useRights(doc);
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const open = useOverlay();
@@ -108,7 +109,7 @@ export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
               effect={effectOf(event, time === 'past', doc, ready)}
               first={at === 0}
               last={at === length - 1}
-              editable={canEdit(doc)}
+              editable={canEdit}
               onEdit={() => openSheet(event)}
               onDelete={() => remove(event)}
             />
@@ -125,7 +126,7 @@ export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
           )}
         </Card>
       </FigureScroll>
-      {canEdit(doc) && <Fab label="Add event" onPress={openSheet} />}
+      {canEdit && <Fab label="Add event" onPress={openSheet} />}
     </Screen>
   );
 };

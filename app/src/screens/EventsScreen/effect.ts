@@ -1,5 +1,5 @@
 import { upliftOf, type ReadyForecast } from '../../forecast';
-import { valueAt } from '../../series/column';
+import { valueAt } from '../../records/column';
 import type { EventFields } from '../../series/edits';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { formatChange } from '../../utils/formatNumber';

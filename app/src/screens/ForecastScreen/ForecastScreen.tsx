@@ -19,13 +19,14 @@ import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useEdit } from '../../hooks/useEdit';
 import { useForecast } from '../../hooks/useForecast';
 import { useOverlay } from '../../hooks/useOverlay';
+import { useRights } from '../../hooks/useRights';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useTask } from '../../hooks/useTask';
-import { valueAt } from '../../series/column';
-import { setValues, type MonthValue } from '../../series/edits';
-import { canEdit } from '../../series/rights';
+import { valueAt } from '../../records/column';
+import { setValues } from '../../series/edits';
 import { refreshForecast } from '../../store/thunks/forecasts';
 import type { SeriesProps } from '../../types/navigation';
+import type { MonthValue } from '../../types/records';
 import { formatMonth } from '../../utils/formatDate';
 import { countOf } from '../../utils/formatNumber';
 import { OverrideSheet } from './OverrideSheet';
@@ -34,6 +35,7 @@ import { StretchSheet } from './StretchSheet';
 import { Total } from './Total';
 
 export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
+  const { canEdit } = useRights(doc);
   const { id, unit } = doc.series;
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
@@ -114,9 +116,9 @@ export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
             <PlanTable
               doc={doc}
               rows={plan.rows}
-              onPress={canEdit(doc) ? openOverride : undefined}
+              onPress={canEdit ? openOverride : undefined}
             />
-            {canEdit(doc) && (
+            {canEdit && (
               <Button
                 variant="secondary"
                 icon="pen"

@@ -13,7 +13,7 @@ import { Wrap } from '../../components/Wrap';
 import { SIGNED_KEYPAD } from '../../config/keypads';
 import type { PlanRow } from '../../forecast';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
-import type { MonthValue } from '../../series/edits';
+import type { MonthValue } from '../../types/records';
 import { formatMonth } from '../../utils/formatDate';
 import { overridesOf, stretchSchema } from './stretch';
 import { useStyles } from './styles';

@@ -1,7 +1,7 @@
 import { LIMITS, monthSchema } from '@monthcast/domain';
 import { z } from 'zod';
 import type { PlanRow } from '../../forecast';
-import type { MonthValue } from '../../series/edits';
+import type { MonthValue } from '../../types/records';
 import { roundEstimate } from '../../utils/formatNumber';
 import { typedPercentSchema, typedValueSchema } from '../../utils/parseTyped';
 

@@ -14,7 +14,7 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForecast } from '../../hooks/useForecast';
-import { lastActualOf } from '../../series/column';
+import { lastActualOf } from '../../records/column';
 import { changeOnLastYear } from '../../series/lastYear';
 import { accentOfSeries } from '../../styles';
 import type { SeriesProps, SeriesRoute } from '../../types/navigation';

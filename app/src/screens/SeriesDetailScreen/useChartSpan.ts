@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { chartMonthsOf } from '../../components/Chart';
 import type { Plan, ReadyForecast } from '../../forecast';
-import { historyLengthOf } from '../../series/column';
+import { historyLengthOf } from '../../records/column';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { countOf } from '../../utils/formatNumber';
 

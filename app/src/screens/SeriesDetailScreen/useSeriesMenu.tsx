@@ -7,10 +7,10 @@ import { SeriesSheet } from '../../components/SeriesSheet';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOverlay } from '../../hooks/useOverlay';
+import { useRights } from '../../hooks/useRights';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useTask } from '../../hooks/useTask';
 import { changeSeries } from '../../series/edits';
-import { isOwner } from '../../series/rights';
 import { copySeries, editSeries } from '../../store/thunks/series';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { ChartImageSheet } from './ChartImageSheet';
@@ -20,6 +20,7 @@ export const useSeriesMenu = (
   doc: SeriesDoc,
   months: readonly ChartMonth[],
 ) => {
+  const { accountId, isOwner } = useRights(doc);
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const open = useOverlay();
@@ -63,13 +64,13 @@ export const useSeriesMenu = (
       }),
   };
   const remove: MenuItem = {
-    icon: isOwner(doc) ? 'trash' : 'right-from-bracket',
-    title: `${removalVerbOf(doc)} series`,
+    icon: isOwner ? 'trash' : 'right-from-bracket',
+    title: `${removalVerbOf(doc, accountId)} series`,
     destructive: true,
     onPress: () => open(<RemoveDialog docs={[doc]} />),
   };
   const items = [
-    ...(isOwner(doc) ? [rename] : []),
+    ...(isOwner ? [rename] : []),
     ...(months.length > 0 ? sendOut : []),
     duplicate,
     remove,

@@ -18,7 +18,7 @@ import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRemote } from '../../hooks/useRemote';
-import { isOwner } from '../../series/rights';
+import { useRights } from '../../hooks/useRights';
 import { listMembers, revokeMember } from '../../store/thunks/sharing';
 import type { SeriesProps } from '../../types/navigation';
 import { formatDay } from '../../utils/formatDate';
@@ -31,6 +31,7 @@ interface SharingProps extends SeriesProps {
 
 /** The share code, for the owner, and the members. */
 export const Sharing: React.FC<SharingProps> = ({ doc, accountId }) => {
+  const { isOwner } = useRights(doc);
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -61,7 +62,7 @@ export const Sharing: React.FC<SharingProps> = ({ doc, accountId }) => {
 
   return (
     <>
-      {isOwner(doc) ? (
+      {isOwner ? (
         <SubscribersOnly to="share">
           {data && (
             <CodeCard
@@ -118,7 +119,7 @@ export const Sharing: React.FC<SharingProps> = ({ doc, accountId }) => {
                   </Wrap>
                 }
                 trailing={
-                  isOwner(doc) &&
+                  isOwner &&
                   member.role === 'editor' && (
                     <Touchable
                       label={`Revoke ${member.email}`}

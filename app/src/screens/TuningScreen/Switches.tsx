@@ -4,8 +4,8 @@ import { Divider } from '../../components/Divider';
 import { SwitchRow } from '../../components/SwitchRow';
 import { MIN_SEASONAL_ACTUALS } from '../../forecast';
 import { useEdit } from '../../hooks/useEdit';
+import { useRights } from '../../hooks/useRights';
 import { changeSeries } from '../../series/edits';
-import { isOwner } from '../../series/rights';
 import type { SeriesProps } from '../../types/navigation';
 
 interface SwitchesProps extends SeriesProps {
@@ -14,6 +14,7 @@ interface SwitchesProps extends SeriesProps {
 
 export const Switches: React.FC<SwitchesProps> = memo(
   ({ doc, actualCount }) => {
+    const { isOwner } = useRights(doc);
     const { id, technique, seasonal, outlierCorrection } = doc.series;
     const edit = useEdit(id);
     const seasonAllowed = actualCount >= MIN_SEASONAL_ACTUALS;
@@ -31,7 +32,7 @@ export const Switches: React.FC<SwitchesProps> = memo(
               : `Needs ${MIN_SEASONAL_ACTUALS} months with a value. This series has ${actualCount}.`
           }
           value={seasonAllowed && seasonal}
-          disabled={!isOwner(doc) || !seasonAllowed}
+          disabled={!isOwner || !seasonAllowed}
           onChange={on => edit(changeSeries({ seasonal: on }))}
         />
         <Divider />
@@ -39,7 +40,7 @@ export const Switches: React.FC<SwitchesProps> = memo(
           label="Outlier correction"
           caption="Keeps abnormally high or low months out of the forecast. Your values stay as typed."
           value={outlierCorrection}
-          disabled={!isOwner(doc)}
+          disabled={!isOwner}
           onChange={on => edit(changeSeries({ outlierCorrection: on }))}
         />
       </Card>

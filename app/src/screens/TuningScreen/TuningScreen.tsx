@@ -11,9 +11,9 @@ import { SeriesHeader } from '../../components/SeriesHeader';
 import { TECHNIQUE_HINTS, TECHNIQUE_OPTIONS } from '../../config/labels';
 import { MIN_SEASONAL_ACTUALS, statisticsOf } from '../../forecast';
 import { useEdit } from '../../hooks/useEdit';
+import { useRights } from '../../hooks/useRights';
 import { changeSeries } from '../../series/edits';
 import { settingsOf } from '../../series/forecastInput';
-import { isOwner } from '../../series/rights';
 import type { SeriesProps } from '../../types/navigation';
 import { Preview } from './Preview';
 import { Sliders } from './Sliders';
@@ -21,10 +21,11 @@ import { Switches } from './Switches';
 import { useTuning } from './useTuning';
 
 export const TuningScreen: React.FC<SeriesProps> = ({ doc }) => {
+  const { isOwner } = useRights(doc);
   const edit = useEdit(doc.series.id);
   const tuning = useTuning(doc);
   const { settings, change } = tuning;
-  const locked = !isOwner(doc);
+  const locked = !isOwner;
   const { actualCount } = statisticsOf(doc.observations.values);
   const seasonal = actualCount >= MIN_SEASONAL_ACTUALS && settings.seasonal;
 

@@ -5,7 +5,7 @@ import { FactRow } from '../../components/FactRow';
 import { ListCard } from '../../components/ListCard';
 import { Section } from '../../components/Section';
 import type { Explanation } from '../../forecast';
-import { valueAt } from '../../series/column';
+import { valueAt } from '../../records/column';
 import type { SeriesProps } from '../../types/navigation';
 import { formatMonth } from '../../utils/formatDate';
 import { formatBrief, roundEstimate } from '../../utils/formatNumber';

@@ -1,8 +1,8 @@
 import type { Month, Series } from '@monthcast/domain';
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { valueAt } from '../../records/column';
 import { tallyOf } from '../../records/marks';
 import { lacksMonth, missShareOf, reasonsOf } from '../../series/attention';
-import { valueAt } from '../../series/column';
 import type { CachedForecast } from '../../types/cachedForecast';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { foldText } from '../../utils/foldText';

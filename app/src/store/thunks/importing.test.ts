@@ -1,30 +1,20 @@
-import { runToEnd } from '@monthcast/domain';
+import { LIMITS, runToEnd } from '@monthcast/domain';
 import {
   addSeries,
   docsOf,
+  importInto,
   launch,
+  plansFor,
+  backupOf,
+  restoreFrom,
   setValue,
 } from '../../../../test/standIns/device';
 import { addEvent, changeSeries, setValues } from '../../series/edits';
-import { importPlanner } from '../../series/importPlan';
 import { openText, readTable } from '../../tables';
 import { exportCsv } from './exporting';
-import { importSeries, pasteTable, pickTable } from './importing';
+import { chooseTable, pasteTable } from './importing';
 import { editSeries } from './series';
 import { saveNow } from './storage';
-
-const plansFor = (device, series) => {
-  const incoming = series.map(one => ({ unit: '', start: '2024-01', ...one }));
-  return incoming.map(
-    importPlanner(
-      docsOf(device),
-      incoming.map(({ name }) => name),
-    ),
-  );
-};
-
-const importInto = (device, series, options) =>
-  device.dispatch(importSeries(plansFor(device, series), options));
 
 const valuesOf = device =>
   docsOf(device).map(doc => [doc.series.name, doc.observations.values]);
@@ -70,7 +60,92 @@ test('undoing puts back what was imported over, but not what was typed since', a
   ]);
   setValue(device, id, '2024-02', 21);
   await device.dispatch(undo);
-  expect(valuesOf(device)).toEqual([['Tea', [1, 21, null]]]);
+  expect(valuesOf(device)).toEqual([['Tea', [1, 21]]]);
+});
+
+test('undoing an import of 1927 leaves room for the next month', async () => {
+  const device = await launch();
+  const id = addSeries(device, 'Tea', Array(36).fill(5));
+  const [before] = docsOf(device);
+  await device.dispatch(
+    await importInto(device, [
+      { name: 'Tea', start: '1927-01', values: [1, 2, 3] },
+    ]),
+  );
+  expect(docsOf(device)).toEqual([before]);
+
+  setValue(device, id, '2027-01', 6);
+  expect(docsOf(device)[0].observations.values).toHaveLength(37);
+});
+
+test('fault 45: after an Undo, a backup’s edit from before the import wins', async () => {
+  const [device, other] = [await launch(), await launch()];
+  device.services.clock.now = () => 1000;
+  const id = addSeries(device, 'Tea', [1, 2]);
+  await restoreFrom(other, await backupOf(device));
+  other.services.clock.now = () => 2000;
+  setValue(other, id, '2024-02', 22);
+  setValue(other, id, '2024-03', 33);
+
+  device.services.clock.now = () => 3000;
+  const undo = await importInto(device, [{ name: 'Tea', values: [7, 8, 9] }]);
+  setValue(device, id, '2024-01', 11);
+  await device.dispatch(undo);
+  await restoreFrom(device, await backupOf(other));
+
+  expect(valuesOf(device)).toEqual([['Tea', [11, 22, 33]]]);
+});
+
+test('refuses what would pass the device’s total, and still lets values change', async () => {
+  const limit = jest.replaceProperty(LIMITS, 'records', 6);
+  const device = await launch();
+  const id = addSeries(device, 'Tea', [1, 2]);
+
+  await expect(
+    importInto(device, [{ name: 'Cake', values: [1, 2, 3] }]),
+  ).rejects.toThrow('at most 6 values');
+  await importInto(device, [{ name: 'Cake', values: [1, 2] }]);
+  expect(() => setValue(device, id, '2024-03', 3)).toThrow('at most 6 values');
+  setValue(device, id, '2024-02', 20);
+  setValue(device, id, '2024-01', null);
+  setValue(device, id, '2024-03', 3);
+
+  expect(valuesOf(device)[1]).toEqual(['Tea', [null, 20, 3]]);
+  limit.restore();
+});
+
+test('says what a restart shows, wherever storage fails in a large import', async () => {
+  const items = Array.from({ length: 1100 }, (_, at) => ({
+    name: `Item ${at}`,
+    values: [at],
+  }));
+  const outcomes = [];
+  for (let writesLeft = 0; writesLeft <= 4; writesLeft++) {
+    const device = await launch();
+    addSeries(device, 'Tea', [1]);
+    await device.dispatch(saveNow());
+    let writes = 0;
+    device.services.storage.beforeCall = method => {
+      if (/set|remove/.test(method) && ++writes > writesLeft) {
+        throw new Error('Disk full');
+      }
+    };
+    const said = await importInto(device, [
+      { name: 'Tea', values: [2] },
+      ...items,
+    ]).then(
+      () => 'imported',
+      error => error.message.match(/nothing was imported/)[0],
+    );
+
+    const shown = valuesOf(await launch(device.services));
+    expect(shown).toEqual(valuesOf(device));
+    outcomes.push([said, shown.length, shown.at(-1)]);
+  }
+  expect(outcomes).toEqual([
+    ...Array(4).fill(['nothing was imported', 1, ['Tea', [1]]]),
+    ['imported', 1101, ['Tea', [2]]],
+  ]);
 });
 
 test('keeps a value that is typed while the import runs', async () => {
@@ -117,12 +192,9 @@ test('imports nothing if the device cannot store it', async () => {
 test('refuses an oversized file without reading it', async () => {
   const device = await launch();
   const read = jest.fn();
-  device.services.filePicker.pick = async () => ({
-    name: 'big.csv',
-    sizeBytes: 21 * 2 ** 20,
-    read,
-  });
-  await device.dispatch(pickTable());
+  await device.dispatch(
+    chooseTable({ name: 'big.csv', sizeBytes: 21 * 2 ** 20, read }),
+  );
   expect(device.getState().import.source.code).toBe('fileTooLarge');
   expect(read).not.toHaveBeenCalled();
 });
@@ -134,10 +206,7 @@ test('an export imports as the same names, units and actuals', async () => {
     unit: '€',
   });
   await device.dispatch(exportCsv('all'));
-  const csv = Buffer.from(
-    device.services.shared[0].base64,
-    'base64',
-  ).toString();
+  const csv = device.services.shared[0].bytes.toString();
 
   const other = await launch();
   await importInto(other, runToEnd(readTable(openText(csv))).series);
