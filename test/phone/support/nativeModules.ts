@@ -17,7 +17,7 @@ export const native = {
   RNCMaterialDatePicker: {},
   RNCMaterialTimePicker: {},
   RNCTimePicker: {},
-  RNDocumentPicker: { pick: jest.fn(), keepLocalCopy: jest.fn() },
+  RNDocumentPicker: { pick: jest.fn() },
   RNGetRandomValues: {
     getRandomBase64: length => randomBytes(length).toString('base64'),
   },
