@@ -222,6 +222,91 @@ onEachBackend(world => {
     expect(a.pending()).toBe(0);
   });
 
+  test.each([
+    ['before', { horizon: 3 }],
+    ['after', { horizon: 3 }],
+    ['after', { technique: 'hw', alpha: 0.9 }],
+  ])(
+    'fault 43: a rename stays beside a change made %s it: %j',
+    async (when, changes) => {
+      const { id, a, b } = await world.twoPhones();
+      const edits = [
+        () => a.tune(id, { name: 'Garden' }),
+        () => b.tune(id, changes),
+      ];
+      for (const edit of when === 'after' ? edits : edits.reverse()) {
+        edit();
+        world.wait(1000);
+      }
+      await syncAll(a);
+      await b.save();
+
+      await b.restart();
+      await syncAll(a);
+
+      expect(a.doc(id).series).toMatchObject({ name: 'Garden', ...changes });
+      expect([b.doc(id), b.pending()]).toEqual([a.doc(id), 0]);
+    },
+  );
+
+  test('fault 43: of two changes to one field the later stays, beside the others', async () => {
+    const { id, a, b } = await world.twoPhones();
+    const event = { id: randomUUID(), label: 'Fair' };
+    a.tag(id, event);
+    await syncAll(a, b);
+    b.tag(id, { ...event, label: 'Earlier', upliftPct: 20 });
+    world.wait(1000);
+    a.tag(id, { ...event, label: 'Later' });
+
+    await syncAll(a, b, a);
+
+    for (const phone of [a, b]) {
+      expect(phone.doc(id).events).toMatchObject([
+        { label: 'Later', upliftPct: 20 },
+      ]);
+    }
+  });
+
+  test('fault 43: a second rename stays after the reply to the first was lost', async () => {
+    const { id, a, b } = await world.twoPhones();
+    a.tune(id, { name: 'Gardn' });
+    a.network.loseReply(PUSH);
+    await a.sync();
+    a.tune(id, { name: 'Garden' });
+    world.wait(1000);
+    b.tune(id, { horizon: 3 });
+
+    await syncAll(b, a, b);
+
+    expect(b.doc(id).series).toMatchObject({ name: 'Garden', horizon: 3 });
+  });
+
+  test('fault 47: after the server’s clock is set right, new edits and deletions hold', async () => {
+    const { id, a, b } = await world.twoPhones();
+    const event = { id: randomUUID(), label: 'Fair' };
+    world.wait(30 * DAY_MS);
+    a.enter(id, JAN, 11);
+    a.tag(id, event);
+    const doomedId = a.create('Doomed', []);
+    await syncAll(a, b);
+    world.wait(-30 * DAY_MS);
+    await syncAll(a, b);
+
+    b.enter(id, JAN, 12);
+    b.tag(id, { ...event, deleted: true });
+    b.delete(doomedId);
+    await syncAll(b, a);
+    expect([a.values(id), a.labels(id)]).toEqual([[12, 20], []]);
+    a.enter(id, JAN, 13);
+    await syncAll(a, b);
+
+    expect([b.values(id), b.names(), a.names()]).toEqual([
+      [13, 20],
+      ['Lawn care'],
+      ['Lawn care'],
+    ]);
+  });
+
   test('runs one sync at a time', async () => {
     const { id, a } = await world.twoPhones();
     a.enter(id, JAN, 11);

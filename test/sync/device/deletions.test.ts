@@ -126,9 +126,27 @@ onEachBackend(world => {
         shareCode: null,
       });
       expect([phone.values(id), phone.badges(id)]).toEqual([[10, 21], []]);
+      expect(phone.notices()).toEqual([
+        expect.stringMatching(/^“Lawn care” was deleted, .* so it is back/),
+      ]);
     }
     expect(editor.docs()).toEqual([]);
   });
+
+  test.each(['deletion', 'horizon'])(
+    'fault 13: a later change of horizon alone revives nothing, if the %s syncs first',
+    async first => {
+      const { id, a, b } = await world.twoPhones();
+      a.delete(id);
+      world.wait(1000);
+      b.tune(id, { horizon: 3 });
+
+      await (first === 'deletion' ? syncAll(a, b, a) : syncAll(b, a, b));
+
+      expect([a.docs(), b.docs()]).toEqual([[], []]);
+      expect(b.notices()).toEqual([expect.stringContaining('was removed')]);
+    },
+  );
 
   test('undoes a deletion that has already synced, unsent edits included', async () => {
     const { id, a, b } = await world.twoPhones();

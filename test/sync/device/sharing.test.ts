@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { selectSubscription } from '../../../app/src/store/selectors/sync';
-import {
-  deleteCloudData,
-  signOut,
-} from '../../../app/src/store/thunks/account';
+import { deleteCloudData } from '../../../app/src/store/thunks/account';
 import {
   createShareCode,
   joinSeries,
@@ -133,16 +130,14 @@ onEachBackend(world => {
     expect(editor.values(id)).toEqual([10, 20]);
   });
 
-  test('drops another account’s joined copy locally, making way for the user’s own', async () => {
+  test('drops another account’s joined copy from the device alone', async () => {
     const { id, owner, editor: phone } = await world.sharedSeries();
-    await phone.run(signOut());
-    await phone.signIn(ANN);
+    await phone.signIn(CAT);
     expect(phone.badges(id)).toContain('otherAccount');
 
     await phone.run(leaveSeries(id));
-    await syncAll(phone);
 
-    expect(phone.doc(id).link.role).toBe('owner');
+    expect(phone.docs()).toEqual([]);
     expect((await owner.run(listMembers(id))).members).toHaveLength(2);
   });
 

@@ -1,3 +1,4 @@
+import { selectStatus } from '../../../app/src/screens/SyncScreen/status';
 import { selectSubscription } from '../../../app/src/store/selectors/sync';
 import { createShareCode } from '../../../app/src/store/thunks/sharing';
 import {
@@ -5,6 +6,7 @@ import {
   restoreSubscription,
   subscribe,
 } from '../../../app/src/store/thunks/subscription';
+import { syncNow } from '../../../app/src/store/thunks/sync';
 import { setBillingOutcome } from '../../../dev/standIns/billing';
 import { JAN } from '../support/phone';
 import { PULL, PUSH } from '../support/relay';
@@ -94,6 +96,26 @@ onEachBackend(world => {
 
     expect(await ben.sync()).toBe('offer');
     expect(ben.network.callsTo(CONFIRM)).toHaveLength(1);
+  });
+
+  test('fault 42: with the store unreachable at renewal, there is no offer', async () => {
+    const phone = await world.subscribed(ANN);
+    phone.create('Lawn care', [10]);
+    const { expiresAt } = phone.select(selectSubscription);
+    world.server.receipts.down = true;
+    world.wait(expiresAt - world.server.clock.now() + 1000);
+    await phone.signIn(ANN);
+
+    expect(await phone.dispatch(syncNow())).toEqual({
+      status: 'failed',
+      message: expect.stringContaining('can’t be checked'),
+    });
+    expect(phone.select(selectStatus)).toBe("Can't be checked now");
+    expect(await world.storedValues()).toEqual([]);
+
+    world.server.receipts.down = false;
+    expect(await phone.sync()).toBe('offer');
+    expect(phone.select(selectStatus)).toBe('Stopped');
   });
 
   test('fault 35: a receipt whose confirmation was lost is resent on foreground', async () => {

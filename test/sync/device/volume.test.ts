@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS, monthsFrom } from '@monthcast/domain';
+import { LIMITS, monthsFrom, RECORD_KINDS } from '@monthcast/domain';
 import { newDoc, setValues } from '../../../app/src/series/edits';
 import {
   selectRefusedCount,
@@ -29,12 +29,7 @@ const importSeries = (phone, count, valuesOf) => {
 const resultsOf = phone =>
   phone.network
     .callsTo(PUSH)
-    .flatMap(({ reply: { body } }) => [
-      ...body.series,
-      ...body.observations,
-      ...body.overrides,
-      ...body.events,
-    ])
+    .flatMap(({ reply }) => RECORD_KINDS.flatMap(kind => reply.body[kind]))
     .map(result => result.status);
 
 /** Kills the app while its call after `passed` others waits for its reply. */

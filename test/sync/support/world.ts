@@ -67,6 +67,10 @@ export const worldForEachTest = backend => {
       (await server.dump()).observations
         .sort((a, b) => a.month.localeCompare(b.month))
         .map(({ value }) => (value === null ? null : Number(value))),
+    ownersByName: async () =>
+      Object.fromEntries(
+        (await server.dump()).series.map(row => [row.name, row.ownerId]),
+      ),
     /** Switches every phone off, and returns their crash reports. */
     clear: () => {
       world.appStore = createMemoryStorage();
