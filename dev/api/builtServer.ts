@@ -12,8 +12,8 @@ import { signIn } from './client';
 
 const run = promisify(execFile);
 const ROOT = join(__dirname, '../..');
-/** Inside the project, where a build finds its packages. */
-const BUILDS = join(ROOT, '.cache');
+/** Inside `server/`, like `dist/`, so a build loads the server's own packages. */
+const BUILDS = join(ROOT, 'server/.cache');
 
 type Settings = Record<string, string>;
 
@@ -104,6 +104,7 @@ export const deployServer = async () => {
   let people = 0;
 
   return {
+    folder,
     databaseUrl: database.url,
     start: async (changes: Settings = {}) => {
       const started = await startProcess(folder, { ...settings, ...changes });

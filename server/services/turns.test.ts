@@ -13,6 +13,7 @@ it('starts waiting work in order as turns end, well or badly', async () => {
     begin('busy', name),
   );
   begin('quiet', 'x');
+  await nextTick();
   expect([...started.keys()].join('')).toBe('abx');
 
   started.get('a').fail('failure');

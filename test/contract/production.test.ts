@@ -1,5 +1,8 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
 import { deployServer } from '../../dev/api/builtServer';
 import { aSeries } from '../../dev/api/records';
+import { dependencies } from '../../server/package.json';
 import { outcomeOf } from './support';
 
 describe('the production build', () => {
@@ -8,6 +11,22 @@ describe('the production build', () => {
     deployment = await deployServer();
   });
   afterAll(() => deployment?.remove());
+
+  it('is tried with the packages that a deployment loads', () => {
+    const resolveIn = cwd =>
+      execFileSync(
+        process.execPath,
+        [
+          '-p',
+          'process.argv.slice(1).map(name => require.resolve(name))',
+          ...Object.keys(dependencies),
+        ],
+        { cwd, encoding: 'utf8' },
+      );
+    expect(resolveIn(deployment.folder)).toBe(
+      resolveIn(join(__dirname, '../../server')),
+    );
+  });
 
   it('does not start without its secret, and says so', async () => {
     await expect(deployment.start({ SERVER_SECRET: '' })).rejects.toThrow(
