@@ -5,9 +5,12 @@ import {
   DEFAULT_SETTINGS,
   observationId,
   overrideId,
+  pairId,
+  targetId,
   type Month,
   type Observation,
   type Override,
+  type RecordsByKind,
   type Series,
   type SeriesEvent,
 } from '@monthcast/domain';
@@ -70,6 +73,48 @@ export const anEvent = (
   upliftPct: null,
   ...fields,
 });
+
+export const aTarget = (
+  seriesId: string,
+  step: number,
+  fields: Partial<RecordsByKind['targets']> = {},
+): RecordsByKind['targets'] => ({
+  ...monthOf(seriesId, step, targetId),
+  value: 900,
+  ...fields,
+});
+
+export const aGroup = (
+  fields: Partial<RecordsByKind['groups']> = {},
+): RecordsByKind['groups'] => ({
+  id: randomUUID(),
+  name: 'Profit',
+  unit: 'USD',
+  ...FRESH,
+  ...fields,
+});
+
+export const aGroupMember = (
+  groupId: string,
+  memberId: string,
+  fields: Partial<RecordsByKind['groupMembers']> = {},
+): RecordsByKind['groupMembers'] => ({
+  id: pairId(groupId, memberId),
+  groupId,
+  memberId,
+  factor: -1.25,
+  ...FRESH,
+  ...fields,
+});
+
+export const aGroupTarget = (
+  groupId: string,
+  step: number,
+  fields: Partial<RecordsByKind['groupTargets']> = {},
+): RecordsByKind['groupTargets'] => {
+  const { id, month } = monthOf(groupId, step, targetId);
+  return { id, groupId, month, value: -40.5, ...FRESH, ...fields };
+};
 
 export const monthsOf = (seriesId: string, count: number): Observation[] =>
   Array.from({ length: count }, (_, step) => anObservation(seriesId, step));

@@ -1,5 +1,5 @@
+import { observationId, overrideId, pairId, targetId } from './ids';
 import { FIRST_MONTH, LAST_MONTH, monthsBetween, monthsFrom } from './month';
-import { observationId, overrideId } from './monthRecords';
 import { idSchema } from './records';
 
 const SERIES_IDS = [
@@ -14,9 +14,19 @@ it('gives every month of every kind and series a valid id of its own', () => {
     monthsBetween(FIRST_MONTH, LAST_MONTH) + 1,
   );
   const ids = SERIES_IDS.flatMap(id =>
-    months.flatMap(month => [observationId(id, month), overrideId(id, month)]),
+    months.flatMap(month =>
+      [observationId, overrideId, targetId].map(idOf => idOf(id, month)),
+    ),
   );
-  expect(new Set(ids).size).toBe(3 * 3600 * 2);
+  expect(new Set(ids).size).toBe(3 * 3600 * 3);
+  expect(ids.filter(id => !idSchema.safeParse(id).success)).toEqual([]);
+});
+
+it('gives every ordered pair a valid id of its own', () => {
+  const ids = SERIES_IDS.flatMap(first =>
+    SERIES_IDS.map(second => pairId(first, second)),
+  );
+  expect(new Set(ids).size).toBe(9);
   expect(ids.filter(id => !idSchema.safeParse(id).success)).toEqual([]);
 });
 
@@ -26,5 +36,11 @@ it('keeps deriving the ids that servers have stored', () => {
   );
   expect(overrideId(SERIES_IDS[0], '2020-06')).toBe(
     'c0446032-de70-825c-8994-ca1fa1cb7484',
+  );
+  expect(targetId(SERIES_IDS[0], '2020-01')).toBe(
+    'c0446032-6e6b-825c-8994-ca1fa1cb7484',
+  );
+  expect(pairId(SERIES_IDS[0], '00010002-0100-4000-8000-000000000010')).toBe(
+    'c0476038-02bb-825c-8994-ca1fa1cb74b4',
   );
 });
