@@ -27,11 +27,7 @@ export const createAccessStore = (
       find: id => accounts.find({ id }),
       lock: id => accounts.find({ id }, LOCKED_IN_ORDER),
       lockOrAdd: row => lockOrAdd(sql, Account, row, 'email'),
-      setVersion: async (id, version) => {
-        if (id.length > 0) {
-          await accounts.update({ id }, { version });
-        }
-      },
+      save: rows => saveRows(sql, Account, rows),
       replaceCloudId: id => accounts.update({ id }, newCloudId()),
       replaceEveryCloudId: () => accounts.update({}, newCloudId()),
       remove: id => accounts.remove({ id }),

@@ -2,11 +2,11 @@ import { Transaction, type Sequelize } from 'sequelize';
 import { ApiError } from '../services/apiError';
 import type { Repository, Store, Work } from '../services/repository';
 import { createAccessStore } from './accessStore';
-import { createChildStore } from './childStore';
 import { isLostRace, isOutage } from './failures';
 import { defineAccessModels } from './models/access';
-import { defineChildModels } from './models/children';
+import { defineRecordModels } from './models/records';
 import { defineSeriesModels } from './models/series';
+import { createRecordStore } from './recordStore';
 import { createSeriesStore } from './seriesStore';
 import { createSql } from './sql';
 
@@ -21,14 +21,14 @@ const reportOutage = (cause: unknown): never => {
 export const createRepository = (sequelize: Sequelize): Repository => {
   const accessModels = defineAccessModels(sequelize);
   const seriesModels = defineSeriesModels(sequelize);
-  const childModels = defineChildModels(sequelize);
+  const recordModels = defineRecordModels(sequelize);
 
   const storeIn = (transaction?: Transaction): Store => {
     const sql = createSql(sequelize, transaction);
     return {
       ...createAccessStore(sql, accessModels),
       ...createSeriesStore(sql, seriesModels),
-      ...createChildStore(sql, childModels),
+      ...createRecordStore(sql, recordModels),
       ping: () => sql.execute('SELECT 1'),
     };
   };

@@ -1,5 +1,6 @@
 import { Op } from 'sequelize';
-import type { Store, Usage } from '../services/repository';
+import type { Store } from '../services/repository';
+import type { Usage } from '../services/rows';
 import { columnsOf, insertRows, saveRows, selectList } from './bulk';
 import type { SeriesModels } from './models/series';
 import { LOCKED_IN_ORDER, queriesOf } from './queries';

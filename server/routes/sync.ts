@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import pLimit from 'p-limit';
 import {
   pullRequestSchema,
   pushEnvelopeSchema,
@@ -8,7 +9,7 @@ import {
 } from '@monthcast/domain';
 import { jsonBytes, parseJson } from '../middleware/jsonBody';
 import { parseRequest } from '../services/apiError';
-import { pull } from '../services/pull';
+import { pull } from '../services/pull/pull';
 import { push } from '../services/push/push';
 import { createTurns } from '../services/turns';
 import type { Context } from '../services/types';
@@ -25,9 +26,9 @@ export const syncRoutes = (
   { subscribed }: Guards,
 ): Router => {
   const inAccountTurn = createTurns(CALLS_AT_ONCE_PER_ACCOUNT);
-  const inServerTurn = createTurns(PUSHES_AT_ONCE);
+  const inServerTurn = pLimit(PUSHES_AT_ONCE);
   const pushBytes = (accountId: string, bytes: Buffer) =>
-    inServerTurn('push', () => {
+    inServerTurn(() => {
       const request = parseRequest(pushEnvelopeSchema, parseJson(bytes));
       return push(context, accountId, request);
     });

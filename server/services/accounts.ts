@@ -17,6 +17,7 @@ export const describeAccount = async (
     email,
     cloudId,
     subscriptionActive: state === 'active',
+    subscriptionUnchecked: state === 'unknown',
     expiresAt,
   };
 };

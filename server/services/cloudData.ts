@@ -1,7 +1,8 @@
+import { ACCOUNT_KINDS } from '@monthcast/domain';
 import type { Store } from './repository';
-import { SeriesWrite } from './seriesWrite';
 import type { Context } from './types';
 import { positionAfter } from './versions';
+import { Write } from './write';
 
 /** Series erased in one transaction, which keeps other members' waits short. */
 const ERASE_BATCH = 200;
@@ -15,25 +16,37 @@ const heldSeriesIds = async (
   return rows.map(({ seriesId }) => seriesId);
 };
 
+const eraseAccountRecords = async ({ store, accounts, caller }: Write) => {
+  for (const kind of ACCOUNT_KINDS) {
+    await store.records[kind].removeAll(caller.id);
+  }
+  // With the old `purgedThrough`, devices would take erased records for deleted.
+  accounts.update(caller.id, { usage: {}, purgedThrough: 0 });
+};
+
 /**
  * Every batch replaces the cloud id, so from the first one on no device can
  * put anything back. `finish` runs under the account's lock, once nothing is
  * left.
  */
-const eraseSeriesOf = async (
+const eraseDataOf = async (
   { repository, clock }: Context,
   accountId: string,
   finish?: (store: Store) => Promise<void>,
 ) => {
   const eraseBatch = async (store: Store) => {
     const ids = await heldSeriesIds(store, accountId, ERASE_BATCH);
-    const write = await SeriesWrite.begin(store, clock.now(), accountId, ids);
+    const write = await Write.begin(store, clock.now(), {
+      callerId: accountId,
+      seriesIds: ids,
+    });
     for (const id of ids) {
       write.forgetCaller(id);
       if (write.seriesOf(id)?.ownerId === accountId) {
         write.eraseSeries(id);
       }
     }
+    await eraseAccountRecords(write);
     await write.save();
     await store.accounts.replaceCloudId(accountId);
 
@@ -51,10 +64,10 @@ const eraseSeriesOf = async (
 };
 
 export const deleteCloudData = (context: Context, accountId: string) =>
-  eraseSeriesOf(context, accountId);
+  eraseDataOf(context, accountId);
 
 export const deleteAccount = (context: Context, accountId: string) =>
-  eraseSeriesOf(context, accountId, store => store.accounts.remove(accountId));
+  eraseDataOf(context, accountId, store => store.accounts.remove(accountId));
 
 /**
  * A backup brings back tokens, codes and memberships that may have been ended

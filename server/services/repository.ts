@@ -1,4 +1,5 @@
-import type { RecordKind, RecordsByKind } from '@monthcast/domain';
+import type { ChildKind, RecordsByKind } from '@monthcast/domain';
+import type { Nested, NestedKind } from './nestedKinds';
 import type {
   AccountRow,
   AttemptsRow,
@@ -7,25 +8,18 @@ import type {
   SeriesRow,
   SessionRow,
   SubscriptionRow,
+  Usage,
 } from './rows';
-
-export type ChildKind = Exclude<RecordKind, 'series'>;
 
 export interface Arrival {
   version: number;
   receivedAt: number;
 }
 
-/** The records of one series that have a later version than `after`. */
+/** The records of one parent that have a later version than `after`. */
 export interface ChangeRange {
-  seriesId: string;
+  parentId: string;
   after: number;
-}
-
-export interface Usage {
-  live: number;
-  /** With tombstones. */
-  stored: number;
 }
 
 /** A place in an account's memberships, in (version, series id) order. */
@@ -34,13 +28,20 @@ export interface FeedPosition {
   seriesId: string;
 }
 
-export interface ChildTable<Child> {
+/** The records of one kind. */
+export interface RecordTable<Fields> {
   /** The stored records that have the same keys as these. */
-  findMatching(records: Child[]): Promise<Child[]>;
-  findChanged(ranges: ChangeRange[]): Promise<Child[]>;
-  /** One entry for each series, in the order given. */
-  usage(seriesIds: string[]): Promise<Usage[]>;
-  save(records: Child[], arrival: Arrival): Promise<void>;
+  findMatching(records: Nested<Fields>[]): Promise<Nested<Fields>[]>;
+  findChanged(ranges: ChangeRange[]): Promise<Nested<Fields>[]>;
+  save(records: Nested<Fields>[], arrival: Arrival): Promise<void>;
+  removeAll(parentId: string): Promise<void>;
+  /** Ids of parents that have one which arrived no later than `cutoff`. */
+  parentsWithTombstones(cutoff: number, limit: number): Promise<string[]>;
+  /** Returns what it removed from each parent that had any. */
+  removeTombstones(
+    parentIds: string[],
+    cutoff: number,
+  ): Promise<{ parentId: string; count: number; latestStamp: number }[]>;
 }
 
 interface Expiring {
@@ -57,7 +58,7 @@ export interface Store {
     lock(ids: string[]): Promise<AccountRow[]>;
     /** Locks the account that has this address, adding `row` if none does. */
     lockOrAdd(row: AccountRow): Promise<AccountRow>;
-    setVersion(ids: string[], version: number): Promise<void>;
+    save(rows: AccountRow[]): Promise<void>;
     replaceCloudId(id: string): Promise<void>;
     replaceEveryCloudId(): Promise<void>;
     /** With its sessions and subscriptions. */
@@ -103,10 +104,7 @@ export interface Store {
   };
   memberships: {
     /** Those that last, and `accountId`'s own even if ended. */
-    ofSeries(
-      seriesIds: string[],
-      accountId: string | null,
-    ): Promise<MembershipRow[]>;
+    ofSeries(seriesIds: string[], accountId?: string): Promise<MembershipRow[]>;
     feed(
       accountId: string,
       after: FeedPosition,
@@ -116,18 +114,9 @@ export interface Store {
     remove(accountId: string, seriesIds: string[]): Promise<void>;
     removeEditors(): Promise<void>;
   };
-  children: { [Kind in ChildKind]: ChildTable<RecordsByKind[Kind]> };
-  /** One entry for each range, in the order given. */
+  records: { [Kind in NestedKind]: RecordTable<RecordsByKind[Kind]> };
+  /** One entry for each series' range, in the order given. */
   countChanged(ranges: ChangeRange[]): Promise<Record<ChildKind, number>[]>;
-  eventTombstones: {
-    /** Ids of series that have one which arrived no later than `cutoff`. */
-    seriesIds(cutoff: number, limit: number): Promise<string[]>;
-    /** Returns the latest stamp removed from each series that had any. */
-    remove(
-      seriesIds: string[],
-      cutoff: number,
-    ): Promise<{ seriesId: string; updatedAt: number }[]>;
-  };
   ping(): Promise<void>;
 }
 

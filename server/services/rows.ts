@@ -1,14 +1,34 @@
 import type { Removal, Role, Series } from '@monthcast/domain';
+import type { NestedKind } from './nestedKinds';
 
-// Times are milliseconds since 1970. Versions are microseconds, and are only
-// ever compared.
+// Times are milliseconds since 1970, and versions are microseconds.
 
-export interface AccountRow {
+/** A count of records. */
+export interface Usage {
+  live: number;
+  /** With tombstones, cleared months and what deleted series hold. */
+  stored: number;
+}
+
+/** What a series or an account keeps about the records that belong to it. */
+export interface ParentRow {
+  usage: Partial<Record<NestedKind, Usage>>;
+  /** The latest stamp among the purged tombstones, or 0. */
+  purgedThrough: number;
+}
+
+export interface AccountRow extends ParentRow {
   id: string;
   email: string;
   cloudId: string;
   /** Of the last write that this account can see. */
   version: number;
+  /** Of the last write to the account's own records. */
+  recordsVersion: number;
+  /** A device whose cursor is before this is sent all of those records. */
+  wholeVersion: number;
+  /** The series that it owns and all of their records, counted together. */
+  seriesUsage: Usage;
 }
 
 export interface SessionRow {
@@ -47,11 +67,10 @@ export interface SubscriptionRow {
   nextCheckAt: number | null;
 }
 
-export interface SeriesRow extends Series {
+export interface SeriesRow extends Series, ParentRow {
   ownerId: string;
   shareCodeExpiresAt: number | null;
   shared: boolean;
-  purgedThrough: number;
   /** When this record arrived. A tombstone ages from here, not from its stamp. */
   receivedAt: number;
 }
@@ -67,4 +86,6 @@ export interface MembershipRow {
   version: number;
   /** A device whose cursor is before this is sent the series whole. */
   wholeVersion: number;
+  /** Of the series' last return from deletion in this membership, or 0. */
+  revivedVersion: number;
 }

@@ -1,6 +1,6 @@
 import type { Role, Series } from '@monthcast/domain';
 import type { SeriesRow } from './rows';
-import { NO_SHARE_CODE } from './seriesWrite';
+import { NO_SHARE_CODE } from './write';
 
 export const hasValidShareCode = (row: SeriesRow, now: number): boolean =>
   row.shareCodeExpiresAt !== null && row.shareCodeExpiresAt > now;

@@ -1,3 +1,4 @@
+import { keyBy } from 'es-toolkit';
 import {
   isShareCode,
   LIMITS,
@@ -9,13 +10,12 @@ import {
 } from '@monthcast/domain';
 import { ApiError } from './apiError';
 import { spendAttempt } from './attempts';
-import { byId } from './collections';
 import { DAY_MS, HOUR_MS } from './durations';
 import type { MembershipRow, SeriesRow } from './rows';
 import { randomCode } from './secrets';
 import { hasValidShareCode, visibleShareCode } from './seriesView';
-import { NO_SHARE_CODE, SeriesWrite } from './seriesWrite';
 import type { Context } from './types';
+import { NO_SHARE_CODE, Write } from './write';
 
 const SHARE_CODE_LIFE_MS = 7 * DAY_MS;
 
@@ -27,7 +27,7 @@ const requireMember = (series?: SeriesRow, membership?: MembershipRow) => {
   return { series, membership };
 };
 
-const requireOwner = (write: SeriesWrite, seriesId: string): SeriesRow => {
+const requireOwner = (write: Write, seriesId: string): SeriesRow => {
   const { series, membership } = requireMember(
     write.seriesOf(seriesId),
     write.ownMembership(seriesId),
@@ -42,11 +42,13 @@ const changeSeries = <Result>(
   { repository, clock }: Context,
   accountId: string,
   seriesId: string,
-  change: (write: SeriesWrite) => Result | Promise<Result>,
+  change: (write: Write) => Result | Promise<Result>,
 ): Promise<Result> =>
   repository.transaction(async store => {
-    const now = clock.now();
-    const write = await SeriesWrite.begin(store, now, accountId, [seriesId]);
+    const write = await Write.begin(store, clock.now(), {
+      callerId: accountId,
+      seriesIds: [seriesId],
+    });
     const result = await change(write);
     await write.save();
     return result;
@@ -67,7 +69,7 @@ export const createShareCode = (
     return code;
   });
 
-const admitEditor = async (write: SeriesWrite, seriesId: string) => {
+const admitEditor = async (write: Write, seriesId: string) => {
   if (write.membersOf(seriesId).length >= LIMITS.membersPerSeries) {
     throw new ApiError(
       'LIMIT',
@@ -123,7 +125,7 @@ export const joinSeries = async (
   });
 };
 
-const leave = (write: SeriesWrite, seriesId: string) => {
+const leave = (write: Write, seriesId: string) => {
   const own = write.ownMembership(seriesId);
   if (own?.endReason) {
     return;
@@ -182,11 +184,12 @@ export const listMembers = (
       member =>
         own.role === 'owner' || member.role === 'owner' || member === own,
     );
-    const accounts = byId(
+    const accounts = keyBy(
       await store.accounts.find(shown.map(member => member.accountId)),
+      ({ id }) => id,
     );
     const members = shown.flatMap(({ accountId: userId, role, joinedAt }) => {
-      const email = accounts.get(userId)?.email;
+      const email = accounts[userId]?.email;
       return email ? { seriesId, userId, email, role, joinedAt } : [];
     });
     return {

@@ -7,6 +7,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
 import { accountIdFor, isSameHash, keyedHash, randomCode } from './secrets';
 import { openSession } from './sessions';
 import type { Context, Mail } from './types';
+import { NO_USAGE } from './usage';
 import { nextVersion } from './versions';
 
 const CODE_LIFE_MINUTES = 10;
@@ -92,6 +93,11 @@ export const signIn = async (context: Context, request: SignInRequest) => {
       email: challenge.email,
       cloudId: randomUUID(),
       version: nextVersion(now, []),
+      recordsVersion: 0,
+      wholeVersion: 0,
+      purgedThrough: 0,
+      usage: {},
+      seriesUsage: NO_USAGE,
     });
     return { accountId: id, token: await openSession(store, id, now) };
   });

@@ -2,9 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS } from './durations';
 import { logFailure } from './logFailure';
 import {
-  purgeDeletedEvents,
   purgeDeletedSeries,
   purgeExpiredAccess,
+  TOMBSTONE_PURGES,
 } from './purge';
 import { recheckDueReceipts } from './subscriptions';
 import type { Context } from './types';
@@ -12,7 +12,7 @@ import type { Context } from './types';
 /** Each does a batch of work, and is true while there may be more. */
 const STEPS = [
   purgeDeletedSeries,
-  purgeDeletedEvents,
+  ...TOMBSTONE_PURGES,
   purgeExpiredAccess,
   recheckDueReceipts,
 ];

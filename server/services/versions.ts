@@ -1,17 +1,32 @@
+import { latestAllowedStamp } from '@monthcast/domain';
 import { ApiError } from './apiError';
 import type { FeedPosition } from './repository';
 import type { AccountRow } from './rows';
 
+const VERSIONS_PER_MS = 1000;
+
 /**
- * Later than all that these accounts have seen. While they are locked, that
- * gives each of them versions in commit order, whatever the clocks do. Time is
- * mixed in only so that versions go on rising after a backup is restored.
+ * At least 1 ms later than all that these accounts have seen. While they are
+ * locked, that gives each of them versions in commit order, whatever the clocks
+ * do. It is never before `now`, so versions go on rising after a restore.
  */
 export const nextVersion = (now: number, accounts: AccountRow[]): number =>
   accounts.reduce(
-    (version, account) => Math.max(version, account.version + 1),
-    now * 1000,
+    (version, account) => Math.max(version, account.version + VERSIONS_PER_MS),
+    now * VERSIONS_PER_MS,
   );
+
+/** When a write happened, by a clock that never runs backwards. */
+export const timeOf = (version: number): number =>
+  Math.floor(version / VERSIONS_PER_MS);
+
+/**
+ * A write raises this by at least 1 ms for every member of what it changed. So
+ * they can replace any stored record with its stamp + 1, even one that was
+ * accepted while the server's clock ran ahead.
+ */
+export const latestStampFor = (account: AccountRow, now: number): number =>
+  latestAllowedStamp(Math.max(now, timeOf(account.version) + 1));
 
 /** The place after every membership of this version. */
 export const positionAfter = (version: number): FeedPosition => ({

@@ -59,6 +59,25 @@ describe.each(BACKENDS)('subscriptions on %s', backend => {
     expect(await outcomeOf(user.pull())).toBe('402 SUBSCRIPTION_REQUIRED');
   });
 
+  it('fault 42: says that a renewal is unchecked while the store is unreachable', async () => {
+    const user = await subscriberFor(3);
+    const stateOf = account => [
+      account.subscriptionActive,
+      account.subscriptionUnchecked,
+    ];
+    server.receipts.down = true;
+    server.clock.advance(2 * DAY_MS);
+    expect(stateOf(await user.getAccount())).toEqual([true, false]);
+
+    server.clock.advance(DAY_MS);
+    expect(stateOf(await user.getAccount())).toEqual([false, true]);
+    const { account } = await server.signIn(user.account.email);
+    expect(stateOf(account)).toEqual([false, true]);
+
+    server.receipts.down = false;
+    expect(stateOf(await user.getAccount())).toEqual([false, false]);
+  });
+
   it('rechecks each receipt once a day, however many processes run', async () => {
     await Promise.all(times(25, () => server.subscriber()));
     server.clock.advance(23 * HOUR_MS);

@@ -1,4 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { byKind, CHILD_KINDS, KIND_RULES } from '@monthcast/domain';
+import {
+  keyAttributeOf,
+  parentAttributeOf,
+} from '../../server/db/models/records';
+import { NESTED_KINDS } from '../../server/services/nestedKinds';
 import type { Repository, Store } from '../../server/services/repository';
 import { createTables, TABLE_NAMES } from './memoryTables';
 
@@ -39,8 +45,7 @@ const accessStore = ({
     find: async ids => accounts.getEach(ids),
     lock: async ids => accounts.getEach(ids),
     lockOrAdd: lockOrAdd(accounts, 'email'),
-    setVersion: async (ids, version) =>
-      update(accounts, accounts.getEach(ids), () => ({ version })),
+    save: async rows => accounts.save(rows),
     replaceCloudId: async id =>
       update(accounts, accounts.getEach([id]), newCloudId),
     replaceEveryCloudId: async () =>
@@ -83,13 +88,7 @@ const accessStore = ({
   },
 });
 
-const seriesStore = ({
-  series,
-  memberships,
-  observations,
-  events,
-  overrides,
-}) => ({
+const seriesStore = ({ series, memberships, ...tables }) => ({
   series: {
     find: async ids => series.getEach(ids),
     findByShareCode: async code =>
@@ -110,7 +109,7 @@ const seriesStore = ({
     save: async rows => series.save(rows),
     remove: async ids => {
       series.remove(series.getEach(ids));
-      for (const table of [observations, events, overrides]) {
+      for (const table of CHILD_KINDS.map(kind => tables[kind])) {
         table.remove(ids.flatMap(table.inGroup));
       }
     },
@@ -139,50 +138,52 @@ const seriesStore = ({
   },
 });
 
-const changedIn = (table, { seriesId, after }) =>
-  table.inGroup(seriesId).filter(row => row.version > after);
+const changedIn = (table, { parentId, after }) =>
+  table.inGroup(parentId).filter(row => row.version > after);
 
-const toRecord = ({ version: _version, receivedAt: _receivedAt, ...record }) =>
-  record;
-
-const childTable = table => ({
-  findMatching: async records =>
-    records.flatMap(record => table.matching(record) ?? []).map(toRecord),
-  findChanged: async ranges =>
-    ranges.flatMap(range =>
-      changedIn(table, range)
-        .sort((a, b) => compareText(a.month, b.month))
-        .map(toRecord),
-    ),
-  usage: async ids => ids.map(id => usageOf(table.inGroup(id))),
-  save: async (records, arrival) => update(table, records, () => arrival),
-});
-
-const childStore = ({ observations, events, overrides }) => {
-  const forEachKind = make => ({
-    observations: make(observations),
-    events: make(events),
-    overrides: make(overrides),
+const recordTable = (kind, table) => {
+  const parent = parentAttributeOf(kind);
+  const key = keyAttributeOf(kind);
+  const fields = Object.keys(KIND_RULES[kind].schema.shape);
+  const toRow = ({ parentId, record }) => ({ ...record, [parent]: parentId });
+  const fromRow = row => ({
+    parentId: row[parent],
+    record: Object.fromEntries(fields.map(field => [field, row[field]])),
   });
   return {
-    children: forEachKind(childTable),
-    countChanged: async ranges =>
-      ranges.map(range => forEachKind(table => changedIn(table, range).length)),
-    eventTombstones: {
-      seriesIds: async (cutoff, limit) => {
-        const ids = events.where(deletedBy(cutoff)).map(row => row.seriesId);
-        return [...new Set(ids)].slice(0, limit);
-      },
-      remove: async (ids, cutoff) =>
-        ids.flatMap(seriesId => {
-          const rows = events.inGroup(seriesId).filter(deletedBy(cutoff));
-          events.remove(rows);
-          const updatedAt = Math.max(...rows.map(row => row.updatedAt));
-          return rows.length > 0 ? { seriesId, updatedAt } : [];
-        }),
+    findMatching: async given =>
+      given.flatMap(nested => table.matching(toRow(nested)) ?? []).map(fromRow),
+    findChanged: async ranges =>
+      ranges.flatMap(range =>
+        changedIn(table, range)
+          .sort((a, b) => compareText(a[key], b[key]))
+          .map(fromRow),
+      ),
+    save: async (given, arrival) =>
+      update(table, given.map(toRow), () => arrival),
+    removeAll: async parentId => table.remove(table.inGroup(parentId)),
+    parentsWithTombstones: async (cutoff, limit) => {
+      const ids = table.where(deletedBy(cutoff)).map(row => row[parent]);
+      return [...new Set(ids)].slice(0, limit);
     },
+    removeTombstones: async (ids, cutoff) =>
+      ids.flatMap(parentId => {
+        const rows = table.inGroup(parentId).filter(deletedBy(cutoff));
+        table.remove(rows);
+        const count = rows.length;
+        const latestStamp = Math.max(...rows.map(row => row.updatedAt));
+        return count > 0 ? { parentId, count, latestStamp } : [];
+      }),
   };
 };
+
+const recordStore = tables => ({
+  records: byKind(NESTED_KINDS, kind => recordTable(kind, tables[kind])),
+  countChanged: async ranges =>
+    ranges.map(range =>
+      byKind(CHILD_KINDS, kind => changedIn(tables[kind], range).length),
+    ),
+});
 
 /**
  * The server's repository over Maps. One piece of work runs at a time, which
@@ -194,7 +195,7 @@ export const createMemoryDatabase = () => {
   const store: Store = {
     ...accessStore(tables),
     ...seriesStore(tables),
-    ...childStore(tables),
+    ...recordStore(tables),
     ping: async () => {},
   };
 

@@ -1,5 +1,11 @@
+import { byKind } from '@monthcast/domain';
+import {
+  keyAttributeOf,
+  parentAttributeOf,
+} from '../../server/db/models/records';
+import { NESTED_KINDS } from '../../server/services/nestedKinds';
+
 const whole = () => '';
-const bySeries = row => row.seriesId;
 
 /** For each table, a row's group and its key within the group. */
 const LAYOUT = {
@@ -9,10 +15,12 @@ const LAYOUT = {
   attempts: [whole, row => row.keyHash],
   subscriptions: [whole, row => row.id],
   series: [whole, row => row.id],
-  memberships: [bySeries, row => row.accountId],
-  observations: [bySeries, row => row.month],
-  events: [bySeries, row => row.id],
-  overrides: [bySeries, row => row.month],
+  memberships: [row => row.seriesId, row => row.accountId],
+  ...byKind(NESTED_KINDS, kind =>
+    [parentAttributeOf(kind), keyAttributeOf(kind)].map(
+      name => row => row[name],
+    ),
+  ),
 };
 
 /** In an order that foreign keys allow. */

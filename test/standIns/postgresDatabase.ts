@@ -9,9 +9,8 @@ const renameKeys = rename => row =>
 const toCamelCase = renameKeys(key =>
   key.replace(/_(.)/g, (_, letter) => letter.toUpperCase()),
 );
-const toSnakeCase = renameKeys(key =>
-  key.replace(/[A-Z]/g, '_$&').toLowerCase(),
-);
+const snakeCase = name => name.replace(/[A-Z]/g, '_$&').toLowerCase();
+const toSnakeCase = renameKeys(snakeCase);
 
 /** Every row by table, in the shapes that the in-memory database gives. */
 export const dumpPostgres = url =>
@@ -19,7 +18,7 @@ export const dumpPostgres = url =>
     const dump = {};
     for (const name of TABLE_NAMES) {
       const { rows } = await client.query(
-        `SELECT * FROM ${name} ORDER BY 1, 2`,
+        `SELECT * FROM ${snakeCase(name)} ORDER BY 1, 2`,
       );
       dump[name] = rows.map(toCamelCase);
     }
@@ -30,11 +29,11 @@ const loadPostgres = (url, dump) =>
   withClient(url, async client => {
     await client.query('BEGIN');
     for (const name of TABLE_NAMES.toReversed()) {
-      await client.query(`DELETE FROM ${name}`);
+      await client.query(`DELETE FROM ${snakeCase(name)}`);
     }
     for (const name of TABLE_NAMES.filter(known => dump[known])) {
       await client.query(
-        `INSERT INTO ${name} SELECT * FROM json_populate_recordset(NULL::${name}, $1)`,
+        `INSERT INTO ${snakeCase(name)} SELECT * FROM json_populate_recordset(NULL::${snakeCase(name)}, $1)`,
         [JSON.stringify(dump[name].map(toSnakeCase))],
       );
     }

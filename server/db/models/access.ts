@@ -25,6 +25,11 @@ export const defineAccessModels = (sequelize: Sequelize) => ({
     email: text(),
     cloudId: uuid(),
     version: bigint(),
+    recordsVersion: bigint(),
+    wholeVersion: bigint(),
+    purgedThrough: bigint(),
+    usage: json(),
+    seriesUsage: json(),
   }),
   Session: defineTable<SessionRow>(sequelize, 'sessions', {
     tokenHash: key(text()),

@@ -7,7 +7,7 @@ import {
   type Sequelize,
 } from 'sequelize';
 
-type Column = ModelAttributeColumnOptions;
+export type Column = ModelAttributeColumnOptions;
 
 export type Table<Row extends object> = ModelStatic<Model<Row> & Row>;
 

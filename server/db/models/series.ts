@@ -6,6 +6,7 @@ import {
   double,
   flag,
   integer,
+  json,
   key,
   nullable,
   text,
@@ -30,6 +31,7 @@ export const defineSeriesModels = (sequelize: Sequelize) => ({
     shareCode: nullable(text()),
     shareCodeExpiresAt: nullable(bigint()),
     shared: flag(),
+    usage: json(),
     purgedThrough: bigint(),
     updatedAt: bigint(),
     receivedAt: bigint(),
@@ -43,6 +45,7 @@ export const defineSeriesModels = (sequelize: Sequelize) => ({
     endReason: nullable(text()),
     version: bigint(),
     wholeVersion: bigint(),
+    revivedVersion: bigint(),
   }),
 });
 

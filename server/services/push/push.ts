@@ -1,24 +1,27 @@
+import { sumBy, uniq } from 'es-toolkit';
 import {
-  seriesSchema,
+  byKind,
+  CHILD_KINDS,
+  RECORD_KINDS,
   SYNC_LIMITS,
   type PushEnvelope,
   type PushReply,
+  type RecordKind,
+  type RecordsByKind,
 } from '@monthcast/domain';
 import { ApiError } from '../apiError';
-import { distinct } from '../collections';
-import type { ChildKind } from '../repository';
-import { SeriesWrite } from '../seriesWrite';
+import { byKindInTurn, NESTED_KINDS, type NestedKind } from '../nestedKinds';
 import type { Context } from '../types';
-import { requireSameCloud } from '../versions';
-import { CHILD_RULES } from './childRules';
-import { parseEntries } from './entries';
-import { pushChildren } from './pushChildren';
+import { latestStampFor, requireSameCloud } from '../versions';
+import { Write } from '../write';
+import { parseEntries, type Entries } from './entries';
+import { pushNested } from './pushNested';
 import { pushSeries } from './pushSeries';
 
+type EntriesByKind = { [Kind in RecordKind]: Entries<RecordsByKind[Kind]> };
+
 const requireWithinLimit = (request: PushEnvelope) => {
-  const { series, observations, events, overrides } = request;
-  const count =
-    series.length + observations.length + events.length + overrides.length;
+  const count = sumBy(RECORD_KINDS, kind => request[kind].length);
   if (count > SYNC_LIMITS.pushRecords) {
     throw new ApiError(
       'TOO_LARGE',
@@ -27,43 +30,45 @@ const requireWithinLimit = (request: PushEnvelope) => {
   }
 };
 
-/** One transaction, whose number of statements does not grow with the push. */
+/**
+ * One transaction. Its number of statements grows with the kinds that the push
+ * holds, and not with its records.
+ */
 export const push = async (
   { repository, clock }: Context,
-  accountId: string,
+  callerId: string,
   request: PushEnvelope,
 ): Promise<Omit<PushReply, 'serverTime'>> => {
   requireWithinLimit(request);
-  const parseChildren = <Kind extends ChildKind>(kind: Kind) =>
-    parseEntries(CHILD_RULES[kind].schema, request[kind]);
-  const series = parseEntries(seriesSchema, request.series);
-  const observations = parseChildren('observations');
-  const events = parseChildren('events');
-  const overrides = parseChildren('overrides');
-  const seriesIds = distinct([
-    ...series.records.map(({ id }) => id),
-    ...[observations, events, overrides].flatMap(({ records }) =>
-      records.map(({ seriesId }) => seriesId),
+  const entries = byKind(RECORD_KINDS, kind =>
+    parseEntries(kind, request[kind]),
+  ) as EntriesByKind;
+  const seriesIds = uniq([
+    ...entries.series.records.map(({ id }) => id),
+    ...CHILD_KINDS.flatMap(kind =>
+      entries[kind].records.map(({ seriesId }) => seriesId),
     ),
   ]);
 
   return repository.transaction(async store => {
     const now = clock.now();
-    const write = await SeriesWrite.begin(store, now, accountId, seriesIds);
-    requireSameCloud(write.caller, request);
+    const write = await Write.begin(store, now, { callerId, seriesIds });
+    const before = write.caller;
+    requireSameCloud(before, request);
 
-    const { results, revived } = await pushSeries(write, series);
-    const reply = {
-      series: results,
-      observations: await pushChildren(write, 'observations', observations),
-      events: await pushChildren(write, 'events', events),
-      overrides: await pushChildren(write, 'overrides', overrides),
-    };
+    const latestStamp = latestStampFor(before, now);
+    const series = await pushSeries(write, entries.series, latestStamp);
+    const nested = await byKindInTurn(NESTED_KINDS, kind =>
+      pushNested(write, kind, entries[kind], latestStamp),
+    );
     await write.save();
 
-    const before = write.caller.version;
-    const holdsEverything = request.since === before && !revived;
-    const after = write.hasNews ? write.version : before;
-    return { ...reply, cursor: holdsEverything ? after : null };
+    const holdsEverything = request.since === before.version && !series.revived;
+    return {
+      series: series.results,
+      ...(nested as Pick<PushReply, NestedKind>),
+      cursor: holdsEverything ? write.caller.version : null,
+      latestStamp: latestStampFor(write.caller, now),
+    };
   });
 };

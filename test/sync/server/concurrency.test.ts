@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { anObservation, aSeries } from '../../../dev/api/records';
+import { expectRightCounters } from '../../contract/recount';
+import { oneOfEach } from '../../contract/samples';
 import {
+  DAY_MS,
   outcomeOf,
   ownedSeries,
   sharedSeries,
@@ -84,6 +87,61 @@ describe.each(BACKENDS)('concurrent devices on %s', backend => {
         ).toEqual([]);
       }
     }
+  });
+
+  it('keeps the counts of records right while pushes race a purge and an erasure', async () => {
+    const shares = await Promise.all(times(3, () => sharedSeries(server)));
+    for (const { owner, id } of shares) {
+      for (let step = 0; step < 8; step++) {
+        await owner.push(oneOfEach(id, step, { deleted: true }));
+      }
+    }
+    // Each owner also edits the next one's series, so their locks overlap.
+    const writers = [];
+    server.clock.advance(DAY_MS);
+    for (const [index, share] of shares.entries()) {
+      const neighbour = shares[(index + 1) % 3].owner;
+      await neighbour.join(share.shareCode);
+      await share.editor.pull();
+      writers.push(
+        ...[share.owner, share.editor, neighbour].map(user => ({
+          user,
+          ...share,
+        })),
+      );
+    }
+    server.clock.advance(89 * DAY_MS);
+
+    const moves = fc.tuple(
+      fc.nat(7),
+      fc.boolean(),
+      fc.integer({ min: 1, max: 9000 }),
+    );
+    const write = async ({ user, series, id }, seed) => {
+      for (const [step, deleted, updatedAt] of fc.sample(moves, {
+        seed,
+        numRuns: 12,
+      })) {
+        await outcomeOf(
+          user.push({
+            series: [{ ...series, deleted: step === 0, updatedAt }, aSeries()],
+            ...oneOfEach(id, step, { deleted, updatedAt }),
+          }),
+        );
+      }
+    };
+    const writes = writers.map(write);
+    await Promise.all([
+      ...writes,
+      server.upkeep(),
+      Promise.race(writes).then(shares[0].owner.deleteCloudData),
+    ]);
+
+    const dump = await server.dump();
+    expectRightCounters(dump);
+    // Of nine writers, two used the erased account. The rest added 12 series each.
+    expect(dump.series).toHaveLength(2 + 7 * 12);
+    expect(server.log.error).toEqual([]);
   });
 
   it('gives a new series one owner when two accounts push it at once', async () => {

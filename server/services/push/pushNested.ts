@@ -1,0 +1,82 @@
+import type { PushResult, RecordsByKind } from '@monthcast/domain';
+import type { Nested, NestedKind } from '../nestedKinds';
+import { scopeOf, usageAfter, usageOfKind, type Parent } from '../parents';
+import {
+  fitsAccountLimit,
+  fitsKindLimit,
+  minus,
+  usageOfRecord,
+} from '../usage';
+import type { Write } from '../write';
+import type { Entries } from './entries';
+import { mayWrite, verdictOn } from './verdict';
+
+const keyOf = ({ parentId, record }: Nested<{ id: string }>) =>
+  parentId + record.id;
+
+/** The parent if the caller may write this kind in it, or else the refusal. */
+const openParent = (
+  write: Write,
+  kind: NestedKind,
+  parentId: string,
+): Parent | 'gone' | 'noSeries' | 'forbidden' => {
+  const scope = scopeOf(kind);
+  const access = scope.accessTo(write, parentId);
+  if (access === 'gone' || access === 'noSeries') {
+    return access;
+  }
+  if (!mayWrite(kind, access)) {
+    return 'forbidden';
+  }
+  return scope.find(write, parentId) ?? 'noSeries';
+};
+
+export const pushNested = async <Kind extends NestedKind>(
+  write: Write,
+  kind: Kind,
+  entries: Entries<RecordsByKind[Kind]>,
+  latestStamp: number,
+): Promise<PushResult<RecordsByKind[Kind]>[]> => {
+  type Pushed = RecordsByKind[Kind];
+  const nest = (record: Pushed): Nested<Pushed> => ({
+    parentId: scopeOf(kind).parentIdOf(record, write.caller.id),
+    record,
+  });
+  const mayBeStored = ({ parentId }: Nested<Pushed>) => {
+    const parent = openParent(write, kind, parentId);
+    return typeof parent !== 'string' && usageOfKind(parent, kind).stored > 0;
+  };
+  const matching = await write.store.records[kind].findMatching(
+    entries.records.map(nest).filter(mayBeStored),
+  );
+  const found = new Map(matching.map(nested => [keyOf(nested), nested]));
+
+  const applied = new Map<string, Nested<Pushed>>();
+  const results = entries.judge(record => {
+    const nested = nest(record);
+    const parent = openParent(write, kind, nested.parentId);
+    if (typeof parent === 'string') {
+      return { status: parent };
+    }
+    const key = keyOf(nested);
+    const stored = (applied.get(key) ?? found.get(key))?.record;
+    const gain = minus(
+      usageOfRecord(kind, record),
+      usageOfRecord(kind, stored),
+    );
+    const hasRoom =
+      fitsKindLimit(kind, usageOfKind(parent, kind), gain) &&
+      fitsAccountLimit(write.accounts.get(parent.ownerId), gain);
+    const result = verdictOn(record, stored, { latestStamp, hasRoom });
+    if (result.status === 'applied') {
+      applied.set(key, nested);
+      parent.announce();
+      if (gain.live !== 0 || gain.stored !== 0) {
+        parent.update({ usage: usageAfter(parent, kind, gain) });
+      }
+    }
+    return result;
+  });
+  write.putRecords(kind, [...applied.values()]);
+  return results;
+};

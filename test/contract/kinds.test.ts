@@ -1,0 +1,178 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+import { isAccountKind, KIND_RULES, RECORD_KINDS } from '@monthcast/domain';
+import { aGroup, anObservation, monthsOf } from '../../dev/api/records';
+import { NESTED_KINDS } from '../../server/services/nestedKinds';
+import { BACKENDS, serverForEachTest } from '../standIns/server';
+import { expectRightCounters } from './recount';
+import { oneOfEach, SAMPLES } from './samples';
+import {
+  DAY_MS,
+  ownedSeries,
+  sharedSeries,
+  statusesOf,
+  tally,
+  times,
+} from './support';
+
+const kindsWhere = test => NESTED_KINDS.filter(kind => test(KIND_RULES[kind]));
+
+/** The part of a pull that holds the kind's list. */
+const pullParent = async (user, kind, since = 0) => {
+  const { accountRecords, changes } = await user.pull(since);
+  return isAccountKind(kind) ? accountRecords : changes[0];
+};
+
+describe.each(BACKENDS)('every kind of record on %s', backend => {
+  const server = serverForEachTest(backend);
+  const setUp = async kind => {
+    const { owner, id, cursor } = await ownedSeries(server, 0);
+    return {
+      owner,
+      cursor,
+      make: (step, fields = {}) => SAMPLES[kind](id, step, fields),
+      send: async records => (await owner.push({ [kind]: records }))[kind],
+    };
+  };
+
+  it.each(NESTED_KINDS)('keeps the later of two %s', async kind => {
+    const { owner, make, send } = await setUp(kind);
+    await send([make(0), make(1)]);
+    const { cursor } = await owner.pull();
+    const later = make(1, { updatedAt: 1001 });
+    expect(await send([make(0, { updatedAt: 999 }), later])).toEqual([
+      { status: 'stale', record: make(0) },
+      { status: 'applied' },
+    ]);
+    expect((await pullParent(owner, kind, cursor))[kind]).toEqual([later]);
+    expect((await pullParent(owner, kind))[kind]).toEqual([make(0), later]);
+  });
+
+  it.each(kindsWhere(rules => rules.idOf))(
+    'derives the ids of %s again',
+    async kind => {
+      const { owner, make, send } = await setUp(kind);
+      for (const updatedAt of [1000, 2000]) {
+        await send([make(0, { id: randomUUID(), updatedAt })]);
+      }
+      expect((await pullParent(owner, kind))[kind]).toEqual([
+        make(0, { updatedAt: 2000 }),
+      ]);
+    },
+  );
+
+  it.each(kindsWhere(({ layout }) => layout === 'list'))(
+    'keeps deleted %s 90 days from their arrival, then sends their parent whole',
+    async kind => {
+      const { owner, make, send } = await setUp(kind);
+      await send([
+        make(0),
+        make(1, { deleted: true, updatedAt: 2500 }),
+        make(2, { deleted: true }),
+      ]);
+      const { cursor } = await owner.pull();
+      server.clock.advance(90 * DAY_MS - 1);
+      await server.upkeep();
+      expect((await pullParent(owner, kind))[kind]).toHaveLength(3);
+
+      server.clock.advance(1);
+      await Promise.all([server.upkeep(), server.upkeep()]);
+      expect(await pullParent(owner, kind, cursor)).toMatchObject({
+        whole: true,
+        purgedThrough: 2500,
+        [kind]: [make(0)],
+      });
+      expectRightCounters(await server.dump());
+    },
+  );
+
+  it.each(kindsWhere(({ layout }) => layout === 'months'))(
+    'holds a series to 1,200 %s, of which a cleared month is not one',
+    async kind => {
+      const { make, send } = await setUp(kind);
+      const first = await send(times(1201, step => make(step)));
+      expect(tally(statusesOf(first))).toEqual({ applied: 1200, limit: 1 });
+
+      const next = await send([
+        make(1300),
+        make(1301),
+        make(0, { updatedAt: 2000 }),
+        make(1, { updatedAt: 2000, [KIND_RULES[kind].valueField]: null }),
+      ]);
+      expect(statusesOf(next)).toEqual([
+        'applied',
+        'limit',
+        'applied',
+        'applied',
+      ]);
+      expect(await send([make(1, { updatedAt: 3000 })])).toEqual([
+        { status: 'limit' },
+      ]);
+    },
+  );
+
+  it('holds an account to 500 groups, and to 1,000 with their tombstones', async () => {
+    const { send } = await setUp('groups');
+    for (const deleted of [false, true]) {
+      const results = await send(times(501, () => aGroup({ deleted })));
+      expect(tally(statusesOf(results))).toEqual({ applied: 500, limit: 1 });
+    }
+  });
+
+  it("lets an editor read the owner's targets, but not write them", async () => {
+    const { owner, editor, id } = await sharedSeries(server);
+    const { targets } = oneOfEach(id, 0);
+    await owner.push({ targets });
+    expect(
+      await editor.push(oneOfEach(id, 0, { updatedAt: 2000 })),
+    ).toMatchObject({
+      observations: [{ status: 'applied' }],
+      targets: [{ status: 'forbidden' }],
+    });
+    expect((await editor.pull()).changes[0].targets).toEqual(targets);
+  });
+
+  it.each(['deleteCloudData', 'deleteAccount'])(
+    "erases them all on %s, and no other account's",
+    async erase => {
+      const [erased, kept] = await Promise.all(
+        times(2, () => ownedSeries(server, 0)),
+      );
+      await erased.owner.push(oneOfEach(erased.id, 0));
+      await kept.owner.push(oneOfEach(kept.id, 0, { updatedAt: 7 }));
+      await erased.owner[erase]();
+
+      const dump = await server.dump();
+      for (const kind of NESTED_KINDS) {
+        expect(dump[kind]).toMatchObject([{ updatedAt: 7 }]);
+      }
+      expectRightCounters(dump);
+    },
+  );
+});
+
+describe("a push's statements on postgres", () => {
+  const server = serverForEachTest('postgres');
+  const statementsOf = async (user, records) => {
+    const query = jest.spyOn(pg.Client.prototype, 'query');
+    await user.push(records);
+    const statements = query.mock.calls.map(([text]) => text);
+    query.mockRestore();
+    return statements;
+  };
+
+  it('name only the kinds that it holds, and do not grow with its records', async () => {
+    const { owner, id } = await ownedSeries(server);
+    const one = await statementsOf(owner, {
+      observations: [anObservation(id, 5)],
+    });
+    const many = await statementsOf(owner, {
+      observations: monthsOf(id, 1000),
+    });
+    expect(many).toHaveLength(one.length);
+    const text = many.join().replaceAll('_', '');
+    expect(
+      RECORD_KINDS.filter(kind => text.includes(kind.toLowerCase())),
+    ).toEqual(['series', 'observations']);
+  });
+});

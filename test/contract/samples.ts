@@ -1,0 +1,33 @@
+import { byKind } from '@monthcast/domain';
+import {
+  aGroup,
+  aGroupMember,
+  aGroupTarget,
+  anEvent,
+  anObservation,
+  anOverride,
+  aTarget,
+} from '../../dev/api/records';
+import { NESTED_KINDS } from '../../server/services/nestedKinds';
+
+const idAt = step =>
+  `00000000-0000-4000-8000-${String(step).padStart(12, '0')}`;
+
+/** For each kind, a maker of the record that `step` names in its parent. */
+export const SAMPLES = {
+  observations: anObservation,
+  overrides: anOverride,
+  events: (seriesId, step, fields = {}) =>
+    anEvent(seriesId, { id: idAt(step), ...fields }),
+  targets: aTarget,
+  groups: (_seriesId, step, fields = {}) =>
+    aGroup({ id: idAt(step), ...fields }),
+  groupMembers: (_seriesId, step, fields = {}) =>
+    aGroupMember(idAt(0), idAt(step), fields),
+  groupTargets: (_seriesId, step, fields = {}) =>
+    aGroupTarget(idAt(0), step, fields),
+};
+
+/** Lists for a push, with one record of each kind. */
+export const oneOfEach = (seriesId, step, fields = {}, kinds = NESTED_KINDS) =>
+  byKind(kinds, kind => [SAMPLES[kind](seriesId, step, fields)]);
