@@ -7,8 +7,12 @@ import { ANN, worldForEachTest } from '../support/world';
 const world = worldForEachTest('memory');
 
 const stops = [];
-afterEach(() => {
-  stops.splice(0).forEach(stop => stop());
+afterEach(async () => {
+  for (const stop of stops.splice(0)) {
+    stop();
+    // Work in slices shares one timer, which must not be left behind.
+    await jest.advanceTimersByTimeAsync(100);
+  }
   jest.useRealTimers();
 });
 
