@@ -60,7 +60,7 @@ export function* gatherPushes(
           record =>
             record.mark === Mark.pending && !taken.has(kind + keyOf(record)),
         );
-        const records = waiting.slice(0, Math.ceil(room / placesFor(kind)));
+        const records = waiting.slice(0, Math.floor(room / placesFor(kind)));
         if (records.length > 0) {
           parts.push({ docId, kind, records });
           room -= records.length * placesFor(kind);

@@ -167,4 +167,16 @@ onEachBackend(world => {
     expect(sum(phone.network.calls.map(call => call.bytes))).toBeLessThan(2000);
     expect(written).toEqual(new Set([`series:${ids[1500]}`, 'sync']));
   });
+
+  test('sends a series whose own record would straddle the end of a push', async () => {
+    const phone = await world.subscribed(ANN);
+    // The first two fill all but one of a push's 2,000 places.
+    for (const monthCount of [1000, 995, 120]) {
+      phone.create(`${monthCount} months`, new Array(monthCount).fill(1));
+    }
+
+    await syncAll(phone);
+
+    expect(await world.storedValues()).toHaveLength(2115);
+  });
 });
