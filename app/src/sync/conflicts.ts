@@ -16,19 +16,37 @@ const areMinor = (kind: RecordKind, names: string[]): boolean =>
   names.length > 0 &&
   difference(names, KIND_RULES[kind].minorFields ?? []).length === 0;
 
-/** Where a copy is deleted the later one wins, but a minor change revives nothing. */
-const winsAsWhole = (
+type Replaced = Record<string, unknown[]>;
+
+/** The fields in which two copies differ, by where they were changed. */
+const changesIn = (
+  local: FieldRecord,
+  server: FieldRecord,
+  replaced: Replaced,
+) => {
+  const theirs = fieldsOf(server);
+  const differing = changedNames(fieldsOf(local), theirs);
+  return {
+    here: differing.filter(name => name in replaced),
+    there: differing.filter(name => !replaced[name]?.includes(theirs[name])),
+  };
+};
+
+/** Against a deletion the later act wins, but a minor change revives nothing. */
+const endsDeleted = (
   kind: RecordKind,
   local: FieldRecord,
   server: FieldRecord,
-  changedHere: string[],
+  replaced: Replaced,
 ): boolean => {
-  const later = beatsServerCopy(local, server);
-  if (server.deleted) {
-    return later && !areMinor(kind, changedHere);
+  if (local.deleted === server.deleted) {
+    return local.deleted;
   }
-  const differing = changedNames(fieldsOf(local), fieldsOf(server));
-  return later || areMinor(kind, difference(differing, changedHere));
+  const later = beatsServerCopy(local, server);
+  const { here, there } = changesIn(local, server, replaced);
+  return local.deleted
+    ? later || areMinor(kind, difference(there, ['deleted']))
+    : !later || areMinor(kind, here) || areMinor(kind, Object.keys(replaced));
 };
 
 /**
@@ -39,24 +57,24 @@ const mergeFields = (
   kind: RecordKind,
   local: FieldRecord,
   server: FieldRecord,
-  replaced: Record<string, unknown[]>,
+  replaced: Replaced,
 ): FieldRecord => {
-  const changedHere = Object.keys(replaced);
   const later = beatsServerCopy(local, server);
-  const ours = fieldsOf(local);
-  const theirs = fieldsOf(server);
-  const kept = union(changedHere, ['deleted']).filter(
-    name =>
-      ours[name] !== theirs[name] &&
-      (later || replaced[name]?.includes(theirs[name])),
-  );
+  const { here, there } = changesIn(local, server, replaced);
+  const deleted = endsDeleted(kind, local, server, replaced);
+  const kept = [
+    ...difference(here, [...(later ? [] : there), 'deleted']),
+    ...(deleted === server.deleted ? [] : ['deleted']),
+  ];
   const stands =
-    local.deleted || server.deleted
-      ? winsAsWhole(kind, local, server, changedHere)
+    deleted && server.deleted
+      ? later && local.deleted
       : later || kept.length > 0;
   if (!stands) {
     return server;
   }
+  const ours = fieldsOf(local);
+  const theirs = fieldsOf(server);
   return {
     ...server,
     ...pick(ours, kept),

@@ -179,4 +179,35 @@ onEachBackend(world => {
     expect(phone.docs()).toEqual([]);
     expect((await world.signedIn(ANN)).docs()).toEqual([]);
   });
+
+  test('a later change to a field that was also changed before the deletion revives, with the other changes', async () => {
+    const { id, a, b } = await world.twoPhones();
+    a.tune(id, { name: 'Garden', alpha: 0.4 });
+    a.delete(id);
+    world.wait(1000);
+    b.tune(id, { alpha: 0.5, horizon: 6 });
+
+    await syncAll(b, a, b);
+
+    expect(b.doc(id).series).toMatchObject({
+      name: 'Garden',
+      alpha: 0.5,
+      horizon: 6,
+    });
+  });
+
+  test('fault 13: a horizon revives nothing after a rename whose reply was lost', async () => {
+    const { id, a, b } = await world.twoPhones();
+    a.tune(id, { name: 'Garden' });
+    a.network.loseReply(PUSH);
+    await a.sync();
+    await syncAll(b);
+    b.delete(id);
+    await syncAll(b);
+    a.tune(id, { horizon: 6 });
+
+    await syncAll(a, b);
+
+    expect([a.names(), b.names()]).toEqual([[], []]);
+  });
 });
