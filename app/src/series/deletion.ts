@@ -1,7 +1,7 @@
-import { withoutShownCopy } from '../records/copies';
+import { combineCopies, withoutShownCopy } from '../records/copies';
 import type { SeriesDoc } from '../types/seriesDoc';
 import { changeSeries } from './edits';
-import { isOwner } from './rights';
+import { isOfOtherAccount, isOwner } from './rights';
 
 /** Whether deleting the series here deletes it in the cloud too. */
 export const isDeletedEverywhere = (
@@ -18,3 +18,21 @@ export const afterDeletion = (
   isDeletedEverywhere(doc, accountId)
     ? changeSeries({ deleted: true })(doc, now)
     : withoutShownCopy(doc);
+
+/** Puts a removed copy back beside those that the device holds by now. */
+export const withCopyBack = (
+  held: SeriesDoc | undefined,
+  removed: SeriesDoc,
+  accountId: string | null,
+): SeriesDoc => {
+  const copy = { ...removed, otherCopies: [] };
+  if (!held) {
+    return copy;
+  }
+  if (!copy.link || copy.link.accountId === held.link?.accountId) {
+    return held;
+  }
+  return isOfOtherAccount(copy, accountId)
+    ? combineCopies(held, copy)
+    : combineCopies(copy, held);
+};

@@ -194,4 +194,20 @@ onEachBackend(world => {
       ['Costs'],
     ]);
   });
+
+  test('undoing the removal of another account’s copy leaves the one that has arrived since', async () => {
+    await world.subscribed(BEN);
+    const { id, a: phone, b } = await world.twoPhones();
+    phone.enter(id, JAN, 11);
+    await phone.signIn(BEN);
+    const undo = phone.delete(id);
+    await share(b, id, phone);
+    phone.enter(id, FEB, 22);
+
+    phone.dispatch(undo);
+
+    await syncAll(phone);
+    await phone.signIn(ANN);
+    expect(await world.storedValues()).toEqual([11, 22]);
+  });
 });

@@ -5,7 +5,11 @@ import {
   toPlainText,
 } from '@monthcast/domain';
 import { v4 as uuid } from 'uuid';
-import { afterDeletion } from '../../series/deletion';
+import {
+  afterDeletion,
+  isDeletedEverywhere,
+  withCopyBack,
+} from '../../series/deletion';
 import {
   changeSeries,
   copyRecordsOf,
@@ -159,10 +163,10 @@ export const deleteSeries =
       const revive = changeSeries({ deleted: false });
       const later = dispatch(stampTime());
       const docs = changes.map(({ seriesId, before, doc }) => {
-        const isSameCopy = (other?: SeriesDoc) =>
-          other?.link && other.link.accountId === before.link?.accountId;
+        const tombstone = isDeletedEverywhere(before, accountId) && doc;
         const held = rowOf(getState().series, seriesId);
-        return revive([held, doc].find(isSameCopy) ?? before, later);
+        const back = withCopyBack(held, tombstone || before, accountId);
+        return tombstone ? revive(back, later) : back;
       });
       dispatch(seriesPut(docs));
       dispatch(recordsEdited());
