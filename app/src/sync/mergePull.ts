@@ -68,6 +68,9 @@ const settleAbsent = <D extends Doc>(
 const ownCopyOf = (held: SeriesDoc | undefined, accountId: string) =>
   held && !isOfOtherAccount(held, accountId) ? held : undefined;
 
+/** Merging would send it, so it waits until its user has claimed it. */
+const isUnclaimed = (held: SeriesDoc | undefined) => held?.link === null;
+
 const mergePulled = (
   held: SeriesDoc | undefined,
   pulled: PulledSeries,
@@ -76,7 +79,7 @@ const mergePulled = (
 ): Outcome => {
   const { series, role, shared, whole, revived } = pulled;
   const own = ownCopyOf(held, accountId);
-  if (!own && series.deleted) {
+  if (isUnclaimed(held) || (!own && series.deleted)) {
     return { doc: held };
   }
   const link = { accountId, role, shared, readOnly: false, sent: true };
@@ -150,5 +153,7 @@ export const needsWhole = (
   accountId: string,
 ): boolean => {
   const own = ownCopyOf(held, accountId);
-  return !whole && !series.deleted && !(own && isInCloud(own));
+  return (
+    !whole && !series.deleted && !isUnclaimed(held) && !(own && isInCloud(own))
+  );
 };

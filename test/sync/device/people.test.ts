@@ -10,7 +10,7 @@ import { revokeMember } from '../../../app/src/store/thunks/sharing';
 import { subscribe } from '../../../app/src/store/thunks/subscription';
 import { claimAndSync } from '../../../app/src/store/thunks/sync';
 import { backupOf, restoreFrom } from '../../standIns/device';
-import { FEB, JAN } from '../support/phone';
+import { FEB, JAN, MAR } from '../support/phone';
 import { ANN, BEN, onEachBackend, share, syncAll } from '../support/world';
 
 const lossOf = (phone, id) =>
@@ -209,5 +209,26 @@ onEachBackend(world => {
     await syncAll(phone);
     await phone.signIn(ANN);
     expect(await world.storedValues()).toEqual([11, 22]);
+  });
+
+  test('a shared series restored while signed out is not sent by the next member, until they agree', async () => {
+    const { id, owner } = await world.sharedSeries();
+    const phone = await world.signedIn('cat@example.com');
+    await phone.run(signOut());
+    await restoreFrom(phone, await backupOf(owner));
+    phone.enter(id, JAN, 11);
+    owner.enter(id, MAR, 30);
+    await syncAll(owner);
+
+    await phone.signIn(BEN);
+    expect(await world.storedValues()).toEqual([10, 20, 30]);
+    expect(phone.select(selectUnclaimedNames)).toEqual(['Lawn care']);
+
+    phone.dispatch(claimAndSync());
+    await syncAll(phone, owner);
+    expect([phone.values(id), owner.values(id)]).toEqual([
+      [11, 20, 30],
+      [11, 20, 30],
+    ]);
   });
 });

@@ -48,6 +48,12 @@ export type SyncOutcome =
 
 const readerFingerprint = once(() => fingerprint(describeRecords()));
 
+/** A pull passes over what the app cannot read, and series that are unclaimed. */
+const readerOf = ({ series }: RootState): string => {
+  const ids = series.rows.flatMap(doc => (doc.link ? [] : doc.series.id));
+  return readerFingerprint() + fingerprint(ids.sort().join());
+};
+
 const attemptSync =
   (
     { api, signal }: Connection,
@@ -81,7 +87,7 @@ const attemptSync =
     if (!selectMustAskToClaim(getState())) {
       dispatch(claimUnbound());
     }
-    dispatch(readerIdentified(readerFingerprint()));
+    dispatch(readerIdentified(readerOf(getState())));
     const replica = dispatch(openReplica(signal));
     await exchangeChanges({ api, account, replica, traffic });
     dispatch(syncSucceeded({ now: services.clock.now() }));
