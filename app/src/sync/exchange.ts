@@ -1,7 +1,7 @@
 import type { Account } from '@monthcast/domain';
 import { sumBy, uniq } from 'es-toolkit';
 import { tallyOf } from '../records/marks';
-import { withLink } from '../series/link';
+import { cutOff, withLink } from '../series/link';
 import type { Revision } from '../series/revision';
 import { canEdit } from '../series/rights';
 import type { Api } from '../services/api/client';
@@ -78,6 +78,12 @@ const changeEach = (
   change: (doc: SeriesDoc) => SeriesDoc,
 ): void => replica.put(docs.map(change).filter((doc, at) => doc !== docs[at]));
 
+/** A joined series from a backup, which a whole pull has not brought. */
+const isNoLongerJoined = ({ link, restoredAs }: SeriesDoc, accountId: string) =>
+  restoredAs !== null &&
+  link?.accountId === accountId &&
+  link.role === 'editor';
+
 const pushOnce = async (
   { api, account, replica, traffic }: Session,
   parts: PushPart[],
@@ -151,7 +157,11 @@ const push = async (
  * back for a fault that the device can mend; it takes newer edits along.
  */
 export const exchangeChanges = async (session: Session): Promise<void> => {
+  const { account, replica } = session;
   const latestStamp = await pull(session);
+  changeEach(replica, replica.docs(), doc =>
+    isNoLongerJoined(doc, account.id) ? cutOff(doc) : doc,
+  );
   const cap = await push(session, latestStamp, { latestStamp, lastTry: false });
   await push(session, cap, { latestStamp, lastTry: true });
 };

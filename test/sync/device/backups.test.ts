@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { leaveSeries } from '../../../app/src/store/thunks/sharing';
 import { uploadAgain } from '../../../app/src/store/thunks/sync';
 import { DAY_MS } from '../../../server/services/durations';
 import { backupOf, restoreFrom } from '../../standIns/device';
@@ -181,4 +182,17 @@ onEachBackend(world => {
       expect([b.values(id), phone.badges(id)]).toEqual([[10, 20], []]);
     },
   );
+
+  test('a restored series that is no longer joined is read-only, even with nothing to send', async () => {
+    const owner = await world.subscribed(ANN);
+    const editor = await world.subscribed(BEN);
+    const id = await share(owner, owner.create('Empty'), editor);
+    const backup = await backupOf(editor);
+    await editor.run(leaveSeries(id));
+
+    await restoreFrom(editor, backup);
+    await syncAll(editor);
+
+    expect(editor.badges(id)).toEqual(['readOnly']);
+  });
 });
