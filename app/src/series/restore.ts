@@ -1,4 +1,5 @@
 import type { Doc } from '../records/access';
+import { fieldsOf } from '../records/content';
 import { withoutShownCopy } from '../records/copies';
 import { takeDifferences, type Preference } from '../records/differences';
 import type { AccountDoc } from '../types/accountDoc';
@@ -50,17 +51,26 @@ const mergeSeries = (pair: Pair<SeriesDoc>, context: Context): SeriesDoc => {
 
 /**
  * The backup's series may be in the cloud, from where it would arrive as a
- * second one. So a namesake that has never been sent takes its id.
+ * second one. So a namesake that has never been sent takes its id. The series
+ * that keeps its id takes the other's settings as an edit of single fields, so
+ * that what was changed elsewhere since the backup stays.
  */
 const mergeNamesake = (pair: Pair<SeriesDoc>, context: Context): Outcome => {
   const { ours, saved } = pair;
-  const doc = mergeSeries(pairNamesakes(pair), context);
-  return ours.link?.sent || saved.restoredAs !== 'owner'
-    ? { doc }
-    : {
-        doc: withoutShownCopy(ours),
-        moved: { ...withSeriesId(doc, saved.series.id), restoredAs: 'owner' },
-      };
+  const merged = mergeSeries(pairNamesakes(pair), context);
+  const editing = ({ series }: SeriesDoc, doc: SeriesDoc) =>
+    changeSeries(fieldsOf(doc.series))(
+      withFields(doc, { series }),
+      context.now,
+    );
+  if (ours.link?.sent || saved.restoredAs !== 'owner') {
+    return { doc: editing(ours, merged) };
+  }
+  const moved = editing(saved, withSeriesId(merged, saved.series.id));
+  return {
+    doc: withoutShownCopy(ours),
+    moved: { ...moved, restoredAs: 'owner' },
+  };
 };
 
 export const revisionsOfRestore = (

@@ -195,4 +195,18 @@ onEachBackend(world => {
 
     expect(editor.badges(id)).toEqual(['readOnly']);
   });
+
+  test('merging a namesake leaves the settings that were changed after the backup', async () => {
+    const { id, a } = await world.twoPhones();
+    const backup = await backupOf(a);
+    a.tune(id, { name: 'Garden', alpha: 0.5 });
+    await syncAll(a);
+    const fresh = await world.phone();
+    await fresh.import('Lawn care', [10, 20, 30]);
+
+    await restoreFrom(fresh, backup);
+    await fresh.signIn(ANN);
+
+    expect(fresh.doc(id).series).toMatchObject({ name: 'Garden', alpha: 0.5 });
+  });
 });
