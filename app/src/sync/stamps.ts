@@ -24,7 +24,9 @@ export const lowerStamps = <D extends Doc>(doc: D, latestStamp: number): D =>
 /** Forgets old deletions, unless the server has yet to hear of them. */
 export const dropOldTombstones = <D extends Doc>(doc: D, now: number): D => {
   const held: Doc = doc;
-  const mayBeOnServer = isSeriesDoc(held) ? held.link?.sent : held.accountId;
+  const mayBeOnServer = isSeriesDoc(held)
+    ? held.link?.sent || held.restoredAs
+    : held.accountId;
   const isOld = (record: HeldRecord) =>
     !isLive(record) &&
     record.updatedAt <= now - TOMBSTONE_LIFE_MS &&

@@ -209,4 +209,20 @@ onEachBackend(world => {
 
     expect(fresh.doc(id).series).toMatchObject({ name: 'Garden', alpha: 0.5 });
   });
+
+  test('the deletion of a restored series’ event is sent, however long it waits', async () => {
+    const { id, a } = await world.twoPhones();
+    const event = { id: randomUUID(), label: 'Fair' };
+    a.tag(id, event);
+    await syncAll(a);
+    const fresh = await world.phone();
+    await restoreFrom(fresh, await backupOf(a));
+    fresh.tag(id, { ...event, deleted: true });
+
+    world.wait(100 * DAY_MS);
+    await fresh.foreground();
+    await fresh.signIn(ANN);
+
+    expect(fresh.labels(id)).toEqual([]);
+  });
 });
