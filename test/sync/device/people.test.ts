@@ -11,6 +11,7 @@ import { subscribe } from '../../../app/src/store/thunks/subscription';
 import { claimAndSync } from '../../../app/src/store/thunks/sync';
 import { backupOf, restoreFrom } from '../../standIns/device';
 import { FEB, JAN, MAR } from '../support/phone';
+import { ACCOUNT } from '../support/relay';
 import { ANN, BEN, onEachBackend, share, syncAll } from '../support/world';
 
 const lossOf = (phone, id) =>
@@ -230,5 +231,19 @@ onEachBackend(world => {
       [11, 20, 30],
       [11, 20, 30],
     ]);
+  });
+
+  test('groups restored before an account’s first sync are not offered to the next person', async () => {
+    const old = await world.subscribed(ANN);
+    old.put('groups', { name: 'Costs', unit: '' });
+    const phone = await world.phone();
+    phone.put('groups', { name: 'Trial', unit: '' });
+    phone.network.loseRequest(ACCOUNT);
+    await phone.signIn(ANN);
+
+    await restoreFrom(phone, await backupOf(old));
+    await phone.signIn(BEN);
+
+    expect(phone.select(selectUnclaimedNames)).toEqual([]);
   });
 });

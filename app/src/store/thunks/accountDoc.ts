@@ -32,6 +32,13 @@ export const moveAccountDoc =
     }
   };
 
+/** Records that are changed while someone is signed in are that account's. */
+export const bindAccountDoc = (): AppThunk => (dispatch, getState) => {
+  if (selectAccountDoc(getState()).accountId === null) {
+    dispatch(moveAccountDoc(null, selectAccountId(getState())));
+  }
+};
+
 /** Edits the user's groups and other account records, or throws a `Refusal`. */
 export const editAccount =
   (edit: Edit<AccountDoc>): AppThunk =>
@@ -43,8 +50,6 @@ export const editAccount =
     }
     dispatch(checkRoomFor(growthOf([before], [after])));
     dispatch(accountDocPut(after));
-    if (after.accountId === null) {
-      dispatch(moveAccountDoc(null, selectAccountId(getState())));
-    }
+    dispatch(bindAccountDoc());
     dispatch(recordsEdited());
   };

@@ -8,7 +8,7 @@ import type { SliceOptions } from '../../utils/runInSlices';
 import { selectAccountDoc, selectActingId } from '../selectors/ownership';
 import { recordsEdited } from '../slices/syncSlice';
 import type { AppThunk } from '../types';
-import { putAccountDoc } from './accountDoc';
+import { bindAccountDoc, putAccountDoc } from './accountDoc';
 import { checkRoomFor, growthOf, type Size } from './limits';
 import { commitChanges, revise } from './revisions';
 import { saveNow } from './storage';
@@ -34,6 +34,9 @@ const commitAndSave =
     { editAccount, roomFor, unsavedMessage }: BulkChange,
   ): AppThunk<Promise<BulkResult>> =>
   async (dispatch, getState, { traffic }) => {
+    if (editAccount) {
+      dispatch(bindAccountDoc());
+    }
     const before = selectAccountDoc(getState());
     const edited =
       editAccount?.(changes)(before, dispatch(stampTime())) ?? before;
