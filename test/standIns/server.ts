@@ -53,7 +53,7 @@ const createTestMailer = () => {
  * The result has `url`, and the controls `clock`, `mailer` and `receipts`. A
  * `reset` replaces those three, so read them from the server each time.
  */
-const startTestServer = async (backend, overrides = {}) => {
+export const startTestServer = async (backend, overrides = {}) => {
   const database = await DATABASES[backend]();
   let app;
   let users = 0;

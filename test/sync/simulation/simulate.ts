@@ -1,162 +1,121 @@
 import assert from 'node:assert/strict';
-import { PULL, PUSH } from '../support/relay';
+import { SYNC_LIMITS } from '@monthcast/domain';
+import axios from 'axios';
+import { sortBy } from 'es-toolkit';
 import { ANN, BEN } from '../support/world';
-import { createAccessOracle } from './accessOracle';
-import { ACTIONS, passHundredDays, passTime } from './actions';
+import { ACTIONS } from './actions';
+import { create, edit, idsOn } from './actions/editing';
+import { passHundredDays, passTime } from './actions/network';
 import { createDevice } from './device';
-import { createEditOracle } from './editOracle';
+import { checkEnding } from './ending';
+import { createAccessOracle } from './oracles/access';
+import { createCloudOracle } from './oracles/cloud';
 import { createDice } from './random';
-import { NAME, viewOfDoc, viewOfRecords } from './views';
 
 const CAT = 'cat@example.com';
 const STEPS = 150;
-const WEIGHTS = Object.fromEntries(
-  Object.entries(ACTIONS).map(([name, [weight]]) => [name, weight]),
-);
 const DEVICES = {
   'Ann’s phone': [ANN],
   'Ann’s tablet': [ANN],
   'Ben’s phone': [BEN],
-  'Cat’s phone': [CAT],
   'the shop’s tablet': [BEN, CAT, ANN],
+  // Nobody has signed in on the last one when the play begins.
+  'the new phone': [CAT, ANN],
 };
 
-/** Everyone starts with a series in common, so that edits meet from step one. */
-const shareFirstSeries = async (run, [owner, ...editors]) => {
-  const [first, ...others] = run.devices;
-  const [, create] = ACTIONS.create;
-  create(run, first);
-  await first.signIn(first.email);
-  const { shareCode } = await owner.share(run.seriesIds[0]);
-  run.access.known.get(run.seriesIds[0]).code = shareCode;
-  run.codes.push(shareCode);
-  for (const editor of editors) {
-    const { seriesId } = await editor.join(shareCode);
-    run.access.known.get(seriesId).editors.add(editor.id);
-  }
-  for (const device of others) {
-    await device.signIn(device.email);
-  }
-};
-
-const syncEachAccount = async device => {
-  const { phone, usedEmails } = device;
-  await device.unattended(phone.sync);
-  // A sign-in pulls from the start, which would hide a fault of the cursor.
-  const signedIn = phone.accountId() && device.email;
-  for (const email of [...usedEmails].filter(used => used !== signedIn)) {
-    await device.signIn(email);
-  }
-};
-
-/** Rounds on a sound network, until one in which nobody has anything to send. */
-const syncEverything = async ({ devices }) => {
-  const pushCount = () =>
-    devices.flatMap(({ phone }) => phone.network.callsTo(PUSH)).length;
-  for (const device of devices) {
-    while (device.call) {
-      await device.loseCall();
-    }
-  }
-  for (let round = 0, before; round < 2 || pushCount() > before; round++) {
-    assert(round < 4, 'The devices never stop sending.');
-    before = pushCount();
-    for (const device of devices) {
-      await syncEachAccount(device);
-    }
-  }
-};
-
-/** All that the server gives each account, asked without the app. */
-const readServer = async ({ world, access }, emails) => {
-  const views = new Map();
-  for (const email of emails) {
-    const user = await world.server.signIn(email);
-    await user.pullPages(0, body => {
-      access.served({ route: PULL, accountId: user.id, reply: { body } });
-      for (const pulled of body.changes.filter(item => !item.series.deleted)) {
-        views.set(pulled.series.id, viewOfRecords(pulled));
-      }
-    });
-    for (const id of access.known.keys()) {
-      if (!access.isMember(user.id, id)) {
-        await assert.rejects(user.members(id), { code: 'NOT_FOUND' });
-      }
-    }
-  }
-  return views;
-};
-
-const checkDevice = ({ access, accountIds, count }, device, views) => {
-  const { phone, name, usedEmails } = device;
-  const expected = [...views].filter(([id]) =>
-    [...usedEmails].some(email => access.isMember(accountIds[email], id)),
-  );
-  // A device that never heard its first push answered cannot tell its copy from
-  // a restored one. If the series is by now purged, it keeps it, "not synced".
-  const isStranded = ({ series: { id, ownerId } }) =>
-    ownerId === null &&
-    access.known.get(id)?.purged &&
-    phone.badges(id).includes('notSynced');
-  const docs = phone.docs();
-  docs.filter(isStranded).forEach(() => count('copies kept as not synced'));
-  expect({
-    [name]: Object.fromEntries(
-      docs
-        .filter(doc => !isStranded(doc))
-        .map(doc => [doc.series.id, viewOfDoc(doc)]),
-    ),
-    pending: phone.pending(),
-  }).toEqual({ [name]: Object.fromEntries(expected), pending: 0 });
-};
-
-/** Plays one seed and checks its end. `count` tallies what it went through. */
-export const simulate = async (world, seed, count) => {
+const createRun = (world, dice, { count, note = () => {} }) => {
   let lastValue = 0;
-  const dice = createDice(seed);
-  const run = {
+  const access = createAccessOracle();
+  return {
     world,
     dice,
     count,
-    edits: createEditOracle(world.server.clock),
-    access: createAccessOracle(),
-    unique: () => lastValue++,
+    note,
+    access,
+    cloud: createCloudOracle(world.server.clock, count),
+    unique: () => ++lastValue,
+    mostSharedFirst: ids =>
+      sortBy(ids, [id => -(access.known.get(id)?.editors.size ?? -1)]),
     accountIds: {},
     devices: [],
-    seriesIds: [],
-    eventIds: [],
     codes: [],
+    backups: [],
+    /** Requests that were given up on, each as the function that serves it. */
     orphans: [],
   };
-  const emails = [ANN, BEN, CAT];
+};
+
+/** Everyone starts with a series in common, so that edits meet from step one. */
+const setUp = async run => {
   const members = [];
-  for (const email of emails) {
-    members.push(await world.server.subscriber(email));
+  for (const email of [ANN, BEN, CAT]) {
+    members.push(await run.world.server.subscriber(email));
     run.accountIds[email] = members.at(-1).id;
   }
-  for (const [name, users] of Object.entries(DEVICES)) {
-    run.devices.push(await createDevice(run, name, users));
+  for (const [name, emails] of Object.entries(DEVICES)) {
+    run.devices.push(await createDevice(run, name, emails));
   }
-  await shareFirstSeries(run, members);
+  const start = async device => {
+    await device.signIn(device.email);
+    await device.line.finish();
+  };
+  const [owner, ...editors] = members;
+  const [first, ...others] = run.devices;
+  create(run, first);
+  edit(run, first, 'groups');
+  await start(first);
+  const [seriesId] = idsOn(first);
+  const known = run.access.known.get(seriesId);
+  known.code = (await owner.share(seriesId)).shareCode;
+  run.codes.push(known.code);
+  for (const editor of editors) {
+    await editor.join(known.code);
+    known.editors.add(editor.id);
+  }
+  for (const device of others.slice(0, -1)) {
+    await start(device);
+  }
+};
 
+const play = async run => {
+  const { dice } = run;
   const longBreakAt = dice.below(3 * STEPS);
   for (let step = 0; step < STEPS; step++) {
     await (step === longBreakAt
       ? passHundredDays(run)
       : passTime(run, dice.below(300)));
     const device = dice.pick(run.devices);
-    const [, act] = ACTIONS[dice.weighted(WEIGHTS)];
+    const act = dice.pick(ACTIONS);
+    run.note(`${step}. ${device.name}: ${act.name}`);
     await act(run, device);
-    await device.inspect();
+    device.ledger.check();
   }
+};
 
-  await syncEverything(run);
-  const views = await readServer(run, emails);
-  for (const [id, { purged }] of run.access.known) {
-    if (purged) {
-      run.edits.purged(id, NAME);
-    }
+/**
+ * Plays one seed on an empty world, and rejects if an oracle objects. `count`
+ * tallies what it went through, and `note` is told each step.
+ */
+export const simulate = async (world, seed, listeners) => {
+  const limits = { ...SYNC_LIMITS };
+  if (seed % 2 === 0) {
+    // Tiny pages and pushes, so that faults also fall between them.
+    Object.assign(SYNC_LIMITS, { pullRecords: 8, pushRecords: 4 });
   }
-  run.edits.check(views);
-  run.devices.forEach(device => checkDevice(run, device, views));
+  // Ids decide the order of pages and pushes, so the app's are seeded too.
+  crypto.randomUUID = createDice(`ids ${seed}`).id;
+  const { adapter } = axios.defaults;
+  axios.defaults.adapter = world.relay.adapter;
+  try {
+    const run = createRun(world, createDice(seed), listeners);
+    await setUp(run);
+    await play(run);
+    await checkEnding(run);
+    assert.deepEqual({ crashReports: world.clear() }, { crashReports: [] });
+  } finally {
+    world.clear();
+    axios.defaults.adapter = adapter;
+    delete crypto.randomUUID;
+    Object.assign(SYNC_LIMITS, limits);
+  }
 };

@@ -1,55 +1,97 @@
-import { monthsFrom } from '@monthcast/domain';
+import {
+  ACCOUNT_KINDS,
+  addMonths,
+  isAccountKind,
+  KIND_RULES,
+  RECORD_KINDS,
+  SERIES_KINDS,
+} from '@monthcast/domain';
+import { difference, memoize, pick } from 'es-toolkit';
+import { selectAccountDoc } from '../../../app/src/store/selectors/ownership';
+import { Mark } from '../../../app/src/types/records';
 
-// A view is a series as its user sees it: a plain value for each key. Whatever
-// is cleared, deleted or was never entered has no entry, and reads as null.
+// A view has a document's records by key, each as its `values` and whether it
+// is `synced`. It has no stamps. A document is a series, or the account's own.
 
-export const NAME = 'name';
-const KINDS = ['series', 'observations', 'overrides', 'events'];
+export const ACCOUNT_DOC = 'account';
+/** The key of a series' own record. */
+export const SERIES = 'series';
+
+export const isMonthly = kind => KIND_RULES[kind].layout === 'months';
 
 export const keyOf = (kind, { id, month }) =>
-  kind === 'series' ? NAME : `${kind} ${kind === 'events' ? id : month}`;
+  kind === SERIES ? SERIES : `${kind} ${isMonthly(kind) ? month : id}`;
 
-const valueOf = record =>
-  record.deleted
-    ? null
-    : (record.name ?? record.label ?? record.value ?? record.override ?? null);
+export const kindOf = key => key.split(' ')[0];
 
-/** From a series and its lists of records, as a pull brings them. */
-export const viewOfRecords = records =>
-  Object.fromEntries(
-    KINDS.flatMap(kind =>
-      [records[kind]]
-        .flat()
-        .map(record => [keyOf(kind, record), valueOf(record)]),
-    ).filter(([, value]) => value !== null),
+const fieldNamesOf = memoize(kind =>
+  difference(Object.keys(KIND_RULES[kind].schema.shape), [
+    'id',
+    'seriesId',
+    'updatedAt',
+    'ownerId',
+    'shareCode',
+  ]),
+);
+
+/** A record of a push or a pull. */
+export const readWire = (kind, record) => ({
+  docId: isAccountKind(kind) ? ACCOUNT_DOC : (record.seriesId ?? record.id),
+  key: keyOf(kind, record),
+  values: isMonthly(kind)
+    ? { value: record[KIND_RULES[kind].valueField] }
+    : pick(record, fieldNamesOf(kind)),
+});
+
+/** Of a push's body, a pulled series or a pull's `accountRecords`. */
+export const recordsIn = lists =>
+  RECORD_KINDS.flatMap(kind =>
+    [lists[kind] ?? []].flat().map(record => readWire(kind, record)),
   );
 
-const recordsOf = ({ start, values }) =>
-  monthsFrom(start, values.length).map((month, at) => ({
-    month,
-    value: values[at],
-  }));
-
-export const viewOfDoc = doc =>
-  doc
-    ? viewOfRecords({
-        ...doc,
-        observations: recordsOf(doc.observations),
-        overrides: recordsOf(doc.overrides),
-      })
-    : {};
-
-/** Each record of a push, with its result once the server has answered. */
-export const pushedRecords = ({ body, reply }) =>
-  KINDS.flatMap(kind =>
-    body[kind].map((record, at) => ({
-      seriesId: record.seriesId ?? record.id,
-      key: keyOf(kind, record),
-      value: valueOf(record),
-      result: reply?.body[kind][at],
-    })),
-  );
+/** Each record of a push that was served, with its result. */
+export const pushedRecords = ({ body, reply }) => {
+  const results = RECORD_KINDS.flatMap(kind => reply.body[kind]);
+  return recordsIn(body).map((one, at) => ({ ...one, result: results[at] }));
+};
 
 /** The server compared it with its own copy, and kept the later. */
 export const wasJudged = ({ status }) =>
   status === 'applied' || status === 'stale';
+
+/** A cell that nobody typed has no stamp, and is no record. */
+const typedMonthsOf = ({ start, values, stamps, marks }) =>
+  values.flatMap((value, at) =>
+    stamps[at] ? { month: addMonths(start, at), value, mark: marks[at] } : [],
+  );
+
+const entriesOf = (doc, kind) =>
+  (isMonthly(kind) ? typedMonthsOf(doc[kind]) : [doc[kind]].flat()).map(
+    record => [
+      keyOf(kind, record),
+      {
+        values: pick(record, isMonthly(kind) ? ['value'] : fieldNamesOf(kind)),
+        synced: record.mark === Mark.synced,
+      },
+    ],
+  );
+
+const viewOf = memoize(
+  doc =>
+    Object.fromEntries(
+      (doc.series ? SERIES_KINDS : ACCOUNT_KINDS).flatMap(kind =>
+        entriesOf(doc, kind),
+      ),
+    ),
+  { cache: new WeakMap() },
+);
+
+/** By id, all that the phone does not call another account's, even if deleted. */
+export const viewsOn = phone =>
+  Object.fromEntries([
+    [ACCOUNT_DOC, viewOf(phone.select(selectAccountDoc))],
+    ...phone
+      .rows()
+      .filter(doc => !phone.badges(doc.series.id).includes('otherAccount'))
+      .map(doc => [doc.series.id, viewOf(doc)]),
+  ]);

@@ -15,6 +15,7 @@ import {
   selectNotices,
   selectPendingCount,
 } from '../../../app/src/store/selectors/sync';
+import { rowOf } from '../../../app/src/store/table';
 import { requestCode, verifyCode } from '../../../app/src/store/thunks/account';
 import { editAccount } from '../../../app/src/store/thunks/accountDoc';
 import {
@@ -90,9 +91,10 @@ export const startPhone = async ({ server, relay }, overrides = {}) => {
       await phone.foreground();
     },
     /** Refuses every write after the next `spare`, until `freeStorage`. */
-    fillStorage: (spare = 0) => {
+    fillStorage: (spare = 0, onRefusal = () => {}) => {
       services.storage.beforeCall = method => {
         if (/set|remove/.test(method) && spare-- <= 0) {
+          onRefusal();
           throw new Error('The disk is full.');
         }
       };
@@ -146,6 +148,8 @@ export const startPhone = async ({ server, relay }, overrides = {}) => {
     select: (selector, ...args) => selector(phone.store.getState(), ...args),
     accountId: () => phone.select(selectAccountId),
     docs: () => phone.select(selectDocs),
+    /** The series with their tombstones. */
+    rows: () => phone.getState().series.rows,
     doc: id => phone.select(selectDoc, id),
     values: id => phone.doc(id).observations.values,
     valueAt: (id, month, column = 'observations') =>
@@ -165,9 +169,9 @@ export const startPhone = async ({ server, relay }, overrides = {}) => {
     pending: () => phone.select(selectPendingCount),
     notices: () => phone.select(selectNotices).map(notice => notice.message),
     badges: id =>
-      Object.entries(phone.select(selectBadges, phone.doc(id))).flatMap(
-        ([badge, shown]) => (shown ? badge : []),
-      ),
+      Object.entries(
+        phone.select(selectBadges, rowOf(phone.getState().series, id)),
+      ).flatMap(([badge, shown]) => (shown ? badge : [])),
   };
   await phone.open();
   await phone.foreground();

@@ -1,5 +1,7 @@
 import { Agent, request } from 'node:http';
 import { text } from 'node:stream/consumers';
+import axios, { AxiosError } from 'axios';
+import { mapKeys } from 'es-toolkit';
 import { LOOPBACK } from '../../../dev/standIns/mailbox';
 import { listen } from '../../../server/listen';
 
@@ -16,14 +18,13 @@ export const startRelay = async server => {
   const agent = new Agent({ keepAlive: true });
   let opened = 0;
 
-  const relay = async (incoming, outgoing) => {
+  const relay = async (incoming, sent, { answer, drop }) => {
     const [, line, target] = /^\/(\d+)(.*)$/.exec(incoming.url);
     const [path, query] = target.split('?');
     const { method } = incoming;
     // A test may change the body, so its length is counted anew.
     const headers = { ...incoming.headers };
     delete headers['content-length'];
-    const sent = await text(incoming);
     const call = {
       route: `${method} ${path}`,
       query: Object.fromEntries(new URLSearchParams(query)),
@@ -46,11 +47,9 @@ export const startRelay = async server => {
           body: JSON.parse(received),
         };
       },
-      answer: ({ status, body } = call.reply) =>
-        outgoing
-          .writeHead(status, { 'Content-Type': 'application/json' })
-          .end(JSON.stringify(body)),
-      drop: () => outgoing.destroy(),
+      answer: (reply = call.reply) =>
+        answer(reply.status, JSON.stringify(reply.body)),
+      drop,
       pass: async () => {
         if (!call.reply) {
           await call.forward();
@@ -62,8 +61,16 @@ export const startRelay = async server => {
   };
 
   const http = await listen(
-    (incoming, outgoing) =>
-      relay(incoming, outgoing).catch(() => outgoing.destroy()),
+    (incoming, outgoing) => {
+      const drop = () => outgoing.destroy();
+      const answer = (status, body) =>
+        outgoing
+          .writeHead(status, { 'Content-Type': 'application/json' })
+          .end(body);
+      text(incoming)
+        .then(sent => relay(incoming, sent, { answer, drop }))
+        .catch(drop);
+    },
     { host: LOOPBACK, port: 0 },
   );
 
@@ -74,6 +81,26 @@ export const startRelay = async server => {
       handlers.set(line, onCall);
       return { url: `${http.url}/${line}`, close: () => handlers.delete(line) };
     },
+    /** An axios adapter, which spares the hop to the relay. It suits one call at a time. */
+    adapter: config =>
+      new Promise((resolve, reject) => {
+        const fail = response =>
+          reject(new AxiosError('', 'ERR_NETWORK', config, null, response));
+        const drop = () => fail(undefined);
+        const answer = (status, data) =>
+          (status < 300 ? resolve : fail)({ status, data, config });
+        const incoming = {
+          url: axios.getUri(config).slice(http.url.length),
+          method: config.method.toUpperCase(),
+          headers: mapKeys(config.headers.toJSON(), (_, name) =>
+            name.toLowerCase(),
+          ),
+        };
+        if (config.signal) {
+          config.signal.onabort = drop;
+        }
+        relay(incoming, config.data ?? '', { answer, drop }).catch(drop);
+      }),
     close: async () => {
       agent.destroy();
       await http.close();

@@ -23,13 +23,13 @@ export const share = async (owner, id, member) => {
   return member.run(joinSeries(shareCode));
 };
 
-/** A server and the phones around it, new for each test of the `describe`. */
-export const worldForEachTest = backend => {
-  const server = serverForEachTest(backend);
+/** A server and the phones around it. It needs a `relay` to be set. */
+export const createWorld = server => {
   const phones = [];
 
   const world = {
     server,
+    appStore: createMemoryStorage(),
     phone: async (overrides = {}) => {
       const billing = createBillingStandIn(world.appStore, server.clock);
       const phone = await startPhone(world, { billing, ...overrides });
@@ -80,10 +80,14 @@ export const worldForEachTest = backend => {
       });
     },
   };
+  return world;
+};
 
+/** A world that is new for each test of the `describe`. */
+export const worldForEachTest = backend => {
+  const world = createWorld(serverForEachTest(backend));
   beforeAll(async () => {
-    world.relay = await startRelay(server);
-    world.clear();
+    world.relay = await startRelay(world.server);
   });
   // A test that provokes a report takes it out of `reports` itself.
   afterEach(() => expect(world.clear()).toEqual([]));

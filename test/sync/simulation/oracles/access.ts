@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
-import { PULL, PUSH } from '../support/relay';
-import { NAME, pushedRecords, wasJudged } from './views';
+import { KIND_RULES } from '@monthcast/domain';
+import { PULL, PUSH } from '../../support/relay';
+import {
+  ACCOUNT_DOC,
+  kindOf,
+  pushedRecords,
+  SERIES,
+  wasJudged,
+} from '../views';
 
 /**
  * Keeps its own list of members, from the calls in the order that the server
@@ -25,52 +32,53 @@ export const createAccessOracle = () => {
     return series;
   };
 
-  const applySeries = (accountId, { seriesId, value }) => {
-    if (!known.has(seriesId)) {
+  const applySeries = (accountId, seriesId, { deleted }) => {
+    if (!known.has(seriesId) || known.get(seriesId).purged) {
       known.set(seriesId, { ownerId: accountId, editors: new Set() });
     }
     const series = ownedBy(accountId, seriesId);
-    series.deleted = value === null;
+    series.deleted = deleted;
     if (series.deleted) {
       series.editors.clear();
       series.code = null;
     }
   };
 
-  // Each gives the series that its reply entitles the device to remove.
+  const checkResult = (accountId, { docId: seriesId, key, values, result }) => {
+    if (key === SERIES && result.status === 'applied') {
+      applySeries(accountId, seriesId, values);
+    }
+    const member = isMember(accountId, seriesId);
+    const isOwners = KIND_RULES[kindOf(key)].writer === 'owner';
+    if (wasJudged(result)) {
+      assert(member, 'A non-member wrote to or read from a series.');
+      assert(!isOwners || ownedBy(accountId, seriesId));
+    } else if (result.status === 'gone') {
+      assert(!member || isDeleted(seriesId), 'A member was turned out.');
+    } else if (result.status === 'forbidden') {
+      assert(isOwners && known.get(seriesId).ownerId !== accountId);
+    } else {
+      assert.match(result.status, member ? /clock/ : /clock|noSeries/);
+    }
+  };
+
   const routes = {
     [PULL]: ({ accountId, reply }) => {
       const { changes, removed } = reply.body;
-      for (const { series } of changes) {
+      for (const { series, role } of changes) {
         assert(isMember(accountId, series.id), 'A non-member pulled a series.');
-        assert(!series.shareCode || ownedBy(accountId, series.id));
+        const owns = known.get(series.id).ownerId === accountId;
+        assert.equal(role, owns ? 'owner' : 'editor');
+        assert(owns || !series.shareCode, 'An editor was shown the code.');
       }
       for (const { seriesId } of removed) {
         assert(!isMember(accountId, seriesId), 'A member was turned out.');
       }
-      return [
-        ...changes.flatMap(({ series }) => (series.deleted ? series.id : [])),
-        ...removed.map(({ seriesId }) => seriesId),
-      ];
     },
     [PUSH]: call =>
-      pushedRecords(call).flatMap(record => {
-        const { seriesId, key, result } = record;
-        if (key === NAME && result.status === 'applied') {
-          applySeries(call.accountId, record);
-        }
-        const member = isMember(call.accountId, seriesId);
-        if (wasJudged(result)) {
-          assert(member, 'A non-member wrote to or read from a series.');
-          return isDeleted(seriesId) ? seriesId : [];
-        }
-        if (result.status === 'gone') {
-          assert(!member || isDeleted(seriesId), 'A member was turned out.');
-          return seriesId;
-        }
-        assert.match(result.status, /clock|noSeries/);
-        return [];
-      }),
+      pushedRecords(call)
+        .filter(({ docId }) => docId !== ACCOUNT_DOC)
+        .forEach(record => checkResult(call.accountId, record)),
     'POST /share/create': ({ accountId, body, reply }) => {
       ownedBy(accountId, body.seriesId).code = reply.body.shareCode;
     },
@@ -91,6 +99,11 @@ export const createAccessOracle = () => {
   return {
     known,
     isMember,
-    served: call => routes[call.route]?.(call) ?? [],
+    served: call => routes[call.route]?.(call),
+    /** Every deleted series has outlived its 90 days. */
+    purge: () =>
+      known.forEach(series => {
+        series.purged = series.deleted;
+      }),
   };
 };
