@@ -27,12 +27,12 @@ interface Session {
 }
 
 interface Pass {
-  /** The `latestStamp` of this sync's pull. */
+  /** The `latestStamp` of this sync's first pull. */
   latestStamp: number;
   lastTry: boolean;
 }
 
-/** Resolves, as `push` does, to the `latestStamp` of the last reply. */
+/** Resolves to the `latestStamp` of the last reply. */
 const pull = async (session: Session): Promise<number> => {
   const { api, account, replica, traffic } = session;
   const noting = ({ seriesId, revise }: Revision): Revision => ({
@@ -88,7 +88,7 @@ const pushOnce = async (
   { api, account, replica, traffic }: Session,
   parts: PushPart[],
   pass: Pass,
-): Promise<number> => {
+): Promise<void> => {
   const { id: accountId, cloudId } = account;
   const docIds = uniq(parts.map(part => part.docId));
   docIds.forEach(id => traffic.note('pushed', id));
@@ -118,42 +118,45 @@ const pushOnce = async (
   if (reply.cursor !== null) {
     replica.moveCursor({ lastPulledAt: reply.cursor, nextPage: null });
   }
-  return reply.latestStamp;
 };
+
+const countToSend = (doc: SeriesDoc, accountId: string): number =>
+  doc.link && canEdit(doc, accountId) ? queuedCountOf(doc) : 0;
+
+const totalToSend = ({ account, replica }: Session): number =>
+  sumBy(replica.docs(), doc => countToSend(doc, account.id)) +
+  tallyOf(replica.accountDoc()).pending;
 
 const push = async (
   session: Session,
   cap: number,
   pass: Pass,
-): Promise<number> => {
+): Promise<void> => {
   const { account, replica } = session;
-  const countOf = (doc: SeriesDoc) =>
-    doc.link && canEdit(doc, account.id) ? queuedCountOf(doc) : 0;
-  const queued = replica.docs().filter(doc => countOf(doc) > 0);
+  const isQueued = (doc: SeriesDoc) => countToSend(doc, account.id) > 0;
+  const queued = replica.docs().filter(isQueued);
   changeEach(replica, queued, doc => lowerStamps(doc, cap));
   replica.putAccountDoc(lowerStamps(replica.accountDoc(), cap));
 
-  const total = sumBy(queued, countOf) + tallyOf(replica.accountDoc()).pending;
+  const total = totalToSend(session);
   const read = (id: string) => {
     if (id === account.id) {
       return replica.accountDoc();
     }
     const doc = replica.doc(id);
-    return doc && countOf(doc) > 0 ? doc : undefined;
+    return doc && isQueued(doc) ? doc : undefined;
   };
   const docIds = [...queued.map(doc => doc.series.id), account.id];
   let sent = 0;
-  let latestStamp = cap;
   for (const parts of gatherPushes(docIds, read)) {
     replica.report({ phase: 'push', sent: Math.min(sent, total), total });
-    latestStamp = await pushOnce(session, parts, pass);
+    await pushOnce(session, parts, pass);
     sent += sumBy(parts, part => part.records.length);
   }
-  return latestStamp;
 };
 
 /**
- * Pulls, then pushes. The second push is the one retry of what the server sent
+ * Pulls, then pushes. The second round is the one retry of what the server sent
  * back for a fault that the device can mend; it takes newer edits along.
  */
 export const exchangeChanges = async (session: Session): Promise<void> => {
@@ -162,6 +165,8 @@ export const exchangeChanges = async (session: Session): Promise<void> => {
   changeEach(replica, replica.docs(), doc =>
     isNoLongerJoined(doc, account.id) ? cutOff(doc) : doc,
   );
-  const cap = await push(session, latestStamp, { latestStamp, lastTry: false });
-  await push(session, cap, { latestStamp, lastTry: true });
+  await push(session, latestStamp, { latestStamp, lastTry: false });
+  if (totalToSend(session) > 0) {
+    await push(session, await pull(session), { latestStamp, lastTry: true });
+  }
 };

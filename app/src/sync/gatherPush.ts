@@ -30,9 +30,15 @@ export const queuedCountOf = (doc: SeriesDoc): number =>
     ? Number(doc.series.mark === Mark.pending)
     : tallyOf(doc).pending;
 
-/** A deleted series sends only its tombstone. */
+/**
+ * A deleted series sends only its tombstone. One that comes back from deletion
+ * sends the rest after a pull, since a tombstone is pulled without children.
+ */
+const goesAlone = ({ deleted, mark, unsent }: SeriesDoc['series']): boolean =>
+  deleted || (mark === Mark.pending && unsent?.replaced.deleted !== undefined);
+
 const kindsToSend = (doc: Doc): readonly RecordKind[] =>
-  isSeriesDoc(doc) && doc.series.deleted ? ['series'] : kindsOf(doc);
+  isSeriesDoc(doc) && goesAlone(doc.series) ? ['series'] : kindsOf(doc);
 
 // A place is one record's share of the byte limit, 524 bytes. A month takes
 // about 190. Any other record, with the longest text, needs a second place.

@@ -210,4 +210,21 @@ onEachBackend(world => {
 
     expect([a.names(), b.names()]).toEqual([[], []]);
   });
+
+  test('fault 43: a series that comes back keeps a change to another field of its event', async () => {
+    const { id, a, b } = await world.twoPhones();
+    const event = newEvent('Fair');
+    a.tag(id, event);
+    await syncAll(a, b);
+    a.tag(id, { ...event, label: 'Fête' });
+    await syncAll(a);
+    a.delete(id);
+    await syncAll(a);
+    b.tag(id, { ...event, upliftPct: 20 });
+    b.tune(id, { alpha: 0.5 });
+
+    await syncAll(b, a);
+
+    expect(a.doc(id).events).toMatchObject([{ label: 'Fête', upliftPct: 20 }]);
+  });
 });
