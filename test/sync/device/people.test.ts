@@ -246,4 +246,19 @@ onEachBackend(world => {
 
     expect(phone.select(selectUnclaimedNames)).toEqual([]);
   });
+
+  test('leaving a series after being revoked leaves the owner’s copy, with its unsent edit', async () => {
+    const ben = await world.subscribed(BEN);
+    const { id, a: phone, b } = await world.twoPhones();
+    await share(b, id, ben);
+    phone.enter(id, JAN, 11);
+    await phone.signIn(BEN);
+    phone.enter(id, FEB, 22);
+    await b.run(revokeMember({ seriesId: id, userId: ben.accountId() }));
+
+    await phone.run(leaveSeries(id));
+
+    await phone.signIn(ANN);
+    expect(await world.storedValues()).toEqual([11, 20]);
+  });
 });

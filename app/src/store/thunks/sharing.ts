@@ -10,6 +10,7 @@ import type { Api } from '../../services/api/client';
 import { ApiFailure, failedWith } from '../../services/api/failure';
 import { joinedButNotPulled } from '../../services/api/wording';
 import { queuedCountOf } from '../../sync/gatherPush';
+import type { SeriesDoc } from '../../types/seriesDoc';
 import { Refusal } from '../../utils/refusal';
 import { selectDoc } from '../selectors/series';
 import {
@@ -100,10 +101,12 @@ export const joinSeries = createCloudThunk(
 
 /** Between syncs, so that no pull under way brings the series back. */
 const dropCopy =
-  (seriesId: string, api: Api): AppThunk<Promise<void>> =>
+  (
+    { series: { id: seriesId }, link }: SeriesDoc,
+    api: Api,
+  ): AppThunk<Promise<void>> =>
   (dispatch, getState, { syncQueue }) => {
     const userId = selectAccountId(getState());
-    const { link } = selectDoc(getState(), seriesId) ?? {};
     return syncQueue.run(async () => {
       if (link?.accountId === userId && !link.readOnly) {
         await api
@@ -140,6 +143,6 @@ export const leaveSeries = createCloudThunk(
     ) {
       await dispatch(syncOrRefuse());
     }
-    await dispatch(dropCopy(seriesId, api));
+    await dispatch(dropCopy(doc, api));
   },
 );
