@@ -56,7 +56,10 @@ export const createDevice = async (run, name, emails) => {
       run.note(`${name} signs in as ${email}`);
       Object.assign(device, { email, undo: null });
       await line.begin(() => phone.signIn(email), {
-        onStart: () => signedIn(ledger, run.accountIds[email]),
+        onStart: () => {
+          signedIn(ledger, run.accountIds[email]);
+          mayHaveDroppedTombstones(ledger);
+        },
       });
     },
   };

@@ -5,11 +5,11 @@ import * as network from './network';
 import * as people from './people';
 import * as sharing from './sharing';
 
-/** Any other kind is edited 5 times as often as a weight of 1. */
+const USUAL_EDIT_WEIGHT = 5;
 const EDIT_WEIGHTS = { series: 14, observations: 20, events: 16 };
 
 const editsOf = kind => {
-  const weight = EDIT_WEIGHTS[kind] ?? 5;
+  const weight = EDIT_WEIGHTS[kind] ?? USUAL_EDIT_WEIGHT;
   const edit = (run, device) => editing.edit(run, device, kind);
   const editAtOnce = (run, device) => editing.editAtOnce(run, device, kind);
   return [

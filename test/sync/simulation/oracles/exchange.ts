@@ -61,19 +61,24 @@ const outliving = (own, tombstone) => ({
   synced: false,
 });
 
-const merge = (ledger, copy, news, shown, cap) => {
+const merge = (ledger, copy, news, shown, call) => {
+  // Only a pull is sure to lower stamps before it is merged.
+  const cap = call.route === PULL ? call.cap : Infinity;
   const merged = mapValues(news.versions, (theirs, key) => {
     if (!copy.records[key] || !mayWrite(copy, key)) {
       return theirs;
     }
     const own = capped(copy.records[key], cap);
     const restores = key === SERIES && copy.restored && !isDeleted(own);
-    const version =
-      restores && isDeleted(theirs)
-        ? outliving(own, theirs)
-        : afterMeeting(key, own, theirs, shown[key]);
-    return version;
+    return restores && isDeleted(theirs)
+      ? outliving(own, theirs)
+      : afterMeeting(key, own, theirs, shown[key]);
   });
+  if (news.ended && copy.restored) {
+    // After a purge, it is stamped anew at the sync that finds it gone.
+    const own = copy.records[SERIES];
+    merged[SERIES] = { ...own, latest: Math.max(own.latest, call.cap) };
+  }
   const stored = news.versions[SERIES];
   const accepted = stored !== undefined && !isDeleted(stored);
   ledger.put(
@@ -111,8 +116,6 @@ const allowLowering = (ledger, { accountId, cap }) => {
 
 export const received = (ledger, call, count) => {
   const views = ledger.shown();
-  // Only a pull is sure to lower stamps before it is merged.
-  const cap = call.route === PULL ? call.cap : Infinity;
   for (const news of call.news) {
     const { docId, versions } = news;
     const copy = copyFor(ledger, news, call);
@@ -123,7 +126,7 @@ export const received = (ledger, call, count) => {
       continue;
     }
     if (views[docId]) {
-      merge(ledger, copy, news, views[docId], cap);
+      merge(ledger, copy, news, views[docId], call);
     } else if (!copy.records[SERIES]) {
       assert(
         isDeleted(versions[SERIES]) || !news.whole,

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { intersection, isEqual, mapValues } from 'es-toolkit';
+import { intersection, isEqual, mapValues, union } from 'es-toolkit';
 import { isMonthly, kindOf } from '../views';
 import {
   fieldAfter,
@@ -36,12 +36,13 @@ const isFairField = (key, own, theirs, name, value) => {
   if (value === ours.value) {
     // A field that was changed back looks as if it was never changed.
     const replacedHere = byField && !own.synced && onceHad(ours, stored.value);
-    // If its reply was lost, a change that arrived still counts as unsent.
-    const unanswered = byField && own.changed.includes(name);
+    // An unsent change may have been seen all the same: its reply was lost, or
+    // a backup carried it.
+    const mayBeSeen = byField ? own.changed.includes(name) : ours.backedUp;
     return (
       value === stored.value ||
       replacedHere ||
-      (mayWin && (whole || unanswered || !follows(stored, ours)))
+      (mayWin && (whole || mayBeSeen || !follows(stored, ours)))
     );
   }
   return (
@@ -61,14 +62,16 @@ export const isFairEnd = (own, theirs, deleted) => {
   const unseen = namesOf(live).filter(
     name => !follows(dead.fields[name], live.fields[name]),
   );
-  if (deleted) {
-    // A field that was changed back counts as unchanged.
-    const lasting = intersection(unseen, differingIn(live, dead)).filter(
-      name => live === own || !onceHad(dead.fields[name], valuesOf(live)[name]),
-    );
-    return isLater || isHorizonAlone(unseen) || isHorizonAlone(lasting);
-  }
-  return isLater && (whole || !isHorizonAlone(unseen));
+  // A field that was changed back may count as unchanged. So may a return from
+  // a deletion that this device does not know to have arrived.
+  const differing = differingIn(live, dead);
+  const lasting = intersection(unseen, differing).filter(
+    name => live === own || !onceHad(dead.fields[name], valuesOf(live)[name]),
+  );
+  const visible = union(lasting, intersection(differing, ['horizon']));
+  return deleted
+    ? isLater || [unseen, visible].some(isHorizonAlone)
+    : isLater && (whole || ![unseen, lasting].every(isHorizonAlone));
 };
 
 const isFair = (key, own, theirs, { values, synced }) => {

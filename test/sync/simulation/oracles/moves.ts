@@ -18,7 +18,8 @@ export const signedIn = (ledger, accountId) => {
     );
   ledger
     .owned()
-    .filter(copy => !shown[copy.docId] && isSpare(copy))
+    .filter(copy => copy.holder && isSpare(copy))
+    .filter(({ docId }) => !shown[docId] || ledger.find(null, docId))
     .forEach(ledger.drop);
 };
 
@@ -68,7 +69,7 @@ export const regrouped = (ledger, oldId, newId) => {
 };
 
 /** The groups in which a series is a member. */
-export const groupIdsOf = (records, seriesId) =>
+const groupIdsOf = (records, seriesId) =>
   Object.values(records)
     .map(valuesOf)
     .filter(({ memberId, deleted }) => memberId === seriesId && !deleted)

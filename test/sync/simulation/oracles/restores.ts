@@ -13,11 +13,18 @@ import {
 } from './versions';
 
 /** What a backup made now must hold. */
-export const backedUp = ledger =>
-  ledger
+export const backedUp = ledger => {
+  const copies = ledger
     .owned()
     .filter(({ records }) => !records[SERIES] || !isDeleted(records[SERIES]))
     .map(copy => ({ ...copy, records: pickBy(copy.records, isLive) }));
+  for (const { fields } of copies.flatMap(copy =>
+    Object.values(copy.records),
+  )) {
+    Object.values(fields).forEach(field => (field.backedUp = true));
+  }
+  return copies;
+};
 
 /** A record from the future only fills a gap. */
 const asRestored = (version, now) => ({

@@ -3,7 +3,8 @@ import { mapValues, union } from 'es-toolkit';
 // A version is what the oracles know of one copy of a record. Each field has
 // its value and its `history`, the edits that led to it. From the true time and
 // the device's clock error, the version has the `earliest` and `latest` moment
-// that it may count as made. Mostly the two are one.
+// that it may count as made. Mostly the two are one. It is `synced` if it is
+// the server's, and else has `changed` fields. It may be `restored` from a backup.
 
 export const CLOCK_LEAD_MS = 60_000;
 
