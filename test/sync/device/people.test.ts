@@ -6,7 +6,10 @@ import {
   signOut,
   syncBeforeSignOut,
 } from '../../../app/src/store/thunks/account';
-import { revokeMember } from '../../../app/src/store/thunks/sharing';
+import {
+  leaveSeries,
+  revokeMember,
+} from '../../../app/src/store/thunks/sharing';
 import { subscribe } from '../../../app/src/store/thunks/subscription';
 import { claimAndSync } from '../../../app/src/store/thunks/sync';
 import { backupOf, restoreFrom } from '../../standIns/device';

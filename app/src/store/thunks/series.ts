@@ -56,7 +56,7 @@ export const createSeries =
     fields: Omit<NewSeries, 'id' | 'technique'>,
     edits: readonly Edit[] = [],
   ): AppThunk<string> =>
-  (dispatch, getState) => {
+  dispatch => {
     const id = uuid();
     const blank = dispatch(seriesMaker())({ ...fields, id });
     const now = dispatch(stampTime());
