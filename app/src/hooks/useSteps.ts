@@ -8,14 +8,16 @@ import { useAppDispatch } from './useAppDispatch';
  * Runs the engine in slices, outside the render, and gives its latest result.
  * A run under way finishes before the newest input starts, so results keep
  * coming while a slider moves. A null input runs nothing and gives nothing.
+ * An input counts as new when its `key` changes.
  */
 export const useSteps = <Input, Result>(
   stepsFor: (input: Input) => Steps<Result>,
   input: Input | null,
+  key: unknown = input,
 ): Result | undefined => {
   const dispatch = useAppDispatch();
   const running = useRef<{ aborted: boolean }>(null);
-  const [done, setDone] = useState<{ input: Input; result?: Result }>();
+  const [done, setDone] = useState<{ key: unknown; result?: Result }>();
   const idle = input === null;
 
   useEffect(
@@ -30,13 +32,13 @@ export const useSteps = <Input, Result>(
   );
 
   useEffect(() => {
-    if (input === null || running.current || done?.input === input) {
+    if (input === null || running.current || done?.key === key) {
       return;
     }
     const signal = { aborted: false };
     const finish = (result?: Result) => {
       running.current = null;
-      setDone({ input, result });
+      setDone({ key, result });
     };
     running.current = signal;
     runInSlices(stepsFor(input), { signal }).then(finish, error => {
@@ -45,7 +47,7 @@ export const useSteps = <Input, Result>(
         finish();
       }
     });
-  }, [dispatch, done, input, stepsFor]);
+  }, [dispatch, done, input, key, stepsFor]);
 
   return idle ? undefined : done?.result;
 };

@@ -4,7 +4,7 @@ import { blendOfferSteps, type TypicalMiss } from '../../forecast';
 import { useEdit } from '../../hooks/useEdit';
 import { useSteps } from '../../hooks/useSteps';
 import { changeSeries } from '../../series/edits';
-import { requestOf } from '../../series/forecastInput';
+import { inputKeyOf, requestOf } from '../../series/forecastInput';
 import { isOwner } from '../../series/rights';
 import type { SeriesProps } from '../../types/navigation';
 import {
@@ -30,6 +30,7 @@ export const BlendOffer: React.FC<SeriesProps> = ({ doc }) => {
   const offer = useSteps(
     blendOfferSteps,
     isOwner(doc) && technique !== 'blend' ? requestOf(doc) : null,
+    inputKeyOf(doc),
   );
   if (!offer) {
     return null;

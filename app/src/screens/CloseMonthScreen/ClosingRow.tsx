@@ -5,6 +5,7 @@ import { AmountCell } from '../../components/AmountCell';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { EntryRow } from '../../components/EntryRow';
+import { EventChip } from '../../components/EventChip';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { Wrap } from '../../components/Wrap';
@@ -83,10 +84,7 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
                     : 'Forecasting…'}
               </AppText>
               {unit !== '' && <Chip label={unit} />}
-              {tag?.kind === 'special' && <Chip label="Event" accent="cyan" />}
-              {tag && tag.kind !== 'special' && (
-                <Chip label="Promo" accent="amber" />
-              )}
+              {tag && <EventChip kind={tag.kind} />}
             </Wrap>
           </View>
         }

@@ -5,6 +5,7 @@ import { AmountCell } from '../../components/AmountCell';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { EntryRow } from '../../components/EntryRow';
+import { EventChip } from '../../components/EventChip';
 import { Wrap } from '../../components/Wrap';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCorrectedValue } from '../../store/selectors/forecasts';
@@ -55,10 +56,7 @@ export const MonthRow: React.FC<MonthRowProps> = memo(
           <Wrap>
             <AppText variant="rowTitle">{formatMonth(month)}</AppText>
             {corrected !== undefined && <Chip label="Outlier" accent="red" />}
-            {eventKind === 'special' && <Chip label="Event" accent="cyan" />}
-            {eventKind && eventKind !== 'special' && (
-              <Chip label="Promo" accent="amber" />
-            )}
+            {eventKind && <EventChip kind={eventKind} />}
           </Wrap>
         }
         cell={

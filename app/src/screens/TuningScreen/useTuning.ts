@@ -1,6 +1,6 @@
 import type { ForecastSettings } from '@monthcast/domain';
 import { useMemo, useState } from 'react';
-import { forecastSteps, type FitResult } from '../../forecast';
+import { forecastSteps, type FitResult, type Forecast } from '../../forecast';
 import { useEdit } from '../../hooks/useEdit';
 import { useForecast } from '../../hooks/useForecast';
 import { useScreenSelector } from '../../hooks/useScreenSelector';
@@ -42,17 +42,16 @@ export const useTuning = (doc: SeriesDoc) => {
   const [draft, setDraft] = useState<ForecastSettings | null>(null);
   const settings = draft ?? withFitted(settingsOf(doc.series), ready?.fit);
 
-  // It also bridges the moment between letting go and the store's forecast.
   const request = useMemo(
-    () =>
-      draft
-        ? { ...requestOf(doc), settings: draft }
-        : fresh
-          ? null
-          : requestOf(doc),
-    [doc, draft, fresh],
+    () => (draft ? { ...requestOf(doc), settings: draft } : null),
+    [doc, draft],
   );
-  const preview = useSteps(forecastSteps, request);
+  // After letting go, the last preview stays until the store's forecast arrives.
+  const [lastPreview, setLastPreview] = useState<Forecast>();
+  if (fresh && lastPreview) {
+    setLastPreview(undefined);
+  }
+  const preview = useSteps(forecastSteps, request) ?? lastPreview;
 
   return {
     settings,
@@ -64,6 +63,7 @@ export const useTuning = (doc: SeriesDoc) => {
       // A technique chosen by hand starts from the values on screen.
       const byHand = changes.technique === 'sma' || changes.technique === 'hw';
       edit(changeSeries(byHand ? { ...settings, ...changes } : changes));
+      setLastPreview(preview);
       setDraft(null);
     },
   };
