@@ -1,5 +1,6 @@
 import type { Month } from '@monthcast/domain';
 import { useCallback } from 'react';
+import { valueAt } from '../series/column';
 import { setValues } from '../series/edits';
 import { formatMonth } from '../utils/formatDate';
 import { useEdit } from './useEdit';
@@ -8,16 +9,19 @@ import { useEdit } from './useEdit';
 export const useSaveActual = (seriesId: string) => {
   const edit = useEdit(seriesId);
   return useCallback(
-    (month: Month, value: number | null, before: number | null) => {
-      const cleared = {
-        message: `${formatMonth(month)} cleared`,
-        undo: setValues('observations', [{ month, value: before }]),
-      };
+    (month: Month, value: number | null) =>
       edit(
         setValues('observations', [{ month, value }]),
-        value === null ? cleared : undefined,
-      );
-    },
+        value === null
+          ? {
+              message: `${formatMonth(month)} cleared`,
+              undo: ({ observations }) =>
+                setValues('observations', [
+                  { month, value: valueAt(observations, month) },
+                ]),
+            }
+          : undefined,
+      ),
     [edit],
   );
 };

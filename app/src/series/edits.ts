@@ -170,3 +170,11 @@ export const putEvent =
 
 export const addEvent = (month: Month, kind: EventKind, label: string): Edit =>
   putEvent({ id: uuid(), month, kind, label, upliftPct: null, deleted: false });
+
+/** Changes these fields of the event with this id, if the series holds one. */
+export const changeEvent =
+  (id: string, changes: Partial<Omit<EventFields, 'id'>>): Edit =>
+  (doc, now) => {
+    const held = doc.events.find(event => event.id === id);
+    return held ? putEvent({ ...held, ...changes })(doc, now) : doc;
+  };

@@ -11,7 +11,7 @@ import { useStyles } from './styles';
 interface AmountCellProps {
   label: string;
   value: number | null;
-  /** Null clears the month. Called only when the value has changed. */
+  /** Null clears the month. Called only when the user has changed the value. */
   onSave: (value: number | null) => void;
   /** With the message for text that was not saved, or null once it is mended. */
   onError: (message: string | null) => void;
@@ -52,6 +52,8 @@ export const AmountCell: React.FC<AmountCellProps> = ({
   const [focused, setFocused] = useState(false);
   // Next and the blur that it causes arrive before the cell renders again.
   const unsaved = useRef<string>(null);
+  // A sync may change `value` while the cell shows what is being typed.
+  const valueBeforeTyping = useRef(value);
   const lastError = useRef<string>(null);
   const showSnackbar = useSnackbar();
   const text = draft ?? toTyped(value);
@@ -78,7 +80,7 @@ export const AmountCell: React.FC<AmountCellProps> = ({
       return false;
     }
     hold(null);
-    if (data !== value) {
+    if (data !== valueBeforeTyping.current && data !== value) {
       onSave(data);
     }
     return true;
@@ -102,6 +104,9 @@ export const AmountCell: React.FC<AmountCellProps> = ({
 
   const handleChange = (typed: string) => {
     report(null);
+    if (unsaved.current === null) {
+      valueBeforeTyping.current = value;
+    }
     const keystroke =
       typed.replace(' ', '') === text ||
       typed.slice(0, -1) === text ||

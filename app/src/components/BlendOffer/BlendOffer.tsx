@@ -38,7 +38,7 @@ export const BlendOffer: React.FC<SeriesProps> = ({ doc }) => {
   const accept = () =>
     edit(changeSeries({ technique: 'blend' }), {
       message: 'This series now uses Blend',
-      undo: changeSeries({ technique }),
+      undo: () => changeSeries({ technique }),
     });
   return (
     <Notice

@@ -11,7 +11,10 @@ export const WheelSheet = <Value extends string | number>(
   const { close } = useLayer();
   const [value, setValue] = useState(choice.value);
   const confirm = () => {
-    choice.onChange(value);
+    // `choice` dates from when the sheet opened, and a sync may have changed it.
+    if (value !== choice.value) {
+      choice.onChange(value);
+    }
     close();
   };
   return (

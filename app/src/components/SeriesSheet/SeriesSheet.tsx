@@ -16,7 +16,7 @@ type SeriesFields = Pick<Series, 'name' | 'unit' | 'startMonth'>;
 interface SeriesSheetProps {
   mode: 'create' | 'edit';
   initial: SeriesFields;
-  onSave: (fields: SeriesFields) => void;
+  onSave: (fields: SeriesFields, changes: Partial<SeriesFields>) => void;
 }
 
 const formSchema = z.object({

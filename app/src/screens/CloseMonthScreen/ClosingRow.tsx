@@ -96,7 +96,7 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
             autoFocus={opensTheScreen}
             label={name}
             value={value}
-            onSave={typed => save(month, typed, value)}
+            onSave={typed => save(month, typed)}
             invalid={error !== null}
             onError={setError}
             onNext={() => onFocusRow(index + 1)}

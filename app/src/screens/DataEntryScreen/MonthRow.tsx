@@ -20,7 +20,7 @@ interface MonthRowProps {
   eventKind: EventKind | undefined;
   editable: boolean;
   focusRequest: FocusRequest | null;
-  onSave: (month: Month, value: number | null, before: number | null) => void;
+  onSave: (month: Month, value: number | null) => void;
   onPaste: (month: Month, text: string) => void;
   onNext: (month: Month) => void;
 }
@@ -66,7 +66,7 @@ export const MonthRow: React.FC<MonthRowProps> = memo(
             value={value}
             editable={editable}
             autoFocus={focusRequest !== null}
-            onSave={typed => onSave(month, typed, value)}
+            onSave={typed => onSave(month, typed)}
             invalid={error !== null}
             onError={setError}
             onNext={() => onNext(month)}

@@ -34,10 +34,11 @@ export const usePaste = (seriesId: string) => {
       );
       edit(setValues('observations', differences), {
         message: `Pasted ${formatMonthSpan(start, addMonths(start, values.length - 1))}`,
-        undo: setValues(
-          'observations',
-          differences.map(({ month, before }) => ({ month, value: before })),
-        ),
+        undo: () =>
+          setValues(
+            'observations',
+            differences.map(({ month, before }) => ({ month, value: before })),
+          ),
       });
     },
     [edit, seriesId, showSnackbar, store],

@@ -17,6 +17,7 @@ import { kindToday } from '../../series/eventTiming';
 import { formatMonth } from '../../utils/formatDate';
 import { formatChange } from '../../utils/formatNumber';
 import { toTyped, typedPercentSchema } from '../../utils/parseTyped';
+import type { EventChanges } from './eventEdits';
 import { eventFormSchema, monthSuiting } from './eventForm';
 
 interface EventSheetProps {
@@ -25,8 +26,8 @@ interface EventSheetProps {
   newKind: EventKind;
   firstFutureMonth: Month;
   liftPct: number | null;
-  onSave: (event: EventFields) => void;
-  onDelete: (event: EventFields) => void;
+  onSave: (event: EventFields, changes: EventChanges) => void;
+  onDelete: (id: string) => void;
 }
 
 const KINDS = [
@@ -65,14 +66,16 @@ export const EventSheet: React.FC<EventSheetProps> = ({
       upliftPct: storedUplift,
     },
   });
-  const { submit, error } = useSheetSubmit(form, fields =>
-    onSave({ ...fields, id: event?.id ?? uuid(), deleted: false }),
-  );
-  const [kind, month] = form.watch(['kind', 'month']);
-
+  const { submit, error } = useSheetSubmit(form, (fields, changes) => {
+    if (!event || Object.keys(changes).length > 0) {
+      onSave({ ...fields, id: event?.id ?? uuid(), deleted: false }, changes);
+    }
+  });
+  const [chosenKind, month] = form.watch(['kind', 'month']);
   // A promotion's kind and month decide each other, so each follows the other.
-  const choose = (chosenKind: EventKind, chosenMonth: Month) => {
-    form.setValue('kind', chosenKind, { shouldDirty: true });
+  const kind = kindToday({ kind: chosenKind, month }, firstFutureMonth);
+
+  const chooseMonth = (chosenMonth: Month) => {
     form.setValue('month', chosenMonth, { shouldDirty: true });
     // A past month hides the uplift, where an error in it could not be seen.
     const { success } = typedPercentSchema.safeParse(
@@ -81,6 +84,10 @@ export const EventSheet: React.FC<EventSheetProps> = ({
     if (chosenMonth < firstFutureMonth && !success) {
       form.setValue('upliftPct', storedUplift, { shouldDirty: true });
     }
+  };
+  const chooseKind = (next: EventKind) => {
+    form.setValue('kind', next, { shouldDirty: true });
+    chooseMonth(monthSuiting(next, month, firstFutureMonth));
   };
 
   return (
@@ -92,17 +99,13 @@ export const EventSheet: React.FC<EventSheetProps> = ({
         label="Kind"
         options={KINDS}
         value={kind}
-        onChange={next =>
-          choose(next, monthSuiting(next, month, firstFutureMonth))
-        }
+        onChange={chooseKind}
       />
       <MonthField
         label="Month"
         hint={`The future starts with ${formatMonth(firstFutureMonth)}, the first forecast month.`}
         value={month}
-        onChange={next =>
-          choose(kindToday({ kind, month: next }, firstFutureMonth), next)
-        }
+        onChange={chooseMonth}
       />
       <TextField
         control={form.control}
@@ -130,7 +133,7 @@ export const EventSheet: React.FC<EventSheetProps> = ({
           label="Delete event"
           onPress={() => {
             close();
-            onDelete(event);
+            onDelete(event.id);
           }}
         />
       )}

@@ -13,13 +13,18 @@ import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useEdit } from '../../hooks/useEdit';
 import { useForecast } from '../../hooks/useForecast';
 import { useOverlay } from '../../hooks/useOverlay';
-import { liveEventsOf, putEvent, type EventFields } from '../../series/edits';
+import {
+  changeEvent,
+  liveEventsOf,
+  type EventFields,
+} from '../../series/edits';
 import { firstFutureMonthOf, kindToday } from '../../series/eventTiming';
 import { canEdit } from '../../series/rights';
 import { editSeries } from '../../store/thunks/series';
 import type { SeriesProps } from '../../types/navigation';
 import { formatChange } from '../../utils/formatNumber';
 import { effectOf } from './effect';
+import { restoreEvent, saveEvent, type EventChanges } from './eventEdits';
 import { EventRow } from './EventRow';
 import { EventSheet } from './EventSheet';
 import { useStyles } from './styles';
@@ -53,14 +58,14 @@ export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
     events.past.length === 0 && events.future.length > 0 ? 'future' : 'past',
   );
 
-  const save = (event: EventFields) => {
-    dispatch(editSeries(doc.series.id, putEvent(event)));
+  const save = (event: EventFields, changes: EventChanges) => {
+    dispatch(editSeries(doc.series.id, saveEvent(event, changes)));
     setTime(timeOf(event));
   };
-  const remove = (event: EventFields) =>
-    edit(putEvent({ ...event, deleted: true }), {
+  const remove = (id: string) =>
+    edit(changeEvent(id, { deleted: true }), {
       message: 'Event deleted',
-      undo: putEvent(event),
+      undo: before => restoreEvent(id, before),
     });
   const openSheet = (event?: EventFields) =>
     open(
@@ -110,7 +115,7 @@ export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
               last={at === length - 1}
               editable={canEdit(doc)}
               onEdit={() => openSheet(event)}
-              onDelete={() => remove(event)}
+              onDelete={() => remove(event.id)}
             />
           ))}
           {events[time].length === 0 && (

@@ -9,37 +9,24 @@ import { Progress } from '../../components/Progress';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { Screen } from '../../components/Screen';
 import { SeriesHeader } from '../../components/SeriesHeader';
-import {
-  MIN_ACTUALS,
-  MIN_RANGE_ACTUALS,
-  type Plan,
-  type PlanRow,
-} from '../../forecast';
+import { MIN_ACTUALS, MIN_RANGE_ACTUALS } from '../../forecast';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
-import { useEdit } from '../../hooks/useEdit';
 import { useForecast } from '../../hooks/useForecast';
-import { useOverlay } from '../../hooks/useOverlay';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useTask } from '../../hooks/useTask';
-import { valueAt } from '../../series/column';
-import { setValues, type MonthValue } from '../../series/edits';
 import { canEdit } from '../../series/rights';
 import { refreshForecast } from '../../store/thunks/forecasts';
 import type { SeriesProps } from '../../types/navigation';
-import { formatMonth } from '../../utils/formatDate';
-import { countOf } from '../../utils/formatNumber';
-import { OverrideSheet } from './OverrideSheet';
 import { PlanTable } from './PlanTable';
-import { StretchSheet } from './StretchSheet';
 import { Total } from './Total';
+import { useOverrideSheets } from './useOverrideSheets';
 
 export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
   const { id, unit } = doc.series;
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
   const { run, busy } = useTask(showSnackbar);
-  const open = useOverlay();
-  const edit = useEdit(id);
+  const { openOverride, openStretch } = useOverrideSheets(id, unit);
   const { ready, tooFewMonths, plan } = useForecast(doc);
 
   const recompute = () =>
@@ -47,45 +34,6 @@ export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
       await dispatch(refreshForecast(doc, { anew: true }));
       showSnackbar('Forecast recomputed');
     });
-
-  const overrideWithUndo = (entries: MonthValue[], message: string) => {
-    const before = entries.map(({ month }) => ({
-      month,
-      value: valueAt(doc.overrides, month),
-    }));
-    edit(setValues('overrides', entries), {
-      message,
-      undo: setValues('overrides', before),
-    });
-  };
-
-  const openOverride = (row: PlanRow) => {
-    const save = (value: number | null) => {
-      const entries = [{ month: row.month, value }];
-      if (value === null && row.override !== null) {
-        overrideWithUndo(
-          entries,
-          `Override for ${formatMonth(row.month)} cleared`,
-        );
-      } else {
-        edit(setValues('overrides', entries));
-      }
-    };
-    open(<OverrideSheet row={row} unit={unit} onSave={save} />);
-  };
-
-  const openStretch = ({ rows }: Plan) =>
-    open(
-      <StretchSheet
-        rows={rows}
-        onSave={entries =>
-          overrideWithUndo(
-            entries,
-            `${countOf(entries.length, 'month')} adjusted`,
-          )
-        }
-      />,
-    );
 
   return (
     <Screen>

@@ -14,7 +14,7 @@ import { toTyped, typedValueSchema } from '../../utils/parseTyped';
 interface OverrideSheetProps {
   row: PlanRow;
   unit: string;
-  /** Null clears the override. */
+  /** Null clears the override. Called only when the user has changed it. */
   onSave: (value: number | null) => void;
 }
 
@@ -29,7 +29,10 @@ export const OverrideSheet: React.FC<OverrideSheetProps> = ({
     resolver: zodResolver(formSchema),
     defaultValues: { value: toTyped(row.override) },
   });
-  const { submit } = useSheetSubmit(form, ({ value }) => onSave(value));
+  const { submit } = useSheetSubmit(
+    form,
+    (_, { value }) => value !== undefined && onSave(value),
+  );
   const clear = () => {
     form.setValue('value', '');
     return submit();

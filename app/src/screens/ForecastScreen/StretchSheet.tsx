@@ -13,14 +13,13 @@ import { Wrap } from '../../components/Wrap';
 import { SIGNED_KEYPAD } from '../../config/keypads';
 import type { PlanRow } from '../../forecast';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
-import type { MonthValue } from '../../series/edits';
 import { formatMonth } from '../../utils/formatDate';
-import { overridesOf, stretchSchema } from './stretch';
+import { stretchSchema, type Stretch } from './stretch';
 import { useStyles } from './styles';
 
 interface StretchSheetProps {
   rows: readonly PlanRow[];
-  onSave: (overrides: MonthValue[]) => void;
+  onSave: (stretch: Stretch) => void;
 }
 
 const MODES = [
@@ -58,9 +57,7 @@ export const StretchSheet: React.FC<StretchSheetProps> = ({ rows, onSave }) => {
       amount: '',
     },
   });
-  const { submit } = useSheetSubmit(form, stretch =>
-    onSave(overridesOf(rows, stretch)),
-  );
+  const { submit } = useSheetSubmit(form, onSave);
   const typed = form.watch();
   const months = rows.map(({ month }) => ({
     value: month,

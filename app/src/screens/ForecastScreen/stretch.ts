@@ -19,7 +19,7 @@ export const stretchSchema = z.discriminatedUnion('mode', [
   months.extend({ mode: z.literal('clear'), amount: z.string() }),
 ]);
 
-type Stretch = z.output<typeof stretchSchema>;
+export type Stretch = z.output<typeof stretchSchema>;
 
 const overrideFor = (row: PlanRow, stretch: Stretch): number | null => {
   switch (stretch.mode) {

@@ -36,7 +36,9 @@ export const useSeriesMenu = (
         <SeriesSheet
           mode="edit"
           initial={{ name, unit, startMonth }}
-          onSave={fields => dispatch(editSeries(id, changeSeries(fields)))}
+          onSave={(_, changes) =>
+            dispatch(editSeries(id, changeSeries(changes)))
+          }
         />,
       ),
   };

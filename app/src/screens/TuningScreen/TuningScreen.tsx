@@ -15,6 +15,7 @@ import { changeSeries } from '../../series/edits';
 import { settingsOf } from '../../series/forecastInput';
 import { isOwner } from '../../series/rights';
 import type { SeriesProps } from '../../types/navigation';
+import { changedFields } from '../../utils/changedFields';
 import { Preview } from './Preview';
 import { Sliders } from './Sliders';
 import { Switches } from './Switches';
@@ -31,7 +32,8 @@ export const TuningScreen: React.FC<SeriesProps> = ({ doc }) => {
   const reset = () =>
     edit(changeSeries(DEFAULT_SETTINGS), {
       message: 'Settings reset to Auto',
-      undo: changeSeries(settingsOf(doc.series)),
+      undo: ({ series }) =>
+        changeSeries(changedFields(DEFAULT_SETTINGS, settingsOf(series))),
     });
 
   return (

@@ -1,0 +1,66 @@
+import { LIMITS } from '@monthcast/domain';
+import React from 'react';
+import type { Plan, PlanRow } from '../../forecast';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useEdit } from '../../hooks/useEdit';
+import { useOverlay } from '../../hooks/useOverlay';
+import { valueAt } from '../../series/column';
+import { setValues, type MonthValue } from '../../series/edits';
+import { planOf } from '../../series/plan';
+import { selectForecast } from '../../store/selectors/forecasts';
+import { selectDoc } from '../../store/selectors/series';
+import { formatMonth } from '../../utils/formatDate';
+import { countOf } from '../../utils/formatNumber';
+import { OverrideSheet } from './OverrideSheet';
+import { overridesOf, type Stretch } from './stretch';
+import { StretchSheet } from './StretchSheet';
+
+/** Gives the functions that open the sheets for one month and for several. */
+export const useOverrideSheets = (seriesId: string, unit: string) => {
+  const store = useAppStore();
+  const open = useOverlay();
+  const edit = useEdit(seriesId);
+
+  const overrideWithUndo = (entries: MonthValue[], message: string) =>
+    edit(setValues('overrides', entries), {
+      message,
+      undo: ({ overrides }) =>
+        setValues(
+          'overrides',
+          entries.map(({ month }) => ({
+            month,
+            value: valueAt(overrides, month),
+          })),
+        ),
+    });
+
+  const openOverride = (row: PlanRow) => {
+    const save = (value: number | null) => {
+      const entries = [{ month: row.month, value }];
+      if (value === null && row.override !== null) {
+        overrideWithUndo(
+          entries,
+          `Override for ${formatMonth(row.month)} cleared`,
+        );
+      } else {
+        edit(setValues('overrides', entries));
+      }
+    };
+    open(<OverrideSheet row={row} unit={unit} onSave={save} />);
+  };
+
+  // The plan is read afresh, since a sync may change it under the open sheet.
+  const adjust = (stretch: Stretch) => {
+    const state = store.getState();
+    const doc = selectDoc(state, seriesId);
+    const plan =
+      doc && planOf(doc, selectForecast(state, seriesId), LIMITS.horizon);
+    const entries = overridesOf(plan?.rows ?? [], stretch);
+    overrideWithUndo(entries, `${countOf(entries.length, 'month')} adjusted`);
+  };
+
+  const openStretch = ({ rows }: Plan) =>
+    open(<StretchSheet rows={rows} onSave={adjust} />);
+
+  return { openOverride, openStretch };
+};
