@@ -5,7 +5,7 @@ import { useEdit } from '../../hooks/useEdit';
 import { useRights } from '../../hooks/useRights';
 import { useSteps } from '../../hooks/useSteps';
 import { changeSeries } from '../../series/edits';
-import { requestOf } from '../../series/forecastInput';
+import { inputKeyOf, requestOf } from '../../series/forecastInput';
 import type { SeriesProps } from '../../types/navigation';
 import {
   formatPercent,
@@ -31,6 +31,7 @@ export const BlendOffer: React.FC<SeriesProps> = ({ doc }) => {
   const offer = useSteps(
     blendOfferSteps,
     isOwner && technique !== 'blend' ? requestOf(doc) : null,
+    inputKeyOf(doc),
   );
   if (!offer) {
     return null;
@@ -38,7 +39,7 @@ export const BlendOffer: React.FC<SeriesProps> = ({ doc }) => {
   const accept = () =>
     edit(changeSeries({ technique: 'blend' }), {
       message: 'This series now uses Blend',
-      undo: changeSeries({ technique }),
+      undo: () => changeSeries({ technique }),
     });
   return (
     <Notice
