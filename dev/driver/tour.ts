@@ -1,41 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import {
-  askForCode,
-  enterCode,
-  join,
-  makeShareCode,
-  signIn,
-  subscribe,
-} from './account';
-import { monthLabel, type Phone } from './phone';
+import { cloud, restoring, twoPeople } from './accountTours';
+import { monthLabel } from './phone';
 import { itemNames, monthAt, plannerSheet, salesOf } from './sheets';
-
-export interface Tour {
-  phone: Phone;
-  /** Opens the app on a second device. */
-  otherPhone: () => Promise<Phone>;
-  mailboxUrl: string;
-  /** Called on each screen, sheet and state. */
-  visit: (name: string, on: Phone) => Promise<void>;
-}
+import { closeSheet, see, type Tour } from './tourSteps';
 
 const LONG_NAME =
   'Wholesale espresso beans, northern region, all the contracts';
-
-const see = async (
-  { visit, phone }: Tour,
-  name: string,
-  sign: string | RegExp,
-  on = phone,
-) => {
-  await on.text(sign).first().waitFor();
-  await visit(name, on);
-};
-
-const closeSheet = async ({ phone }: Tour) => {
-  await phone.tap('Close');
-  await phone.settle();
-};
 
 /** From Series Detail, and back to it. */
 const seeAnalyses = async (tour: Tour, prefix: string) => {
@@ -184,48 +153,12 @@ const routine = async (tour: Tour) => {
   await see(tour, 'close-month', 'Is it right?');
 };
 
-const cloud = async (tour: Tour) => {
-  const { phone, mailboxUrl } = tour;
-  const [owner, editor] = ['ana', 'ben'].map(
-    name => `${name}.${randomUUID().slice(0, 4)}@example.com`,
-  );
-  await phone.tap('Try an example');
-  await phone.tab('Account');
-  await see(tour, 'account-signed-out', 'Not signed in');
-  await phone.tab('Sync');
-  await see(tour, 'sync-signed-out', 'every device');
-  await phone.tap('Sign in');
-  await see(tour, 'sign-in', 'no password');
-  await askForCode(phone, owner);
-  await phone.field('Code').fill('00000000');
-  await phone.tap('Sign in');
-  await see(tour, 'sign-in-failed', "Sign-in didn't complete");
-  await enterCode(phone, owner, mailboxUrl);
-  await see(tour, 'sync-offer', 'a year');
-  await subscribe(phone);
-  await see(tour, 'sync', 'Up to date');
-  await phone.tab('Account');
-  await see(tour, 'account', 'Signed in as');
-  await phone.tab('Series');
-  const code = await makeShareCode(phone);
-
-  const other = await tour.otherPhone();
-  await signIn(other, editor, mailboxUrl);
-  await subscribe(other);
-  await join(other, 'AAAA AAAA');
-  await see(tour, 'join-failed', 'isn’t valid', other);
-  await other.field('Share code').fill(code);
-  await other.tap('Join');
-  await other.tap('Tuning');
-  await see(tour, 'tuning-editor', 'Only the owner', other);
-
-  await phone.tap('Refresh');
-  await see(tour, 'share', editor);
-  await phone.tab('Sync');
-  await phone.page.context().setOffline(true);
-  await phone.tap('Sync Now');
-  await see(tour, 'sync-offline', 'Can’t reach the server');
-};
-
 /** Between them, from a fresh install each, these show every screen. */
-export const TOURS = { forecasting, extremes, routine, cloud };
+export const TOURS = {
+  forecasting,
+  extremes,
+  routine,
+  cloud,
+  twoPeople,
+  restoring,
+};

@@ -5,7 +5,8 @@ import { launchOptions } from '../chromium';
 import { doubleTextSize } from '../driver/largeText';
 import { phoneOf } from '../driver/phone';
 import { startStack } from '../driver/stack';
-import { TOURS, type Tour } from '../driver/tour';
+import { TOURS } from '../driver/tour';
+import type { Tour } from '../driver/tourSteps';
 
 const README_FOLDER = join(__dirname, '../../docs/screenshots');
 const README_SCREENS = ['list', 'detail', 'forecast', 'close-month'];

@@ -154,9 +154,11 @@ test('a backup restores on another device, and a wrong file changes nothing', as
 
   const other = await openPhone();
   await other.tab('Account');
-  await other.giveFile('Restore a backup', 'notes.json', '{"version":1}');
+  await other.giveFile('Restore a backup', 'notes.json', '{"version":3}');
   await expect(other.text('isn’t a Monthcast backup')).toBeVisible();
-  await other.giveFile('Try again', name, bytes);
+  await other.tap('Done');
+  await other.giveFile('Restore a backup', name, bytes);
+  await other.tap('Restore');
   await other.tab('Series');
   await other.row('Example: Café sales').click();
   await other.tap('Forecast');

@@ -1,7 +1,7 @@
 // Sync fault 44: a pull changes a record while a sheet or a control shows it.
-import { randomUUID } from 'node:crypto';
-import { signIn, subscribe } from '../../dev/driver/account';
+import { signIn } from '../../dev/driver/account';
 import { test as base, expect, forecastRow, override } from './fixtures';
+import { becomeSubscriber, holdLongTimers } from './steps';
 
 /** A return to the foreground syncs, and leaves any sheet open. */
 const returnToApp = phone =>
@@ -9,21 +9,11 @@ const returnToApp = phone =>
     document.dispatchEvent(new Event('visibilitychange')),
   );
 
-/** Drops the timers of five seconds or more, so that Undo outlasts a slow sync. */
-const holdSnackbars = phone =>
-  phone.page.evaluate(() => {
-    const schedule = window.setTimeout;
-    window.setTimeout = (run, ms, ...rest) =>
-      ms >= 5000 ? 0 : schedule(run, ms, ...rest);
-  });
-
 /** Two devices of one account, each on Series Detail. */
 const test = base.extend({
   devices: async ({ phone, openPhone }, provide) => {
-    const email = `${randomUUID()}@example.com`;
     await phone.addSeries('Sales', '', '2024-01', [100, 100, 100]);
-    await signIn(phone, email, process.env.MAILBOX_URL);
-    await subscribe(phone);
+    const email = await becomeSubscriber(phone);
     await phone.tab('Series');
     const other = await openPhone();
     await signIn(other, email, process.env.MAILBOX_URL);
@@ -188,7 +178,7 @@ test('a held slider, and the Undo of Reset, leave a pulled setting alone', async
   );
   await expect(correction).toBeChecked();
 
-  await holdSnackbars(phone);
+  await holdLongTimers(phone);
   await phone.tap('Reset');
   await pullCorrection(false);
   await phone.tap('Undo');

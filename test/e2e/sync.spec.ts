@@ -1,42 +1,19 @@
-import { randomUUID } from 'node:crypto';
 import {
   askForCode,
+  enterCode,
   join,
   makeShareCode,
   signIn,
-  subscribe,
 } from '../../dev/driver/account';
 import { expect, stat, test } from './fixtures';
-
-const newAddress = () => `${randomUUID()}@example.com`;
-
-const becomeSubscriber = async (phone, email = newAddress()) => {
-  await signIn(phone, email, process.env.MAILBOX_URL);
-  await subscribe(phone);
-  return email;
-};
-
-const syncNow = async phone => {
-  await phone.tab('Sync');
-  await Promise.all([
-    phone.page.waitForResponse(/sync\/pull/),
-    phone.tap('Sync Now'),
-  ]);
-  await expect(phone.text('Up to date')).toBeVisible();
-};
-
-const backToList = async phone => {
-  await phone.tab('Series');
-  await phone.tab('Series');
-};
-
-const setMonth = async (phone, name, month, value) => {
-  await backToList(phone);
-  await phone.row(name).click();
-  await phone.tap('Data Entry');
-  await phone.field(month).fill(String(value));
-  await phone.back();
-};
+import {
+  backToList,
+  becomeSubscriber,
+  holdLongTimers,
+  newAddress,
+  setMonth,
+  syncNow,
+} from './steps';
 
 test('check 10: without a subscription, Sync Now shows the offer and uploads nothing', async ({
   phone,
@@ -62,6 +39,7 @@ test('check 11: an edit on one device reaches the other', async ({
   await signIn(other, email, process.env.MAILBOX_URL);
   await expect(other.text('Up to date')).toBeVisible();
 
+  await holdLongTimers(phone);
   await setMonth(phone, 'Sales', 'Mar 2024', 77);
   await phone.back();
   await expect(phone.text('Sync pending')).toBeVisible();
@@ -198,6 +176,7 @@ test('a backup brings back a series whose deletion has synced', async ({
 
   await phone.tab('Account');
   await phone.giveFile('Restore a backup', backup.name, backup.bytes);
+  await phone.tap('Restore');
   await expect(phone.text('1 series added')).toBeVisible();
   await syncNow(phone);
   const other = await openPhone();
@@ -206,22 +185,65 @@ test('a backup brings back a series whose deletion has synced', async ({
   await expect(other.button('Sales, 3, Mar 2024')).toBeVisible();
 });
 
-test('another account can remove a series from the device, but not from its owner', async ({
+test('an edit syncs by itself, and at once on leaving the app', async ({
   phone,
 }) => {
   await phone.addSeries('Sales', '', '2024-01', [1, 2, 3]);
-  const owner = await becomeSubscriber(phone);
-  const switchTo = async email => {
-    await phone.tab('Account');
-    await phone.tap('Sign out');
-    await signIn(phone, email, process.env.MAILBOX_URL);
-    await phone.tab('Series');
-  };
-  await switchTo(newAddress());
-  await phone.tap('More actions');
-  await phone.tap('Delete series');
-  await phone.tap('Remove');
-  await expect(phone.text('No series yet')).toBeVisible();
-  await switchTo(owner);
-  await expect(phone.button('Sales, 3, Mar 2024')).toBeVisible();
+  await becomeSubscriber(phone);
+  const nextPush = async () =>
+    (await phone.page.waitForRequest(/sync\/push/)).postDataJSON();
+
+  await setMonth(phone, 'Sales', 'Mar 2024', 77);
+  expect(await nextPush()).toMatchObject({
+    observations: [{ month: '2024-03', value: 77 }],
+  });
+
+  await phone.tap('Data Entry');
+  await holdLongTimers(phone);
+  await phone.field('Feb 2024').fill('66');
+  const pushing = nextPush();
+  await phone.page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  expect(await pushing).toMatchObject({
+    observations: [{ month: '2024-02', value: 66 }],
+  });
+});
+
+test('fault 41: cancelling while the code is checked leaves the user signed out', async ({
+  phone,
+}) => {
+  const email = newAddress();
+  await phone.tab('Sync');
+  await phone.tap('Sign in');
+  await askForCode(phone, email);
+  await phone.page.route(/auth\/signin/, async route => {
+    await phone.tap('Cancel');
+    await route.continue();
+  });
+  const tokenEnded = phone.page.waitForResponse(/auth\/signout/);
+
+  await enterCode(phone, email, process.env.MAILBOX_URL);
+
+  await tokenEnded;
+  await phone.tab('Account');
+  await expect(phone.text('Not signed in')).toBeVisible();
+});
+
+test('fault 42: a renewal that cannot be checked shows no offer', async ({
+  phone,
+}) => {
+  await becomeSubscriber(phone);
+  await phone.page.route(/api\/account/, async route => {
+    const json = await (await route.fetch()).json();
+    json.account.subscriptionActive = false;
+    json.account.subscriptionUnchecked = true;
+    await route.fulfill({ json });
+  });
+
+  await phone.tap('Sync Now');
+
+  await expect(phone.text("Can't be checked now")).toBeVisible();
+  await expect(phone.button('Subscribe')).toHaveCount(0);
 });

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { signIn, subscribe } from '../../dev/driver/account';
+import { expect } from './fixtures';
+
+export const newAddress = () => `${randomUUID()}@example.com`;
+
+export const becomeSubscriber = async (phone, email = newAddress()) => {
+  await signIn(phone, email, process.env.MAILBOX_URL);
+  await subscribe(phone);
+  return email;
+};
+
+export const syncNow = async phone => {
+  await phone.tab('Sync');
+  await Promise.all([
+    phone.page.waitForResponse(/sync\/pull/),
+    phone.tap('Sync Now'),
+  ]);
+  await expect(phone.text('Up to date')).toBeVisible();
+};
+
+export const backToList = async phone => {
+  await phone.tab('Series');
+  await phone.tab('Series');
+};
+
+export const setMonth = async (phone, name, month, value) => {
+  await backToList(phone);
+  await phone.row(name).click();
+  await phone.tap('Data Entry');
+  await phone.field(month).fill(String(value));
+  await phone.back();
+};
+
+/** Drops timers of five seconds or more: a snackbar's, and an unasked sync's. */
+export const holdLongTimers = phone =>
+  phone.page.evaluate(() => {
+    const schedule = window.setTimeout;
+    window.setTimeout = (run, ms, ...rest) =>
+      ms >= 5000 ? 0 : schedule(run, ms, ...rest);
+  });
