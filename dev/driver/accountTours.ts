@@ -65,7 +65,7 @@ export const twoPeople = async (tour: Tour) => {
   await phone.back();
   await phone.tab('Account');
   await phone.tap('Sign out');
-  await see(tour, 'sign-out-unsent', 'only on this device');
+  await see(tour, 'sign-out-unsent', '4 unsynced changes');
   await phone.tap('Sign out');
 
   await signIn(phone, addressOf('ben'), mailboxUrl);

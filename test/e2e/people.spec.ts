@@ -30,7 +30,7 @@ test('what one person made stays theirs when another signs in and imports', asyn
   await phone.page.route(/sync\/push/, route => route.abort());
   await phone.addSeries('Sales', '', '2024-01', [1, 2, 3]);
   await signOut(phone);
-  await expect(phone.text('4 changes are only on this device')).toBeVisible();
+  await expect(phone.text('4 unsynced changes')).toBeVisible();
   await phone.tap('Sign out');
   await phone.page.unrouteAll();
 

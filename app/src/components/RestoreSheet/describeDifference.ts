@@ -13,10 +13,13 @@ import { formatMonth } from '../../utils/formatDate';
 import { formatExact } from '../../utils/formatNumber';
 import type { ChipProps } from '../Chip';
 
-/** Where a field's own name does not read well. */
+/** Where a field's own name does not read well, or its value needs none. */
 const FIELD_LABELS: Record<string, string> = {
   smaWindow: 'SMA window',
   upliftPct: 'uplift %',
+  technique: '',
+  kind: '',
+  label: '',
 };
 
 const VALUE_NAMES: Record<string, Record<string, string>> = {
@@ -34,7 +37,16 @@ const wordValue = (name: string, value: unknown): string => {
   if (/month$/i.test(name) && isMonth(value)) {
     return formatMonth(value);
   }
-  return value ? (VALUE_NAMES[name]?.[`${value}`] ?? `“${value}”`) : 'none';
+  return VALUE_NAMES[name]?.[`${value}`] ?? `“${value}”`;
+};
+
+const isEmpty = (value: unknown): boolean => (value ?? '') === '';
+
+const wordField = (name: string, value: unknown): string => {
+  const label = FIELD_LABELS[name] ?? lowerCase(name);
+  return isEmpty(value)
+    ? `no ${label || name}`
+    : `${label} ${wordValue(name, value)}`.trim();
 };
 
 const liveFieldsOf = (record?: HeldRecord): Fields =>
@@ -50,12 +62,11 @@ const wordRecord = (
     return record.value === null ? 'no value' : formatExact(record.value);
   }
   const fields = liveFieldsOf(record);
-  const words = changedNames({ month, ...liveFieldsOf(other) }, fields)
+  const others: Fields = { month, ...liveFieldsOf(other) };
+  const words = changedNames(others, fields)
     .filter(name => !/^(id|deleted)$|Id$/.test(name))
-    .map(
-      name =>
-        `${FIELD_LABELS[name] ?? lowerCase(name)} ${wordValue(name, fields[name])}`,
-    );
+    .filter(name => !(isEmpty(fields[name]) && isEmpty(others[name])))
+    .map(name => wordField(name, fields[name]));
   return record.deleted ? 'deleted' : words.join(', ');
 };
 

@@ -29,7 +29,7 @@ export const SignOutButton: React.FC<SignOutButtonProps> = ({ email }) => {
     open(
       <ConfirmDialog
         title="Sign out without syncing?"
-        message={`${countOf(unsentCount, 'change is', 'changes are')} only on this device. Nothing is erased, but your series will sync only under ${email}.`}
+        message={`Your account has ${countOf(unsentCount, 'unsynced change')}. Everything stays on this device, and waits until ${email} signs in here again and syncs.`}
         confirmLabel="Sign out"
         destructive={false}
         onConfirm={leave}
