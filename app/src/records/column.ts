@@ -66,20 +66,24 @@ export const withMonthRecords = (
       : monthToIndex(column.start);
   const first = Math.min(oldFirst, ...indexes);
   const last = Math.max(oldFirst + length - 1, ...indexes);
-  const pad = <Item>(items: readonly Item[], gap: Item): Item[] =>
-    new Array<Item>(oldFirst - first)
-      .fill(gap)
-      .concat(items, new Array<Item>(last + 1 - oldFirst - length).fill(gap));
-  const values = pad(column.values, null);
-  const stamps = pad(column.stamps, GAP_STAMP);
-  const marks = pad(column.marks, Mark.synced);
+  const slots = new Array<MonthRecord | null>(last + 1 - first).fill(null);
   records.forEach((record, turn) => {
-    const at = indexes[turn] - first;
-    values[at] = record.value;
-    stamps[at] = record.updatedAt;
-    marks[at] = record.mark;
+    slots[indexes[turn] - first] = record;
   });
-  return { start: indexToMonth(first), values, stamps, marks };
+  const { values, stamps, marks } = column;
+  const shift = oldFirst - first;
+  return {
+    start: indexToMonth(first),
+    values: slots.map((slot, at) =>
+      slot ? slot.value : (values[at - shift] ?? null),
+    ),
+    stamps: slots.map(
+      (slot, at) => slot?.updatedAt ?? stamps[at - shift] ?? GAP_STAMP,
+    ),
+    marks: slots.map(
+      (slot, at) => slot?.mark ?? marks[at - shift] ?? Mark.synced,
+    ),
+  };
 };
 
 /** Where the items that are not `empty` start, and where they stop. */

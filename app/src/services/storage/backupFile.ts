@@ -63,7 +63,7 @@ export function* writeBackup(
     data: {
       kind: BACKUP_KIND,
       newSeriesTechnique,
-      account: accountFormat.pack(account),
+      account: accountFormat.toData(account),
       series: [],
     },
   });
@@ -71,7 +71,7 @@ export function* writeBackup(
   yield* mapInSteps(series, doc =>
     write(
       (doc === series[0] ? '' : ',') +
-        JSON.stringify(seriesFormat.pack(prepare(doc))),
+        JSON.stringify(seriesFormat.toData(prepare(doc))),
     ),
   );
   write(ending);
@@ -130,9 +130,9 @@ const createBackupParser = () => {
     } else if (key === 'newSeriesTechnique') {
       technique = value;
     } else if (key === 'account') {
-      account = valueOf(accountFormat.unpack(value, accountFormat.version));
+      account = valueOf(accountFormat.fromData(value, accountFormat.version));
     } else {
-      const doc = valueOf(seriesFormat.unpack(value, version));
+      const doc = valueOf(seriesFormat.fromData(value, version));
       series.set(doc.series.id, doc);
     }
   };

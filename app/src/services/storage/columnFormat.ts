@@ -7,14 +7,14 @@ const isValue = (item: unknown): boolean =>
   (typeof item === 'number' && item >= 0 && item <= LIMITS.value);
 
 /** `[start, values, each stamp less the one before, a digit per mark]` */
-type PackedColumn = [Month, (number | null)[], number[], string];
+type ColumnData = [Month, (number | null)[], number[], string];
 
-export const packColumn = ({
+export const columnToData = ({
   start,
   values,
   stamps,
   marks,
-}: MonthColumn): PackedColumn => [
+}: MonthColumn): ColumnData => [
   start,
   values,
   stamps.map((stamp, at) => (at === 0 ? stamp : stamp - stamps[at - 1])),
@@ -22,9 +22,9 @@ export const packColumn = ({
 ];
 
 // One plain check, as a schema call for each month would dominate start-up.
-const isPackedColumn = (packed: unknown): boolean => {
-  const [start, values, steps, digits]: unknown[] = Array.isArray(packed)
-    ? packed
+const isColumnData = (data: unknown): boolean => {
+  const [start, values, steps, digits]: unknown[] = Array.isArray(data)
+    ? data
     : [];
   return (
     isMonth(start) &&
@@ -42,7 +42,7 @@ const isPackedColumn = (packed: unknown): boolean => {
 const ZERO_CODE = 48;
 
 export const columnSchema = z
-  .custom<PackedColumn>(isPackedColumn)
+  .custom<ColumnData>(isColumnData)
   .transform(([start, values, steps, digits]): MonthColumn => {
     let stamp = 0;
     return {

@@ -1,32 +1,39 @@
 import { chunk, noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { CachedForecast } from '../../types/cachedForecast';
+import type { SeriesDoc } from '../../types/seriesDoc';
 import type { KeyValueStorage } from '../types';
 import {
   changedEntries,
   SECTIONS,
-  type Contents,
+  type Entries,
   type Section,
 } from './entries';
 import { forecastFormat } from './forecastFormat';
 import type { Decoded, Format, UnreadableReason } from './format';
 import {
-  BATCH_KEYS,
   emptyJournal,
   readJournal,
   writeAtomically,
   writeTexts,
   type Change,
 } from './journal';
+import { arrange, seriesIn, type Arrangement } from './packs';
 
 const FORECAST_PREFIX = 'forecast:';
 /** Follows the key of an entry that stands in for an unreadable one. */
 const ASIDE = '+';
+const READ_KEYS = 100;
 /** The next batch is fetched while one is decoded. */
 const READS_AT_ONCE = 2;
 
+/** All that a device stores, but for its cached forecasts. */
+export interface Contents extends Omit<Entries, keyof Arrangement> {
+  series: readonly SeriesDoc[];
+}
+
 export interface Opened {
-  contents: Required<Contents>;
+  contents: Contents;
   /** One reason for each entry that could not be read. */
   unreadable: UnreadableReason[];
 }
@@ -45,7 +52,7 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
   /** By key, the further readable entries that its next write replaces. */
   const spareEntries = new Map<string, Change[]>();
   /** What a restart would find; null until the store is open. */
-  let stored: Contents | null = null;
+  let stored: (Contents & Entries) | null = null;
   let waitingSave: Promise<void> | null = null;
 
   // One bad entry fails its whole batch, so the others are then read singly.
@@ -64,14 +71,14 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
   ): Promise<[key: string, Decoded<Value>][]> => {
     const keys = keysAtOpen.filter(key => key.startsWith(prefix)).sort();
     const batches = await pLimit(READS_AT_ONCE).map(
-      chunk(keys, BATCH_KEYS),
+      chunk(keys, READ_KEYS),
       async batch => (await readTexts(batch)).map(format.decode),
     );
     return batches.flat().map((decoded, at) => [keys[at], decoded]);
   };
 
   const readSection = async <Value>(section: Section<Value>) => {
-    const { prefix, format, merge, contentsOf } = section;
+    const { prefix, format, merge, entriesOf } = section;
     const values = new Map<string, Value>();
     for (const [key, decoded] of await readEntries(prefix, format)) {
       const [mainKey] = key.split(ASIDE);
@@ -79,7 +86,7 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
       if (!decoded.ok) {
         unreadableKeys.set(key, decoded.reason);
       } else if (first) {
-        values.set(mainKey, merge(first, decoded.value));
+        values.set(mainKey, merge?.(first, decoded.value) ?? first);
         spareEntries.set(mainKey, [
           ...(spareEntries.get(mainKey) ?? []),
           {
@@ -92,20 +99,29 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
         values.set(mainKey, decoded.value);
       }
     }
-    return contentsOf([...values.values()]);
+    return entriesOf([...values.values()]);
   };
 
   const writableKey = (key: string): string =>
     unreadableKeys.has(key) ? writableKey(key + ASIDE) : key;
 
-  const write = async (old: Contents, current: Contents): Promise<void> => {
+  const write = async (contents: Contents): Promise<void> => {
+    if (!stored) {
+      throw new Error('The device store is not open.');
+    }
+    const current = {
+      ...(contents.series === stored.series
+        ? stored
+        : arrange(contents.series, stored)),
+      ...contents,
+    };
     const puts: Change[] = [];
     const removals: Change[] = [];
     const keys: string[] = [];
     for (const section of SECTIONS) {
       const textOf = (value: unknown) => () =>
         value === undefined ? null : section.format.encode(value);
-      for (const entry of changedEntries(section, old, current)) {
+      for (const entry of changedEntries(section, stored, current)) {
         keys.push(entry.key);
         removals.push(...(spareEntries.get(entry.key) ?? []));
         (entry.after === undefined ? removals : puts).push({
@@ -122,10 +138,10 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
 
   return {
     /**
-     * Reads everything, as it was before any write that did not finish, and in
-     * the current formats. It writes nothing, so it works on a full disk.
+     * Reads everything, as it was before any write that did not finish, and
+     * migrates it to the current formats.
      */
-    open: (defaults: Required<Contents>): Promise<Opened> =>
+    open: (defaults: Contents): Promise<Opened> =>
       inTurn(async () => {
         const keys = await storage.getAllKeys();
         journal = await readJournal(storage, keys);
@@ -133,9 +149,22 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
           ...new Set([...keys, ...Object.keys(journal.texts)]),
         ].filter(key => journal.texts[key] !== null);
         const parts = await Promise.all(SECTIONS.map(readSection));
-        const contents = Object.assign({ ...defaults }, ...parts);
-        stored = contents;
-        return { contents, unreadable: [...unreadableKeys.values()] };
+        const entries: Entries = Object.assign({ ...defaults }, ...parts);
+        const { packs, accounts, preferences, sync } = entries;
+        const contents = {
+          series: seriesIn(entries),
+          accounts,
+          preferences,
+          sync,
+        };
+        stored = { ...entries, series: [] };
+        // This only packs loose series, so a full disk need not stop the app.
+        await write(contents).catch(noop);
+        const unreadable = [
+          ...unreadableKeys.values(),
+          ...packs.flatMap(pack => pack.unreadable.map(({ reason }) => reason)),
+        ];
+        return { contents, unreadable };
       }),
 
     /**
@@ -143,12 +172,9 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
      * failed one. Calls that wait for the same turn share one write.
      */
     save: (read: () => Contents): Promise<void> =>
-      (waitingSave ??= inTurn(async () => {
+      (waitingSave ??= inTurn(() => {
         waitingSave = null;
-        if (!stored) {
-          throw new Error('The device store is not open.');
-        }
-        await write(stored, read());
+        return write(read());
       })),
 
     /** One that cannot be read is left out, and may be overwritten. */

@@ -12,7 +12,7 @@ import { emptyAccountDoc, emptySeriesDoc } from '../../records/access';
 import type { AccountDoc } from '../../types/accountDoc';
 import { Mark, type MonthColumn } from '../../types/records';
 import type { SeriesDoc } from '../../types/seriesDoc';
-import { columnSchema, packColumn } from './columnFormat';
+import { columnSchema, columnToData } from './columnFormat';
 import { versionedFormat } from './format';
 
 const isColumn = (kind: RecordKind) => KIND_RULES[kind].layout === 'months';
@@ -62,16 +62,16 @@ const seriesDocSchema: z.ZodType<SeriesDoc> = z
       }) as SeriesDoc,
   );
 
-const packSeriesDoc = (doc: SeriesDoc): unknown => ({
+const seriesDocToData = (doc: SeriesDoc): unknown => ({
   ...doc,
   ...byKind(CHILD_KINDS.filter(isColumn), kind =>
-    packColumn(doc[kind] as MonthColumn),
+    columnToData(doc[kind] as MonthColumn),
   ),
-  otherCopies: doc.otherCopies.map(packSeriesDoc),
+  otherCopies: doc.otherCopies.map(seriesDocToData),
 });
 
 export const seriesFormat = versionedFormat(seriesDocSchema, {
-  pack: packSeriesDoc,
+  toData: seriesDocToData,
   migrations: [
     ({ series, seriesMark, link, ...lists }) => ({
       ...lists,

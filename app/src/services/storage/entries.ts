@@ -9,37 +9,45 @@ import type { FieldRecord } from '../../types/records';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { accountFormat, seriesFormat } from './docFormats';
 import type { Format } from './format';
+import { packFormat, type Arrangement, type Pack } from './packs';
 import { preferencesFormat, type Preferences } from './preferencesFormat';
 import { syncFormat, type SavedSync } from './syncFormat';
 
-/** All that a device stores, but for its cached forecasts. */
-export interface Contents {
-  series: readonly SeriesDoc[];
+/** What the entries hold, but for the cached forecasts. */
+export interface Entries extends Arrangement {
   accounts: readonly AccountDoc[];
-  preferences?: Preferences;
-  sync?: SavedSync;
+  preferences: Preferences;
+  sync: SavedSync;
 }
 
-/** How a part of the contents is divided among keys that share a prefix. */
+/** How a part of them is divided among keys that share a prefix. */
 export interface Section<Value> {
   prefix: string;
   format: Format<Value>;
-  valuesOf(contents: Contents): readonly Value[];
+  valuesOf(entries: Entries): readonly Value[];
   /** What follows the prefix in a value's key. */
   idOf(value: Value): string;
   isSame?(one: Value, other: Value): boolean;
   /** For a key that has a second entry, because the first was once unreadable. */
-  merge(first: Value, second: Value): Value;
-  contentsOf(values: Value[]): Partial<Contents>;
+  merge?(first: Value, second: Value): Value;
+  entriesOf(values: Value[]): Partial<Entries>;
 }
 
-const series: Section<SeriesDoc> = {
+const looseSeries: Section<SeriesDoc> = {
   prefix: 'series:',
   format: seriesFormat,
-  valuesOf: contents => contents.series,
+  valuesOf: entries => entries.loose,
   idOf: doc => doc.series.id,
   merge: combineCopies,
-  contentsOf: docs => ({ series: docs }),
+  entriesOf: loose => ({ loose }),
+};
+
+const packedSeries: Section<Pack> = {
+  prefix: 'pack:',
+  format: packFormat,
+  valuesOf: entries => entries.packs,
+  idOf: pack => pack.id,
+  entriesOf: packs => ({ packs }),
 };
 
 // An account's records could pass the size of one entry, so they are stored in
@@ -70,32 +78,32 @@ const holderOf = (doc: AccountDoc): string => doc.accountId ?? 'device';
 const accounts: Section<AccountDoc> = {
   prefix: 'account:',
   format: accountFormat,
-  valuesOf: contents => contents.accounts.flatMap(doc => partsOf(doc)),
+  valuesOf: entries => entries.accounts.flatMap(doc => partsOf(doc)),
   idOf: part => {
     const [first] = ACCOUNT_KINDS.flatMap<FieldRecord>(kind => part[kind]);
     return `${holderOf(part)}:${partIdOf(first)}`;
   },
   isSame: isEqual,
   merge: mergeDocs,
-  contentsOf: parts => ({
+  entriesOf: parts => ({
     accounts: Object.values(groupBy(parts, holderOf)).map(joinParts),
   }),
 };
 
 const singleEntry = <Name extends 'preferences' | 'sync'>(
   name: Name,
-  format: Format<NonNullable<Contents[Name]>>,
-): Section<NonNullable<Contents[Name]>> => ({
+  format: Format<Entries[Name]>,
+): Section<Entries[Name]> => ({
   prefix: name,
   format,
-  valuesOf: ({ [name]: value }) => (value ? [value] : []),
+  valuesOf: entries => [entries[name]],
   idOf: () => '',
-  merge: first => first,
-  contentsOf: ([value]) => (value ? { [name]: value } : {}),
+  entriesOf: ([value]) => (value ? { [name]: value } : {}),
 });
 
 export const SECTIONS: Section<unknown>[] = [
-  series,
+  looseSeries,
+  packedSeries,
   accounts,
   singleEntry('preferences', preferencesFormat),
   singleEntry('sync', syncFormat),
@@ -104,8 +112,8 @@ export const SECTIONS: Section<unknown>[] = [
 /** The entries of a section that differ, with undefined for one that is absent. */
 export const changedEntries = <Value>(
   { prefix, valuesOf, idOf, isSame = Object.is }: Section<Value>,
-  stored: Contents,
-  current: Contents,
+  stored: Entries,
+  current: Entries,
 ) => {
   // Nearly every value is where it was, which spares looking it up.
   const displaced = (values: readonly Value[], others: readonly Value[]) =>

@@ -10,15 +10,15 @@ export interface Format<Value> {
   encode(value: Value): string;
   decode(text: string | null): Decoded<Value>;
   /** The `data` alone, for a file that holds many values of one version. */
-  pack(value: Value): unknown;
-  unpack(data: unknown, version: number): Decoded<Value>;
+  toData(value: Value): unknown;
+  fromData(data: unknown, version: number): Decoded<Value>;
 }
 
 type Data = Record<string, unknown>;
 
 interface FormatOptions<Value> {
   /** Shapes a value for storage. The schema checks it and shapes it back. */
-  pack?: (value: Value) => unknown;
+  toData?: (value: Value) => unknown;
   /** The first turns version 1 into version 2, and so on. */
   migrations?: ((data: Data) => Data)[];
 }
@@ -40,11 +40,11 @@ const NEWER = { ok: false, reason: 'newerVersion' } as const;
  */
 export const versionedFormat = <Value>(
   schema: z.ZodType<Value>,
-  { pack = value => value, migrations = [] }: FormatOptions<Value> = {},
+  { toData = value => value, migrations = [] }: FormatOptions<Value> = {},
 ): Format<Value> => {
   const version = migrations.length + 1;
 
-  const unpack: Format<Value>['unpack'] = (data, storedVersion) => {
+  const fromData: Format<Value>['fromData'] = (data, storedVersion) => {
     if (storedVersion > version) {
       return NEWER;
     }
@@ -63,13 +63,13 @@ export const versionedFormat = <Value>(
 
   return {
     version,
-    pack,
-    unpack,
-    encode: value => JSON.stringify({ version, data: pack(value) }),
+    toData,
+    fromData,
+    encode: value => JSON.stringify({ version, data: toData(value) }),
     decode: text => {
       const stored = parseJson(text);
       return typeof stored?.version === 'number'
-        ? unpack(stored.data, stored.version)
+        ? fromData(stored.data, stored.version)
         : DAMAGED;
     },
   };

@@ -9,16 +9,17 @@ import { versionedFormat } from './format';
 
 // SQLite on older Android takes at most 999 keys in a statement, and Android
 // cannot read back a value of over 2 MB. A character is at most 3 bytes.
-export const BATCH_KEYS = 500;
+const BATCH_KEYS = 500;
 const PAGE_CHARACTERS = 500_000;
-/** Bounds the text that a large write has in memory at a time. */
+/** These two bound the text that a write has in memory at a time. */
+const FEW_KEYS = 50;
 const BATCH_CHARACTERS = 2_000_000;
 const PAGE_PREFIX = 'journal:';
 
 /** Null stands for a key that is absent. */
 type Texts = Record<string, string | null>;
 
-export interface Journal {
+interface Journal {
   pageKeys: string[];
   texts: Texts;
 }
@@ -120,8 +121,7 @@ export const writeAtomically = async (
     await commit(storage, journal);
   }
   const takesOneCall =
-    changes.length <= BATCH_KEYS &&
-    (puts.length === 0 || removals.length === 0);
+    changes.length <= FEW_KEYS && (puts.length === 0 || removals.length === 0);
   if (takesOneCall) {
     const entries = changes.map(({ key, after }) => [key, after()]);
     await writeTexts(storage, Object.fromEntries(entries));

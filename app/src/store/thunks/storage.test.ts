@@ -1,13 +1,15 @@
 import { LIMITS } from '@monthcast/domain';
+import fc from 'fast-check';
 import {
   addSeries,
   createDeviceServices,
   createMemoryStorage,
   docsOf,
+  importInto,
   launch,
   setValue,
 } from '../../../../test/standIns/device';
-import { newDoc } from '../../series/edits';
+import { newDoc, setValues } from '../../series/edits';
 import { putAccountRecords } from '../../series/groups';
 import { selectAccountDoc } from '../selectors/ownership';
 import { seriesPut } from '../slices/seriesSlice';
@@ -145,6 +147,11 @@ test('a write of more series than a batch holds is whole or absent, wherever it 
       1,
     ),
   );
+  // Too long for a pack, so that each takes a key.
+  const lengthen = setValues(
+    'observations',
+    ['1990-01', '2024-01'].map(month => ({ month, value: 1 })),
+  );
   const counts = [];
   for (let writesLeft = 0; writesLeft <= 5; writesLeft++) {
     const storage = createMemoryStorage();
@@ -154,7 +161,7 @@ test('a write of more series than a batch holds is whole or absent, wherever it 
       storage,
       (_method, keys) => keys.length > 999 || ++writes > writesLeft,
     );
-    device.dispatch(seriesPut(docs));
+    device.dispatch(seriesPut(docs.map(doc => lengthen(doc, 1))));
     await device.dispatch(saveNow());
 
     const reopened = await restart(device);
@@ -181,6 +188,108 @@ test('a write that removes one series and changes another does both or neither',
     seen.push(docs.map(doc => doc.observations.values[0]));
   }
   expect(seen).toEqual([[0.001, 1], [0.001, 1], [0.001, 1], [5]]);
+});
+
+describe('with series in packs', () => {
+  const launchWithMany = async () => {
+    const device = await launch();
+    const items = Array.from({ length: 70 }, (_, at) => ({
+      name: `Item ${at}`,
+      values: [at],
+    }));
+    await importInto(device, items);
+    const { storage } = device.services;
+    const keysOf = prefix =>
+      [...storage.entries.keys()].filter(key => key.startsWith(prefix));
+    const ids = docsOf(device).map(doc => doc.series.id);
+    await device.dispatch(saveNow());
+    return { device, storage, keysOf, ids };
+  };
+
+  test('a value is still saved alone, until much of its pack has changed', async () => {
+    const { device, storage, keysOf, ids } = await launchWithMany();
+    const written = [];
+    for (const id of ids.slice(0, 5)) {
+      storage.beforeCall = (_method, keys) => written.push(keys);
+      setValue(device, id, '2024-02', 5);
+      await device.dispatch(saveNow());
+    }
+
+    expect(written.slice(0, 4)).toEqual(
+      ids.slice(0, 4).map(id => [`series:${id}`]),
+    );
+    expect([keysOf('pack:').length, keysOf('series:').length]).toEqual([2, 6]);
+  });
+
+  test('a restart shows the last state that was saved, after any run of changes and failures', () =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.array(fc.tuple(fc.nat(6), fc.nat(7), fc.nat(12)), { minLength: 20 }),
+        async steps => {
+          const start = await launchWithMany();
+          let { device } = start;
+          let undo = () => {};
+          let saved = docsOf(device);
+          for (const [action, item, writesLeft] of steps) {
+            const { id, name } = docsOf(device)[item].series;
+            let writes = 0;
+            failing(start.storage, () => ++writes > writesLeft);
+            const importing = values => importInto(device, [{ name, values }]);
+            await [
+              async () => setValue(device, id, '2024-01', writesLeft),
+              async () => setValue(device, id, '2024-03', null),
+              async () => device.dispatch(deleteSeries([id])),
+              async () => (undo = await importing([7, 8, 9])),
+              async () => device.dispatch(undo),
+              () => importing(Array(400).fill(writesLeft)),
+              async () => ([device, undo] = [await restart(device), () => {}]),
+            ]
+              [action]()
+              .catch(error => expect(error.name).toBe('Refusal'));
+            if (await device.dispatch(saveNow())) {
+              saved = docsOf(device);
+            }
+            const storage = createMemoryStorage(
+              Object.fromEntries(start.storage.entries),
+            );
+            const shown = docsOf(
+              await launch(createDeviceServices({ storage })),
+            );
+            expect(shown).toEqual(saved);
+          }
+        },
+      ),
+      { seed: 1, numRuns: 12 },
+    ));
+
+  test('a damaged series spares the rest of its pack, and stays as it was', async () => {
+    const { device, storage, keysOf, ids } = await launchWithMany();
+    const [key] = keysOf('pack:');
+    storage.entries.set(key, storage.entries.get(key).replace('[3]', '[-3]'));
+
+    const reopened = await restart(device);
+    reopened.dispatch(deleteSeries([ids[0]]));
+    await reopened.dispatch(saveNow());
+
+    expect(reopened.getState().storage.unreadable).toEqual(['damaged']);
+    expect(docsOf(await restart(device))).toHaveLength(68);
+    expect(storage.entries.get(key)).toContain('[-3]');
+  });
+
+  test('a pack that fails to read for one start is merged with what came meanwhile', async () => {
+    const { device, storage, keysOf, ids } = await launchWithMany();
+    const [packed] = docsOf(device);
+    const [key] = keysOf('pack:');
+    failing(storage, (_method, keys) => keys.includes(key));
+    const hampered = await launch(device.services);
+    hampered.dispatch(seriesPut([newDoc(packed.series, 1)]));
+    setValue(hampered, ids[0], '2024-02', 22);
+    await hampered.dispatch(saveNow());
+
+    const docs = docsOf(await restart(device));
+
+    expect([docs.length, docs[0].observations.values]).toEqual([70, [0, 22]]);
+  });
 });
 
 test('opening writes nothing', async () => {

@@ -1,4 +1,4 @@
-import type { Contents } from '../../services/storage/entries';
+import type { Contents } from '../../services/storage/deviceStore';
 import {
   saveEnded,
   storageOpened,
@@ -8,7 +8,7 @@ import type { AppThunk, RootState } from '../types';
 import { reportError } from './errors';
 
 /** The part of the state that is stored. */
-export const contentsOf = (state: RootState): Required<Contents> => ({
+export const contentsOf = (state: RootState): Contents => ({
   series: state.series.rows,
   accounts: state.accountDocs,
   preferences: state.preferences,
