@@ -201,3 +201,23 @@ test('a month that is retyped as it was keeps a pulled value', async ({
   await march.blur();
   await expect(march).toHaveValue('130');
 });
+
+test('Change technique, saved untouched, keeps a pulled technique', async ({
+  devices: { phone, other, pull },
+}) => {
+  await phone.back();
+  await phone.row('Sales').click({ delay: 1000 });
+  await phone.tap('Technique');
+  await other.tap('Tuning');
+  await other.choose('Technique', 'Blend');
+  await other.back();
+  // The list shows no technique, so a new name tells when the pull has come.
+  await other.tap('More actions');
+  await other.tap('Edit series');
+  await save(other, { Name: 'Takings' });
+  await pull('Takings');
+  await save(phone);
+  await phone.tap('Cancel');
+  await phone.row('Takings').click();
+  await expect(phone.text(/^Blend$/)).toBeVisible();
+});

@@ -12,12 +12,15 @@ import { Sheet } from '../Sheet';
 interface TechniqueSheetProps {
   title: string;
   initial: Technique;
+  /** The series differ, so saving `initial` is a change too. */
+  mixed?: boolean;
   onSave: (technique: Technique) => void;
 }
 
 export const TechniqueSheet: React.FC<TechniqueSheetProps> = ({
   title,
   initial,
+  mixed = false,
   onSave,
 }) => {
   const { close } = useLayer();
@@ -25,7 +28,9 @@ export const TechniqueSheet: React.FC<TechniqueSheetProps> = ({
   const { run, error } = useTask();
   const save = () =>
     run(() => {
-      onSave(technique);
+      if (mixed || technique !== initial) {
+        onSave(technique);
+      }
       close();
     });
   return (

@@ -10,6 +10,7 @@ import { Wrap } from '../../components/Wrap';
 import { TECHNIQUE_NAMES } from '../../config/labels';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { changeSeries, type Edit } from '../../series/edits';
@@ -26,6 +27,7 @@ interface SelectionBarProps {
 
 export const SelectionBar: React.FC<SelectionBarProps> = ({ ids, onDone }) => {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const open = useOverlay();
   const showSnackbar = useSnackbar();
   const docs = useAppSelector(
@@ -38,14 +40,16 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({ ids, onDone }) => {
 
   const changeTechnique = (technique: Technique) => {
     const before = Object.fromEntries(
-      owned.map(({ series }) => [series.id, series.technique]),
+      owned
+        .flatMap(({ series }) => selectDoc(store.getState(), series.id) ?? [])
+        .map(({ series }) => [series.id, series.technique]),
     );
     const ownedIds = Object.keys(before);
     const undo: Edit = (doc, now) =>
       changeSeries({ technique: before[doc.series.id] })(doc, now);
     dispatch(editSeries(ownedIds, changeSeries({ technique })));
     showSnackbar(
-      `${formatCount(owned.length)} series set to ${TECHNIQUE_NAMES[technique]}`,
+      `${formatCount(ownedIds.length)} series set to ${TECHNIQUE_NAMES[technique]}`,
       () => dispatch(editSeries(ownedIds, undo)),
     );
     onDone();
@@ -76,6 +80,10 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({ ids, onDone }) => {
               <TechniqueSheet
                 title="Change technique"
                 initial={owned[0].series.technique}
+                mixed={owned.some(
+                  ({ series }) =>
+                    series.technique !== owned[0].series.technique,
+                )}
                 onSave={changeTechnique}
               />,
             )
