@@ -6,10 +6,13 @@ import {
   docsOf,
   launch,
   restoreFrom,
+  setValue,
 } from '../../../test/standIns/device';
+import { selectAccountDoc } from './selectors/ownership';
+import { saveNow } from './thunks/storage';
 
-// These files are what version 1.0.0 wrote. A new format adds a fixture of its
-// own, and never changes them.
+// These files are what the app wrote in each format. A new format adds a
+// fixture of its own, and never changes them.
 const fixture = name =>
   readFileSync(join(__dirname, '../../../test/fixtures', name), 'utf8');
 
@@ -39,9 +42,11 @@ const EVENTS = [
   },
 ];
 
+const launchWith = entries =>
+  launch(createDeviceServices({ storage: createMemoryStorage(entries) }));
+
 test('device storage of version 1 opens whole', async () => {
-  const storage = createMemoryStorage(JSON.parse(fixture('device-v1.json')));
-  const device = await launch(createDeviceServices({ storage }));
+  const device = await launchWith(JSON.parse(fixture('device-v1.json')));
 
   expect(docsOf(device)).toMatchObject([
     {
@@ -73,6 +78,34 @@ test('device storage of version 1 opens whole', async () => {
   });
 });
 
+test('a large write that version 1 left in its journal opens whole, on a full disk too', async () => {
+  const [[key, text]] = Object.entries(JSON.parse(fixture('device-v1.json')));
+  const ids = Array.from({ length: 40 }, () => crypto.randomUUID());
+  const data = Object.fromEntries(
+    ids.map(id => [`series:${id}`, text.replaceAll(key.slice(-36), id)]),
+  );
+  const storage = createMemoryStorage({
+    'journal:0': JSON.stringify({ version: 1, data }),
+  });
+  storage.beforeCall = method => {
+    if (method === 'setMany') {
+      throw new Error('Disk full');
+    }
+  };
+  const device = await launch(createDeviceServices({ storage }));
+  expect(docsOf(device)).toMatchObject(ids.map(() => ({ series: DESSERT })));
+  expect(await device.dispatch(saveNow())).toBe(true);
+
+  storage.beforeCall = () => {};
+  setValue(device, ids[0], '2024-01', 7);
+  await device.dispatch(saveNow());
+
+  expect(new Set(docsOf(await launch(device.services)))).toEqual(
+    new Set(docsOf(device)),
+  );
+  expect(storage.entries.has('journal:0')).toBe(false);
+});
+
 test('a backup of version 1 restores whole', async () => {
   const device = await launch();
   await restoreFrom(device, fixture('backup-v1.json'));
@@ -87,4 +120,36 @@ test('a backup of version 1 restores whole', async () => {
     { series: { name: 'Joined' }, observations: { values: [0.001, 1e15] } },
   ]);
   expect(device.getState().preferences.newSeriesTechnique).toBe('blend');
+});
+
+const expectVersion2 = device => {
+  expect(docsOf(device)[0]).toMatchObject({
+    series: { ...DESSERT, beta: 0.11, unsent: { replaced: { beta: [0.05] } } },
+    overrides: OVERRIDES,
+    targets: { start: '2024-07', values: [700] },
+  });
+  expect(selectAccountDoc(device.getState())).toMatchObject({
+    groups: [{ name: 'Profit', unit: '€' }],
+    groupMembers: [{ memberId: docsOf(device)[0].series.id, factor: -1 }],
+    groupTargets: [{ month: '2024-06', value: -50 }],
+  });
+};
+
+test('device storage of version 2 opens whole', async () => {
+  const device = await launchWith(JSON.parse(fixture('device-v2.json')));
+
+  expectVersion2(device);
+  expect(docsOf(device)).toHaveLength(32);
+  expect(device.getState().storage.unreadable).toEqual([]);
+});
+
+test('a backup of version 2 restores whole', async () => {
+  const device = await launch();
+  await restoreFrom(device, fixture('backup-v2.json'));
+
+  expectVersion2(device);
+  expect(docsOf(device).map(doc => doc.restoredAs)).toEqual([
+    'owner',
+    'editor',
+  ]);
 });

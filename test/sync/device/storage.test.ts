@@ -2,6 +2,7 @@ import { toPortable } from '../../../app/src/series/backup';
 import { seriesPut } from '../../../app/src/store/slices/seriesSlice';
 import { revokeMember } from '../../../app/src/store/thunks/sharing';
 import { syncNow, uploadAgain } from '../../../app/src/store/thunks/sync';
+import { createMemoryStorage } from '../../standIns/device';
 import { FEB, JAN } from '../support/phone';
 import { ANN, BEN, onEachBackend, share, syncAll } from '../support/world';
 
@@ -136,6 +137,30 @@ onEachBackend(world => {
 
     await syncAll(a);
     expect(await world.storedValues()).toEqual([11, 21]);
+  });
+
+  test('storage of version 1 sends its unsent edits, and pulls what that version passed over', async () => {
+    const entries = require('../../fixtures/device-v1.json');
+    const { id, email, cloudId } = JSON.parse(entries.sync).data.account;
+    const { lastPulledAt } = JSON.parse(entries.sync).data.cursor;
+    await world.server.signIn(email);
+    const [row] = (await world.server.dump()).accounts;
+    await world.server.load({ accounts: [{ ...row, id, cloudId }] });
+    const newer = await world.subscribed(email);
+    newer.put('groups', { name: 'Profit', unit: '' });
+    await syncAll(newer);
+    const sync = entries.sync.replace(
+      lastPulledAt,
+      cursorOf(newer).lastPulledAt,
+    );
+
+    const updated = await world.phone({
+      storage: createMemoryStorage({ ...entries, sync }),
+      tokenStore: newer.services.tokenStore,
+    });
+
+    expect(await world.storedValues()).toEqual([1234.5, 0, null]);
+    expect(updated.listed('groups')).toMatchObject([{ name: 'Profit' }]);
   });
 
   describe('a series restored from a backup', () => {

@@ -105,23 +105,14 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
   const writableKey = (key: string): string =>
     unreadableKeys.has(key) ? writableKey(key + ASIDE) : key;
 
-  const write = async (contents: Contents): Promise<void> => {
-    if (!stored) {
-      throw new Error('The device store is not open.');
-    }
-    const current = {
-      ...(contents.series === stored.series
-        ? stored
-        : arrange(contents.series, stored)),
-      ...contents,
-    };
+  const write = async (old: Entries, current: Contents & Entries) => {
     const puts: Change[] = [];
     const removals: Change[] = [];
     const keys: string[] = [];
     for (const section of SECTIONS) {
       const textOf = (value: unknown) => () =>
         value === undefined ? null : section.format.encode(value);
-      for (const entry of changedEntries(section, stored, current)) {
+      for (const entry of changedEntries(section, old, current)) {
         keys.push(entry.key);
         removals.push(...(spareEntries.get(entry.key) ?? []));
         (entry.after === undefined ? removals : puts).push({
@@ -157,9 +148,10 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
           preferences,
           sync,
         };
-        stored = { ...entries, series: [] };
-        // This only packs loose series, so a full disk need not stop the app.
-        await write(contents).catch(noop);
+        stored = { ...entries, ...contents };
+        // Only packs can be due, so a full disk need not stop the app.
+        const packed = { ...contents, ...arrange(contents.series, entries) };
+        await write(entries, packed).catch(noop);
         const unreadable = [
           ...unreadableKeys.values(),
           ...packs.flatMap(pack => pack.unreadable.map(({ reason }) => reason)),
@@ -174,7 +166,15 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
     save: (read: () => Contents): Promise<void> =>
       (waitingSave ??= inTurn(() => {
         waitingSave = null;
-        return write(read());
+        if (!stored) {
+          throw new Error('The device store is not open.');
+        }
+        const contents = read();
+        const arranged =
+          contents.series === stored.series
+            ? stored
+            : arrange(contents.series, stored);
+        return write(stored, { ...arranged, ...contents });
       })),
 
     /** One that cannot be read is left out, and may be overwritten. */
