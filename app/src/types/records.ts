@@ -51,7 +51,7 @@ export type FieldRecord<Fields = SyncedRecord> = Received<Fields> & {
 export type HeldRecord = MonthRecord | FieldRecord;
 
 export type MonthKind = KindWhere<{ layout: 'months' }>;
-export type ListKind = KindWhere<{ layout: 'list' }>;
+type ListKind = KindWhere<{ layout: 'list' }>;
 
 /** The records of these kinds, each in its kind's layout. */
 export type RecordsOf<Kinds extends RecordKind> = {

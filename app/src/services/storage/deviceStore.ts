@@ -38,6 +38,9 @@ export interface Opened {
   unreadable: UnreadableReason[];
 }
 
+const sameItems = <Item>(one: readonly Item[], other: readonly Item[]) =>
+  one.length === other.length && one.every((item, at) => item === other[at]);
+
 export type DeviceStore = ReturnType<typeof createDeviceStore>;
 
 /**
@@ -170,10 +173,9 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
           throw new Error('The device store is not open.');
         }
         const contents = read();
-        const arranged =
-          contents.series === stored.series
-            ? stored
-            : arrange(contents.series, stored);
+        const arranged = sameItems(contents.series, stored.series)
+          ? stored
+          : arrange(contents.series, stored);
         return write(stored, { ...arranged, ...contents });
       })),
 

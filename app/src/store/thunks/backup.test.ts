@@ -25,7 +25,6 @@ import { seriesPut } from '../slices/seriesSlice';
 import { editAccount } from './accountDoc';
 import { previewRestore } from './backup';
 import { deleteSeries, editSeries } from './series';
-import { saveNow } from './storage';
 
 const link = (device, changes) => {
   const [doc] = docsOf(device);
