@@ -19,7 +19,7 @@ import {
 // The server's routes without the app, for tests and benchmarks. Every reply is
 // held to the wire contract.
 
-export class Refusal extends Error {
+export class HttpError extends Error {
   readonly status: number;
   readonly code: ErrorCode;
   readonly retryAfterSeconds: number;
@@ -57,7 +57,7 @@ export const createCaller = (
     traffic.bytes += Buffer.byteLength(body ?? '') + Buffer.byteLength(text);
     traffic.slowestMs = Math.max(traffic.slowestMs, performance.now() - start);
     if (!response.ok) {
-      throw new Refusal(response, JSON.parse(text));
+      throw new HttpError(response, JSON.parse(text));
     }
     return schema.parse(JSON.parse(text));
   };

@@ -1,4 +1,4 @@
-import { Refusal } from '../../dev/api/client';
+import { HttpError } from '../../dev/api/client';
 import { aSeries, monthsOf } from '../../dev/api/records';
 
 export { DAY_MS, HOUR_MS, MINUTE_MS } from '../../server/services/durations';
@@ -8,7 +8,7 @@ export const outcomeOf = call =>
   call.then(
     () => 'ok',
     error => {
-      if (!(error instanceof Refusal)) {
+      if (!(error instanceof HttpError)) {
         throw error;
       }
       return `${error.status} ${error.code}`;
