@@ -24,6 +24,18 @@ const lossOf = (phone, id) =>
 const groupNamesOf = phone => phone.listed('groups').map(({ name }) => name);
 
 onEachBackend(world => {
+  /** Ann has an unsent edit there, of a series that Ben has joined. */
+  const benOnAnnsPhone = async () => {
+    const ben = await world.subscribed(BEN);
+    const { id, a: phone, b } = await world.twoPhones();
+    await share(b, id, ben);
+    phone.enter(id, JAN, 11);
+    await phone.signIn(BEN);
+    const revokeBen = () =>
+      b.run(revokeMember({ seriesId: id, userId: ben.accountId() }));
+    return { id, phone, revokeBen };
+  };
+
   test.each(['subscribed', 'signedIn'])(
     'fault 37: what Ann makes while %s, and never syncs, reaches only her cloud',
     async how => {
@@ -161,13 +173,9 @@ onEachBackend(world => {
   });
 
   test('fault 39: revoking the member leaves the owner’s copy, with its unsent edit', async () => {
-    const ben = await world.subscribed(BEN);
-    const { id, a: phone, b } = await world.twoPhones();
-    await share(b, id, ben);
-    phone.enter(id, JAN, 11);
-    await phone.signIn(BEN);
+    const { id, phone, revokeBen } = await benOnAnnsPhone();
 
-    await b.run(revokeMember({ seriesId: id, userId: ben.accountId() }));
+    await revokeBen();
     await syncAll(phone);
 
     expect([phone.values(id), phone.badges(id)]).toEqual([
@@ -251,13 +259,9 @@ onEachBackend(world => {
   });
 
   test('leaving a series after being revoked leaves the owner’s copy, with its unsent edit', async () => {
-    const ben = await world.subscribed(BEN);
-    const { id, a: phone, b } = await world.twoPhones();
-    await share(b, id, ben);
-    phone.enter(id, JAN, 11);
-    await phone.signIn(BEN);
+    const { id, phone, revokeBen } = await benOnAnnsPhone();
     phone.enter(id, FEB, 22);
-    await b.run(revokeMember({ seriesId: id, userId: ben.accountId() }));
+    await revokeBen();
 
     await phone.run(leaveSeries(id));
 
