@@ -1,5 +1,5 @@
 import { isMonth, KIND_RULES, type RecordKind } from '@monthcast/domain';
-import { omit, union } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import {
   Mark,
   type FieldRecord,
@@ -35,7 +35,7 @@ const changeFields = (
   }
   const replaced = { ...old.unsent?.replaced };
   for (const name of names) {
-    replaced[name] = union(replaced[name] ?? [], [fields[name]]);
+    replaced[name] ??= [fields[name]];
   }
   return {
     ...old,

@@ -37,7 +37,7 @@ export interface Comparison extends Pair {
   olderCount: number;
 }
 
-export interface PlannedRestore {
+interface PlannedRestore {
   saved: SeriesDoc;
   /** Null for a series that the device lacks. */
   comparison: Comparison | null;

@@ -3,10 +3,12 @@ import {
   KIND_RULES,
   type RecordKind,
 } from '@monthcast/domain';
-import { difference, omit, pick, union } from 'es-toolkit';
+import { difference, mapValues, omit, pick, union } from 'es-toolkit';
+import { putRecords, type Doc } from '../records/access';
 import { changedNames, fieldsOf } from '../records/content';
 import { stampAfter } from '../records/write';
 import { Mark, type FieldRecord, type HeldRecord } from '../types/records';
+import type { PushPart } from './gatherPush';
 
 /** A record that beats the server's copy must be sent, even if it once was. */
 const unsentMark = ({ mark }: HeldRecord): Mark =>
@@ -89,6 +91,25 @@ const mergeFields = (
     },
   };
 };
+
+/** Notes that the server may have a push's values, even if no reply comes. */
+export const noteSent = <D extends Doc>(
+  doc: D,
+  { kind, records }: PushPart,
+): D =>
+  putRecords(
+    doc,
+    kind,
+    records.flatMap(record => {
+      if (!('id' in record && record.unsent)) {
+        return [];
+      }
+      const replaced = mapValues(record.unsent.replaced, (values, name) =>
+        union(values, [fieldsOf(record)[name]]),
+      );
+      return { ...record, unsent: { ...record.unsent, replaced } };
+    }),
+  );
 
 /** What the device holds once it has seen the server's copy of a record. */
 export const resolveConflict = (

@@ -1,5 +1,5 @@
 import type { Account } from '@monthcast/domain';
-import { sumBy, uniq } from 'es-toolkit';
+import { groupBy, sumBy } from 'es-toolkit';
 import { tallyOf } from '../records/marks';
 import { cutOff, withLink } from '../series/link';
 import type { Revision } from '../series/revision';
@@ -8,6 +8,7 @@ import type { Api } from '../services/api/client';
 import { START_CURSOR } from '../services/storage/syncFormat';
 import type { SeriesDoc } from '../types/seriesDoc';
 import { answersOf, applyAccountAnswer, applySeriesAnswer } from './applyPush';
+import { noteSent } from './conflicts';
 import {
   gatherPushes,
   listsOf,
@@ -90,13 +91,18 @@ const pushOnce = async (
   pass: Pass,
 ): Promise<void> => {
   const { id: accountId, cloudId } = account;
-  const docIds = uniq(parts.map(part => part.docId));
+  const partsOf = groupBy(parts, part => part.docId);
+  const docIds = Object.keys(partsOf);
   docIds.forEach(id => traffic.note('pushed', id));
   // Stored first: if the reply is lost, a later deletion must still be sent.
   changeEach(
     replica,
     docIds.flatMap(id => replica.doc(id) ?? []),
-    doc => withLink(doc, { sent: true }),
+    doc =>
+      partsOf[doc.series.id].reduce(noteSent, withLink(doc, { sent: true })),
+  );
+  replica.putAccountDoc(
+    (partsOf[accountId] ?? []).reduce(noteSent, replica.accountDoc()),
   );
   await replica.checkpoint();
 

@@ -38,7 +38,7 @@ export interface MonthRecord extends MonthValue {
 interface UnsentChanges {
   /** The stamp of the copy that was changed. */
   baseStamp: number;
-  /** By field, the values that it had before. */
+  /** By field, its earlier values that the server may have. */
   replaced: Record<string, unknown[]>;
 }
 

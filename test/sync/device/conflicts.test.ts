@@ -267,6 +267,18 @@ onEachBackend(world => {
     }
   });
 
+  test('a later change wins even with a value that the other device passed through', async () => {
+    const { id, a, b } = await world.twoPhones();
+    a.tune(id, { alpha: 0.4 });
+    a.tune(id, { alpha: 0.5 });
+    world.wait(1000);
+    b.tune(id, { alpha: 0.4 });
+
+    await syncAll(b, a, b);
+
+    expect([a, b].map(one => one.doc(id).series.alpha)).toEqual([0.4, 0.4]);
+  });
+
   test('fault 43: a second rename stays after the reply to the first was lost', async () => {
     const { id, a, b } = await world.twoPhones();
     a.tune(id, { name: 'Gardn' });

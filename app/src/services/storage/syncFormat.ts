@@ -20,7 +20,7 @@ const savedSyncSchema = z.object({
   /** Who is signed in or, after a sign-out, who was. */
   lastAccountId: z.string().nullable(),
   cursor: cursorSchema,
-  /** A fingerprint of the records that the app could read up to the cursor. */
+  /** A fingerprint of all that decided what the pulls so far passed over. */
   cursorReadBy: z.string().nullable(),
   /** By the device's clock. */
   lastSyncAt: z.number().nullable(),

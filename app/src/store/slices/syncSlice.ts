@@ -118,7 +118,7 @@ export const syncSlice = createSlice({
     purchaseSettled: ({ saved }, { payload }: PayloadAction<string>) => {
       saved.buyerIds = saved.buyerIds.filter(id => id !== payload);
     },
-    /** A pull from the start brings what an older version had to pass over. */
+    /** A pull from the start brings what the earlier ones had to pass over. */
     readerIdentified: ({ saved }, { payload }: PayloadAction<string>) => {
       if (saved.cursorReadBy !== payload) {
         saved.cursorReadBy = payload;
