@@ -1,3 +1,6 @@
+import { sumBy } from 'es-toolkit';
+import { displaced } from '../utils/displaced';
+
 /**
  * Rows by id. Replacing a row copies only the array, which at thousands of
  * rows is far cheaper than copying an object with as many keys.
@@ -44,3 +47,16 @@ export const tableTools = <Row extends object>(idOf: (row: Row) => string) => ({
     return Object.freeze({ rows, positions });
   },
 });
+
+/** Gives the function that sums over rows, counting only those that changed. */
+export const runningTotal = <Row>(countOf: (row: Row) => number) => {
+  let counted: readonly Row[] = [];
+  let total = 0;
+  return (rows: readonly Row[]): number => {
+    total +=
+      sumBy(displaced(rows, counted), countOf) -
+      sumBy(displaced(counted, rows), countOf);
+    counted = rows;
+    return total;
+  };
+};

@@ -4,7 +4,7 @@ import type { CachedForecast } from '../../types/cachedForecast';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import type { KeyValueStorage } from '../types';
 import {
-  changedEntries,
+  changesBetween,
   SECTIONS,
   type Entries,
   type Section,
@@ -18,7 +18,7 @@ import {
   writeTexts,
   type Change,
 } from './journal';
-import { arrange, seriesIn, type Arrangement } from './packs';
+import { createArranger, seriesIn, type Arrangement } from './packs';
 
 const FORECAST_PREFIX = 'forecast:';
 /** Follows the key of an entry that stands in for an unreadable one. */
@@ -38,8 +38,8 @@ export interface Opened {
   unreadable: UnreadableReason[];
 }
 
-const sameItems = <Item>(one: readonly Item[], other: readonly Item[]) =>
-  one.length === other.length && one.every((item, at) => item === other[at]);
+const changedSeries = (before: readonly SeriesDoc[], { series }: Contents) =>
+  changesBetween(before, series, { idOf: doc => doc.series.id });
 
 export type DeviceStore = ReturnType<typeof createDeviceStore>;
 
@@ -49,6 +49,7 @@ export type DeviceStore = ReturnType<typeof createDeviceStore>;
  */
 export const createDeviceStore = (storage: KeyValueStorage) => {
   const inTurn = pLimit(1);
+  const arrange = createArranger();
   let journal = emptyJournal();
   let keysAtOpen: string[] = [];
   const unreadableKeys = new Map<string, UnreadableReason>();
@@ -115,13 +116,16 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
     for (const section of SECTIONS) {
       const textOf = (value: unknown) => () =>
         value === undefined ? null : section.format.encode(value);
-      for (const entry of changedEntries(section, old, current)) {
-        keys.push(entry.key);
-        removals.push(...(spareEntries.get(entry.key) ?? []));
-        (entry.after === undefined ? removals : puts).push({
-          key: writableKey(entry.key),
-          before: textOf(entry.before),
-          after: textOf(entry.after),
+      const { prefix, valuesOf } = section;
+      const changes = changesBetween(valuesOf(old), valuesOf(current), section);
+      for (const { id, before, after } of changes) {
+        const key = prefix + id;
+        keys.push(key);
+        removals.push(...(spareEntries.get(key) ?? []));
+        (after === undefined ? removals : puts).push({
+          key: writableKey(key),
+          before: textOf(before),
+          after: textOf(after),
         });
       }
     }
@@ -153,7 +157,10 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
         };
         stored = { ...entries, ...contents };
         // Only packs can be due, so a full disk need not stop the app.
-        const packed = { ...contents, ...arrange(contents.series, entries) };
+        const packed = {
+          ...contents,
+          ...arrange(changedSeries([], contents), entries),
+        };
         await write(entries, packed).catch(noop);
         const unreadable = [
           ...unreadableKeys.values(),
@@ -173,9 +180,10 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
           throw new Error('The device store is not open.');
         }
         const contents = read();
-        const arranged = sameItems(contents.series, stored.series)
-          ? stored
-          : arrange(contents.series, stored);
+        const arranged = arrange(
+          changedSeries(stored.series, contents),
+          stored,
+        );
         return write(stored, { ...arranged, ...contents });
       })),
 

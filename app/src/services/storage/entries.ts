@@ -7,6 +7,7 @@ import { mergeDocs } from '../../records/merge';
 import type { AccountDoc } from '../../types/accountDoc';
 import type { FieldRecord } from '../../types/records';
 import type { SeriesDoc } from '../../types/seriesDoc';
+import { displaced } from '../../utils/displaced';
 import { accountFormat, seriesFormat } from './docFormats';
 import type { Format } from './format';
 import { packFormat, type Arrangement, type Pack } from './packs';
@@ -109,26 +110,17 @@ export const SECTIONS: Section<unknown>[] = [
   singleEntry('sync', syncFormat),
 ];
 
-/** The entries of a section that differ, with undefined for one that is absent. */
-export const changedEntries = <Value>(
-  { prefix, valuesOf, idOf, isSame = Object.is }: Section<Value>,
-  stored: Entries,
-  current: Entries,
+/** The values that differ, with undefined for one that is absent. */
+export const changesBetween = <Value>(
+  oldValues: readonly Value[],
+  newValues: readonly Value[],
+  { idOf, isSame = Object.is }: Pick<Section<Value>, 'idOf' | 'isSame'>,
 ) => {
-  // Nearly every value is where it was, which spares looking it up.
-  const displaced = (values: readonly Value[], others: readonly Value[]) =>
-    new Map(
-      values
-        .filter((value, at) => value !== others[at])
-        .map(value => [prefix + idOf(value), value]),
-    );
-  const [oldValues, newValues] = [valuesOf(stored), valuesOf(current)];
-  if (oldValues === newValues) {
-    return [];
-  }
-  const olds = displaced(oldValues, newValues);
-  const news = displaced(newValues, oldValues);
+  const byId = (values: Value[]) =>
+    new Map(values.map(value => [idOf(value), value]));
+  const olds = byId(displaced(oldValues, newValues));
+  const news = byId(displaced(newValues, oldValues));
   return [...new Set([...olds.keys(), ...news.keys()])]
-    .map(key => ({ key, before: olds.get(key), after: news.get(key) }))
+    .map(id => ({ id, before: olds.get(id), after: news.get(id) }))
     .filter(({ before, after }) => !(before && after && isSame(before, after)));
 };

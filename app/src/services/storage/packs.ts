@@ -82,12 +82,21 @@ export const seriesIn = ({ packs, loose }: Arrangement): SeriesDoc[] => {
   return [...docs.values()];
 };
 
-/** How to store these series, changing as little as it can of what is stored. */
-export const arrange = (
-  docs: readonly SeriesDoc[],
+/** The series that have changed, with undefined for one that is gone. */
+type Changes = readonly { id: string; after: SeriesDoc | undefined }[];
+
+/** How to store the changes, rewriting as little as it can. */
+const arrange = (
+  changes: Changes,
   stored: Arrangement,
+  packIdsOf: (seriesId: string) => string[],
 ): Arrangement => {
-  const unplaced = new Map(docs.map(doc => [doc.series.id, doc]));
+  const news = new Map([
+    ...stored.loose.map(doc => [doc.series.id, doc] as const),
+    ...changes.map(({ id, after }) => [id, after] as const),
+  ]);
+  const unplaced = new Map(news);
+  const touchedIds = new Set([...news.keys()].flatMap(packIdsOf));
   const storedLoose = new Set(stored.loose);
   const packs: Pack[] = [];
   const loose: SeriesDoc[] = [];
@@ -98,7 +107,13 @@ export const arrange = (
   };
 
   for (const pack of stored.packs) {
-    const members = pack.docs.map(({ series }) => unplaced.get(series.id));
+    if (!touchedIds.has(pack.id)) {
+      packs.push(pack);
+      continue;
+    }
+    const members = pack.docs.map(doc =>
+      news.has(doc.series.id) ? unplaced.get(doc.series.id) : doc,
+    );
     pack.docs.forEach(({ series }) => unplaced.delete(series.id));
     const changed = members.filter((doc, at) => doc !== pack.docs[at]);
     const mayStay =
@@ -115,7 +130,10 @@ export const arrange = (
       packs.push({ ...pack, docs: smallOf(compact(members)) });
     }
   }
-  for (const members of chunk(smallOf([...unplaced.values()]), PACK_SIZE)) {
+  for (const members of chunk(
+    smallOf(compact([...unplaced.values()])),
+    PACK_SIZE,
+  )) {
     if (members.length === PACK_SIZE) {
       packs.push({ id: uuid(), docs: members, unreadable: [] });
     } else {
@@ -125,5 +143,22 @@ export const arrange = (
   return {
     packs: packs.filter(pack => pack.docs.length + pack.unreadable.length > 0),
     loose,
+  };
+};
+
+/** Gives `arrange` with an index of the packs that each series has been in. */
+export const createArranger = () => {
+  const packIds = new Map<string, string[]>();
+  const packIdsOf = (seriesId: string) => packIds.get(seriesId) ?? [];
+  const indexedIds = new Set<string>();
+  return (changes: Changes, stored: Arrangement): Arrangement => {
+    // A pack never gains a series, so it is indexed once.
+    for (const pack of stored.packs.filter(({ id }) => !indexedIds.has(id))) {
+      indexedIds.add(pack.id);
+      for (const { series } of pack.docs) {
+        packIds.set(series.id, [...packIdsOf(series.id), pack.id]);
+      }
+    }
+    return changes.length > 0 ? arrange(changes, stored, packIdsOf) : stored;
   };
 };

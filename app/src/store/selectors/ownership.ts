@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { emptyAccountDoc } from '../../records/access';
 import { canEdit, isOfOtherAccount } from '../../series/rights';
 import type { AccountDoc } from '../../types/accountDoc';
+import type { SeriesDoc } from '../../types/seriesDoc';
 import type { RootState } from '../types';
 import { selectDocs } from './series';
 
@@ -58,18 +59,16 @@ export const selectOwnDocs = createSelector(
   (docs, accountId) => docs.filter(doc => !isOfOtherAccount(doc, accountId)),
 );
 
-/** The series that are the user's to change and to sync, tombstones included. */
-export const selectEditableRows = createSelector(
-  [
-    (state: RootState) => state.series.rows,
-    selectActingId,
-    selectMustAskToClaim,
-  ],
-  (rows, accountId, mustAsk) =>
-    rows.filter(doc => (doc.link ? canEdit(doc, accountId) : !mustAsk)),
+/** Gives the test of whether a series is the user's to change and to sync. */
+export const selectIsEditable = createSelector(
+  [selectActingId, selectMustAskToClaim],
+  (accountId, mustAsk) =>
+    (doc: SeriesDoc): boolean =>
+      doc.link ? canEdit(doc, accountId) : !mustAsk,
 );
 
-/** Those that a file's figures may be merged into. */
-export const selectEditableDocs = createSelector([selectEditableRows], rows =>
-  rows.filter(doc => !doc.series.deleted),
+/** The series that a file's figures may be merged into. */
+export const selectEditableDocs = createSelector(
+  [selectDocs, selectIsEditable],
+  (docs, isEditable) => docs.filter(isEditable),
 );

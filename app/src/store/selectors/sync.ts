@@ -9,12 +9,12 @@ import { wordNotice } from '../../sync/notices';
 import type { SyncProgress } from '../../sync/replica';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import type { NoticeId } from '../slices/syncSlice';
+import { runningTotal } from '../table';
 import type { RootState } from '../types';
 import {
   selectAccountDoc,
   selectActingId,
-  selectEditableDocs,
-  selectEditableRows,
+  selectIsEditable,
   selectMustAskToClaim,
 } from './ownership';
 
@@ -72,22 +72,33 @@ export const selectSyncing = (state: RootState): boolean =>
 export const selectSyncFailure = (state: RootState): string | null =>
   state.sync.lastFailure;
 
+const totalOf = (
+  inSeries: (doc: SeriesDoc) => number,
+  mark: 'pending' | 'refused',
+) => {
+  const selectTotaller = createSelector([selectIsEditable], isEditable =>
+    runningTotal((doc: SeriesDoc) => (isEditable(doc) ? inSeries(doc) : 0)),
+  );
+  return (state: RootState): number =>
+    selectTotaller(state)(state.series.rows) +
+    tallyOf(selectAccountDoc(state))[mark];
+};
+
 /** The records that the next sync will send. */
-export const selectPendingCount = createSelector(
-  [selectEditableRows, selectAccountDoc],
-  (docs, account) => sumBy(docs, queuedCountOf) + tallyOf(account).pending,
-);
+export const selectPendingCount = totalOf(queuedCountOf, 'pending');
 
 /** The records that the server would not take. They stay on the device. */
-export const selectRefusedCount = createSelector(
-  [selectEditableDocs, selectAccountDoc],
-  (docs, account) => sumBy([account, ...docs], doc => tallyOf(doc).refused),
+export const selectRefusedCount = totalOf(
+  doc => (doc.series.deleted ? 0 : tallyOf(doc).refused),
+  'refused',
 );
 
 /** The changes that only the signed-in account can send. */
 export const selectUnsentCount = (state: RootState): number => {
   const account = selectAccountDoc(state);
-  const docs = selectEditableRows(state).filter(doc => doc.link);
+  const docs = state.series.rows
+    .filter(selectIsEditable(state))
+    .filter(doc => doc.link);
   return sumBy(account.accountId ? [account, ...docs] : docs, unsentCountOf);
 };
 
