@@ -63,8 +63,11 @@ export const fitsKindLimit = (kind: RecordKind, usage: Usage, gain: Usage) => {
   });
 };
 
-export const fitsAccountLimit = (owner: AccountRow, gain: Usage) =>
-  fits(plus(owner.seriesUsage, usageWithin(owner)), gain, {
+export const usageOfAccount = (owner: AccountRow): Usage =>
+  plus(owner.seriesUsage, usageWithin(owner));
+
+export const fitsAccountLimit = (usage: Usage, gain: Usage) =>
+  fits(usage, gain, {
     live: LIMITS.records,
     stored: LIMITS.records * STORED_PER_LIVE.account,
   });

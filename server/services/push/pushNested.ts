@@ -1,10 +1,15 @@
 import type { PushResult, RecordsByKind } from '@monthcast/domain';
+import { memoize } from 'es-toolkit';
 import type { Nested, NestedKind } from '../nestedKinds';
 import { scopeOf, usageAfter, usageOfKind, type Parent } from '../parents';
+import type { Usage } from '../rows';
 import {
   fitsAccountLimit,
   fitsKindLimit,
   minus,
+  NO_USAGE,
+  plus,
+  usageOfAccount,
   usageOfRecord,
 } from '../usage';
 import type { Write } from '../write';
@@ -31,6 +36,14 @@ const openParent = (
   return scope.find(write, parentId) ?? 'noSeries';
 };
 
+/** Totals of what a push adds, so that each counter is written only once. */
+const createGains = <Key>() => {
+  const totals = new Map<Key, Usage>();
+  const of = (key: Key) => totals.get(key) ?? NO_USAGE;
+  const add = (key: Key, gain: Usage) => totals.set(key, plus(of(key), gain));
+  return { totals, of, add };
+};
+
 export const pushNested = async <Kind extends NestedKind>(
   write: Write,
   kind: Kind,
@@ -42,8 +55,9 @@ export const pushNested = async <Kind extends NestedKind>(
     parentId: scopeOf(kind).parentIdOf(record, write.caller.id),
     record,
   });
+  const parentOf = memoize((id: string) => openParent(write, kind, id));
   const mayBeStored = ({ parentId }: Nested<Pushed>) => {
-    const parent = openParent(write, kind, parentId);
+    const parent = parentOf(parentId);
     return typeof parent !== 'string' && usageOfKind(parent, kind).stored > 0;
   };
   const matching = await write.store.records[kind].findMatching(
@@ -51,10 +65,15 @@ export const pushNested = async <Kind extends NestedKind>(
   );
   const found = new Map(matching.map(nested => [keyOf(nested), nested]));
 
+  const ownerUsageOf = memoize((id: string) =>
+    usageOfAccount(write.accounts.get(id)),
+  );
+  const parentGains = createGains<Parent>();
+  const ownerGains = createGains<string>();
   const applied = new Map<string, Nested<Pushed>>();
   const results = entries.judge(record => {
     const nested = nest(record);
-    const parent = openParent(write, kind, nested.parentId);
+    const parent = parentOf(nested.parentId);
     if (typeof parent === 'string') {
       return { status: parent };
     }
@@ -64,19 +83,31 @@ export const pushNested = async <Kind extends NestedKind>(
       usageOfRecord(kind, record),
       usageOfRecord(kind, stored),
     );
+    const { ownerId } = parent;
     const hasRoom =
-      fitsKindLimit(kind, usageOfKind(parent, kind), gain) &&
-      fitsAccountLimit(write.accounts.get(parent.ownerId), gain);
+      fitsKindLimit(
+        kind,
+        plus(usageOfKind(parent, kind), parentGains.of(parent)),
+        gain,
+      ) &&
+      fitsAccountLimit(
+        plus(ownerUsageOf(ownerId), ownerGains.of(ownerId)),
+        gain,
+      );
     const result = verdictOn(record, stored, { latestStamp, hasRoom });
     if (result.status === 'applied') {
       applied.set(key, nested);
-      parent.announce();
-      if (gain.live !== 0 || gain.stored !== 0) {
-        parent.update({ usage: usageAfter(parent, kind, gain) });
-      }
+      parentGains.add(parent, gain);
+      ownerGains.add(ownerId, gain);
     }
     return result;
   });
+  for (const [parent, gain] of parentGains.totals) {
+    parent.announce();
+    if (gain.live !== 0 || gain.stored !== 0) {
+      parent.update({ usage: usageAfter(parent, kind, gain) });
+    }
+  }
   write.putRecords(kind, [...applied.values()]);
   return results;
 };

@@ -7,6 +7,7 @@ import {
   minus,
   NO_USAGE,
   plus,
+  usageOfAccount,
   usageOfRecord,
   usageOfSeries,
 } from '../usage';
@@ -93,7 +94,7 @@ export const pushSeries = async (
     const recordGain = minus(usageOfSeries(after), usageOfSeries(before));
     const hasRoom =
       fitsKindLimit('series', held, seriesGain) &&
-      fitsAccountLimit(write.caller, recordGain);
+      fitsAccountLimit(usageOfAccount(write.caller), recordGain);
     const stored = before && toSeriesRecord(before, 'owner', write.now);
     const result = verdictOn(record, stored, { latestStamp, hasRoom });
     if (result.status === 'applied') {
