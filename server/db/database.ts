@@ -25,6 +25,13 @@ export const createSequelize = ({
     dialect: 'postgres',
     logging: false,
     pool: { max: poolSize, acquire: 10_000, idle: 60_000 },
+    hooks: {
+      // While statistics lag behind a large upload, PostgreSQL takes a pull's
+      // index lookups for costly, and compiles them for longer than they run.
+      afterConnect: async connection => {
+        await (connection as pg.Client).query('SET jit = off');
+      },
+    },
     dialectOptions: {
       application_name: 'monthcast',
       keepAlive: true,
