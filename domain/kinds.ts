@@ -171,6 +171,9 @@ export const SERIES_KINDS = RECORD_KINDS.filter(
 
 export const CHILD_KINDS = SERIES_KINDS.filter(name => name !== 'series');
 
+export const mayWrite = (role: Role | undefined, name: RecordKind): boolean =>
+  role === 'owner' || role === KINDS[name].writer;
+
 /** An object with an entry for each of the kinds. */
 export const byKind = <Kind extends RecordKind, Value>(
   kinds: readonly Kind[],

@@ -1,5 +1,6 @@
 import { omitBy } from 'es-toolkit';
 import type { FieldRecord, HeldRecord, MonthValue } from '../types/records';
+import { changedFields } from '../utils/changedFields';
 
 export type Fields = Record<string, unknown>;
 
@@ -24,7 +25,7 @@ export const contentOf = (record: HeldRecord): Content =>
 
 /** The names of the fields that `changes` would change. */
 export const changedNames = (fields: Fields, changes: Fields): string[] =>
-  Object.keys(changes).filter(name => changes[name] !== fields[name]);
+  Object.keys(changedFields(fields, changes));
 
 /** Whether two copies of a record look alike to their user. */
 export const sameContent = (one: HeldRecord, other: HeldRecord): boolean =>

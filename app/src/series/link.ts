@@ -1,9 +1,9 @@
+import { mayWrite } from '@monthcast/domain';
 import { overKinds, putRecords, recordsOf } from '../records/access';
 import { changeRecords, queueAll } from '../records/marks';
 import { Mark } from '../types/records';
 import type { CloudLink, SeriesDoc } from '../types/seriesDoc';
 import { withFields } from '../utils/withFields';
-import { mayWrite } from './rights';
 
 export const withLink = (
   doc: SeriesDoc,

@@ -2,6 +2,7 @@ import {
   DEFAULT_HORIZON,
   DEFAULT_SETTINGS,
   mapInSteps,
+  mayWrite,
   type RecordKind,
   type Steps,
   type Technique,
@@ -21,7 +22,7 @@ import { withFields } from '../utils/withFields';
 import { toPortable, toPortableAccount, withoutFutureStamps } from './backup';
 import { importPlanner } from './importPlan';
 import { withSeriesId } from './link';
-import { canEdit, mayWrite, roleOf } from './rights';
+import { canEdit, roleOf } from './rights';
 
 /** A document of the device's, and the backup's copy of it. */
 export interface Pair<D extends Doc = Doc> {

@@ -1,4 +1,4 @@
-import { KIND_RULES, type RecordKind, type Role } from '@monthcast/domain';
+import type { Role } from '@monthcast/domain';
 import type { SeriesDoc } from '../types/seriesDoc';
 
 // Rights are those of whoever is signed in or, while nobody is, of the last
@@ -11,9 +11,6 @@ export const isOfOtherAccount = (
   accountId !== null && doc.link !== null && doc.link.accountId !== accountId;
 
 export const roleOf = (doc: SeriesDoc): Role => doc.link?.role ?? 'owner';
-
-export const mayWrite = (role: Role, kind: RecordKind): boolean =>
-  role === 'owner' || KIND_RULES[kind].writer === role;
 
 /** May change values, events and overrides. */
 export const canEdit = (doc: SeriesDoc, accountId: string | null): boolean =>

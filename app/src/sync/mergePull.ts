@@ -1,6 +1,7 @@
 import {
   ACCOUNT_KINDS,
   byKind,
+  mayWrite,
   SERIES_KINDS,
   type PulledAccount,
   type PulledSeries,
@@ -22,7 +23,7 @@ import { combineCopies } from '../records/copies';
 import { queueRefused } from '../records/marks';
 import { isInCloud } from '../series/link';
 import type { Outcome, Revision } from '../series/revision';
-import { isOfOtherAccount, mayWrite } from '../series/rights';
+import { isOfOtherAccount } from '../series/rights';
 import type { AccountDoc } from '../types/accountDoc';
 import { Mark, type HeldRecord } from '../types/records';
 import type { SeriesDoc } from '../types/seriesDoc';

@@ -1,9 +1,9 @@
-import type { RecordKind, Role } from '@monthcast/domain';
+import { mayWrite, type RecordKind, type Role } from '@monthcast/domain';
 import { overKinds, type Doc } from '../records/access';
 import { mergeRecords } from '../records/merge';
 import { stampAfter } from '../records/write';
 import type { Outcome } from '../series/revision';
-import { mayWrite, roleOf } from '../series/rights';
+import { roleOf } from '../series/rights';
 import { Mark, type HeldRecord } from '../types/records';
 import type { SeriesDoc } from '../types/seriesDoc';
 import { withFields } from '../utils/withFields';

@@ -1,4 +1,8 @@
-import type { PushResult, RecordsByKind } from '@monthcast/domain';
+import {
+  mayWrite,
+  type PushResult,
+  type RecordsByKind,
+} from '@monthcast/domain';
 import { memoize } from 'es-toolkit';
 import type { Nested, NestedKind } from '../nestedKinds';
 import { scopeOf, usageAfter, usageOfKind, type Parent } from '../parents';
@@ -14,7 +18,7 @@ import {
 } from '../usage';
 import type { Write } from '../write';
 import type { Entries } from './entries';
-import { mayWrite, verdictOn } from './verdict';
+import { verdictOn } from './verdict';
 
 const keyOf = ({ parentId, record }: Nested<{ id: string }>) =>
   parentId + record.id;
@@ -30,7 +34,7 @@ const openParent = (
   if (access === 'gone' || access === 'noSeries') {
     return access;
   }
-  if (!mayWrite(kind, access)) {
+  if (!mayWrite(access, kind)) {
     return 'forbidden';
   }
   return scope.find(write, parentId) ?? 'noSeries';

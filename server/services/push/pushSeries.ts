@@ -1,4 +1,4 @@
-import type { PushResult, Series } from '@monthcast/domain';
+import { mayWrite, type PushResult, type Series } from '@monthcast/domain';
 import type { SeriesRow } from '../rows';
 import { toSeriesRecord } from '../seriesView';
 import {
@@ -14,7 +14,7 @@ import {
 import { timeOf } from '../versions';
 import { NO_SHARE_CODE, type Write } from '../write';
 import type { Entries } from './entries';
-import { mayWrite, verdictOn } from './verdict';
+import { verdictOn } from './verdict';
 
 const refusalOf = (write: Write, record: Series) => {
   const membership = write.ownMembership(record.id);
@@ -25,7 +25,7 @@ const refusalOf = (write: Write, record: Series) => {
       !row && !record.deleted && record.updatedAt > timeOf(membership.version);
     return startsAnew ? null : 'gone';
   }
-  return row && !mayWrite('series', membership?.role) ? 'forbidden' : null;
+  return row && !mayWrite(membership?.role, 'series') ? 'forbidden' : null;
 };
 
 const toRow = (write: Write, record: Series): SeriesRow => {

@@ -1,14 +1,8 @@
 import {
   beatsServerCopy,
-  KIND_RULES,
   type PushResult,
-  type RecordKind,
-  type Role,
   type SyncedRecord,
 } from '@monthcast/domain';
-
-export const mayWrite = (kind: RecordKind, role: Role | undefined): boolean =>
-  role === 'owner' || role === KIND_RULES[kind].writer;
 
 /** Decides on a record that its sender may write. */
 export const verdictOn = <Pushed extends SyncedRecord>(

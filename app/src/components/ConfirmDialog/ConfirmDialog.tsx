@@ -63,10 +63,14 @@ export const ConfirmDialog: React.FC<ConfirmDialogProps> = ({
               accent={destructive ? 'red' : 'amber'}
               size={50}
             />
-            <AppText role="heading" variant="section" align="center">
+            <AppText
+              role="heading"
+              variant="section"
+              align="center"
+              style={styles.text}>
               {title}
             </AppText>
-            <AppText tone="muted" align="center">
+            <AppText tone="muted" align="center" style={styles.text}>
               {message}
             </AppText>
           </View>

@@ -16,5 +16,7 @@ export const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   content: { gap: space.sm, padding: space.xxl },
+  // Without it, a long address widens the text past the dialog.
+  text: { maxWidth: '100%' },
   words: { alignItems: 'center', gap: space.md, marginBottom: space.md },
 }));

@@ -1,6 +1,7 @@
 import {
   KIND_RULES,
   LIMITS,
+  mayWrite,
   SERIES_KINDS,
   toPlainText,
 } from '@monthcast/domain';
@@ -22,7 +23,6 @@ import { bindTo } from '../../series/link';
 import {
   isOfOtherAccount,
   isOwner,
-  mayWrite,
   roleOf,
   whyReadOnly,
 } from '../../series/rights';
