@@ -7,6 +7,7 @@ import { canEdit } from '../series/rights';
 import type { Api } from '../services/api/client';
 import { START_CURSOR } from '../services/storage/syncFormat';
 import type { SeriesDoc } from '../types/seriesDoc';
+import { displaced } from '../utils/displaced';
 import { answersOf, applyAccountAnswer, applySeriesAnswer } from './applyPush';
 import { noteSent } from './conflicts';
 import {
@@ -77,7 +78,7 @@ const changeEach = (
   replica: Replica,
   docs: readonly SeriesDoc[],
   change: (doc: SeriesDoc) => SeriesDoc,
-): void => replica.put(docs.map(change).filter((doc, at) => doc !== docs[at]));
+): void => replica.put(displaced(docs.map(change), docs));
 
 /** A joined series from a backup, which a whole pull has not brought. */
 const isNoLongerJoined = ({ link, restoredAs }: SeriesDoc, accountId: string) =>

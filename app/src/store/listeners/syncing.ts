@@ -4,7 +4,7 @@ import { connectivityChanged, recordsEdited } from '../slices/syncSlice';
 import { appBecameActive, sendPending } from '../thunks/sync';
 import type { StartListening } from '../types';
 
-/** Just longer than a snackbar stays, so that what is undone is never sent. */
+/** Just longer than a snackbar stays, so that its Undo comes before this sync. */
 const QUIET_MS = 5500;
 
 export const syncAtStart = (startListening: StartListening) =>

@@ -1,9 +1,10 @@
 import { LIMITS } from '@monthcast/domain';
-import { sumBy } from 'es-toolkit';
+import { compact, mapValues, sumBy } from 'es-toolkit';
 import { isSeriesDoc, type Doc } from '../../records/access';
 import { tallyOf } from '../../records/marks';
 import { formatCount } from '../../utils/formatNumber';
 import { Refusal } from '../../utils/refusal';
+import { runningTotal } from '../table';
 import type { AppThunk } from '../types';
 
 export interface Size {
@@ -19,16 +20,18 @@ const REFUSALS: Record<keyof Size, string> = {
     'values and other entries in all. Delete some series, or leave out old months.',
 };
 
-/** What the documents count against the device's limits. */
-export const sizeOf = (docs: Docs): Size => {
-  const live = docs.filter(
-    (doc): doc is Doc => !!doc && !(isSeriesDoc(doc) && doc.series.deleted),
-  );
-  return {
-    series: live.filter(isSeriesDoc).length,
-    records: sumBy(live, doc => tallyOf(doc).live),
-  };
+const isDeleted = (doc: Doc): boolean => isSeriesDoc(doc) && doc.series.deleted;
+
+const COUNT_IN: Record<keyof Size, (doc: Doc) => number> = {
+  series: doc => Number(isSeriesDoc(doc) && !isDeleted(doc)),
+  records: doc => (isDeleted(doc) ? 0 : tallyOf(doc).live),
 };
+
+const TOTAL_IN_SERIES = mapValues(COUNT_IN, count => runningTotal(count));
+
+/** What the documents count against the device's limits. */
+export const sizeOf = (docs: Docs): Size =>
+  mapValues(COUNT_IN, count => sumBy(compact(docs), count));
 
 export const growthOf = (before: Docs, after: Docs): Size => {
   const [from, to] = [sizeOf(before), sizeOf(after)];
@@ -42,18 +45,15 @@ export const growthOf = (before: Docs, after: Docs): Size => {
 export const checkRoomFor =
   (growth: Size, atLeast?: Size): AppThunk =>
   (_dispatch, getState) => {
-    const grown = (['series', 'records'] as const).filter(
-      measure => growth[measure] > 0,
-    );
-    if (grown.length === 0) {
-      return;
-    }
     const { series, accountDocs } = getState();
-    const size = sizeOf([...series.rows, ...accountDocs]);
-    const full = grown.find(
+    const heldNow = (measure: keyof Size) =>
+      TOTAL_IN_SERIES[measure](series.rows) +
+      sumBy(accountDocs, COUNT_IN[measure]);
+    const full = (['series', 'records'] as const).find(
       measure =>
-        size[measure] + growth[measure] >
-        Math.max(LIMITS[measure], atLeast?.[measure] ?? 0),
+        growth[measure] > 0 &&
+        heldNow(measure) + growth[measure] >
+          Math.max(LIMITS[measure], atLeast?.[measure] ?? 0),
     );
     if (full) {
       throw new Refusal(

@@ -6,6 +6,7 @@ import {
   type Revision,
 } from '../../series/revision';
 import type { SeriesDoc } from '../../types/seriesDoc';
+import { displaced } from '../../utils/displaced';
 import { runInSlices, type SliceOptions } from '../../utils/runInSlices';
 import { selectAccountDoc } from '../selectors/ownership';
 import { seriesPut, seriesRemoved } from '../slices/seriesSlice';
@@ -63,5 +64,5 @@ export const changeAll =
   (change: (doc: SeriesDoc) => SeriesDoc): AppThunk =>
   (dispatch, getState) => {
     const { rows } = getState().series;
-    dispatch(seriesPut(rows.map(change).filter((doc, at) => doc !== rows[at])));
+    dispatch(seriesPut(displaced(rows.map(change), rows)));
   };
