@@ -9,6 +9,7 @@ const APP_LAYERS = [
   ['sync'],
   ['series'],
   ['services'],
+  ['records'],
   ['styles', 'config', 'types', 'utils'],
 ];
 const PURE_FOLDERS = ['forecast', 'tables'];

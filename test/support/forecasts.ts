@@ -9,6 +9,7 @@ import {
   type ForecastEvent,
   type ForecastRequest,
   forecastSteps,
+  type Pattern,
   type Plan,
   planForecast,
   type PlanRequest,
@@ -23,15 +24,17 @@ export const monthAt = (position: number): Month => addMonths(START, position);
 interface Options extends Partial<ForecastSettings> {
   start?: Month;
   events?: ForecastEvent[];
+  pattern?: Pattern;
 }
 
 export const requestFor = (
   values: ForecastRequest['values'],
-  { start = START, events = [], ...settings }: Options = {},
+  { start = START, events = [], pattern, ...settings }: Options = {},
 ): ForecastRequest => ({
   start,
   values,
   events,
+  pattern,
   settings: { ...DEFAULT_SETTINGS, ...settings },
 });
 

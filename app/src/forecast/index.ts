@@ -1,8 +1,17 @@
+export type * from './auto/types';
 export { MIN_ACTUALS, MIN_SEASONAL_ACTUALS } from './constants';
 export { upliftOf } from './events';
-export { explainSteps } from './explain';
+export { explainSteps } from './explanation/explain';
+export type * from './explanation/types';
+export {
+  lentFactorSteps,
+  MIN_LENDER_ACTUALS,
+  patternOfferSteps,
+} from './pattern/offer';
+export type * from './pattern/types';
 export { forecastSteps } from './pipeline';
-export { planForecast } from './plan';
+export { planForecast } from './plan/plan';
+export type * from './plan/types';
 export { MIN_RANGE_ACTUALS } from './range/spread';
 export { statisticsOf } from './statistics';
 export { MIN_TRACK_RECORD_ACTUALS } from './trackRecord/replay';

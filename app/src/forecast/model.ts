@@ -1,5 +1,7 @@
+import type { AutoChoice } from './auto/types';
 import type { History } from './history';
-import type { AutoChoice, Correction, FitResult } from './types';
+import type { Factors } from './pattern/types';
+import type { Correction, FitResult } from './types';
 
 /** What a technique is given. */
 export interface CleanHistory extends History {
@@ -8,6 +10,8 @@ export interface CleanHistory extends History {
   outliers: Correction[];
   baselines: Correction[];
   liftPct: number | null;
+  /** The yearly pattern to apply; null without one. */
+  factors: Factors | null;
 }
 
 type ModelParameters = Omit<FitResult, 'mae' | 'mape' | 'exact'>;

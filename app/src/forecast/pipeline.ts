@@ -1,5 +1,6 @@
 import {
   addMonths,
+  monthToIndex,
   type ForecastSettings,
   type Steps,
 } from '@monthcast/domain';
@@ -9,6 +10,7 @@ import { cleanSteps } from './cleaning/clean';
 import { fitResultOf } from './fit';
 import { historyOf } from './history';
 import type { CleanHistory, Model } from './model';
+import { factorSteps } from './pattern/factors';
 import { spreadOf } from './range/spread';
 import { fitHoltWinters } from './techniques/holtWinters';
 import { fitSma } from './techniques/sma';
@@ -38,7 +40,16 @@ export function* cleanHistorySteps(
   request: ForecastRequest,
 ): Steps<CleanHistory | null> {
   const typed = historyOf(request);
-  return typed && (yield* cleanSteps(typed, request));
+  const history = typed && (yield* cleanSteps(typed, request));
+  const { pattern } = request;
+  if (history === null || pattern === undefined) {
+    return history;
+  }
+  const factors =
+    pattern === 'own'
+      ? (yield* factorSteps(history.start, history.values)).factors
+      : pattern;
+  return { ...history, factors, noSeasonReason: 'pattern' };
 }
 
 export function* fitSteps(
@@ -46,12 +57,34 @@ export function* fitSteps(
   settings: ForecastSettings,
 ): Steps<Model> {
   yield;
-  const model = yield* techniqueSteps(history, settings);
+  const { factors, start, values } = history;
+  const factorAt = (at: number) =>
+    factors?.[(monthToIndex(start) + at) % 12] ?? 1;
+  const mean = values.reduce((sum, value) => sum + value) / values.length;
+  const model = yield* techniqueSteps(
+    {
+      ...history,
+      values: values.map((value, at) =>
+        factorAt(at) > 0.1 ? value / factorAt(at) : mean,
+      ),
+    },
+    settings,
+  );
   yield;
+  const count = values.length;
   return {
     ...model,
-    generated: clipped(model.generated),
-    fitted: clipped(model.fitted),
+    season:
+      factors?.map((_, at) => model.level * (factorAt(count + at) - 1)) ??
+      model.season,
+    generated: clipped(
+      model.generated.map((value, at) => value * factorAt(count + at)),
+    ),
+    fitted: clipped(
+      model.fitted.map(
+        (value, at) => value * factorAt(count - model.fitted.length + at),
+      ),
+    ),
   };
 }
 
@@ -76,6 +109,7 @@ export const readyForecastOf = (
   outliers: history.outliers,
   baselines: history.baselines,
   liftPct: history.liftPct,
+  factors: history.factors,
   spread: spreadOf(history, model),
 });
 

@@ -1,6 +1,6 @@
 import { runToEnd } from '@monthcast/domain';
 import { forecastFor, requestFor } from '../../../test/support/forecasts';
-import { explainSteps } from './explain';
+import { explainSteps } from './explanation/explain';
 import { scoreOf } from './trackRecord/score';
 
 // Random histories seldom land exactly on a threshold, so these are put there.

@@ -1,6 +1,6 @@
 import type { CleanHistory } from '../model';
 import { roundingErrorOf } from '../numbers';
-import type { AutoChoice, Family } from '../types';
+import type { AutoChoice, Family } from './types';
 
 const SIMPLEST_FIRST: readonly Family[] = ['sma', 'holt', 'seasonal'];
 

@@ -4,7 +4,7 @@ import type { CleanHistory } from '../model';
 import { smooth, type Smoothing, startTrace } from '../techniques/holtWinters';
 import { SMA_WINDOWS, smaTrace } from '../techniques/sma';
 import type { Trace } from '../techniques/trace';
-import type { AutoChoice } from '../types';
+import type { AutoChoice } from './types';
 
 const MAX_HELD_OUT = 6;
 const ORIGINS = 12;

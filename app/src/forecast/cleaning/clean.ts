@@ -59,6 +59,7 @@ export function* cleanSteps(
     values,
     outliers,
     baselines,
+    factors: null,
     liftPct: averageLiftPct(events, history, found.baselines),
   };
 }

@@ -1,4 +1,5 @@
-import type { PlanRow, Range } from '../types';
+import type { PlanRow } from '../plan/types';
+import type { Range } from '../types';
 
 type PlannedMonth = Omit<PlanRow, 'month' | 'range'>;
 

@@ -8,7 +8,7 @@ import { historyOf } from '../history';
 import type { CleanHistory, Model } from '../model';
 import { medianOf, roundingErrorOf } from '../numbers';
 import { modelSteps, readyForecastOf } from '../pipeline';
-import { planForecast } from '../plan';
+import { planForecast } from '../plan/plan';
 import { recentMissesOf, rootMiss } from '../range/misses';
 import type { ForecastRequest, Review } from '../types';
 import { requestBefore } from './earlier';

@@ -29,6 +29,7 @@ const forecastSchema = z.discriminatedUnion('status', [
     outliers: corrections,
     baselines: corrections,
     liftPct: optionalNumber,
+    factors: z.array(z.number()).nullable(),
     spread: z.array(z.number()).nullable(),
   }),
 ]);

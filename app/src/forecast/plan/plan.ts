@@ -1,13 +1,8 @@
 import { type Month, monthsFrom } from '@monthcast/domain';
-import { upliftOf } from './events';
-import { rangeOf } from './range/range';
-import type {
-  ForecastEvent,
-  Plan,
-  PlanRequest,
-  PlanRow,
-  ReadyForecast,
-} from './types';
+import { upliftOf } from '../events';
+import { rangeOf } from '../range/range';
+import type { ForecastEvent, ReadyForecast } from '../types';
+import type { Plan, PlanRequest, PlanRow } from './types';
 
 /** Uplifts multiply. Written as a sum, so that a lone 20 stays exactly 20. */
 const compound = (onePct: number, otherPct: number) =>

@@ -1,6 +1,10 @@
 import { TECHNIQUES } from '@monthcast/domain';
-import { forecastFor, monthAt, planFor } from '../../../test/support/forecasts';
-import { variationsOf, YEARS } from '../../../test/support/patterns';
+import {
+  forecastFor,
+  monthAt,
+  planFor,
+} from '../../../../test/support/forecasts';
+import { variationsOf, YEARS } from '../../../../test/support/patterns';
 
 const FLAT = forecastFor([100, 100, 100]);
 const event = (kind, upliftPct, month = '2023-04') => ({

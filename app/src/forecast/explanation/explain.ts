@@ -1,10 +1,11 @@
 import { monthToIndex, type Steps } from '@monthcast/domain';
-import { PERIOD, ROUNDING } from './constants';
-import { fitResultOf } from './fit';
-import type { CleanHistory, Model } from './model';
-import { meanOf, roundingErrorOf } from './numbers';
-import { modelSteps } from './pipeline';
-import type { Explanation, FlatReason, ForecastRequest } from './types';
+import { PERIOD, ROUNDING } from '../constants';
+import { fitResultOf } from '../fit';
+import type { CleanHistory, Model } from '../model';
+import { meanOf, roundingErrorOf } from '../numbers';
+import { modelSteps } from '../pipeline';
+import type { ForecastRequest } from '../types';
+import type { Explanation, FlatReason } from './types';
 
 /** A forecast that moves by less than this share draws as a level line. */
 const FLAT_SHARE = 0.005;

@@ -1,8 +1,8 @@
 import { TECHNIQUES, runToEnd } from '@monthcast/domain';
-import { forecastFor, requestFor } from '../../../test/support/forecasts';
-import { FLAT_YEAR, YEARS } from '../../../test/support/patterns';
-import { explainSteps } from '.';
-import { meanOf } from './numbers';
+import { forecastFor, requestFor } from '../../../../test/support/forecasts';
+import { FLAT_YEAR, YEARS } from '../../../../test/support/patterns';
+import { explainSteps } from '..';
+import { meanOf } from '../numbers';
 
 const explain = (values, options) =>
   runToEnd(explainSteps(requestFor(values, options)));

@@ -1,0 +1,17 @@
+/** Twelve factors, January first, whose mean is 1. */
+export type Factors = readonly number[];
+
+/** A yearly pattern: found in the series' own months, or borrowed. */
+export type Pattern = 'own' | Factors;
+
+/** A series whose pattern could be borrowed. */
+export interface Lender {
+  id: string;
+  factors: Factors;
+}
+
+/** A pattern that the series' months give good evidence for. */
+export interface PatternOffer {
+  /** Null for the series' own pattern. */
+  lender: Lender | null;
+}
