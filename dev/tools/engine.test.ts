@@ -52,6 +52,25 @@ it('applies settings and events', () => {
 });
 
 it.each([
+  ['own', [0, 0, 60, 0, 0, 60, 0, 0, 60]],
+  [
+    { start: '2020-03', values: [9, 0, 0, 9, 0, 0, 9, 0, 0, 9, 0, 0] },
+    [0, 0, 60],
+  ],
+])('applies the pattern %j', (pattern, values) => {
+  expect(answerTo(line({ pattern, values, horizon: 3 })).forecast).toEqual([
+    0,
+    0,
+    expect.closeTo(60),
+  ]);
+});
+
+it.each([
+  [{ pattern: 'mine' }, /^pattern: Expected "own"/],
+  [
+    { pattern: { start: '2020-01', values: [1, 2, 3] } },
+    /^pattern: Need at least 12/,
+  ],
   [{ start: '2023-13' }, /^start: /],
   [{ values: [1, -2, 3] }, /^values\.1: /],
   [{ horizon: 25 }, /^horizon: /],

@@ -11,9 +11,16 @@ import {
 import { z } from 'zod';
 import {
   forecastSteps,
+  lentFactorSteps,
   MIN_ACTUALS,
+  MIN_LENDER_ACTUALS,
   planForecast,
 } from '../../app/src/forecast';
+
+const historySchema = z.object({
+  start: monthSchema,
+  values: z.array(valueSchema.nullable()).max(LIMITS.monthsPerSeries),
+});
 
 const requestSchema = seriesSchema
   .pick({
@@ -27,8 +34,13 @@ const requestSchema = seriesSchema
   })
   .partial()
   .extend({
-    start: monthSchema,
-    values: z.array(valueSchema.nullable()).max(LIMITS.monthsPerSeries),
+    ...historySchema.shape,
+    pattern: z
+      .union(
+        [z.literal('own'), historySchema],
+        'Expected "own", or the "start" and "values" to borrow from',
+      )
+      .nullish(),
     horizon: seriesSchema.shape.horizon.default(DEFAULT_HORIZON),
     events: z
       .array(
@@ -42,10 +54,25 @@ const requestSchema = seriesSchema
 
 const identifiedSchema = z.object({ id: z.unknown() });
 
+const patternOf = (asked: 'own' | z.infer<typeof historySchema>) =>
+  asked === 'own'
+    ? asked
+    : runToEnd(
+        lentFactorSteps({ ...asked, settings: DEFAULT_SETTINGS, events: [] }),
+      );
+
 const forecastFor = (request: z.infer<typeof requestSchema>) => {
-  const { start, values, horizon, events, ...chosen } = request;
+  const { start, values, horizon, events, pattern: asked, ...chosen } = request;
+  const pattern = asked ? patternOf(asked) : undefined;
+  if (pattern === null) {
+    return {
+      error: `pattern: Need at least ${MIN_LENDER_ACTUALS} months to borrow from`,
+    };
+  }
   const settings = { ...DEFAULT_SETTINGS, ...chosen };
-  const forecast = runToEnd(forecastSteps({ start, values, settings, events }));
+  const forecast = runToEnd(
+    forecastSteps({ start, values, settings, events, pattern }),
+  );
   if (forecast.status === 'tooFewMonths') {
     return { error: `Need at least ${MIN_ACTUALS} months` };
   }

@@ -4,12 +4,9 @@ import { forecastFor, planFor } from '../../../test/support/forecasts';
 
 // Invented series. Their bounds are model-labelled judgements of what a shop
 // owner would accept.
-const CASES = readFileSync(
-  join(__dirname, '../../../test/fixtures/forecasts.jsonl'),
-  'utf8',
-)
-  .trim()
-  .split('\n')
+const CASES = ['forecasts.jsonl', 'everyday.jsonl']
+  .map(name => join(__dirname, '../../../test/fixtures', name))
+  .flatMap(path => readFileSync(path, 'utf8').trim().split('\n'))
   .map(line => JSON.parse(line));
 
 const expectWithin = (value, { min, max }) => {

@@ -1,9 +1,12 @@
 import { addMonths, type Month } from '@monthcast/domain';
-import { MIN_ACTUALS, MIN_SEASONAL_ACTUALS } from './constants';
+import {
+  INTERMITTENT_SHARE,
+  MIN_ACTUALS,
+  MIN_SEASONAL_ACTUALS,
+} from './constants';
 import { statisticsOf } from './statistics';
 import type { ForecastRequest, NoSeasonReason } from './types';
 
-const INTERMITTENT_ZERO_PCT = 30;
 /** Less than this counts as 0, so that no ratio of two actuals overflows. */
 const SMALLEST_ACTUAL = 1e-30;
 
@@ -22,6 +25,7 @@ export const historyOf = ({
   start,
   values: typed,
   settings,
+  pattern,
 }: ForecastRequest): History | null => {
   const values = typed.map(value =>
     value !== null && value < SMALLEST_ACTUAL ? 0 : value,
@@ -36,12 +40,13 @@ export const historyOf = ({
     end--;
   }
   const bySetting = settings.seasonal ? null : 'turnedOff';
+  const withoutPattern =
+    actualCount < MIN_SEASONAL_ACTUALS ? 'tooFewMonths' : bySetting;
   return {
     start: addMonths(start, first),
     actuals: values.slice(first, end),
-    intermittent: 100 * zeroCount > INTERMITTENT_ZERO_PCT * actualCount,
-    noSeasonReason:
-      actualCount < MIN_SEASONAL_ACTUALS ? 'tooFewMonths' : bySetting,
+    intermittent: zeroCount > INTERMITTENT_SHARE * actualCount,
+    noSeasonReason: pattern ? 'pattern' : withoutPattern,
   };
 };
 

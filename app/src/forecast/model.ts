@@ -1,6 +1,6 @@
 import type { AutoChoice } from './auto/types';
 import type { History } from './history';
-import type { Factors } from './pattern/types';
+import type { Factors, FoundPattern } from './pattern/types';
 import type { Correction, FitResult } from './types';
 
 /** What a technique is given. */
@@ -12,6 +12,8 @@ export interface CleanHistory extends History {
   liftPct: number | null;
   /** The yearly pattern to apply; null without one. */
   factors: Factors | null;
+  /** Empty unless the pattern is the history's own. */
+  selfMade: FoundPattern['selfMade'];
 }
 
 type ModelParameters = Omit<FitResult, 'mae' | 'mape' | 'exact'>;

@@ -21,6 +21,9 @@ export const medianOf = (values: readonly number[]): number => {
     : (sorted[count / 2 - 1] + sorted[count / 2]) / 2;
 };
 
+export const middleOf = (one: number, two: number, three: number): number =>
+  Math.max(Math.min(one, two), Math.min(Math.max(one, two), three));
+
 /** The largest difference between such values that is only rounding error. */
 export const roundingErrorOf = (values: readonly number[]): number =>
   ROUNDING * meanOf(values);

@@ -1,6 +1,5 @@
 import {
   addMonths,
-  monthToIndex,
   type ForecastSettings,
   type Steps,
 } from '@monthcast/domain';
@@ -10,7 +9,8 @@ import { cleanSteps } from './cleaning/clean';
 import { fitResultOf } from './fit';
 import { historyOf } from './history';
 import type { CleanHistory, Model } from './model';
-import { factorSteps } from './pattern/factors';
+import { withoutPattern, withPattern } from './pattern/apply';
+import { ownPatternSteps } from './pattern/own';
 import { spreadOf } from './range/spread';
 import { fitHoltWinters } from './techniques/holtWinters';
 import { fitSma } from './techniques/sma';
@@ -41,15 +41,15 @@ export function* cleanHistorySteps(
 ): Steps<CleanHistory | null> {
   const typed = historyOf(request);
   const history = typed && (yield* cleanSteps(typed, request));
-  const { pattern } = request;
-  if (history === null || pattern === undefined) {
-    return history;
+  if (history === null) {
+    return null;
   }
-  const factors =
+  const { pattern = null } = request;
+  const { factors, selfMade } =
     pattern === 'own'
-      ? (yield* factorSteps(history.start, history.values)).factors
-      : pattern;
-  return { ...history, factors, noSeasonReason: 'pattern' };
+      ? yield* ownPatternSteps(history.start, history.values)
+      : { factors: pattern, selfMade: [] };
+  return { ...history, factors, selfMade };
 }
 
 export function* fitSteps(
@@ -57,34 +57,15 @@ export function* fitSteps(
   settings: ForecastSettings,
 ): Steps<Model> {
   yield;
-  const { factors, start, values } = history;
-  const factorAt = (at: number) =>
-    factors?.[(monthToIndex(start) + at) % 12] ?? 1;
-  const mean = values.reduce((sum, value) => sum + value) / values.length;
-  const model = yield* techniqueSteps(
-    {
-      ...history,
-      values: values.map((value, at) =>
-        factorAt(at) > 0.1 ? value / factorAt(at) : mean,
-      ),
-    },
-    settings,
+  const model = withPattern(
+    history,
+    yield* techniqueSteps(withoutPattern(history), settings),
   );
   yield;
-  const count = values.length;
   return {
     ...model,
-    season:
-      factors?.map((_, at) => model.level * (factorAt(count + at) - 1)) ??
-      model.season,
-    generated: clipped(
-      model.generated.map((value, at) => value * factorAt(count + at)),
-    ),
-    fitted: clipped(
-      model.fitted.map(
-        (value, at) => value * factorAt(count - model.fitted.length + at),
-      ),
-    ),
+    generated: clipped(model.generated),
+    fitted: clipped(model.fitted),
   };
 }
 

@@ -39,6 +39,12 @@ const options = fc.record({
   gamma: share,
   seasonal: fc.boolean(),
   outlierCorrection: fc.boolean(),
+  pattern: fc.constantFrom(
+    undefined,
+    undefined,
+    'own',
+    [0, 0, 0.1, 0.5, 1, 2, 3.4, 2, 1.5, 1, 0.5, 0],
+  ),
   events: fc.array(
     fc.record({
       month: between(-2, 80).map(monthAt),

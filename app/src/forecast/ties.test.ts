@@ -42,7 +42,7 @@ describe.each([1e-6, 0.001, 0.1, 0.37, 0.7, 1, 12, 1e12])(
           smaWindow: 2,
         },
       );
-      expect(spread.slice(-2)).toEqual([0, 1]);
+      expect(spread).toMatchObject({ quietBelow: 0, quietFactor: 1 });
     });
 
     it('a bias of exactly half the typical miss is no lean', () => {

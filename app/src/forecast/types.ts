@@ -28,6 +28,22 @@ export interface Range {
   high: number;
 }
 
+/** The 80% half-widths of a forecast's four errors, between square roots. */
+export interface Spread {
+  /** Each month's own. */
+  noise: number;
+  /** Of the level, shared by all months. */
+  shift: number;
+  /** One month's step of a random walk. */
+  walk: number;
+  /** Of the trend, per month. */
+  slope: number;
+  /** A month forecast below this, in the series' own unit, is quiet. */
+  quietBelow: number;
+  /** What a quiet month's errors are multiplied by. */
+  quietFactor: number;
+}
+
 export interface Statistics {
   actualCount: number;
   zeroCount: number;
@@ -70,7 +86,7 @@ export interface ReadyForecast {
   /** The yearly pattern that was applied; null without one. */
   factors: Factors | null;
   /** What ranges are made from; null with too little history. */
-  spread: number[] | null;
+  spread: Spread | null;
 }
 
 /** Plain JSON, since the app caches it. */

@@ -1,16 +1,74 @@
 import type { Steps } from '@monthcast/domain';
+import { PERIOD } from '../constants';
 import type { CleanHistory, Model } from '../model';
+import { middleOf } from '../numbers';
 import { chooseFamily } from './choice';
-import { refitHoltWinters, refitSma } from './refit';
-import { trialSteps } from './trial';
+import { spaceOf } from './families';
+import { guideSteps } from './guide';
+import { distanceOf, maeOf, type Objective } from './objective';
+import { searchSteps } from './search';
+import type { Family } from './types';
 
-/** Picks a family in a trial on held-out months, then refits it on them all. */
+const MAX_HELD_OUT = 6;
+const TRIAL_ORIGINS = 12;
+
+/** A family's best point on the grid, and the two parts of its cost. */
+function* finalistSteps(family: Family, trial: Objective) {
+  const space = spaceOf(family, trial);
+  const point = yield* searchSteps(space, trial, space.starts, [space.grid]);
+  const trace = space.traceAt(point);
+  return {
+    point,
+    mae: maeOf(trial, trace),
+    distance: distanceOf(trial, trace),
+  };
+}
+
+/**
+ * Picks a family in a trial that holds out the newest months. The refit carries
+ * on from the winner with those months included, down to the sliders' own step.
+ */
 export function* autoSteps(history: CleanHistory): Steps<Model> {
-  const trial = yield* trialSteps(history);
-  const choice = { ...trial, ...chooseFamily(trial.heldOutMae, history) };
-  const model =
-    choice.family === 'sma'
-      ? yield* refitSma(history.values)
-      : yield* refitHoltWinters(history.values, choice.family === 'seasonal');
-  return { ...model, choice };
+  const { values } = history;
+  const count = values.length;
+  const seasonAllowed = history.noSeasonReason === null;
+  const families: Family[] = seasonAllowed
+    ? ['sma', 'holt', 'seasonal']
+    : ['sma', 'holt'];
+  const heldOutMonths = middleOf(1, Math.floor(count / 4), MAX_HELD_OUT);
+  const seen = count - heldOutMonths;
+  // Every family has the same origins, and a season takes a year to start.
+  const firstOrigin = Math.max(
+    seasonAllowed ? PERIOD : 1,
+    seen + 1 - TRIAL_ORIGINS,
+  );
+  const { year, leeway } = yield* guideSteps(history);
+  const trial = { values, seen, firstOrigin, guide: year };
+
+  const results = [];
+  for (const family of families) {
+    results.push(yield* finalistSteps(family, trial));
+  }
+  const nearest = Math.min(...results.map(({ distance }) => distance));
+  const finalists = results.map(({ mae, distance }, at) => ({
+    family: families[at],
+    mae,
+    strayed: distance > nearest + leeway,
+  }));
+  const { family, decidedBy } = chooseFamily(finalists, history);
+
+  const refit = { ...trial, seen: count };
+  const space = spaceOf(family, refit);
+  const winner = results[families.indexOf(family)].point;
+  const best = yield* searchSteps(space, refit, [winner], space.refinements);
+  return {
+    ...space.fitAt(best),
+    choice: {
+      family,
+      decidedBy,
+      finalists,
+      heldOutMonths,
+      scoredMonths: count - firstOrigin,
+    },
+  };
 }

@@ -1,12 +1,13 @@
 import type { Steps } from '@monthcast/domain';
 import { MIN_ACTUALS, MIN_SEASONAL_ACTUALS, PERIOD } from '../constants';
+import { levelShiftOf } from './levelShift';
 import type { CleanHistory, Model } from '../model';
 import { meanOf } from '../numbers';
-import { isScattered, slowMembersOf } from './intermittent';
+import { isOftenIdle, isScattered, slowMembersOf } from './intermittent';
 import { memberSteps } from './members';
 import { type Season, seasonSteps } from './season';
 import type { Adjusted, Projection } from './smoothing';
-import { repeatsYearly, yearMeanOf } from './yearMean';
+import { youngSteps } from './young';
 
 const firstSaleOf = (values: readonly number[]) =>
   Math.max(
@@ -46,33 +47,37 @@ function* projectionSteps(
   adjusted: Adjusted,
   intermittent: boolean,
 ): Steps<Projection[]> {
-  return intermittent && isScattered(adjusted.values)
-    ? slowMembersOf(adjusted)
-    : yield* memberSteps(adjusted);
+  if (intermittent && isScattered(adjusted.values)) {
+    return slowMembersOf(adjusted);
+  }
+  const shift = levelShiftOf(adjusted.values);
+  const values = adjusted.values.slice(shift);
+  return values.length < MIN_SEASONAL_ACTUALS
+    ? [yield* youngSteps(adjusted)]
+    : yield* memberSteps({ values, unseen: adjusted.unseen.slice(shift) });
 }
 
 /** Takes the season out, averages a few simple models, and puts it back. */
 export function* blendSteps(history: CleanHistory): Steps<Model> {
   const values = sinceLaunch(history.values);
-  const intermittent = history.intermittent && values.includes(0);
+  const intermittent = isOftenIdle(values);
   const spare = values.length - MIN_SEASONAL_ACTUALS;
-  const maySeason = history.noSeasonReason === null && spare >= 0;
+  const maySeason = spare >= 0;
   // A season is looked for from the first sale, or as near it as two years allow.
-  const season = maySeason
+  const found = maySeason
     ? yield* seasonSteps(
         values.slice(Math.min(firstSaleOf(values), spare)),
         intermittent,
       )
     : null;
   yield;
+  // One that is not allowed is still taken out, or its peak would be held all year.
+  const season = history.noSeasonReason === null ? found : null;
   const adjusted = {
-    values: season?.adjusted ?? values,
-    unseen: season?.unseen.adjusted ?? values,
+    values: found?.adjusted ?? values,
+    unseen: found?.unseen.adjusted ?? values,
   };
-  const members =
-    !maySeason && repeatsYearly(values)
-      ? [yearMeanOf(values)]
-      : yield* projectionSteps(adjusted, intermittent);
+  const members = yield* projectionSteps(adjusted, intermittent);
   yield;
   const level = meanOf(members.map(member => Math.max(0, member.level)));
   const ahead = meanPathOf(members.map(member => member.ahead));

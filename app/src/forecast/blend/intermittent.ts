@@ -1,9 +1,12 @@
 import { LIMITS } from '@monthcast/domain';
-import { PERIOD, ROUNDING } from '../constants';
+import { INTERMITTENT_SHARE, PERIOD, ROUNDING } from '../constants';
 import { meanOf } from '../numbers';
 import type { Adjusted, Projection } from './smoothing';
 
 const SLOW_ALPHAS = [0.1, 0.2];
+
+/** A month under this share of the mean is as good as idle. */
+const NEGLIGIBLE_SHARE = 0.05 + ROUNDING;
 
 const smoothRate = (values: readonly number[], alpha: number) => {
   const fitted: number[] = [];
@@ -23,14 +26,21 @@ const comesInRuns = (values: readonly number[]) =>
   smoothRate(values, SLOW_ALPHAS[0]).squares >=
   (2 - ROUNDING) * smoothRate(values, 1).squares;
 
+/** 1 for a month with a sale, and 0 for one with nothing or next to nothing. */
+const salesOf = (values: readonly number[]): number[] => {
+  const negligible = NEGLIGIBLE_SHARE * meanOf(values);
+  return values.map(value => (value > negligible ? 1 : 0));
+};
+
+export const isOftenIdle = (values: readonly number[]): boolean =>
+  1 - meanOf(salesOf(values)) > INTERMITTENT_SHARE;
+
 /**
- * Whether sales come scattered among zeros. A product that has died has as many
- * zeros, but its amounts, or at least its months with a sale, come in one run.
+ * Whether sales come scattered among idle months. A product that has died has as
+ * many, but its amounts, or at least its months with a sale, come in one run.
  */
 export const isScattered = (values: readonly number[]): boolean =>
-  values.includes(0) &&
-  !comesInRuns(values) &&
-  !comesInRuns(values.map(Math.sign));
+  !comesInRuns(values) && !comesInRuns(salesOf(values));
 
 /**
  * Slow smoothers of the rate of sale. Such items tend to go out of use, so a

@@ -1,8 +1,8 @@
 import type { Steps } from '@monthcast/domain';
 import { PERIOD } from '../constants';
 import { meanOf } from '../numbers';
-import { jumpLimitOf, withoutJump } from '../jumps';
-import { driftOf, type Line, lineOf } from '../line';
+import { jumpLimitOf, withoutJump, withoutJumps } from './jumps';
+import { driftOf, type Line, lineOf } from './line';
 import {
   type Adjusted,
   LEVEL_SMOOTHERS,
@@ -54,7 +54,7 @@ function* revertingThetaSteps(
  */
 function* logThetaSteps({ values, unseen }: Adjusted): Steps<Projection> {
   const logs = { values: values.map(Math.log), unseen: unseen.map(Math.log) };
-  const line = lineOf(logs.values);
+  const line = lineOf(withoutJumps(logs.values));
   yield;
   const theta = yield* thetaSteps(logs, line);
   const level = Math.exp(theta.level);
@@ -68,7 +68,11 @@ function* logThetaSteps({ values, unseen }: Adjusted): Steps<Projection> {
 }
 
 /** A fall slows as it goes: it keeps its percentage pace, not its units. */
-const easeDecline = ({ level, ahead, fitted }: Projection): Projection => ({
+export const easeDecline = ({
+  level,
+  ahead,
+  fitted,
+}: Projection): Projection => ({
   level,
   ahead: ahead.map(value =>
     value < level && level > 0 ? level * Math.exp(value / level - 1) : value,
@@ -78,7 +82,7 @@ const easeDecline = ({ level, ahead, fitted }: Projection): Projection => ({
 
 /** Three views of a recent change: it goes on, it stays, or it passes. */
 export function* memberSteps(adjusted: Adjusted): Steps<Projection[]> {
-  const line = lineOf(adjusted.values);
+  const line = lineOf(withoutJumps(adjusted.values));
   // Logarithms and easing would bend an exact line, and 0 has no logarithm.
   const exact = exactnessOf(line) > 0.5;
   const plain =

@@ -1,7 +1,8 @@
 import type { Steps } from '@monthcast/domain';
 import { PERIOD, ROUNDING } from '../constants';
 import { meanOf } from '../numbers';
-import { withoutShifts } from '../jumps';
+import { withoutSeason } from '../withoutSeason';
+import { withoutShifts } from './jumps';
 import { MONTH_WEIGHT, YEAR_WEIGHT } from './recency';
 
 const HALF_YEAR = PERIOD / 2;
@@ -11,9 +12,6 @@ const NOISE_MARGIN = 1.6;
 
 /** A season is strong when at least this share of it survives shrinking. */
 const STRONG_SHARE = 0.85;
-
-/** Below this index, a month says less and less about the level. */
-const QUIET_INDEX = 0.25;
 
 interface Adjustment {
   /** One factor for each month of the history. */
@@ -97,22 +95,13 @@ const noiseOf = (ratios: readonly number[]): number => {
   return squares / weights / 2;
 };
 
-/**
- * Divides the season out. Dividing by a tiny index would magnify noise, so such
- * a month is mixed with the level.
- */
 const adjust = (
   values: readonly number[],
   levels: readonly number[],
   indices: readonly number[],
 ): Adjustment => ({
   indices,
-  adjusted: values.map((value, month) => {
-    const weight = indices[month] / QUIET_INDEX;
-    return weight >= 1
-      ? value / indices[month]
-      : (weight * value) / QUIET_INDEX + (1 - weight * weight) * levels[month];
-  }),
+  adjusted: withoutSeason(values, indices, month => levels[month]),
 });
 
 /**

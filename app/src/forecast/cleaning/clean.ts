@@ -3,8 +3,8 @@ import { isPromotion } from '../events';
 import { type History, interpolate } from '../history';
 import type { CleanHistory } from '../model';
 import { meanOf } from '../numbers';
+import { patternReplacementSteps } from '../pattern/clean';
 import type { Correction, ForecastEvent, ForecastRequest } from '../types';
-import { replacementSteps } from './replacements';
 
 /** Positions in the history of the events' months that have an actual. */
 const pastMonthsOf = (
@@ -33,11 +33,12 @@ const averageLiftPct = (
 /** Gaps are filled last, so that a spike cannot leak into the gap beside it. */
 export function* cleanSteps(
   history: History,
-  { events, settings }: ForecastRequest,
-): Steps<CleanHistory> {
+  { events, settings, pattern }: ForecastRequest,
+): Steps<Omit<CleanHistory, 'factors' | 'selfMade'>> {
   const tagged = pastMonthsOf(events, history);
   yield;
-  const found = yield* replacementSteps(
+  const found = yield* patternReplacementSteps(
+    pattern,
     history,
     tagged,
     settings.outlierCorrection,
@@ -59,7 +60,6 @@ export function* cleanSteps(
     values,
     outliers,
     baselines,
-    factors: null,
     liftPct: averageLiftPct(events, history, found.baselines),
   };
 }

@@ -15,3 +15,15 @@ export interface PatternOffer {
   /** Null for the series' own pattern. */
   lender: Lender | null;
 }
+
+/** A pattern that was found in a history's own months. */
+export interface FoundPattern {
+  factors: Factors;
+  /**
+   * For each of the newest months, the logarithm of the part of its factor
+   * that no other month supports.
+   */
+  selfMade: readonly number[];
+  /** How likely it is that the history has a season, from 0 to 1. */
+  confidence: number;
+}

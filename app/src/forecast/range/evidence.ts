@@ -1,6 +1,8 @@
+import { addMonths, type Month } from '@monthcast/domain';
 import { MIN_ACTUALS, PERIOD, ROUNDING } from '../constants';
 import type { CleanHistory, Model } from '../model';
 import { meanOf } from '../numbers';
+import { withoutPattern } from '../pattern/apply';
 import {
   type Miss,
   RECENT_MONTHS,
@@ -89,8 +91,14 @@ const wanderOf = (newestFirst: readonly number[], trend: number): number => {
 };
 
 export const evidenceOf = (history: CleanHistory, model: Model): Evidence => {
-  const past = history.values.slice(-RECENT_MONTHS).reverse().map(Math.sqrt);
-  const ahead = model.generated.map(Math.sqrt);
+  // In a history under two years, a yearly pattern would pass for wandering.
+  const rootsOf = (start: Month, values: readonly number[]) =>
+    withoutPattern({ ...history, start, values })
+      .values.slice(-RECENT_MONTHS)
+      .map(Math.sqrt);
+  const next = addMonths(history.start, history.values.length);
+  const past = rootsOf(history.start, history.values).reverse();
+  const ahead = rootsOf(next, model.generated);
   const level = meanOf(past.slice(0, PERIOD));
   const firstYear = meanOf(ahead, 0, PERIOD);
   const trend = meanOf(ahead, PERIOD) - firstYear;

@@ -154,7 +154,17 @@ it('holds 80% of the totals simulated from its own four errors', () => {
     upliftPct: null,
     override: null,
   }));
-  const { low, high } = rangeOf([0.6, 0.2, 0.1, 0.03, 0, 1], months);
+  const { low, high } = rangeOf(
+    {
+      noise: 0.6,
+      shift: 0.2,
+      walk: 0.1,
+      slope: 0.03,
+      quietBelow: 0,
+      quietFactor: 1,
+    },
+    months,
+  );
   const totals = Array.from({ length: 4000 }, () => {
     const slope = draw(0.03);
     let shift = draw(0.2);

@@ -1,5 +1,5 @@
 import type { PlanRow } from '../plan/types';
-import type { Range } from '../types';
+import type { Range, Spread } from '../types';
 
 type PlannedMonth = Omit<PlanRow, 'month' | 'range'>;
 
@@ -8,23 +8,24 @@ type PlannedMonth = Omit<PlanRow, 'month' | 'range'>;
  * `firstStep` months after the forecast's first. Overridden months are fixed
  * amounts, and a range of nothing else is null.
  *
- * The square root of month h is off by the sum of four independent errors,
- * whose 80% half-widths open the spread: noise of its own, a shift of the level
- * that all months share, h steps of a random walk, and h times an error in the
- * slope. Noise cancels over a total and the others do not, so the total's range
- * is not the sum of the monthly bounds. The spread's last two numbers say which
- * months are quiet, and what their errors are multiplied by.
+ * The square root of month h is off by the sum of four independent errors:
+ * noise, a shift of the level, h steps of a random walk, and h times an error in
+ * the slope. Noise cancels over a total and the others do not, so the total's
+ * range is not the sum of the monthly bounds.
  */
 export const rangeOf = (
-  spread: readonly number[] | null,
+  spread: Spread | null,
   months: readonly PlannedMonth[],
   firstStep = 0,
 ): Range | null => {
   if (spread === null || months.every(({ override }) => override !== null)) {
     return null;
   }
-  const [noise, shift, walk, slope] = spread.map(width => width * width);
-  const [, , , , quietBelow, quietFactor] = spread;
+  const { quietBelow, quietFactor } = spread;
+  const noise = spread.noise ** 2;
+  const shift = spread.shift ** 2;
+  const walk = spread.walk ** 2;
+  const slope = spread.slope ** 2;
   let open = 0;
   let size = 0;
   let weights = 0;

@@ -1,12 +1,13 @@
 import { PERIOD, ROUNDING } from '../constants';
 import type { CleanHistory, Model } from '../model';
+import type { Spread } from '../types';
 import { evidenceOf } from './evidence';
 
 /** With fewer actuals there are too few misses to measure a range from. */
 export const MIN_RANGE_ACTUALS = 6;
 
 /**
- * The six numbers that `rangeOf` reads; null with too little history.
+ * Null with too little history.
  *
  * The weights are empirical: one set for every technique, fitted so that 80% of
  * the benchmark's months and totals fall inside their range. Check the coverage
@@ -15,14 +16,15 @@ export const MIN_RANGE_ACTUALS = 6;
 export const spreadOf = (
   history: CleanHistory,
   model: Model,
-): number[] | null => {
+): Spread | null => {
   const count = history.actuals.filter(actual => actual !== null).length;
   if (count < MIN_RANGE_ACTUALS) {
     return null;
   }
   const { miss, level, move, trend, wander, quietBelow, quietFactor } =
     evidenceOf(history, model);
-  const years = count / PERIOD;
+  // Months that also had to show the yearly pattern count half.
+  const years = count / PERIOD / (history.selfMade.length > 0 ? 2 : 1);
   const noise = miss > ROUNDING * level ? (2 + 1.2 / years) * miss ** 2 : 0;
   // A move that the trend does not explain, as when SMA holds December's peak.
   const leap = Math.max(0, Math.abs(move) - Math.abs(trend));
@@ -33,12 +35,12 @@ export const spreadOf = (
   // A one-month miss holds the whole shift and a month of the other parts, so
   // it bounds them all. That also leaves an exact pattern with no range.
   const width = Math.sqrt(noise);
-  return [
-    width,
-    Math.min(Math.sqrt(shift), width),
-    Math.min(Math.sqrt(walk), 2 * width),
-    Math.min(Math.sqrt(slope), 2 * width),
+  return {
+    noise: width,
+    shift: Math.min(Math.sqrt(shift), width),
+    walk: Math.min(Math.sqrt(walk), 2 * width),
+    slope: Math.min(Math.sqrt(slope), 2 * width),
     quietBelow,
     quietFactor,
-  ];
+  };
 };

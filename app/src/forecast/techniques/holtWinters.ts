@@ -11,20 +11,20 @@ export interface Smoothing {
 }
 
 /** How many months set the first level. A season always has twelve. */
-export const startingMonthsOf = (count: number): number =>
+const startingMonthsOf = (count: number): number =>
   Math.min(PERIOD, Math.floor(count / 2));
 
-/** A trace that holds only the initial state. */
+/** A trace that holds only the initial state, set from the first `seen` months. */
 export const startTrace = (
   values: readonly number[],
   seasonal: boolean,
+  seen = values.length,
 ): Trace => {
-  const count = values.length;
-  const trace = emptyTrace(count, seasonal);
+  const trace = emptyTrace(values.length, seasonal);
   const { levels, trends, seasonals } = trace;
   if (seasonal) {
     // Under two years, the trend comes from the months that both years have.
-    const paired = Math.min(PERIOD, count - PERIOD);
+    const paired = Math.min(PERIOD, seen - PERIOD);
     levels[PERIOD] = meanOf(values, 0, PERIOD);
     trends[PERIOD] =
       (meanOf(values, PERIOD, PERIOD + paired) - meanOf(values, 0, paired)) /
@@ -33,7 +33,7 @@ export const startTrace = (
       seasonals[PERIOD + month] = values[month] - levels[PERIOD];
     }
   } else {
-    levels[0] = meanOf(values, 0, startingMonthsOf(count));
+    levels[0] = meanOf(values, 0, startingMonthsOf(seen));
   }
   return trace;
 };
@@ -48,10 +48,11 @@ export const startTrace = (
  */
 export const smooth = (
   values: readonly number[],
-  { seasonal, levels, trends, seasonals }: Trace,
+  trace: Trace,
   { alpha, beta, gamma }: Smoothing,
   firstOrigin = 0,
-): void => {
+): Trace => {
+  const { seasonal, levels, trends, seasonals } = trace;
   // Hermes would look an import or a length up again on every turn of the loop.
   const period = PERIOD;
   const count = values.length;
@@ -73,6 +74,7 @@ export const smooth = (
       trends[month] = trend;
     }
   }
+  return trace;
 };
 
 /** F = L + hT + S, where past a year the season wraps round. */
@@ -91,8 +93,7 @@ export const fitHoltWinters = (
   smoothing: Smoothing,
 ): Model => {
   const count = values.length;
-  const trace = startTrace(values, seasonal);
-  smooth(values, trace, smoothing);
+  const trace = smooth(values, startTrace(values, seasonal), smoothing);
   const fitted: number[] = [];
   for (let month = seasonal ? PERIOD : 1; month < count; month++) {
     fitted.push(forecastFrom(trace, month, 1));

@@ -3,18 +3,13 @@ import type { Model } from '../model';
 import { meanOf } from '../numbers';
 import { emptyTrace, type Trace } from './trace';
 
-export const SMA_WINDOWS: readonly number[] = Array.from(
-  { length: LIMITS.maxSmaWindow - LIMITS.minSmaWindow + 1 },
-  (_, step) => LIMITS.minSmaWindow + step,
-);
-
 /** The level is the mean of the last `window` months, or of all there are. */
-export const smaTrace = (
+export const average = (
   values: readonly number[],
+  trace: Trace,
   window: number,
   firstOrigin = 1,
 ): Trace => {
-  const trace = emptyTrace(values.length, false);
   for (let origin = firstOrigin; origin <= values.length; origin++) {
     const from = origin > window ? origin - window : 0;
     trace.levels[origin] = meanOf(values, from, origin);
@@ -24,7 +19,7 @@ export const smaTrace = (
 
 export const fitSma = (values: readonly number[], smaWindow: number): Model => {
   const count = values.length;
-  const { levels } = smaTrace(values, smaWindow);
+  const { levels } = average(values, emptyTrace(count, false), smaWindow);
   const fitted = levels.slice(Math.min(smaWindow, count - 1), count);
   const level = levels[count];
   return {

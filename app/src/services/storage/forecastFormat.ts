@@ -30,7 +30,16 @@ const forecastSchema = z.discriminatedUnion('status', [
     baselines: corrections,
     liftPct: optionalNumber,
     factors: z.array(z.number()).nullable(),
-    spread: z.array(z.number()).nullable(),
+    spread: z
+      .object({
+        noise: z.number(),
+        shift: z.number(),
+        walk: z.number(),
+        slope: z.number(),
+        quietBelow: z.number(),
+        quietFactor: z.number(),
+      })
+      .nullable(),
   }),
 ]);
 

@@ -1,0 +1,61 @@
+import { replacementSteps } from '../cleaning/replacements';
+import { PERIOD, ROUNDING } from '../constants';
+import type { History } from '../history';
+import { QUIET_FACTOR } from '../withoutSeason';
+import { factorsFrom } from './apply';
+import type { Factors, Pattern } from './types';
+
+/** A month seen once may be the pattern, up to this many times its fitted value. */
+const STEEPEST_SEASON = 5 + ROUNDING;
+
+type Arguments = [
+  history: History,
+  tagged: ReadonlySet<number>,
+  correct: boolean,
+];
+
+/** Correcting a first December would take it out of the pattern. */
+function* ownSteps(...[history, ...rest]: Arguments) {
+  const { actuals } = history;
+  const found = yield* replacementSteps(history, ...rest);
+  const mayBePattern = ([month, fitted]: [number, number]) => {
+    const actual = actuals[month] ?? 0;
+    return (
+      (actuals[month - PERIOD] ?? actuals[month + PERIOD] ?? null) === null &&
+      Math.max(actual / fitted, fitted / actual) < STEEPEST_SEASON
+    );
+  };
+  const outliers = [...found.outliers].filter(entry => !mayBePattern(entry));
+  return { ...found, outliers: new Map(outliers) };
+}
+
+/** Months are judged without the pattern, and its idle months not at all. */
+function* borrowedSteps(pattern: Factors, ...[history, ...rest]: Arguments) {
+  const factors = factorsFrom(history.start, history.actuals.length, pattern);
+  const actuals = history.actuals.map((actual, month) =>
+    actual === null || factors[month] < QUIET_FACTOR
+      ? null
+      : actual / factors[month],
+  );
+  const found = yield* replacementSteps({ ...history, actuals }, ...rest);
+  const inSeason = (fitted: Map<number, number>) =>
+    new Map([...fitted].map(([at, value]) => [at, value * factors[at]]));
+  return {
+    ...found,
+    outliers: inSeason(found.outliers),
+    baselines: inSeason(found.baselines),
+  };
+}
+
+/** The outliers and baselines of a history, in the light of its pattern. */
+export const patternReplacementSteps = (
+  pattern: Pattern | undefined,
+  ...rest: Arguments
+): ReturnType<typeof replacementSteps> => {
+  if (pattern === undefined) {
+    return replacementSteps(...rest);
+  }
+  return pattern === 'own'
+    ? ownSteps(...rest)
+    : borrowedSteps(pattern, ...rest);
+};
