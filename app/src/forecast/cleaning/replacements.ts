@@ -1,83 +1,104 @@
 import { inBatches, type Steps } from '@monthcast/domain';
+import { PERIOD } from '../constants';
 import type { History } from '../history';
+import { medianOf } from '../numbers';
+import { seasonalBaseline } from './baseline';
+import type { ExemptionName } from './exemptions';
+import {
+  isBesideZero,
+  neighboursOf,
+  otherYearsOf,
+  type Values,
+} from './neighbours';
 import { outlierSteps } from './outliers';
-import { type BaselineFit, baselineFitSteps, replacementAt } from './residuals';
-import { hasIdleSeason, loneZerosOf, wouldBeIdle } from './zeros';
+import { deviationOf, TWOFOLD } from './scale';
+import { hasIdleSeason, isIdleMonth } from './zeros';
 
 const MONTHS_PER_BATCH = 10;
 
-/** Fitted values, by position in the history, earliest first. */
+/** Each is by position in the history, earliest first. */
 interface Replacements {
+  /** The fitted values of the flagged months. */
   outliers: Map<number, number>;
+  /** The fitted values of the tagged months. */
   baselines: Map<number, number>;
+  /** The months that look like outliers, and why each was kept. */
+  exempt: Map<number, ExemptionName>;
 }
 
-/** Takes the outliers out of `sales`, and returns them with the last fit. */
-function* passSteps(
-  history: History,
-  sales: number[],
-  loneZeros: readonly number[],
-): Steps<{ fit: BaselineFit; flagged: number[] }> {
-  const firstFit = yield* baselineFitSteps(sales);
-  const first = new Set(
-    yield* outlierSteps(history, sales, firstFit, loneZeros),
-  );
-  if (first.size === 0) {
-    return { fit: firstFit, flagged: [] };
-  }
-  // A large outlier can hide a smaller one, and the shape of the season.
-  const fit = yield* baselineFitSteps(sales);
-  const zeros = loneZeros.filter(month => !first.has(month));
-  const second = yield* outlierSteps(history, sales, fit, zeros);
-  return { fit, flagged: [...first, ...second].sort((a, b) => a - b) };
+/** Leaves out the months for which `resultAt` gives undefined. */
+function* byMonthSteps<Result>(
+  months: Iterable<number>,
+  resultAt: (month: number) => Result | undefined,
+): Steps<Map<number, Result>> {
+  const sorted = [...months].sort((a, b) => a - b);
+  const results = new Map<number, Result>();
+  const visit = (at: number) => {
+    const result = resultAt(sorted[at]);
+    if (result !== undefined) {
+      results.set(sorted[at], result);
+    }
+  };
+  yield* inBatches(sorted.length, visit, MONTHS_PER_BATCH);
+  return results;
 }
 
-function* fittedSteps(
-  months: readonly number[],
-  fittedAt: (month: number) => number,
-): Steps<Map<number, number>> {
-  const fitted = new Map<number, number>();
-  yield* inBatches(
-    months.length,
-    at => fitted.set(months[at], fittedAt(months[at])),
-    MONTHS_PER_BATCH,
-  );
-  return fitted;
-}
+/** Over twice, or under half, the median sale of the year around it. */
+const standsOut = (values: Values, month: number) => {
+  const year = neighboursOf(values, month, PERIOD / 2).map(at => values[at]);
+  return deviationOf(values[month], medianOf(year)) > TWOFOLD;
+};
 
 /**
  * The fitted values of the outliers and of the tagged months. Outliers are kept
  * out of a tagged month's baseline even when they are not to be corrected.
  */
 export function* replacementSteps(
-  history: History,
+  { actuals, intermittent }: Pick<History, 'actuals' | 'intermittent'>,
   tagged: ReadonlySet<number>,
   outlierCorrection: boolean,
 ): Steps<Replacements> {
-  const { actuals, intermittent } = history;
-  const untagged = actuals.slice();
+  const typed = actuals.map(actual => actual ?? NaN);
+  const values = typed.slice();
   tagged.forEach(month => {
-    untagged[month] = null;
+    values[month] = NaN;
   });
-  const wanted = outlierCorrection || tagged.size > 0;
   // With every month tagged, there is nothing to measure an event against.
-  if (!wanted || untagged.every(actual => actual === null)) {
-    return { outliers: new Map(), baselines: new Map() };
+  if (!(outlierCorrection || tagged.size > 0) || values.every(Number.isNaN)) {
+    return { outliers: new Map(), baselines: new Map(), exempt: new Map() };
   }
-  const sales = untagged.map(actual => actual ?? 0);
-  const loneZeros = intermittent ? [] : loneZerosOf(untagged);
-  const idleSeason = tagged.size > 0 && hasIdleSeason(untagged);
+  const idleSeason = tagged.size > 0 && hasIdleSeason(values);
   yield;
 
-  const { fit, flagged } = yield* passSteps(history, sales, loneZeros);
-  const taggedMonths = [...actuals.keys()].filter(month => tagged.has(month));
-  const fittedAt = (month: number) => replacementAt(sales, fit, month);
+  // A large outlier can hide a smaller one, or the season, until a second pass.
+  const first = yield* outlierSteps(values, typed, intermittent);
+  const { baseline, flagged, exempt } =
+    first.flagged.length > 0
+      ? yield* outlierSteps(values, typed, intermittent)
+      : first;
+
+  // With a yearly peak taken out, the rest may seem to have no season.
+  const isYearly = (month: number) =>
+    exempt.get(month) === 'seasonal' || exempt.get(month) === 'noOtherYear';
+  const fittedAt = (month: number) =>
+    otherYearsOf(values, month).some(isYearly)
+      ? seasonalBaseline(values, month)
+      : baseline(values, month);
+  // Among scattered zeros, a tagged sale is measured against the other sales.
+  const wouldBeZero = (month: number) =>
+    idleSeason
+      ? isIdleMonth(values, month)
+      : typed[month] === 0 && isBesideZero(values, month);
+
+  const corrected = outlierCorrection ? first.flagged.concat(flagged) : [];
+  const kept = outlierCorrection ? exempt.keys() : [];
   return {
-    outliers: yield* fittedSteps(outlierCorrection ? flagged : [], fittedAt),
-    baselines: yield* fittedSteps(taggedMonths, month =>
-      wouldBeIdle(untagged, month, { idleSeason, sold: actuals[month] !== 0 })
-        ? 0
-        : fittedAt(month),
+    outliers: yield* byMonthSteps(corrected, fittedAt),
+    baselines: yield* byMonthSteps(tagged, month =>
+      wouldBeZero(month) ? 0 : fittedAt(month),
+    ),
+    exempt: yield* byMonthSteps(kept, month =>
+      standsOut(values, month) ? exempt.get(month) : undefined,
     ),
   };
 }
