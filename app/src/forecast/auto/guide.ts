@@ -37,9 +37,8 @@ const withSteadyGrowth = (year: number[], twoYears: readonly number[]) => {
     return year;
   }
   const steadiness = meanOf(rises) ** 2 / meanOf(rises.map(one => one * one));
-  return year.map(value =>
-    value > 0 ? value + steadiness ** 2 * shortfall : 0,
-  );
+  const raise = (steadiness ** 2 * shortfall * PERIOD) / rises.length;
+  return year.map(value => (value > 0 ? value + raise : 0));
 };
 
 export function* guideSteps(history: CleanHistory): Steps<Guide> {

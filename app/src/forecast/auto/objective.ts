@@ -2,7 +2,7 @@ import { PERIOD } from '../constants';
 import type { Trace } from '../techniques/trace';
 
 /** What a unit of distance from the guide costs, in units of MAE. */
-const GUIDE_WEIGHT = 2;
+const GUIDE_WEIGHT = 3;
 
 /** What Auto judges parameters by, in the trial and in the refit alike. */
 export interface Objective {

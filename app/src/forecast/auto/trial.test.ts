@@ -1,7 +1,9 @@
 import { runToEnd } from '@monthcast/domain';
 import { requestFor } from '../../../../test/support/forecasts';
 import { repeated } from '../../../../test/support/histories';
+import { emptyTrace } from '../techniques/trace';
 import { explainSteps } from '..';
+import { maeOf } from './objective';
 
 const trialOf = values => runToEnd(explainSteps(requestFor(values))).auto;
 
@@ -31,13 +33,10 @@ it('lets no scored forecast see a held-out month, even to start from', () => {
   expect(finalists.map(({ mae }) => mae)).toEqual([15, 15, 15]);
 });
 
-it('weighs a peak the same wherever it falls among the held-out months', () => {
-  const smaMaes = [6, 8, 11].map(peak => {
-    const year = repeated([100], 12).with(peak, 220);
-    return trialOf(repeated(year, 24)).finalists[0].mae;
-  });
-  // A twelve-month window forecasts 110: it misses 11 months by 10 and one by 110.
-  expect(smaMaes).toEqual(repeated([expect.closeTo(220 / 12)], 3));
+it.each([12, 17, 23])('weighs month %i like any other', peak => {
+  const values = repeated([0], 24).with(peak, 120);
+  const trial = { values, seen: 18, firstOrigin: 12 };
+  expect(maeOf(trial, emptyTrace(24, false))).toBeCloseTo(120 / 12);
 });
 
 it('passes over a trend that misses by least but would run on to zero', () => {

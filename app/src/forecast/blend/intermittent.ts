@@ -50,7 +50,9 @@ export const slowMembersOf = ({ values, unseen }: Adjusted): Projection[] =>
   SLOW_ALPHAS.map(alpha => {
     const { level } = smoothRate(values, alpha);
     const longRun = meanOf(values);
-    const fade = level < longRun ? level / longRun : 1;
+    // The level alone dips in every ordinary wait between two sales.
+    const recent = Math.max(level, meanOf(values.slice(-PERIOD)));
+    const fade = recent < longRun ? recent / longRun : 1;
     return {
       level,
       ahead: Array.from(

@@ -82,7 +82,9 @@ const outlookOf = (history: readonly number[]): Outlook => {
   const slope = middleOf(0, line.slope, RECENT.margin * recentSlope);
   const latest = values
     .slice(-LASTING_MONTHS)
-    .map((value, at) => value + (LASTING_MONTHS - 1 - at) * slope);
+    .map(
+      (value, at) => value + (LASTING_MONTHS - 1 - at) * slope * line.rSquared,
+    );
   const lasting = middleOf(Math.min(...latest), mean, Math.max(...latest));
   const trust = middleOf(
     line.rSquared ** (TRUSTED_MONTHS / values.length),
@@ -91,8 +93,16 @@ const outlookOf = (history: readonly number[]): Outlook => {
   );
   // A few months after a shift may line up by chance, so earlier ones must too.
   const { credibility } = shift > 0 ? lineOf(withoutJumps(history)) : line;
+  // Months that are no different from a year ago have only come round again.
+  const move = trust * (lasting - mean);
+  const paired = Math.min(LASTING_MONTHS, values.length - PERIOD);
+  const yearOnYear =
+    paired > 0
+      ? meanOf(values.slice(-paired)) -
+        meanOf(values.slice(-PERIOD - paired, -PERIOD))
+      : move;
   return {
-    level: mean + trust * (lasting - mean),
+    level: mean + middleOf(0, move, yearOnYear),
     drift: slope * Math.min(credibility, line.credibility),
     damping: line.rSquared > 1 - ROUNDING ? 1 : 1 - 0.5 ** (values.length - 1),
   };
