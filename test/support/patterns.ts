@@ -30,6 +30,7 @@ interface Variation {
   values: number[];
   /** The following year, without noise. */
   next: number[];
+  noise: number;
 }
 
 /** A year repeated: exact or noisy, with or without a trend, from any season. */
@@ -46,6 +47,7 @@ export const variationsOf = (year: number[], months: number): Variation[] => {
           .slice(0, months)
           .map(value => Math.round(value * (1 + noise * (2 * random() - 1)))),
         next: exact.slice(months),
+        noise,
       }));
     }),
   );

@@ -18,16 +18,18 @@ describe.each([24, 27, 36])('from %i months', months => {
   it.each(Object.entries({ ...YEARS, ...LAWN_YEARS }))(
     'repeats the %s season, exact or noisy, with or without a trend',
     (_, year) => {
-      const failures = variationsOf(year, months).filter(({ values, next }) => {
-        const { fit, generated } = forecastFor(values);
-        const forecast = generated.slice(0, 12);
-        return !(
-          fit.technique === 'hw' &&
-          fit.seasonal &&
-          correlationOf(forecast, next) > 0.9 &&
-          Math.abs(meanOf(forecast) / meanOf(next) - 1) < 0.08
-        );
-      });
+      const failures = variationsOf(year, months).filter(
+        ({ values, next, noise }) => {
+          const { fit, generated } = forecastFor(values);
+          const forecast = generated.slice(0, 12);
+          return !(
+            fit.technique === 'hw' &&
+            fit.seasonal &&
+            correlationOf(forecast, next) > 0.9 &&
+            Math.abs(meanOf(forecast) / meanOf(next) - 1) < 0.05 + noise
+          );
+        },
+      );
       expect(failures).toEqual([]);
     },
   );

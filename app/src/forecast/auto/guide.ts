@@ -11,6 +11,9 @@ const GUIDE_MONTHS = 10 * PERIOD;
 /** The leeway is the smaller of these shares of the usual miss and the level. */
 const LEEWAY = { ofMiss: 0.5, ofLevel: 0.1 };
 
+/** Real growth mostly does fade, so only a very steady one is continued. */
+const STEADINESS_POWER = 8;
+
 /** A cautious forecast that keeps Auto from a model that wins by luck. */
 export interface Guide {
   /** The next twelve months. */
@@ -37,7 +40,8 @@ const withSteadyGrowth = (year: number[], twoYears: readonly number[]) => {
     return year;
   }
   const steadiness = meanOf(rises) ** 2 / meanOf(rises.map(one => one * one));
-  const raise = (steadiness ** 2 * shortfall * PERIOD) / rises.length;
+  const raise =
+    (steadiness ** STEADINESS_POWER * shortfall * PERIOD) / rises.length;
   return year.map(value => (value > 0 ? value + raise : 0));
 };
 

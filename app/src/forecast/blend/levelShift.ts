@@ -4,7 +4,7 @@ import { PERIOD, ROUNDING } from '../constants';
 export const LASTING_MONTHS = 3;
 
 /** The two levels must be this many ordinary monthly changes apart. */
-const CLEAR_GAP = 4 + ROUNDING;
+const CLEAR_GAP = 6 + ROUNDING;
 
 /** The distance between two sets of months; 0 or less if they overlap. */
 export const gapBetween = (

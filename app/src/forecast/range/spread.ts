@@ -23,8 +23,8 @@ export const spreadOf = (
   }
   const { miss, level, move, trend, wander, quietBelow, quietFactor } =
     evidenceOf(history, model);
-  // Months that also had to show the yearly pattern count half.
-  const years = count / PERIOD / (history.selfMade.length > 0 ? 2 : 1);
+  // Months that also had to show the yearly pattern count for less.
+  const years = count / PERIOD / (history.selfMade.length > 0 ? 1.5 : 1);
   const noise = miss > ROUNDING * level ? (2 + 1.2 / years) * miss ** 2 : 0;
   // A move that the trend does not explain, as when SMA holds December's peak.
   const leap = Math.max(0, Math.abs(move) - Math.abs(trend));
