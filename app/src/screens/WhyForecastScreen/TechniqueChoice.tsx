@@ -7,7 +7,7 @@ import { Wrap } from '../../components/Wrap';
 import { TECHNIQUE_NAMES } from '../../config/labels';
 import type { Explanation } from '../../forecast';
 import { formatRounded } from '../../utils/formatNumber';
-import { FAMILY_NAMES, whyChosen } from './wording';
+import { FAMILY_NAMES, whyChosen } from './choiceWording';
 
 interface TechniqueChoiceProps {
   explanation: Explanation;

@@ -1,18 +1,8 @@
-import { TECHNIQUE_HINTS } from '../../config/labels';
 import {
   MIN_SEASONAL_ACTUALS,
-  type AutoChoice,
   type Explanation,
-  type Family,
   type FlatReason,
 } from '../../forecast';
-import { countOf } from '../../utils/formatNumber';
-
-export const FAMILY_NAMES: Record<Family, string> = {
-  sma: 'SMA',
-  holt: 'Holt-Winters without a season',
-  seasonal: 'Holt-Winters with a season',
-};
 
 const FLAT_REASONS: Record<FlatReason, string> = {
   allZero: 'every month so far is 0',
@@ -43,15 +33,3 @@ export const whyNoSeason = ({
     ? 'A moving average has no season.'
     : 'No yearly pattern was clear enough to improve the forecast.';
 };
-
-const VERDICTS: Record<AutoChoice['decidedBy'], string> = {
-  lowestError: 'missed by least',
-  tie: 'did as well as any, and is the simplest',
-  intermittent:
-    'stays, as many months are 0 and Holt-Winters was not 10% better',
-};
-
-export const whyChosen = ({ auto, fit }: Explanation): string =>
-  auto
-    ? `Auto hid your last ${countOf(auto.heldOutMonths, 'month')} and had each model forecast them. ${FAMILY_NAMES[auto.family]} ${VERDICTS[auto.decidedBy]}.`
-    : `Set in Tuning. ${TECHNIQUE_HINTS[fit.technique]}`;
