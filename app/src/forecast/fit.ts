@@ -1,6 +1,14 @@
+import { PERIOD } from './constants';
 import type { CleanHistory, Model } from './model';
 import { meanOf, roundingErrorOf } from './numbers';
 import type { FitResult } from './types';
+
+const repeatsEvery = (values: readonly number[], months: number) => {
+  const rounding = roundingErrorOf(values);
+  return values.every(
+    (value, at) => Math.abs(value - values[at % months]) <= rounding,
+  );
+};
 
 /**
  * A model's one-month-ahead errors against the corrected actuals. Interpolated
@@ -28,6 +36,9 @@ export const fitResultOf = (
     ...parameters,
     mae,
     mape: missesPct.length > 0 ? meanOf(missesPct) : null,
-    exact: mae <= roundingErrorOf(values),
+    // One window or alpha can fit by chance. Only repetition suits them all.
+    exact:
+      mae <= roundingErrorOf(values) &&
+      repeatsEvery(values, parameters.seasonal ? PERIOD : 1),
   };
 };
