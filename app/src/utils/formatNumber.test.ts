@@ -5,6 +5,7 @@ import {
   formatExact,
   formatRange,
   formatRounded,
+  roundingFor,
 } from './formatNumber';
 
 test.each([
@@ -36,4 +37,15 @@ test('a range whose ends read alike is one figure', () => {
     formatRounded(100),
   );
   expect(formatRange({ low: 0, high: 12.34 })).toBe('0–12.3');
+});
+
+test.each([
+  [2.1e-8, [100, null, 150], 0],
+  [-0.001, [100, 0], 0],
+  [0.126, [100], 0.13],
+  [0.08333, [0, 0, 0, 1], 0.083],
+  [2.1e-8, [1e-6, 2e-6], 2e-8],
+  [0, [0, null], 0],
+])('the estimate %d from %j is rounded to %d', (estimate, values, rounded) => {
+  expect(roundingFor(values)(estimate)).toBe(rounded);
 });

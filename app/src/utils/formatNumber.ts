@@ -1,4 +1,7 @@
+import { mean } from 'es-toolkit';
+
 const MINUS = '−';
+const MOST_DECIMALS = 9;
 
 // Making a formatter is slow on Hermes, so each is made once, on first use.
 const formatterOf = (options: Intl.NumberFormatOptions) => {
@@ -23,7 +26,7 @@ export const formatHundredths = formatterOf({
 /** Up to two decimals, and more for a value under 1. */
 export const formatValue = (value: number): string =>
   Math.abs(value) < 1
-    ? threeDigits(Number(value.toFixed(9)) + 0)
+    ? threeDigits(Number(value.toFixed(MOST_DECIMALS)) + 0)
     : twoDecimals(value);
 
 /** To the digits that a table shows: in the thousands, decimals are noise. */
@@ -34,6 +37,21 @@ export const roundEstimate = (value: number): number =>
 
 export const formatEstimate = (value: number): string =>
   formatValue(roundEstimate(value));
+
+export type Rounding = (estimate: number) => number;
+
+/**
+ * Gives the rounding for estimates made from these values: to two decimals, or
+ * to three digits of their mean or their smallest, if that is finer. Beside
+ * values in the hundreds, a trend of 0.00000002 is 0.
+ */
+export const roundingFor = (values: readonly (number | null)[]): Rounding => {
+  const actuals = values.filter(value => value !== null);
+  const sizes = [1, mean(actuals), ...actuals].filter(size => size > 0);
+  const decimals = 2 - Math.floor(Math.log10(Math.min(...sizes)));
+  return estimate =>
+    Number(estimate.toFixed(Math.min(decimals, MOST_DECIMALS))) + 0;
+};
 
 /** A value that the user typed, with none of it rounded away. */
 export const formatExact = everyDigit;

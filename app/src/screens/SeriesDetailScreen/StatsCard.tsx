@@ -12,6 +12,7 @@ import {
   formatCount,
   formatPercent,
   formatRounded,
+  roundingFor,
 } from '../../utils/formatNumber';
 import { useStyles } from './styles';
 
@@ -36,6 +37,7 @@ export const StatsCard: React.FC<StatsCardProps> = ({
 }) => {
   const styles = useStyles();
   const statistics = statisticsOf(doc.observations.values);
+  const round = roundingFor(doc.observations.values);
   return (
     <Card style={styles.statsCard}>
       <Wrap spread>
@@ -63,9 +65,11 @@ export const StatsCard: React.FC<StatsCardProps> = ({
           stat('Mean', statistics.mean, formatRounded),
           stat('Std deviation', statistics.standardDeviation, formatRounded),
           stat('Zero months', statistics.zeroCount, formatCount),
-          stat('MAE', forecast?.fit.mae, formatRounded),
+          stat('MAE', forecast?.fit.mae, mae => formatRounded(round(mae))),
           stat('MAPE', forecast?.fit.mape, formatPercent),
-          stat('Outliers', forecast?.outliers.length, formatCount),
+          doc.series.outlierCorrection
+            ? stat('Outliers', forecast?.outliers.length, formatCount)
+            : { label: 'Outliers', value: 'Off' },
         ]}
       />
     </Card>

@@ -10,7 +10,7 @@ import { TECHNIQUE_NAMES } from '../../config/labels';
 import { MIN_ACTUALS, type ReadyForecast } from '../../forecast';
 import { planOf } from '../../series/plan';
 import type { SeriesProps } from '../../types/navigation';
-import { formatRounded } from '../../utils/formatNumber';
+import { formatRounded, roundingFor } from '../../utils/formatNumber';
 import { useStyles } from './styles';
 
 interface PreviewProps extends SeriesProps {
@@ -40,6 +40,7 @@ export const Preview: React.FC<PreviewProps> = memo(
         ),
       [doc, forecast, horizon],
     );
+    const round = roundingFor(doc.observations.values);
     return (
       <View style={styles.pinned}>
         {tooFewMonths || months.length === 0 ? (
@@ -56,7 +57,7 @@ export const Preview: React.FC<PreviewProps> = memo(
               </AppText>
               {forecast && (
                 <AppText variant="caption" tone="muted">
-                  MAE {formatRounded(forecast.fit.mae)}
+                  MAE {formatRounded(round(forecast.fit.mae))}
                 </AppText>
               )}
             </Wrap>
