@@ -1,6 +1,6 @@
 export type * from './auto/types';
 export { MIN_ACTUALS, MIN_SEASONAL_ACTUALS } from './constants';
-export { upliftOf } from './events';
+export { isPromotion, monthUpliftOf, upliftsOf } from './events';
 export { explainSteps } from './explanation/explain';
 export type * from './explanation/types';
 export {

@@ -1,4 +1,4 @@
-import { TECHNIQUES } from '@monthcast/domain';
+import { LIMITS, TECHNIQUES } from '@monthcast/domain';
 import {
   forecastFor,
   monthAt,
@@ -48,6 +48,20 @@ it('gives a promotion with no uplift the average past lift, if any', () => {
   const events = [event('futurePromo', null)];
   expect(firstRow(events, 50).final).toBe(150);
   expect(firstRow(events)).toMatchObject({ upliftPct: null, final: 100 });
+});
+
+it('applies the average lift once in a month, beside any typed uplift', () => {
+  const events = [event('futurePromo', null), event('futurePromo', null)];
+  expect(firstRow(events, 50).final).toBe(150);
+  expect(firstRow([event('futurePromo', 20), ...events], 50).final).toBe(180);
+});
+
+it('keeps a month of the most and largest uplifts within the limits', () => {
+  const events = Array(LIMITS.eventsPerSeries).fill(
+    event('futurePromo', LIMITS.maxUpliftPct),
+  );
+  expect(firstRow(events).final).toBe(100_100);
+  expect(firstRow(events.with(-1, event('special', -100))).final).toBe(0);
 });
 
 it('takes a typed uplift of 0 over the past lift', () => {

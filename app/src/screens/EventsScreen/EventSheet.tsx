@@ -42,7 +42,7 @@ const upliftHint = (kind: EventKind, liftPct: number | null): string => {
   }
   return liftPct === null
     ? 'There is no past lift to go by, so left empty it changes nothing.'
-    : `Left empty, it takes the average past lift, ${formatChange(liftPct)}.`;
+    : `Left empty, its month takes the average past lift of ${formatChange(liftPct)}, once.`;
 };
 
 export const EventSheet: React.FC<EventSheetProps> = ({

@@ -43,7 +43,8 @@ export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
   const dispatch = useAppDispatch();
   const open = useOverlay();
   const edit = useEdit(doc.series.id);
-  const { ready } = useForecast(doc);
+  const forecast = useForecast(doc);
+  const { ready } = forecast;
   const firstFutureMonth = firstFutureMonthOf(doc);
   const timeOf = ({ month }: EventFields): Time =>
     month < firstFutureMonth ? 'past' : 'future';
@@ -111,7 +112,7 @@ export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
             <EventRow
               key={event.id}
               event={event}
-              effect={effectOf(event, time === 'past', doc, ready)}
+              effect={effectOf(event, doc, forecast)}
               first={at === 0}
               last={at === length - 1}
               editable={canEdit}

@@ -1,49 +1,135 @@
-import { upliftOf, type ReadyForecast } from '../../forecast';
+import { LIMITS } from '@monthcast/domain';
+import {
+  isPromotion,
+  MIN_ACTUALS,
+  monthUpliftOf,
+  statisticsOf,
+  upliftsOf,
+  type Plan,
+  type ReadyForecast,
+} from '../../forecast';
 import { valueAt } from '../../records/column';
-import type { EventFields } from '../../series/edits';
+import { liveEventsOf, type EventFields } from '../../series/edits';
+import { firstFutureMonthOf } from '../../series/eventTiming';
 import type { SeriesDoc } from '../../types/seriesDoc';
-import { formatChange } from '../../utils/formatNumber';
+import { countOf, formatChange } from '../../utils/formatNumber';
+import { joinSentences } from '../../utils/joinSentences';
 
 export interface Effect {
   figure?: string;
   note?: string;
 }
 
+interface LatestForecast {
+  ready: ReadyForecast | null;
+  plan: Plan | null;
+  tooFewMonths: boolean;
+}
+
+const NO_FORECAST = `There is no forecast under ${MIN_ACTUALS} months with a value.`;
+
+const eventsOfMonth = (doc: SeriesDoc, { month }: EventFields) =>
+  liveEventsOf(doc).filter(event => event.month === month);
+
+const isEveryMonthTagged = (doc: SeriesDoc) => {
+  const tagged = liveEventsOf(doc)
+    .map(({ month }) => month)
+    .filter(month => valueAt(doc.observations, month) !== null);
+  const { actualCount } = statisticsOf(doc.observations.values);
+  return new Set(tagged).size === actualCount;
+};
+
 const pastEffect = (
   event: EventFields,
   doc: SeriesDoc,
-  forecast: ReadyForecast | null,
+  { ready, tooFewMonths }: LatestForecast,
 ): Effect => {
   const actual = valueAt(doc.observations, event.month);
   if (actual === null) {
     return { note: 'This month has no value.' };
   }
-  const baseline = forecast?.baselines.find(
-    ({ month }) => month === event.month,
-  );
-  return baseline && baseline.corrected > 0
-    ? { figure: formatChange((actual / baseline.corrected - 1) * 100) }
-    : {};
+  if (tooFewMonths) {
+    return { note: NO_FORECAST };
+  }
+  const baseline = ready?.baselines.find(({ month }) => month === event.month);
+  if (!baseline) {
+    return isEveryMonthTagged(doc)
+      ? { note: 'No lift to measure: every month has an event.' }
+      : {};
+  }
+  const liftPct = (actual / baseline.corrected - 1) * 100;
+  if (!Number.isFinite(liftPct)) {
+    return { note: 'No lift to measure: this month would otherwise be 0.' };
+  }
+  const { length } = eventsOfMonth(doc, event);
+  return {
+    figure: formatChange(liftPct),
+    note: joinSentences(
+      length > 1 && `For this month’s ${countOf(length, 'event')} together.`,
+    ),
+  };
 };
 
-const futureEffect = (event: EventFields, liftPct: number | null): Effect => {
-  const upliftPct = upliftOf(event, liftPct);
-  if (upliftPct === null) {
-    return { note: 'Changes nothing until you enter an uplift.' };
+/** Why a month's uplift does not show in the forecast; null if it does. */
+const whyUnseen = (
+  { month }: EventFields,
+  { plan, tooFewMonths }: LatestForecast,
+) => {
+  if (!plan) {
+    return tooFewMonths ? NO_FORECAST : null;
   }
+  const row = plan.rows.find(one => one.month === month);
+  if (!row) {
+    return `Beyond the horizon of ${countOf(plan.rows.length, 'month')}.`;
+  }
+  return row.generated === 0
+    ? 'This month’s forecast is 0, so only an override can raise it.'
+    : null;
+};
+
+const togetherText = (monthPct: number) =>
+  `This month’s events come to ${formatChange(monthPct)}${monthPct === LIMITS.maxUpliftPct ? ', the most that a month takes' : ''}.`;
+
+const futureEffect = (
+  event: EventFields,
+  doc: SeriesDoc,
+  forecast: LatestForecast,
+): Effect => {
+  if (valueAt(doc.overrides, event.month) !== null) {
+    return { note: 'Changes nothing while this month has an override.' };
+  }
+  const liftPct = forecast.ready?.liftPct ?? null;
+  const events = eventsOfMonth(doc, event);
+  const upliftPct = upliftsOf(events, liftPct)[
+    events.findIndex(({ id }) => id === event.id)
+  ];
+  if (upliftPct === null) {
+    return {
+      note: joinSentences(
+        isPromotion(event) &&
+          liftPct !== null &&
+          'This month already takes the average past lift.',
+        'Changes nothing until you enter an uplift.',
+      ),
+    };
+  }
+  const monthPct = monthUpliftOf(events, liftPct) ?? upliftPct;
   return {
     figure: formatChange(upliftPct),
-    note: event.upliftPct === null ? 'Uses the average past lift.' : undefined,
+    note: joinSentences(
+      event.upliftPct === null && 'Uses the average past lift.',
+      monthPct !== upliftPct && togetherText(monthPct),
+      whyUnseen(event, forecast),
+    ),
   };
 };
 
 /** A past event's lift over its baseline, or a future one's uplift. */
 export const effectOf = (
   event: EventFields,
-  past: boolean,
   doc: SeriesDoc,
-  forecast: ReadyForecast | null,
+  forecast: LatestForecast,
 ): Effect =>
-  past
+  event.month < firstFutureMonthOf(doc)
     ? pastEffect(event, doc, forecast)
-    : futureEffect(event, forecast?.liftPct ?? null);
+    : futureEffect(event, doc, forecast);

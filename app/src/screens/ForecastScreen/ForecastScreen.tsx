@@ -23,11 +23,11 @@ import { useOverrideSheets } from './useOverrideSheets';
 
 export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
   const { canEdit } = useRights(doc);
-  const { id, unit } = doc.series;
+  const { id } = doc.series;
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
   const { run, busy } = useTask(showSnackbar);
-  const { openOverride, openStretch } = useOverrideSheets(id, unit);
+  const { openOverride, openStretch } = useOverrideSheets(doc);
   const { ready, tooFewMonths, plan } = useForecast(doc);
 
   const recompute = () =>
@@ -76,8 +76,8 @@ export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
             <BlendOffer doc={doc} />
             <AppText variant="caption" tone="muted" align="center">
               {ready?.spread
-                ? 'About 8 months in 10 land inside their likely range.'
-                : `There is too little history for a likely range: it needs ${MIN_RANGE_ACTUALS} months.`}
+                ? 'A likely range is made to hold the actual in about 8 months of 10.'
+                : `There is too little history for a likely range: it needs ${MIN_RANGE_ACTUALS} months with a value.`}
             </AppText>
           </>
         )}

@@ -8,7 +8,11 @@ import { TextField } from '../../components/TextField';
 import type { PlanRow } from '../../forecast';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import { formatMonth } from '../../utils/formatDate';
-import { formatEstimate, withUnit } from '../../utils/formatNumber';
+import {
+  formatChange,
+  formatEstimate,
+  withUnit,
+} from '../../utils/formatNumber';
 import { toTyped, typedValueSchema } from '../../utils/parseTyped';
 
 interface OverrideSheetProps {
@@ -37,6 +41,10 @@ export const OverrideSheet: React.FC<OverrideSheetProps> = ({
     form.setValue('value', '');
     return submit();
   };
+  const uplift =
+    row.upliftPct === null
+      ? ''
+      : ` and its uplift of ${formatChange(row.upliftPct)}`;
   return (
     <Sheet
       title={formatMonth(row.month)}
@@ -46,7 +54,7 @@ export const OverrideSheet: React.FC<OverrideSheetProps> = ({
         control={form.control}
         name="value"
         label="Override"
-        hint={`Replaces the generated ${withUnit(formatEstimate(row.generated), unit)}, and stays when the forecast is recomputed.`}
+        hint={`Replaces the generated ${withUnit(formatEstimate(row.generated), unit)}${uplift}, and stays when the forecast is recomputed.`}
         keyboardType="decimal-pad"
         returnKeyType="done"
         autoFocus

@@ -7,6 +7,7 @@ import { useWidth } from '../../hooks/useWidth';
 import { liveEventsOf } from '../../series/edits';
 import { space } from '../../styles';
 import type { SeriesProps } from '../../types/navigation';
+import { roundingFor } from '../../utils/formatNumber';
 import { PlanTableRow } from './PlanTableRow';
 import { planTextsOf } from './planTexts';
 import { useStyles } from './styles';
@@ -28,7 +29,8 @@ export const PlanTable: React.FC<PlanTableProps> = ({ doc, rows, onPress }) => {
   const [tableWidth, onTableLayout] = useWidth();
   const [neededWidth, onSampleLayout] = useWidth();
   const events = liveEventsOf(doc);
-  const texts = rows.map(row => planTextsOf(row, events));
+  const round = roundingFor(doc.observations.values);
+  const texts = rows.map(row => planTextsOf(row, events, round));
   // Where long figures or large text would overflow a column, rows stack.
   const stacked =
     tableWidth > 0 && neededWidth + space.xs > (tableWidth - 2 * space.lg) / 4;

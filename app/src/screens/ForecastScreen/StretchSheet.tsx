@@ -54,7 +54,8 @@ export const StretchSheet: React.FC<StretchSheetProps> = ({ rows, onSave }) => {
       from: rows[0].month,
       to: rows[rows.length - 1].month,
       mode: 'percent' as const,
-      amount: '',
+      percent: '',
+      value: '',
     },
   });
   const { submit } = useSheetSubmit(form, onSave);
@@ -67,7 +68,7 @@ export const StretchSheet: React.FC<StretchSheetProps> = ({ rows, onSave }) => {
   return (
     <Sheet
       title="Adjust months"
-      dirty={typed.amount !== ''}
+      dirty={typed.percent !== '' || typed.value !== ''}
       footer={<Button label="Apply" onPress={submit} />}>
       <Wrap spread>
         {ENDS.map(({ name, label }) => (
@@ -96,8 +97,9 @@ export const StretchSheet: React.FC<StretchSheetProps> = ({ rows, onSave }) => {
         <AppText tone="muted">Removes these months’ overrides.</AppText>
       ) : (
         <TextField
+          key={typed.mode}
           control={form.control}
-          name="amount"
+          name={typed.mode}
           returnKeyType="done"
           onSubmitEditing={submit}
           {...AMOUNT_FIELDS[typed.mode]}

@@ -11,7 +11,8 @@ import { changeOnLastYear } from '../../series/lastYear';
 import { setHorizon } from '../../store/thunks/series';
 import type { SeriesProps } from '../../types/navigation';
 import { formatMonthSpan } from '../../utils/formatDate';
-import { countOf, formatRange, formatRounded } from '../../utils/formatNumber';
+import { countOf, formatRounded, roundingFor } from '../../utils/formatNumber';
+import { likelyText } from './planTexts';
 
 interface TotalProps extends SeriesProps {
   plan: Plan;
@@ -22,11 +23,12 @@ const HORIZONS = Array.from({ length: LIMITS.horizon }, (_, at) => at + 1);
 export const Total: React.FC<TotalProps> = ({ doc, plan }) => {
   const dispatch = useAppDispatch();
   const months = plan.rows.map(row => row.month);
+  const round = roundingFor(doc.observations.values);
   return (
     <>
       <Figure
         label={`${formatMonthSpan(months[0], months[months.length - 1])} total`}
-        figure={formatRounded(plan.total)}
+        figure={formatRounded(round(plan.total))}
         unit={doc.series.unit}
         aside={
           <Select
@@ -44,7 +46,7 @@ export const Total: React.FC<TotalProps> = ({ doc, plan }) => {
       <Wrap spread>
         {plan.totalRange && (
           <AppText variant="emphasis" tone="soft">
-            Likely {formatRange(plan.totalRange)}
+            {likelyText(plan.totalRange, round)}
           </AppText>
         )}
         <ChangeLine change={changeOnLastYear(doc, months, plan.total)} />

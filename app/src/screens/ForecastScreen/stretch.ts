@@ -2,21 +2,27 @@ import { LIMITS, monthSchema } from '@monthcast/domain';
 import { z } from 'zod';
 import type { PlanRow } from '../../forecast';
 import type { MonthValue } from '../../types/records';
-import { roundEstimate } from '../../utils/formatNumber';
+import { countOf, roundEstimate } from '../../utils/formatNumber';
 import { typedPercentSchema, typedValueSchema } from '../../utils/parseTyped';
 
-const months = z.object({ from: monthSchema, to: monthSchema });
+/** Each mode has a field of its own, and checks only that one. */
+const fields = z.object({
+  from: monthSchema,
+  to: monthSchema,
+  percent: z.string(),
+  value: z.string(),
+});
 
 export const stretchSchema = z.discriminatedUnion('mode', [
-  months.extend({
+  fields.extend({
     mode: z.literal('percent'),
-    amount: typedPercentSchema.pipe(z.number('Enter a percentage.')),
+    percent: typedPercentSchema.pipe(z.number('Enter a percentage.')),
   }),
-  months.extend({
+  fields.extend({
     mode: z.literal('value'),
-    amount: typedValueSchema.pipe(z.number('Enter a value.')),
+    value: typedValueSchema.pipe(z.number('Enter a value.')),
   }),
-  months.extend({ mode: z.literal('clear'), amount: z.string() }),
+  fields.extend({ mode: z.literal('clear') }),
 ]);
 
 export type Stretch = z.output<typeof stretchSchema>;
@@ -26,10 +32,10 @@ const overrideFor = (row: PlanRow, stretch: Stretch): number | null => {
     case 'percent':
       return Math.min(
         LIMITS.value,
-        roundEstimate(row.final * (1 + stretch.amount / 100)),
+        roundEstimate(row.final * (1 + stretch.percent / 100)),
       );
     case 'value':
-      return stretch.amount;
+      return stretch.value;
     case 'clear':
       return null;
   }
@@ -45,4 +51,16 @@ export const overridesOf = (
     .filter(({ month }) => month >= from && month <= to)
     .filter(row => overrideFor(row, stretch) !== row.override)
     .map(row => ({ month: row.month, value: overrideFor(row, stretch) }));
+};
+
+/** What a stretch did, given how many months it changed. */
+export const outcomeOf = ({ mode }: Stretch, count: number): string => {
+  if (mode === 'clear') {
+    return count === 0
+      ? 'There were no overrides to clear'
+      : `${countOf(count, 'override')} cleared`;
+  }
+  return count === 0
+    ? 'Nothing changed'
+    : `${countOf(count, 'month')} adjusted`;
 };

@@ -4,22 +4,26 @@ import type { Plan, PlanRow } from '../../forecast';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useEdit } from '../../hooks/useEdit';
 import { useOverlay } from '../../hooks/useOverlay';
+import { useSnackbar } from '../../hooks/useSnackbar';
 import { valueAt } from '../../records/column';
 import { setValues } from '../../series/edits';
 import { planOf } from '../../series/plan';
 import { selectForecast } from '../../store/selectors/forecasts';
 import { selectDoc } from '../../store/selectors/series';
 import type { MonthValue } from '../../types/records';
+import type { SeriesDoc } from '../../types/seriesDoc';
 import { formatMonth } from '../../utils/formatDate';
-import { countOf } from '../../utils/formatNumber';
+import { roundingFor } from '../../utils/formatNumber';
 import { OverrideSheet } from './OverrideSheet';
-import { overridesOf, type Stretch } from './stretch';
+import { outcomeOf, overridesOf, type Stretch } from './stretch';
 import { StretchSheet } from './StretchSheet';
 
 /** Gives the functions that open the sheets for one month and for several. */
-export const useOverrideSheets = (seriesId: string, unit: string) => {
+export const useOverrideSheets = ({ series, observations }: SeriesDoc) => {
+  const { id: seriesId, unit } = series;
   const store = useAppStore();
   const open = useOverlay();
+  const showSnackbar = useSnackbar();
   const edit = useEdit(seriesId);
 
   const overrideWithUndo = (entries: MonthValue[], message: string) =>
@@ -47,7 +51,10 @@ export const useOverrideSheets = (seriesId: string, unit: string) => {
         edit(setValues('overrides', entries));
       }
     };
-    open(<OverrideSheet row={row} unit={unit} onSave={save} />);
+    const generated = roundingFor(observations.values)(row.generated);
+    open(
+      <OverrideSheet row={{ ...row, generated }} unit={unit} onSave={save} />,
+    );
   };
 
   // The plan is read afresh, since a sync may change it under the open sheet.
@@ -57,7 +64,12 @@ export const useOverrideSheets = (seriesId: string, unit: string) => {
     const plan =
       doc && planOf(doc, selectForecast(state, seriesId), LIMITS.horizon);
     const entries = overridesOf(plan?.rows ?? [], stretch);
-    overrideWithUndo(entries, `${countOf(entries.length, 'month')} adjusted`);
+    const message = outcomeOf(stretch, entries.length);
+    if (entries.length === 0) {
+      showSnackbar(message);
+    } else {
+      overrideWithUndo(entries, message);
+    }
   };
 
   const openStretch = ({ rows }: Plan) =>
