@@ -216,7 +216,7 @@ test('the track record compares techniques, and Blend is one tap away', async ({
   await expect(phone.button('Use Blend')).toBeVisible();
 
   await phone.tap('Track record');
-  await expect(phone.text(/^Usually within [\d.]+%, and/)).toBeVisible();
+  await expect(phone.text(/^Missed by [\d.]+% on average/)).toBeVisible();
   await expect(phone.control('radio', /[\d.]+% Bias/)).toHaveCount(5);
   await expect(phone.page.getByRole('radio').last()).toHaveAccessibleName(
     /^SMA In use/,

@@ -50,3 +50,9 @@ export const variationsOf = (year: number[], months: number): Variation[] => {
     }),
   );
 };
+
+/** Two years of steady growth, with no season. */
+export const GROWTH = [
+  105, 108, 121, 129, 140, 148, 159, 170, 185, 191, 199, 207, 222, 217, 240,
+  259, 268, 269, 275, 293, 291, 306, 321, 330,
+];

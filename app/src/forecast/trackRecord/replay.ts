@@ -4,26 +4,33 @@ import {
   type Steps,
 } from '@monthcast/domain';
 import { MIN_SEASONAL_ACTUALS, PERIOD } from '../constants';
-import type { CleanHistory } from '../model';
+import type { CleanHistory, Model } from '../model';
 import { cleanHistorySteps, fitSteps } from '../pipeline';
 import { withoutEvents } from '../range/misses';
 import type { ForecastRequest } from '../types';
 import { requestBefore } from './earlier';
 import { isScored } from './score';
-import type { TrackMonth } from './types';
+import type { NoTrackRecord, ReplayedMonth, TrackMonth } from './types';
 
 /** The past is forecast a quarter at a time. */
 export const MONTHS_AHEAD = 3;
+export const MIN_SCORED = 3;
 
 const MIN_REPLAYED = 2 * MONTHS_AHEAD;
 const MIN_TRAINING = 6;
-const MIN_SCORED = 3;
 
-export const MIN_TRACK_RECORD_ACTUALS = MIN_TRAINING + MIN_REPLAYED;
+/** With fewer actuals, the replay starts before a season is allowed. */
+export const MIN_SEASONAL_RECORD_ACTUALS = MIN_SEASONAL_ACTUALS + MIN_REPLAYED;
 
-interface Target extends Omit<TrackMonth, 'forecast'> {
+interface Target extends ReplayedMonth {
   /** Months after the first month that the round forecasts. */
   step: number;
+}
+
+/** A position in the history, and the actuals that are forecast from there. */
+interface Cut {
+  origin: number;
+  targets: Target[];
 }
 
 /** A history as it once stood, and the actuals that came next. */
@@ -32,20 +39,15 @@ interface Round {
   targets: Target[];
 }
 
-/**
- * Up to a year is replayed. Where it can be helped, no round goes back to
- * before the season was allowed, as it would test another model than today's.
- */
-const replayedCount = (
-  actualCount: number,
-  { noSeasonReason }: CleanHistory,
-) => {
-  const spare =
-    actualCount -
-    (noSeasonReason === null ? MIN_SEASONAL_ACTUALS : MIN_TRAINING);
-  const whole = spare - (spare % MONTHS_AHEAD);
-  return Math.max(MIN_REPLAYED, Math.min(PERIOD, whole));
-};
+/** Its histories have Seasonal on, so that no switch changes its months. */
+export interface Replay {
+  status: 'ready';
+  rounds: Round[];
+  /** The history as it stands today. */
+  whole: CleanHistory;
+  /** A season is allowed today, but was not yet in the first round. */
+  beforeSeason: boolean;
+}
 
 /** No technique is meant to foresee a promotion or a freak month. */
 const targetsOf = (whole: CleanHistory, origin: number): Target[] =>
@@ -57,41 +59,101 @@ const targetsOf = (whole: CleanHistory, origin: number): Target[] =>
     return actual === null ? [] : [{ step, month, actual, setAside }];
   });
 
-export interface Replay {
-  rounds: Round[];
-  /** The history as it stands today. */
-  whole: CleanHistory;
-}
-
-/** Cleans each round's history once, for every technique to share. */
-export function* replaySteps(request: ForecastRequest): Steps<Replay | null> {
-  const whole = yield* cleanHistorySteps(request);
-  const positions = (whole?.actuals ?? []).flatMap((actual, position) =>
-    actual === null ? [] : position,
-  );
-  if (whole === null || positions.length < MIN_TRACK_RECORD_ACTUALS) {
-    return null;
-  }
-  const rounds: Round[] = [];
+/** Each cut falls just after an actual, as a forecast in the app starts. */
+const cutsAfter = (whole: CleanHistory, positions: number[]): Cut[] => {
+  const cuts: Cut[] = [];
   let next = 0;
-  // Each round starts just after an actual, as a forecast in the app does.
-  for (const last of positions.slice(
-    -1 - replayedCount(positions.length, whole),
-  )) {
+  for (const last of positions) {
     const origin = last + 1;
     const targets = origin < next ? [] : targetsOf(whole, origin);
     if (targets.length > 0) {
-      const before = requestBefore(request, addMonths(whole.start, origin));
-      const history = yield* cleanHistorySteps(before);
-      if (history !== null) {
-        rounds.push({ history, targets });
-      }
+      cuts.push({ origin, targets });
       next = origin + targets[targets.length - 1].step + 1;
     }
   }
-  const scored = rounds.flatMap(({ targets }) => targets.filter(isScored));
-  return scored.length < MIN_SCORED ? null : { rounds, whole };
+  return cuts;
+};
+
+const tooFewMonthsFor = (training: number): NoTrackRecord => ({
+  status: 'tooFewMonths',
+  needed: training + MIN_REPLAYED,
+});
+
+/** Cuts up to a year of actuals, in quarters, and leaves `training` before. */
+const cutsOf = (
+  whole: CleanHistory,
+  training: number,
+): Cut[] | NoTrackRecord => {
+  const positions = whole.actuals.flatMap((actual, position) =>
+    actual === null ? [] : position,
+  );
+  const spare = positions.length - training;
+  if (spare < MIN_REPLAYED) {
+    return tooFewMonthsFor(training);
+  }
+  const recentCount = Math.min(PERIOD, spare - (spare % MONTHS_AHEAD));
+  const cuts = cutsAfter(whole, positions.slice(-1 - recentCount));
+  const targets = cuts.flatMap(cut => cut.targets);
+  const countOf = (reason: Target['setAside']) =>
+    targets.filter(({ setAside }) => setAside === reason).length;
+  return targets.filter(isScored).length >= MIN_SCORED
+    ? cuts
+    : {
+        status: 'tooFewScored',
+        recentCount,
+        eventCount: countOf('event'),
+        outlierCount: countOf('outlier'),
+        afterGapCount: recentCount - targets.length,
+      };
+};
+
+/** Where it can be helped, no cut falls before the season was allowed. */
+const bestCutsOf = (whole: CleanHistory, training: number) => {
+  const inSeason =
+    whole.noSeasonReason === null && cutsOf(whole, MIN_SEASONAL_ACTUALS);
+  return Array.isArray(inSeason) ? inSeason : cutsOf(whole, training);
+};
+
+/** Cleans each round's history once, for every technique to share. */
+export function* replaySteps({
+  settings,
+  ...series
+}: ForecastRequest): Steps<Replay | NoTrackRecord> {
+  const request = { ...series, settings: { ...settings, seasonal: true } };
+  // A series' own pattern is unknown until every calendar month has been seen.
+  const training = request.pattern === 'own' ? PERIOD : MIN_TRAINING;
+  const whole = yield* cleanHistorySteps(request);
+  if (whole === null) {
+    return tooFewMonthsFor(training);
+  }
+  const cuts = bestCutsOf(whole, training);
+  if (!Array.isArray(cuts)) {
+    return cuts;
+  }
+  const rounds: Round[] = [];
+  for (const { origin, targets } of cuts) {
+    const before = requestBefore(request, addMonths(whole.start, origin));
+    const history = yield* cleanHistorySteps(before);
+    if (history !== null) {
+      rounds.push({ history, targets });
+    }
+  }
+  const beforeSeason =
+    whole.noSeasonReason === null && rounds[0].history.noSeasonReason !== null;
+  return { status: 'ready', rounds, whole, beforeSeason };
 }
+
+/** Fits one of a replay's histories, with Seasonal as the settings have it. */
+export const replayedFitSteps = (
+  history: CleanHistory,
+  settings: ForecastSettings,
+): Steps<Model> =>
+  fitSteps(
+    settings.seasonal || history.noSeasonReason
+      ? history
+      : { ...history, noSeasonReason: 'turnedOff' },
+    settings,
+  );
 
 const withForecasts = (
   targets: readonly Target[],
@@ -108,7 +170,7 @@ export function* techniqueMonthsSteps(
 ): Steps<TrackMonth[]> {
   const months: TrackMonth[] = [];
   for (const { history, targets } of rounds) {
-    const { generated } = yield* fitSteps(history, settings);
+    const { generated } = yield* replayedFitSteps(history, settings);
     months.push(...withForecasts(targets, step => generated[step]));
   }
   return months;

@@ -2,13 +2,13 @@ import { ROUNDING } from '../constants';
 import { meanOf, roundingErrorOf } from '../numbers';
 import type { BlendOffer, Lean, TrackMonth, TrackScore } from './types';
 
-/** A bias under this share of the typical miss is chance. */
+/** A bias under this share of the average miss is chance. */
 const CHANCE_SHARE = 0.5 + ROUNDING;
 
 /** A bias under this share of the mean actual is slight. */
 const SLIGHT_SHARE = 0.05 - ROUNDING;
 
-/** Blend is clearly better when it takes this share off the typical miss... */
+/** Blend is clearly better when it takes this share off the average miss... */
 const CLEAR_GAIN = 0.15 + ROUNDING;
 
 /** ...and the gain is at least this share of the mean actual. */

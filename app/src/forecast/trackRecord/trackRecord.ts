@@ -1,76 +1,92 @@
-import type { Technique, Steps } from '@monthcast/domain';
-import type { ForecastRequest } from '../types';
+import type { ForecastSettings, Steps, Technique } from '@monthcast/domain';
+import { MIN_SEASONAL_ACTUALS } from '../constants';
+import { fitResultOf } from '../fit';
+import { statisticsOf } from '../statistics';
+import { settingsOnSwitch } from '../switching';
+import type { FitResult, ForecastRequest } from '../types';
 import {
   lastYearMonthsOf,
   MONTHS_AHEAD,
   type Replay,
+  replayedFitSteps,
   replaySteps,
   techniqueMonthsSteps,
 } from './replay';
 import { blendOfferOf, scoreOf } from './score';
-import type { BlendOffer, TrackRecord, TrackScore } from './types';
+import type {
+  BlendOffer,
+  TechniqueRecord,
+  TrackRecord,
+  TrackScore,
+} from './types';
 
 function* scoreSteps(
   replay: Replay,
-  { settings }: ForecastRequest,
-  technique: Technique,
+  settings: ForecastSettings,
 ): Steps<TrackScore> {
-  return scoreOf(
-    yield* techniqueMonthsSteps(replay, { ...settings, technique }),
-  );
+  return scoreOf(yield* techniqueMonthsSteps(replay, settings));
+}
+
+/** A replay without the season would score another model than today's. */
+function* techniqueRecordSteps(
+  replay: Replay,
+  settings: ForecastSettings,
+): Steps<TechniqueRecord> {
+  const { whole, beforeSeason } = replay;
+  const fit = fitResultOf(whole, yield* replayedFitSteps(whole, settings));
+  const score =
+    beforeSeason && fit.seasonal ? null : yield* scoreSteps(replay, settings);
+  return { settings, fit, score };
+}
+
+/** How a switch to each technique would have done on the recent past. */
+export function* trackRecordSteps(
+  request: ForecastRequest,
+): Steps<TrackRecord> {
+  const replay = yield* replaySteps(request);
+  if (replay.status !== 'ready') {
+    return replay;
+  }
+  const recordSteps = (technique: Technique, autoFit?: FitResult) =>
+    techniqueRecordSteps(replay, settingsOnSwitch(request, technique, autoFit));
+  const auto = yield* recordSteps('auto');
+  const lastYear = lastYearMonthsOf(replay);
+  return {
+    status: 'ready',
+    months: replay.rounds.flatMap(({ targets }) => targets),
+    techniques: {
+      auto,
+      blend: yield* recordSteps('blend'),
+      sma: yield* recordSteps('sma', auto.fit),
+      hw: yield* recordSteps('hw', auto.fit),
+    },
+    lastYear: lastYear && scoreOf(lastYear),
+    monthsAhead: MONTHS_AHEAD,
+  };
 }
 
 /**
  * Under two years, a lead over Auto in the replay does not carry over to the
  * months that follow, so Blend is not offered on it.
  */
-const mayOffer = ({ whole }: Replay, technique: Technique) =>
-  technique !== 'auto' || whole.noSeasonReason !== 'tooFewMonths';
+const mayOffer = ({ settings: { technique }, values }: ForecastRequest) =>
+  technique === 'auto'
+    ? statisticsOf(values).actualCount >= MIN_SEASONAL_ACTUALS
+    : technique !== 'blend';
 
 /**
- * How each technique would have done on the series' own recent past; null with
- * too few actuals, or too few recent ones that are free of events.
+ * Both misses from the track record, if Blend's is clearly the lower. A replay
+ * that was too early for a season is no ground for an offer.
  */
-export function* trackRecordSteps(
-  request: ForecastRequest,
-): Steps<TrackRecord | null> {
-  const replay = yield* replaySteps(request);
-  if (replay === null) {
-    return null;
-  }
-  const techniques = {
-    auto: yield* scoreSteps(replay, request, 'auto'),
-    blend: yield* scoreSteps(replay, request, 'blend'),
-    sma: yield* scoreSteps(replay, request, 'sma'),
-    hw: yield* scoreSteps(replay, request, 'hw'),
-  };
-  const { technique } = request.settings;
-  const { whole, rounds } = replay;
-  const lastYear = lastYearMonthsOf(replay);
-  return {
-    techniques,
-    lastYear: lastYear && scoreOf(lastYear),
-    monthsAhead: MONTHS_AHEAD,
-    beforeSeason:
-      whole.noSeasonReason === null &&
-      rounds[0].history.noSeasonReason !== null,
-    blendOffer: mayOffer(replay, technique)
-      ? blendOfferOf(techniques[technique], techniques.blend)
-      : null,
-  };
-}
-
-/** The track record's `blendOffer` alone, from the two techniques it needs. */
 export function* blendOfferSteps(
   request: ForecastRequest,
 ): Steps<BlendOffer | null> {
-  const { technique } = request.settings;
-  const replay = technique === 'blend' ? null : yield* replaySteps(request);
-  if (replay === null || !mayOffer(replay, technique)) {
+  const replay = mayOffer(request) ? yield* replaySteps(request) : null;
+  if (replay?.status !== 'ready' || replay.beforeSeason) {
     return null;
   }
   return blendOfferOf(
-    yield* scoreSteps(replay, request, technique),
-    yield* scoreSteps(replay, request, 'blend'),
+    yield* scoreSteps(replay, request.settings),
+    yield* scoreSteps(replay, settingsOnSwitch(request, 'blend')),
   );
 }

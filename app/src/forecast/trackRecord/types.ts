@@ -1,12 +1,16 @@
-import type { Month, Technique } from '@monthcast/domain';
+import type { ForecastSettings, Month, Technique } from '@monthcast/domain';
+import type { FitResult } from '../types';
 
-export interface TrackMonth {
+export interface ReplayedMonth {
   month: Month;
   actual: number;
-  /** Made from earlier months only, without uplifts or overrides. */
-  forecast: number;
   /** Why the month is shown but not scored; null when it is scored. */
   setAside: 'event' | 'outlier' | null;
+}
+
+export interface TrackMonth extends ReplayedMonth {
+  /** Made from earlier months only, without uplifts or overrides. */
+  forecast: number;
 }
 
 /** Which side of the actuals the forecasts tended to fall on. */
@@ -34,14 +38,37 @@ export interface BlendOffer {
   blend: TypicalMiss;
 }
 
-export interface TrackRecord {
-  /** SMA and Holt-Winters run with the series' own window and parameters. */
-  techniques: Record<Technique, TrackScore>;
+export interface TechniqueRecord {
+  /** What a switch to the technique sets, and what was replayed. */
+  settings: ForecastSettings;
+  /** Today's model under those settings. */
+  fit: FitResult;
+  /** Null when that model has a season that the replay was too early for. */
+  score: TrackScore | null;
+}
+
+export interface ReadyTrackRecord {
+  status: 'ready';
+  /** Oldest first. */
+  months: ReplayedMonth[];
+  techniques: Record<Technique, TechniqueRecord>;
   /** "Same month last year"; null when the history does not reach that far. */
   lastYear: TrackScore | null;
   /** Each forecast was made from one to this many months ahead. */
   monthsAhead: number;
-  /** Today's forecast may have a season, but some of these came too early. */
-  beforeSeason: boolean;
-  blendOffer: BlendOffer | null;
 }
+
+/** What became of the recent actuals, of which too few can be scored. */
+export interface TooFewScored {
+  status: 'tooFewScored';
+  recentCount: number;
+  eventCount: number;
+  outlierCount: number;
+  /** These follow a gap that no replayed forecast reaches across. */
+  afterGapCount: number;
+}
+
+export type NoTrackRecord =
+  { status: 'tooFewMonths'; needed: number } | TooFewScored;
+
+export type TrackRecord = ReadyTrackRecord | NoTrackRecord;

@@ -1,4 +1,4 @@
-import { TECHNIQUES, monthsBetween, monthsFrom } from '@monthcast/domain';
+import { monthsBetween, monthsFrom } from '@monthcast/domain';
 import React, { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -6,29 +6,26 @@ import { BlendOffer } from '../../components/BlendOffer';
 import { Card } from '../../components/Card';
 import { Chart, type ChartMonth } from '../../components/Chart';
 import { ListCard } from '../../components/ListCard';
+import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { TECHNIQUE_NAMES } from '../../config/labels';
-import type { TrackMonth, TrackRecord } from '../../forecast';
+import type { ReadyTrackRecord, ReplayedMonth } from '../../forecast';
+import { useRights } from '../../hooks/useRights';
+import { useSwitchTechnique } from '../../hooks/useSwitchTechnique';
+import { requestOf } from '../../series/forecastInput';
 import type { SeriesProps } from '../../types/navigation';
 import { ContenderRow } from './ContenderRow';
+import { contendersOf, type Contender } from './contenders';
 import { MonthMisses } from './MonthMisses';
-import { methodOf, verdictOf } from './wording';
+import { methodOf, verdictOf, whyAutoDiffers, whyUnscored } from './wording';
 
 interface ComparisonProps extends SeriesProps {
-  record: TrackRecord;
+  record: ReadyTrackRecord;
 }
 
-/** Closest first. */
-const contendersOf = ({ techniques, lastYear }: TrackRecord) =>
-  [
-    ...TECHNIQUES.map(technique => ({
-      name: TECHNIQUE_NAMES[technique],
-      score: techniques[technique],
-    })),
-    ...(lastYear ? [{ name: 'Same month last year', score: lastYear }] : []),
-  ].sort((one, other) => one.score.miss - other.score.miss);
-
-const toChartMonths = (tracked: TrackMonth[]): ChartMonth[] => {
+const toChartMonths = (
+  tracked: (ReplayedMonth & { forecast?: number })[],
+): ChartMonth[] => {
   const first = tracked[0].month;
   const count = monthsBetween(first, tracked[tracked.length - 1].month) + 1;
   return monthsFrom(first, count).map(month => {
@@ -45,15 +42,24 @@ const toChartMonths = (tracked: TrackMonth[]): ChartMonth[] => {
 
 export const Comparison: React.FC<ComparisonProps> = ({ doc, record }) => {
   const { technique, unit } = doc.series;
+  const request = requestOf(doc);
+  const { isOwner } = useRights(doc);
+  const switchTechnique = useSwitchTechnique(doc);
   const inUse = TECHNIQUE_NAMES[technique];
   const [shownName, setShownName] = useState(inUse);
-  const contenders = contendersOf(record);
+  const contenders = useMemo(
+    () => contendersOf(record, request.values),
+    [record, request.values],
+  );
   const shown =
     contenders.find(({ name }) => name === shownName) ?? contenders[0];
-  const months = useMemo(
-    () => toChartMonths(shown.score.months),
-    [shown.score],
-  );
+  const shownMonths = shown.score?.months ?? record.months;
+  const months = useMemo(() => toChartMonths(shownMonths), [shownMonths]);
+  const aboutAuto = whyAutoDiffers(record);
+  const switchTo = ({ name, settings }: Contender) =>
+    isOwner && settings && name !== inUse
+      ? () => switchTechnique(settings)
+      : undefined;
 
   return (
     <>
@@ -66,41 +72,49 @@ export const Comparison: React.FC<ComparisonProps> = ({ doc, record }) => {
         </View>
         <Chart months={months} height={140} />
       </Card>
+      <Notice message={whyUnscored(record, request)} />
       <Section
         title="Closest first"
         aside={
           <AppText variant="caption" tone="muted">
-            Typical miss
+            Average miss
           </AppText>
         }>
         <View role="radiogroup" aria-label="Technique shown">
           <ListCard>
-            {contenders.map(({ name, score }) => (
+            {contenders.map(contender => (
               <ContenderRow
-                key={name}
-                name={name}
-                score={score}
+                key={contender.name}
+                contender={contender}
                 unit={unit}
-                inUse={name === inUse}
-                shown={name === shown.name}
-                onPress={() => setShownName(name)}
+                inUse={contender.name === inUse}
+                shown={contender === shown}
+                onShow={() => setShownName(contender.name)}
+                onUse={switchTo(contender)}
               />
             ))}
           </ListCard>
         </View>
-      </Section>
-      <BlendOffer doc={doc} />
-      <Section
-        title="Month by month"
-        aside={
+        {aboutAuto ? (
           <AppText variant="caption" tone="muted">
-            {shown.name}
+            {aboutAuto}
           </AppText>
-        }>
-        <MonthMisses months={shown.score.months} />
+        ) : null}
       </Section>
+      {shown.settings?.technique !== 'blend' && <BlendOffer doc={doc} />}
+      {shown.score && (
+        <Section
+          title="Month by month"
+          aside={
+            <AppText variant="caption" tone="muted">
+              {shown.name}
+            </AppText>
+          }>
+          <MonthMisses months={shown.score.months} />
+        </Section>
+      )}
       <AppText variant="caption" tone="muted" align="center">
-        {methodOf(record)}
+        {methodOf(record, request)}
       </AppText>
     </>
   );

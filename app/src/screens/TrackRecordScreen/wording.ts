@@ -1,32 +1,108 @@
-import { formatMiss } from '../../components/BlendOffer';
-import type { Lean, TrackRecord, TrackScore } from '../../forecast';
-import { countOf } from '../../utils/formatNumber';
+import { TECHNIQUE_NAMES } from '../../config/labels';
+import {
+  MIN_SCORED,
+  MIN_SEASONAL_ACTUALS,
+  MIN_SEASONAL_RECORD_ACTUALS,
+  statisticsOf,
+  type ForecastRequest,
+  type Lean,
+  type ReadyTrackRecord,
+  type TooFewScored,
+  type TrackScore,
+} from '../../forecast';
+import { formatMonth } from '../../utils/formatDate';
+import { formatMiss } from '../../utils/formatMiss';
+import {
+  countOf,
+  formatChange,
+  formatRounded,
+  withSign,
+} from '../../utils/formatNumber';
+import { joinSentences } from '../../utils/joinSentences';
 
 const LEANS: Record<Lean, string> = {
-  low: 'tends to run low',
-  slightlyLow: 'a little low',
-  even: 'neither high nor low',
-  slightlyHigh: 'a little high',
-  high: 'tends to run high',
+  low: 'and ran low overall',
+  slightlyLow: 'and ran a little low overall',
+  even: 'with no clear lean',
+  slightlyHigh: 'and ran a little high overall',
+  high: 'and ran high overall',
 };
 
-/** "Usually within 6%, and a little low" */
-export const verdictOf = (score: TrackScore, unit: string): string =>
-  `Usually within ${formatMiss(score, unit)}, and ${LEANS[score.lean]}`;
+/** "Missed by 6% on average, and ran a little low overall" */
+export const verdictOf = (score: TrackScore | null, unit: string): string => {
+  if (score === null) {
+    return 'No score yet for its season';
+  }
+  return score.miss === 0
+    ? 'Matched every scored month'
+    : `Missed by ${formatMiss(score, unit)} on average, ${LEANS[score.lean]}`;
+};
 
-export const methodOf = ({
-  monthsAhead,
-  beforeSeason,
+export const biasOf = ({ bias, biasPct }: TrackScore): string =>
+  `Bias ${biasPct === null ? withSign(bias, formatRounded) : formatChange(biasPct)}`;
+
+/** Why some rows have no score; null if all have one. */
+export const whyUnscored = (
+  { techniques }: ReadyTrackRecord,
+  { values }: ForecastRequest,
+): string | null => {
+  if (Object.values(techniques).every(({ score }) => score !== null)) {
+    return null;
+  }
+  const { actualCount } = statisticsOf(values);
+  return joinSentences(
+    `A season is learnt from ${MIN_SEASONAL_ACTUALS} months, and can be scored only on later ones.`,
+    actualCount < MIN_SEASONAL_RECORD_ACTUALS
+      ? `That takes ${MIN_SEASONAL_RECORD_ACTUALS} months with a value, and this series has ${actualCount}.`
+      : 'Too few of those are free of events, outliers and gaps.',
+  );
+};
+
+/** Why Auto scores unlike the technique that it uses; null if it does not. */
+export const whyAutoDiffers = ({
   techniques,
-}: TrackRecord): string => {
-  const { months } = techniques.auto;
-  return [
-    `Your last ${countOf(months.length, 'month')} were forecast up to ${countOf(monthsAhead, 'month')} ahead, from earlier months only.`,
+}: ReadyTrackRecord): string | null => {
+  const { auto } = techniques;
+  const used = techniques[auto.fit.technique];
+  if (!auto.score || !used.score || auto.score.miss === used.score.miss) {
+    return null;
+  }
+  const name = TECHNIQUE_NAMES[auto.fit.technique];
+  const fittedByAuto = (['smaWindow', 'alpha', 'beta', 'gamma'] as const).every(
+    parameter => used.fit[parameter] === auto.fit[parameter],
+  );
+  return joinSentences(
+    `Auto uses ${name} today, but picked its model and settings anew for each past forecast, while ${name} kept the settings shown.`,
+    fittedByAuto &&
+      'Those are the ones that Auto fits with the scored months in view, which can flatter them.',
+  );
+};
+
+export const methodOf = (
+  { months, monthsAhead }: ReadyTrackRecord,
+  { pattern }: ForecastRequest,
+): string =>
+  joinSentences(
+    `${countOf(months.length, 'month')} from ${formatMonth(months[0].month)} to ${formatMonth(months[months.length - 1].month)} were forecast up to ${countOf(monthsAhead, 'month')} ahead, each from the months before it, without uplifts or overrides.`,
     months.some(month => month.setAside) &&
       'Outliers and months with an event are shown but not scored.',
-    beforeSeason &&
-      'Some of these forecasts had too little history for a season, so today’s may do better.',
-  ]
-    .filter(Boolean)
-    .join(' ');
+    pattern &&
+      (pattern === 'own'
+        ? 'The yearly pattern was found anew each time.'
+        : 'Every technique had the borrowed yearly pattern as it is today.'),
+  );
+
+export const whyTooFewScored = ({
+  recentCount,
+  eventCount,
+  outlierCount,
+  afterGapCount,
+}: TooFewScored): string => {
+  const reasons = [
+    eventCount > 0 && `${eventCount} had an event`,
+    outlierCount > 0 && countOf(outlierCount, 'is an outlier', 'are outliers'),
+    afterGapCount > 0 &&
+      `${countOf(afterGapCount, 'follows', 'follow')} a long gap`,
+  ].filter(Boolean);
+  return `A track record needs ${MIN_SCORED} ordinary months among your last ${recentCount} with a value. Of those, ${reasons.join(' and ')}.`;
 };

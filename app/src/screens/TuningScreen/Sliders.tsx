@@ -1,16 +1,16 @@
-import { LIMITS } from '@monthcast/domain';
+import { LIMITS, type Technique } from '@monthcast/domain';
 import React from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { StepSlider } from '../../components/StepSlider';
 import { TECHNIQUE_NAMES } from '../../config/labels';
+import { MIN_SEASONAL_ACTUALS } from '../../forecast';
 import { countOf, formatHundredths } from '../../utils/formatNumber';
 import type { Tuning } from './useTuning';
 
 interface SlidersProps {
   tuning: Tuning;
-  seasonal: boolean;
   locked: boolean;
 }
 
@@ -51,32 +51,37 @@ const GROUPS = [
   },
 ] as const;
 
-export const Sliders: React.FC<SlidersProps> = ({
-  tuning,
-  seasonal,
-  locked,
-}) => {
-  const { settings, forecast, slide, change } = tuning;
+const GAMMA_UNUSED = {
+  tooFewMonths: `Not used under ${MIN_SEASONAL_ACTUALS} months with a value.`,
+  turnedOff: 'Used only while Seasonal is on.',
+  pattern: 'Not used, as the yearly pattern sets the season.',
+  auto: 'Not used, as Auto chose no season.',
+};
+
+export const Sliders: React.FC<SlidersProps> = ({ tuning, locked }) => {
+  const { settings, noSeasonReason, forecast, slide, change } = tuning;
   const auto = settings.technique === 'auto';
+  const whyNoGamma = noSeasonReason ?? (settings.seasonal ? null : 'auto');
+  // A year that repeats is exact for Holt-Winters, and a constant for SMA too.
+  const isExactFor = (technique: Technique) =>
+    forecast?.fit.exact && (technique === 'hw' || !forecast.fit.seasonal);
   return GROUPS.filter(
     ({ technique }) => auto || technique === settings.technique,
   ).map(({ technique, scale, format, sliders }) => (
     <Card key={technique}>
-      {forecast?.fit.exact && forecast.fit.technique === technique && (
+      {isExactFor(technique) && (
         <Notice message="The model fits this history exactly, so these settings change nothing." />
       )}
       {sliders.map(({ name, label, hint }) => {
-        const unused = name === 'gamma' && !seasonal;
+        const unused = name === 'gamma' ? whyNoGamma : null;
         return (
           <StepSlider
             key={name}
             label={label}
-            hint={
-              unused ? 'Seasonality. Used only while Seasonal is on.' : hint
-            }
+            hint={unused ? `Seasonality. ${GAMMA_UNUSED[unused]}` : hint}
             value={settings[name]}
             valueText={format(settings[name])}
-            disabled={locked || unused}
+            disabled={locked || unused !== null}
             onSlide={value =>
               value !== settings[name] && slide({ technique, [name]: value })
             }

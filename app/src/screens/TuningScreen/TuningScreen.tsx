@@ -9,7 +9,7 @@ import { ScrollArea } from '../../components/ScrollArea';
 import { Select } from '../../components/Select';
 import { SeriesHeader } from '../../components/SeriesHeader';
 import { TECHNIQUE_HINTS, TECHNIQUE_OPTIONS } from '../../config/labels';
-import { MIN_SEASONAL_ACTUALS, statisticsOf } from '../../forecast';
+import { statisticsOf } from '../../forecast';
 import { useEdit } from '../../hooks/useEdit';
 import { useRights } from '../../hooks/useRights';
 import { changeSeries } from '../../series/edits';
@@ -28,7 +28,6 @@ export const TuningScreen: React.FC<SeriesProps> = ({ doc }) => {
   const { settings, change } = tuning;
   const locked = !isOwner;
   const { actualCount } = statisticsOf(doc.observations.values);
-  const seasonal = actualCount >= MIN_SEASONAL_ACTUALS && settings.seasonal;
 
   const reset = () =>
     edit(changeSeries(DEFAULT_SETTINGS), {
@@ -61,7 +60,7 @@ export const TuningScreen: React.FC<SeriesProps> = ({ doc }) => {
             />
           </Field>
         </Card>
-        <Sliders tuning={tuning} seasonal={seasonal} locked={locked} />
+        <Sliders tuning={tuning} locked={locked} />
         <Switches doc={doc} actualCount={actualCount} />
         {!locked && (
           <Button

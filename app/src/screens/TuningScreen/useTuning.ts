@@ -1,12 +1,19 @@
 import type { ForecastSettings } from '@monthcast/domain';
 import { useMemo, useState } from 'react';
-import { forecastSteps, type FitResult, type Forecast } from '../../forecast';
+import {
+  forecastSteps,
+  noSeasonReasonOf,
+  settingsOnSwitch,
+  type FitResult,
+  type Forecast,
+} from '../../forecast';
 import { useEdit } from '../../hooks/useEdit';
 import { useForecast } from '../../hooks/useForecast';
 import { useScreenSelector } from '../../hooks/useScreenSelector';
 import { useSteps } from '../../hooks/useSteps';
-import { changeSeries, type Edit } from '../../series/edits';
-import { requestOf, settingsOf } from '../../series/forecastInput';
+import { useSwitchTechnique } from '../../hooks/useSwitchTechnique';
+import { changeSeries } from '../../series/edits';
+import { requestOf } from '../../series/forecastInput';
 import { selectFreshForecast } from '../../store/selectors/forecasts';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { changedFields } from '../../utils/changedFields';
@@ -21,37 +28,21 @@ interface Draft {
 
 export type Tuning = ReturnType<typeof useTuning>;
 
-/** Under Auto the controls stand at the fitted values, where there are any. */
-const withFitted = (
-  own: ForecastSettings,
-  fit?: FitResult,
-): ForecastSettings =>
-  own.technique === 'auto' && fit
-    ? {
-        ...own,
-        smaWindow: fit.smaWindow ?? own.smaWindow,
-        alpha: fit.alpha ?? own.alpha,
-        beta: fit.beta ?? own.beta,
-        gamma: fit.gamma ?? own.gamma,
-      }
-    : own;
-
-/** A technique chosen by hand in place of Auto starts from the fitted values. */
+/** Starts from the stored settings, which a sync may change during a drag. */
 const tuned = (
   doc: SeriesDoc,
-  changes: Changes,
+  { technique = doc.series.technique, ...values }: Changes,
   fit?: FitResult,
-): ForecastSettings => {
-  const own = settingsOf(doc.series);
-  const byHand = changes.technique === 'sma' || changes.technique === 'hw';
-  return { ...(byHand ? withFitted(own, fit) : own), ...changes };
-};
+): ForecastSettings => ({
+  ...settingsOnSwitch(requestOf(doc), technique, fit),
+  ...values,
+});
 
-/** Starts from the stored settings, which a sync may change during a drag. */
-const tune =
-  (changes: Changes, fit?: FitResult): Edit =>
-  (doc, now) =>
-    changeSeries(tuned(doc, changes, fit))(doc, now);
+/** Under Auto, the sliders stand where moving one would start from. */
+const atRest = (doc: SeriesDoc, fit?: FitResult): ForecastSettings => ({
+  ...tuned(doc, { technique: 'hw' }, fit),
+  technique: doc.series.technique,
+});
 
 /**
  * The settings on screen and their forecast. While a slider is held they are a
@@ -59,6 +50,7 @@ const tune =
  */
 export const useTuning = (doc: SeriesDoc) => {
   const edit = useEdit(doc.series.id);
+  const switchTechnique = useSwitchTechnique(doc);
   const { ready, tooFewMonths, horizon } = useForecast(doc);
   const fresh = useScreenSelector(
     state => selectFreshForecast(state, doc) !== undefined,
@@ -73,7 +65,7 @@ export const useTuning = (doc: SeriesDoc) => {
         : null,
     [doc, draft, fit],
   );
-  const settings = request?.settings ?? withFitted(settingsOf(doc.series), fit);
+  const settings = request?.settings ?? atRest(doc, fit);
   const from = draft?.from ?? settings;
 
   // After letting go, the last preview stays until the store's forecast arrives.
@@ -83,14 +75,21 @@ export const useTuning = (doc: SeriesDoc) => {
   }
   const preview = useSteps(forecastSteps, request) ?? lastPreview;
 
+  const save = (next: ForecastSettings) =>
+    // The Seasonal switch may be out of view, so a change to it is announced.
+    next.seasonal === doc.series.seasonal
+      ? edit(changeSeries(changedFields(requestOf(doc).settings, next)))
+      : switchTechnique(next);
+
   return {
     settings,
+    noSeasonReason: noSeasonReasonOf(requestOf(doc)),
     forecast: preview?.status === 'ready' ? preview : ready,
     tooFewMonths,
     horizon,
     slide: (changes: Changes) => setDraft({ from, changes }),
     change: (changes: Changes) => {
-      edit(tune(changedFields(from, changes), fit));
+      save(tuned(doc, changedFields(from, changes), fit));
       setLastPreview(preview);
       setDraft(null);
     },
