@@ -1,4 +1,4 @@
-import { monthToIndex, type Steps } from '@monthcast/domain';
+import { addMonths, monthToIndex, type Steps } from '@monthcast/domain';
 import { PERIOD, ROUNDING } from '../constants';
 import { fitResultOf } from '../fit';
 import type { CleanHistory, Model } from '../model';
@@ -16,7 +16,7 @@ const staysWithin = (values: readonly number[], share: number) => {
 };
 
 const flatReasonOf = (
-  { values, intermittent }: CleanHistory,
+  { values }: CleanHistory,
   model: Model,
 ): FlatReason | null => {
   // A line that ends at 0 may miss it by rounding error.
@@ -30,14 +30,27 @@ const flatReasonOf = (
   if (staysWithin(values, ROUNDING)) {
     return values[0] === 0 ? 'allZero' : 'constantHistory';
   }
-  if (model.parameters.technique === 'sma') {
+  // A yearly pattern, however faint, makes a moving average's months differ.
+  if (
+    model.parameters.technique === 'sma' &&
+    staysWithin(generated, ROUNDING)
+  ) {
     return 'movingAverage';
   }
-  if (generated[0] === 0) {
-    return 'fallenToZero';
-  }
-  return intermittent ? 'intermittent' : 'noTrendOrSeason';
+  return generated[0] === 0 ? 'fallenToZero' : 'noTrendOrSeason';
 };
+
+const gapsOf = ({ start, actuals }: CleanHistory) =>
+  actuals.flatMap((actual, at) =>
+    actual === null ? addMonths(start, at) : [],
+  );
+
+/** Only a zero ends a run. A gap does not. */
+const activeRunsOf = ({ actuals }: CleanHistory) =>
+  actuals
+    .filter(actual => actual !== null)
+    .filter((actual, at, all) => actual > 0 && (at === 0 || all[at - 1] === 0))
+    .length;
 
 const fromJanuary = (season: number[], { start, values }: CleanHistory) => {
   const january = PERIOD - ((monthToIndex(start) + values.length) % PERIOD);
@@ -55,16 +68,20 @@ export function* explainSteps(
   const { history, model } = modelled;
   // Smoothing lets the effects drift off centre. What they share is level.
   const shared = model.season === null ? 0 : meanOf(model.season);
+  const level = Math.max(0, model.level + shared);
+  // A yearly pattern multiplies the level, so it adds nothing to a level of 0.
+  const season = history.factors && level === 0 ? null : model.season;
   return {
     fit: fitResultOf(history, model),
-    level: Math.max(0, model.level + shared),
+    level,
     trendPerYear: model.trendPerYear,
     seasonalEffects:
-      model.season &&
-      fromJanuary(model.season, history).map(effect => effect - shared),
+      season && fromJanuary(season, history).map(effect => effect - shared),
     noSeasonReason: history.noSeasonReason,
     outliers: history.outliers,
     baselines: history.baselines,
+    gaps: gapsOf(history),
+    activeRuns: history.intermittent ? activeRunsOf(history) : null,
     auto: model.choice ?? null,
     flatReason: flatReasonOf(history, model),
   };

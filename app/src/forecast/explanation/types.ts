@@ -1,3 +1,4 @@
+import type { Month } from '@monthcast/domain';
 import type { AutoChoice } from '../auto/types';
 import type { Correction, FitResult, NoSeasonReason } from '../types';
 
@@ -8,10 +9,9 @@ export type FlatReason =
   | 'constantHistory'
   /** A moving average gives every future month the same mean. */
   | 'movingAverage'
-  /** The level has run down to zero, where forecasts are clipped. */
+  /** Every future month comes to 0 or less, where forecasts are clipped. */
   | 'fallenToZero'
-  /** Sales come in scattered months, so the forecast is their monthly rate. */
-  | 'intermittent'
+  /** The model has next to none of either, whatever the history has. */
   | 'noTrendOrSeason';
 
 /** What "Why this forecast" shows. Amounts are in the series' own unit. */
@@ -20,12 +20,19 @@ export interface Explanation {
   /** At the last actual, without the season. */
   level: number;
   trendPerYear: number;
-  /** What each month adds to the level, January first. They sum to 0. */
+  /**
+   * What the season or the yearly pattern adds to the level in each month,
+   * January first. They sum to 0.
+   */
   seasonalEffects: number[] | null;
   /** Why no season was allowed; null when one was. */
   noSeasonReason: NoSeasonReason | null;
   outliers: Correction[];
   baselines: Correction[];
+  /** Months inside the history that have no value, and were interpolated. */
+  gaps: Month[];
+  /** How many runs of activity lie among the zeros; null unless intermittent. */
+  activeRuns: number | null;
   /** Null unless the technique is Auto. */
   auto: AutoChoice | null;
   /** Null unless the forecast is flat. */

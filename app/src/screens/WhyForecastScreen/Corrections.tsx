@@ -12,6 +12,8 @@ import { formatBrief, roundEstimate } from '../../utils/formatNumber';
 
 interface CorrectionsProps extends SeriesProps {
   explanation: Explanation;
+  /** What the list of months leaves unsaid; may be empty. */
+  note: string;
 }
 
 const OUTLIER = { label: 'Outlier', accent: 'red' } as const;
@@ -20,6 +22,7 @@ const TAGGED = { label: 'Tagged', accent: 'amber' } as const;
 export const Corrections: React.FC<CorrectionsProps> = ({
   doc,
   explanation,
+  note,
 }) => {
   const corrections = [
     ...explanation.outliers.map(outlier => ({ ...outlier, chip: OUTLIER })),
@@ -28,15 +31,12 @@ export const Corrections: React.FC<CorrectionsProps> = ({
 
   return (
     <Section title="Corrected months">
-      {corrections.length === 0 ? (
+      {note ? (
         <Card>
-          <AppText>
-            {doc.series.outlierCorrection
-              ? 'None: every month is used as you entered it.'
-              : 'None: outlier correction is turned off in Tuning.'}
-          </AppText>
+          <AppText>{note}</AppText>
         </Card>
-      ) : (
+      ) : null}
+      {corrections.length > 0 && (
         <ListCard>
           {corrections.map(({ month, corrected, chip }) => {
             const actual = valueAt(doc.observations, month);

@@ -11,17 +11,23 @@ import { SeriesHeader } from '../../components/SeriesHeader';
 import { StatCard } from '../../components/StatCard';
 import { Wrap } from '../../components/Wrap';
 import { explainSteps, MIN_ACTUALS } from '../../forecast';
+import { useForecast } from '../../hooks/useForecast';
 import { useSteps } from '../../hooks/useSteps';
 import { requestOf } from '../../series/forecastInput';
 import type { SeriesProps } from '../../types/navigation';
-import { formatRounded, withSign } from '../../utils/formatNumber';
 import { Corrections } from './Corrections';
 import { SeasonBars } from './SeasonBars';
 import { TechniqueChoice } from './TechniqueChoice';
-import { whyFlat, whyNoSeason } from './wording';
+import { whyTextsOf } from './wording';
+
+const TREND_ICONS = ['arrow-trend-down', 'minus', 'arrow-trend-up'] as const;
 
 export const WhyForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
-  const explanation = useSteps(explainSteps, requestOf(doc));
+  const request = requestOf(doc);
+  const explanation = useSteps(explainSteps, request);
+  const rows = useForecast(doc).plan?.rows ?? [];
+  const adjusted = rows.some(row => row.final !== row.generated);
+  const texts = explanation && whyTextsOf(explanation, request, adjusted);
   return (
     <Screen>
       <SeriesHeader doc={doc} title="Why this forecast" />
@@ -30,38 +36,35 @@ export const WhyForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
         {explanation === null && (
           <NeedMoreMonths doc={doc} needed={MIN_ACTUALS} />
         )}
-        {explanation && (
+        {explanation && texts && (
           <>
-            <Notice message={whyFlat(explanation)} />
+            <Notice message={texts.flat} />
             <Wrap cards>
               <StatCard
                 icon="layer-group"
                 accent="violet"
                 label="Level per month"
-                value={formatRounded(explanation.level)}
+                value={texts.level}
               />
               <StatCard
-                icon={
-                  explanation.trendPerYear < 0
-                    ? 'arrow-trend-down'
-                    : 'arrow-trend-up'
-                }
+                icon={TREND_ICONS[1 + texts.trendSign]}
                 accent="green"
                 label="Trend per year"
-                value={withSign(explanation.trendPerYear, formatRounded)}
+                value={texts.trend}
               />
             </Wrap>
             <Section title="Season">
               <Card>
-                {explanation.seasonalEffects ? (
-                  <SeasonBars effects={explanation.seasonalEffects} />
-                ) : (
-                  <AppText>{whyNoSeason(explanation)}</AppText>
-                )}
+                {texts.effects && <SeasonBars effects={texts.effects} />}
+                {texts.season ? <AppText>{texts.season}</AppText> : null}
               </Card>
             </Section>
             <TechniqueChoice explanation={explanation} />
-            <Corrections doc={doc} explanation={explanation} />
+            <Corrections
+              doc={doc}
+              explanation={explanation}
+              note={texts.corrections}
+            />
           </>
         )}
       </ScrollArea>

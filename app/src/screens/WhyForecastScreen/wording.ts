@@ -1,35 +1,161 @@
+import { TECHNIQUE_NAMES } from '../../config/labels';
 import {
   MIN_SEASONAL_ACTUALS,
+  statisticsOf,
   type Explanation,
   type FlatReason,
+  type ForecastRequest,
 } from '../../forecast';
+import { formatMonth } from '../../utils/formatDate';
+import {
+  countOf,
+  formatCount,
+  formatRounded,
+  roundingFor,
+  withSign,
+} from '../../utils/formatNumber';
+import { joinSentences } from '../../utils/joinSentences';
 
-const FLAT_REASONS: Record<FlatReason, string> = {
-  allZero: 'every month so far is 0',
-  constantHistory: 'every ordinary month so far has the same value',
-  movingAverage: 'a moving average gives every future month the same mean',
-  fallenToZero:
-    'the level has run down to zero, and a forecast never goes below that',
-  intermittent:
-    'activity comes in scattered months, so the best guess for each is the monthly rate',
-  noTrendOrSeason: 'no trend or season stands out from the ups and downs',
+/** An explanation with its amounts as the screen shows them. */
+const roundedOf = (
+  explanation: Explanation,
+  { values }: ForecastRequest,
+): Explanation => {
+  const round = roundingFor(values);
+  const effects = explanation.seasonalEffects?.map(round);
+  return {
+    ...explanation,
+    level: round(explanation.level),
+    trendPerYear: round(explanation.trendPerYear),
+    seasonalEffects: effects?.some(effect => effect !== 0) ? effects : null,
+  };
 };
 
-export const whyFlat = ({ flatReason }: Explanation): string | null =>
-  flatReason && `This forecast is flat because ${FLAT_REASONS[flatReason]}.`;
-
-export const whyNoSeason = ({
-  noSeasonReason,
-  auto,
-  fit,
-}: Explanation): string => {
+const whyNoSeason = (
+  { noSeasonReason, fit }: Explanation,
+  { settings: { technique }, values }: ForecastRequest,
+) => {
+  if (noSeasonReason === 'pattern') {
+    return 'The yearly pattern adds nothing to this level.';
+  }
+  if (technique === 'sma') {
+    return 'A moving average has no season.';
+  }
   if (noSeasonReason === 'tooFewMonths') {
-    return `A season needs ${MIN_SEASONAL_ACTUALS} months with a value, so that each month is seen twice.`;
+    return `A season needs ${MIN_SEASONAL_ACTUALS} months with a value, and this series has ${statisticsOf(values).actualCount}.`;
   }
   if (noSeasonReason === 'turnedOff') {
     return 'Seasonal is turned off in Tuning.';
   }
-  return !auto && fit.technique === 'sma'
-    ? 'A moving average has no season.'
-    : 'No yearly pattern was clear enough to improve the forecast.';
+  return fit.seasonal
+    ? 'The season comes to 0 in every month.'
+    : `${TECHNIQUE_NAMES[technique]} found too little evidence of a season.`;
+};
+
+const seasonText = (explanation: Explanation, request: ForecastRequest) => {
+  const { pattern } = request;
+  if (explanation.seasonalEffects === null) {
+    return joinSentences(
+      whyNoSeason(explanation, request),
+      explanation.noSeasonReason === 'tooFewMonths' &&
+        'If it has busy and quiet months, Tuning can give it a yearly pattern.',
+    );
+  }
+  const source = pattern === 'own' ? 'found in its own months' : 'borrowed';
+  return pattern ? `This is the series’ yearly pattern, ${source}.` : null;
+};
+
+const FLAT_REASONS: Record<Exclude<FlatReason, 'noTrendOrSeason'>, string> = {
+  allZero: 'every value so far is 0',
+  constantHistory: 'every value so far is the same',
+  movingAverage: 'a moving average gives every future month the same mean',
+  fallenToZero:
+    'every future month comes out at 0 or less, and a forecast never goes below 0',
+};
+
+const flatClause = (explanation: Explanation, reason: FlatReason) => {
+  const { trendPerYear, seasonalEffects, outliers, baselines } = explanation;
+  if (reason === 'noTrendOrSeason') {
+    return `it uses ${trendPerYear === 0 ? 'no' : 'next to no'} trend and ${seasonalEffects ? 'next to no' : 'no'} season`;
+  }
+  const aboutValues = reason === 'allZero' || reason === 'constantHistory';
+  return aboutValues && outliers.length + baselines.length > 0
+    ? `${FLAT_REASONS[reason]}, apart from the corrected months`
+    : FLAT_REASONS[reason];
+};
+
+/** Activity is scattered when its runs last this many months or fewer. */
+const SCATTERED_RUN_MONTHS = 2;
+
+const zerosText = (runs: number, { values }: ForecastRequest) => {
+  const { actualCount, zeroCount } = statisticsOf(values);
+  const active = actualCount - zeroCount;
+  const spread =
+    runs > 1 && active <= SCATTERED_RUN_MONTHS * runs
+      ? countOf(active, 'scattered month')
+      : countOf(runs, active === 1 ? 'month' : 'unbroken run');
+  return `Of your ${formatCount(actualCount)} values, ${countOf(zeroCount, 'is', 'are')} 0, and activity comes in ${spread}.`;
+};
+
+const flatText = (
+  explanation: Explanation,
+  request: ForecastRequest,
+  adjusted: boolean,
+) => {
+  const { flatReason, seasonalEffects, activeRuns } = explanation;
+  if (flatReason === null) {
+    return null;
+  }
+  const subject = adjusted ? 'Before uplifts and overrides, this' : 'This';
+  const varies = flatReason !== 'allZero' && flatReason !== 'constantHistory';
+  return joinSentences(
+    `${subject} forecast is flat because ${flatClause(explanation, flatReason)}.`,
+    varies && activeRuns !== null && zerosText(activeRuns, request),
+    varies &&
+      seasonalEffects === null &&
+      request.settings.technique !== 'sma' &&
+      whyNoSeason(explanation, request),
+  );
+};
+
+const gapsText = ({ gaps }: Explanation) => {
+  const [first, last] = [gaps[0], gaps[gaps.length - 1]].map(formatMonth);
+  return gaps.length === 1
+    ? `${first} has no value, so it is filled in from the values on either side.`
+    : `${countOf(gaps.length, 'month')} from ${first} to ${last} have no value, so they are filled in from the values on either side.`;
+};
+
+const correctionsText = (
+  explanation: Explanation,
+  { settings }: ForecastRequest,
+) => {
+  const { outliers, baselines, gaps } = explanation;
+  return joinSentences(
+    outliers.length + baselines.length + gaps.length === 0 &&
+      'None: every month is used as you entered it.',
+    gaps.length > 0 && gapsText(explanation),
+    !settings.outlierCorrection &&
+      'Outlier correction is turned off in Tuning.',
+  );
+};
+
+/**
+ * What the screen says of a forecast, apart from the choice of technique.
+ * `adjusted` tells that uplifts or overrides change some of its months.
+ */
+export const whyTextsOf = (
+  unrounded: Explanation,
+  request: ForecastRequest,
+  adjusted: boolean,
+) => {
+  const explanation = roundedOf(unrounded, request);
+  return {
+    flat: flatText(explanation, request, adjusted),
+    level: formatRounded(explanation.level),
+    trend: withSign(explanation.trendPerYear, formatRounded),
+    trendSign: Math.sign(explanation.trendPerYear),
+    effects: explanation.seasonalEffects,
+    season: seasonText(explanation, request),
+    corrections: correctionsText(explanation, request),
+  };
 };
