@@ -7,10 +7,10 @@ import { changedFields } from '../utils/changedFields';
 import { useEdit } from './useEdit';
 
 const messageOf = (before: ForecastSettings, after: ForecastSettings) => {
-  const uses = `This series now uses ${TECHNIQUE_NAMES[after.technique]}`;
+  const name = TECHNIQUE_NAMES[after.technique];
   return before.seasonal === after.seasonal
-    ? uses
-    : `${uses}, with Seasonal ${after.seasonal ? 'on again' : 'off, as Auto used no season'}`;
+    ? `This series now uses ${name}`
+    : `Now ${name}, with Seasonal ${after.seasonal ? 'on' : 'off'}`;
 };
 
 /** Gives the function that saves `settingsOnSwitch`'s result, with Undo. */

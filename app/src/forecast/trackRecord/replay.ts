@@ -1,5 +1,6 @@
 import {
   addMonths,
+  monthsBetween,
   type ForecastSettings,
   type Steps,
 } from '@monthcast/domain';
@@ -7,7 +8,7 @@ import { MIN_SEASONAL_ACTUALS, PERIOD } from '../constants';
 import type { CleanHistory, Model } from '../model';
 import { cleanHistorySteps, fitSteps } from '../pipeline';
 import { withoutEvents } from '../range/misses';
-import type { ForecastRequest } from '../types';
+import type { Correction, ForecastRequest } from '../types';
 import { requestBefore } from './earlier';
 import { isScored } from './score';
 import type { NoTrackRecord, ReplayedMonth, TrackMonth } from './types';
@@ -50,12 +51,17 @@ export interface Replay {
 }
 
 /** No technique is meant to foresee a promotion or a freak month. */
+const setAsideAt = (whole: CleanHistory, position: number) => {
+  const isThisMonth = ({ month }: Correction) =>
+    monthsBetween(whole.start, month) === position;
+  const outlier = whole.outliers.some(isThisMonth) ? 'outlier' : null;
+  return whole.baselines.some(isThisMonth) ? 'event' : outlier;
+};
+
 const targetsOf = (whole: CleanHistory, origin: number): Target[] =>
   whole.actuals.slice(origin, origin + MONTHS_AHEAD).flatMap((actual, step) => {
     const month = addMonths(whole.start, origin + step);
-    const isThisMonth = (other: { month: string }) => other.month === month;
-    const outlier = whole.outliers.some(isThisMonth) ? 'outlier' : null;
-    const setAside = whole.baselines.some(isThisMonth) ? 'event' : outlier;
+    const setAside = setAsideAt(whole, origin + step);
     return actual === null ? [] : [{ step, month, actual, setAside }];
   });
 
@@ -93,17 +99,19 @@ const cutsOf = (
   }
   const recentCount = Math.min(PERIOD, spare - (spare % MONTHS_AHEAD));
   const cuts = cutsAfter(whole, positions.slice(-1 - recentCount));
-  const targets = cuts.flatMap(cut => cut.targets);
+  const scored = cuts.flatMap(({ targets }) => targets.filter(isScored));
   const countOf = (reason: Target['setAside']) =>
-    targets.filter(({ setAside }) => setAside === reason).length;
-  return targets.filter(isScored).length >= MIN_SCORED
+    positions
+      .slice(-recentCount)
+      .filter(position => setAsideAt(whole, position) === reason).length;
+  return scored.length >= MIN_SCORED
     ? cuts
     : {
         status: 'tooFewScored',
         recentCount,
         eventCount: countOf('event'),
         outlierCount: countOf('outlier'),
-        afterGapCount: recentCount - targets.length,
+        afterGapCount: countOf(null) - scored.length,
       };
 };
 

@@ -64,7 +64,7 @@ export interface TooFewScored {
   recentCount: number;
   eventCount: number;
   outlierCount: number;
-  /** These follow a gap that no replayed forecast reaches across. */
+  /** Other months, after a gap that no replayed forecast reaches across. */
   afterGapCount: number;
 }
 

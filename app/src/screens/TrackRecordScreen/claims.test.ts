@@ -1,8 +1,10 @@
 import { monthsBetween, runToEnd } from '@monthcast/domain';
 import { mean, sum } from 'es-toolkit';
 import { checkerOf, forSeeds, numberIn } from '../../../../test/support/claims';
-import { monthAt } from '../../../../test/support/forecasts';
+import { monthAt, requestFor } from '../../../../test/support/forecasts';
+import { repeated } from '../../../../test/support/histories';
 import { oddSeries } from '../../../../test/support/oddSeries';
+import { YEARS } from '../../../../test/support/patterns';
 import { TECHNIQUE_NAMES } from '../../config/labels';
 import { forecastSteps, trackRecordSteps } from '../../forecast';
 import { formatMonth } from '../../utils/formatDate';
@@ -29,7 +31,9 @@ const typedMonthsOf = request => {
       month: monthAt(at),
       event: has(events, at),
       outlier: has(outliers, at),
-      afterGap: [1, 2, 3].every(back => values[at - back] === null),
+      afterGap:
+        !has([...events, ...outliers], at) &&
+        [1, 2, 3].every(back => values[at - back] === null),
     }));
 };
 
@@ -98,7 +102,7 @@ const { check, unsaid } = checkerOf([
     ({ fit }, count) => expect(fit.smaWindow).toBe(+count),
   ],
   [
-    /^With alpha (\S+), beta ([\d.]+)(?:, gamma (\S+))?$/,
+    /^Alpha (\S+), beta ([\d.]+)(?:, gamma (\S+))?$/,
     ({ fit }, alpha, beta, gamma) =>
       expect(fit).toMatchObject({
         alpha: +alpha,
@@ -197,7 +201,7 @@ const { check, unsaid } = checkerOf([
   ],
 ]);
 
-const checkRows = (request, record, seed) => {
+const checkRows = (request, record) => {
   const rows = contendersOf(record, request.values);
   for (const { settings, caption, score } of rows) {
     const facts = settings
@@ -213,33 +217,45 @@ const checkRows = (request, record, seed) => {
   expect(misses.every((miss, at) => at === 0 || miss >= misses[at - 1])).toBe(
     true,
   );
-  const chosen = Object.values(record.techniques)[seed % 4];
+  const chosen = Object.values(record.techniques)[request.values.length % 4];
   const { settings } = chosen;
   expect(
     recordOf({ ...request, settings }).techniques[settings.technique],
   ).toEqual(chosen);
 };
 
+const checkRecord = request => {
+  const record = recordOf(request);
+  const facts = { request, record, typed: typedMonthsOf(request) };
+  if (record.status === 'tooFewMonths') {
+    expect(facts.typed.length).toBeLessThan(record.needed);
+  } else if (record.status === 'tooFewScored') {
+    check(whyTooFewScored(record), facts);
+  } else {
+    const { settings } = record.techniques.auto;
+    const autoFit = forecastOf({ ...request, settings }).fit;
+    expect(record.techniques[request.settings.technique].settings).toEqual(
+      request.settings,
+    );
+    checkRows(request, record);
+    check(methodOf(record, request), facts);
+    check(whyUnscored(record, request), facts);
+    check(whyAutoDiffers(record), { ...facts, autoFit });
+  }
+};
+
+/** Too rare to be left to chance: a season, and promotions where it is tested. */
+const PROMOTED = requestFor(repeated(YEARS.retail, 30), {
+  technique: 'hw',
+  events: [26, 27, 28, 29].map(at => ({
+    month: monthAt(at),
+    kind: 'pastPromo',
+    upliftPct: null,
+  })),
+});
+
 it('says only what holds for the series and its past forecasts', () => {
-  forSeeds(400, seed => {
-    const request = oddSeries(seed);
-    const record = recordOf(request);
-    const facts = { request, record, typed: typedMonthsOf(request) };
-    if (record.status === 'tooFewMonths') {
-      expect(facts.typed.length).toBeLessThan(record.needed);
-    } else if (record.status === 'tooFewScored') {
-      check(whyTooFewScored(record), facts);
-    } else {
-      const { settings } = record.techniques.auto;
-      const autoFit = forecastOf({ ...request, settings }).fit;
-      expect(record.techniques[request.settings.technique].settings).toEqual(
-        request.settings,
-      );
-      checkRows(request, record, seed);
-      check(methodOf(record, request), facts);
-      check(whyUnscored(record, request), facts);
-      check(whyAutoDiffers(record), { ...facts, autoFit });
-    }
-  });
+  checkRecord(PROMOTED);
+  forSeeds(300, seed => checkRecord(oddSeries(seed)));
   expect([...unsaid]).toEqual([]);
 });

@@ -22,9 +22,17 @@ export interface Contender {
   settings: ForecastSettings | null;
 }
 
-const SMOOTHING = ['alpha', 'beta', 'gamma'] as const;
+const smoothingOf = ({ settings, fit }: TechniqueRecord) => {
+  const [alpha, beta, gamma] = [
+    settings.alpha,
+    settings.beta,
+    settings.gamma,
+  ].map(formatHundredths);
+  return `Alpha ${alpha}, beta ${beta}${fit.seasonal ? `, gamma ${gamma}` : ''}`;
+};
 
-const captionOf = ({ settings, fit }: TechniqueRecord): string => {
+const captionOf = (record: TechniqueRecord): string => {
+  const { settings, fit } = record;
   const season = fit.seasonal ? ' with a season' : '';
   switch (settings.technique) {
     case 'auto':
@@ -34,9 +42,7 @@ const captionOf = ({ settings, fit }: TechniqueRecord): string => {
     case 'sma':
       return `Window of ${countOf(settings.smaWindow, 'month')}`;
     case 'hw':
-      return `With ${SMOOTHING.filter(name => fit[name] !== null)
-        .map(name => `${name} ${formatHundredths(settings[name])}`)
-        .join(', ')}`;
+      return smoothingOf(record);
   }
 };
 

@@ -110,11 +110,11 @@ const flatText = (
   const varies = flatReason !== 'allZero' && flatReason !== 'constantHistory';
   return joinSentences(
     `${subject} forecast is flat because ${flatClause(explanation, flatReason)}.`,
-    varies && activeRuns !== null && zerosText(activeRuns, request),
     varies &&
       seasonalEffects === null &&
       request.settings.technique !== 'sma' &&
       whyNoSeason(explanation, request),
+    varies && activeRuns !== null && zerosText(activeRuns, request),
   );
 };
 
