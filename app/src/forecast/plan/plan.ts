@@ -1,4 +1,4 @@
-import { type Month, monthsFrom } from '@monthcast/domain';
+import { monthsFrom } from '@monthcast/domain';
 import { monthUpliftOf } from '../events';
 import { rangeOf } from '../range/range';
 import type { ReadyForecast } from '../types';
