@@ -1,6 +1,6 @@
 export type * from './auto/types';
 export { MIN_ACTUALS, MIN_SEASONAL_ACTUALS } from './constants';
-export { upliftOf } from './events';
+export { isPromotion, monthUpliftOf, upliftsOf } from './events';
 export { explainSteps } from './explanation/explain';
 export type * from './explanation/types';
 export {
@@ -14,7 +14,8 @@ export { planForecast } from './plan/plan';
 export type * from './plan/types';
 export { MIN_RANGE_ACTUALS } from './range/spread';
 export { statisticsOf } from './statistics';
-export { MIN_TRACK_RECORD_ACTUALS } from './trackRecord/replay';
+export { noSeasonReasonOf, settingsOnSwitch } from './switching';
+export { MIN_SCORED, MIN_SEASONAL_RECORD_ACTUALS } from './trackRecord/replay';
 export { reviewSteps } from './trackRecord/review';
 export { blendOfferSteps, trackRecordSteps } from './trackRecord/trackRecord';
 export type * from './trackRecord/types';
