@@ -110,7 +110,8 @@ const KINDS = {
       return between(280, 510);
     });
     const year = (12 * totalOf(values)) / values.length;
-    return [values, inTotal(0.4 * year, 1.6 * year)];
+    const lastYear = totalOf(values.slice(-12));
+    return [values, inTotal(0.6 * Math.min(year, lastYear), 1.6 * year)];
   },
   'a few months of noise': () => [
     months(whole(3, 8), 0.1, () => 100),

@@ -13,6 +13,9 @@ const NOISE_MARGIN = 1.6;
 /** A season is strong when at least this share of it survives shrinking. */
 const STRONG_SHARE = 0.85;
 
+/** A sale in a mostly idle month counts for at most this many times the level. */
+const STRAY_SALE = 2;
+
 interface Adjustment {
   /** One factor for each month of the history. */
   indices: readonly number[];
@@ -95,24 +98,26 @@ const noiseOf = (ratios: readonly number[]): number => {
   return squares / weights / 2;
 };
 
+/** No adjusted month is more than `ceiling` times its level. */
 const adjust = (
   values: readonly number[],
   levels: readonly number[],
   indices: readonly number[],
+  ceiling: number,
 ): Adjustment => ({
   indices,
-  adjusted: withoutSeason(values, indices, month => levels[month]),
+  adjusted: withoutSeason(values, indices, month => levels[month]).map((value, month) => value > ceiling * levels[month] ? ceiling * levels[month] : value),
 });
 
 /**
  * Multiplicative indices, shrunk toward 1 by how far they stand above their own
  * noise; null when nothing is left. They are worked out on square roots, where
  * a peak month is not much noisier than a slow one and a zero is no trouble.
- * Needs two years of values.
+ * An intermittent series keeps only a strong season. Needs two years of values.
  */
 export function* seasonSteps(
   values: readonly number[],
-  onlyIfStrong: boolean,
+  intermittent: boolean,
 ): Steps<Season | null> {
   const levels = yield* levelSteps(values);
   yield;
@@ -128,7 +133,7 @@ export function* seasonSteps(
   }
   const share = 1 - (NOISE_MARGIN * noiseShare * noiseOf(ratios)) / variance;
   const strong = share >= STRONG_SHARE;
-  if (onlyIfStrong ? !strong : share <= 0) {
+  if (intermittent ? !strong : share <= 0) {
     return null;
   }
   yield;
@@ -145,9 +150,10 @@ export function* seasonSteps(
   const pastLevels = levels.map(
     (_, month) => levels[Math.max(0, month - HALF_YEAR)],
   );
+  const ceiling = intermittent ? STRAY_SALE : Infinity;
   yield;
   return {
-    ...adjust(values, levels, indices),
-    unseen: adjust(values, pastLevels, unseenIndices),
+    ...adjust(values, levels, indices, ceiling),
+    unseen: adjust(values, pastLevels, unseenIndices, ceiling),
   };
 }
