@@ -8,10 +8,10 @@ export const TECHNIQUE_NAMES: Record<Technique, string> = {
 };
 
 export const TECHNIQUE_HINTS: Record<Technique, string> = {
-  auto: 'Tests SMA and Holt-Winters on your latest months and takes the better.',
+  auto: 'Tests SMA and Holt-Winters on your latest months and picks one.',
   blend: 'Averages several different models. There is nothing to tune.',
   sma: 'Simple Moving Average: the mean of the last few months.',
-  hw: 'Exponential smoothing of level, trend and season.',
+  hw: 'Exponential smoothing of the level, the trend and any season.',
 };
 
 export const TECHNIQUE_OPTIONS = TECHNIQUES.map(value => ({

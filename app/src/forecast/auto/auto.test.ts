@@ -26,7 +26,8 @@ describe.each([24, 27, 36])('from %i months', months => {
             fit.technique === 'hw' &&
             fit.seasonal &&
             correlationOf(forecast, next) > 0.9 &&
-            Math.abs(meanOf(forecast) / meanOf(next) - 1) < Math.max(0.08, 2 * noise)
+            Math.abs(meanOf(forecast) / meanOf(next) - 1) <
+              Math.max(0.08, 2 * noise)
           );
         },
       );

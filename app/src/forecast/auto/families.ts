@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS, LIMITS } from '@monthcast/domain';
 import type { Model } from '../model';
+import { middleOf } from '../numbers';
 import { fitHoltWinters, smooth, startTrace } from '../techniques/holtWinters';
 import { average, fitSma } from '../techniques/sma';
 import { emptyTrace, type Trace } from '../techniques/trace';
@@ -9,16 +10,19 @@ import type { Family } from './types';
 /** A window, or else alpha, beta and perhaps gamma in hundredths. */
 export type Point = readonly number[];
 
-/** The values to try for one parameter, given its best value so far. */
-export type Moves = (value: number) => readonly number[];
+/** The points to try next, given the best so far. */
+type Moves = (centre: Point) => Point[];
+
+export type Stage = readonly Moves[];
 
 /** The models of one family for one history, each named by its parameters. */
 export interface ModelSpace {
   /** Points of the grid to search from. The first wins when all fit alike. */
   starts: readonly Point[];
-  grid: Moves;
-  /** The refit's moves, coarsest first. */
-  refinements: readonly Moves[];
+  /** For each parameter, the moves to all its values on the grid. */
+  grid: Stage;
+  /** The refit's stages, coarsest first. */
+  refinements: readonly Stage[];
   /** Filled in from the objective's first origin, and valid until the next call. */
   traceAt: (point: Point) => Trace;
   fitAt: (point: Point) => Model;
@@ -30,10 +34,19 @@ const between = (least: number, most: number, step: number): number[] =>
     (_, at) => least + at * step,
   );
 
+const along =
+  (axis: number, values: readonly number[]): Moves =>
+  centre =>
+    values.map(value => {
+      const point = centre.slice();
+      point[axis] = value;
+      return point;
+    });
+
 const smaSpaceOf = ({ values, firstOrigin }: Objective): ModelSpace => {
   const trace = emptyTrace(values.length, false);
   const longest = Math.min(LIMITS.maxSmaWindow, values.length);
-  const grid = () => between(LIMITS.minSmaWindow, longest, 1);
+  const grid = [along(0, between(LIMITS.minSmaWindow, longest, 1))];
   return {
     starts: [[DEFAULT_SETTINGS.smaWindow]],
     grid,
@@ -44,7 +57,7 @@ const smaSpaceOf = ({ values, firstOrigin }: Objective): ModelSpace => {
 };
 
 /** Step 0.1 from the sliders' minimum: from 0.1, a trend cannot hold still. */
-const GRID = between(1, 99, 10);
+const GRID = [0, 1, 2].map(axis => along(axis, between(1, 99, 10)));
 
 /** Alpha and beta for a steady level, a turning trend, and one in between. */
 const STARTS = [
@@ -54,13 +67,26 @@ const STARTS = [
 ];
 const START_GAMMA = 41;
 
-const STRIDES = [10, 5, 2, 1].map(
-  (stride): Moves =>
-    value =>
-      [value - stride, value + stride].filter(
-        moved => moved > 0 && moved < 100,
+/** Alpha and beta both feed the trend, so they also move against each other. */
+const DIRECTIONS = [
+  [1, 0, 0],
+  [-1, 0, 0],
+  [0, 1, 0],
+  [0, -1, 0],
+  [0, 0, 1],
+  [0, 0, -1],
+  [1, -1, 0],
+  [-1, 1, 0],
+];
+
+const STRIDES = [10, 3, 1].map((stride): Stage => [
+  centre =>
+    DIRECTIONS.map(direction =>
+      centre.map((value, axis) =>
+        middleOf(1, value + stride * direction[axis], 99),
       ),
-);
+    ),
+]);
 
 const smoothingAt = (point: Point) => ({
   alpha: point[0] / 100,
@@ -75,7 +101,7 @@ const holtWintersSpaceOf = (
   const trace = startTrace(values, seasonal, seen);
   return {
     starts: seasonal ? STARTS.map(start => start.concat(START_GAMMA)) : STARTS,
-    grid: () => GRID,
+    grid: seasonal ? GRID : GRID.slice(0, 2),
     refinements: STRIDES,
     traceAt: point => smooth(values, trace, smoothingAt(point), firstOrigin),
     fitAt: point => fitHoltWinters(values, seasonal, smoothingAt(point)),

@@ -8,8 +8,8 @@ import { meanOf, medianOf, roundingErrorOf } from '../numbers';
 /** Older months cost time and hardly move the guide. */
 const GUIDE_MONTHS = 10 * PERIOD;
 
-/** The leeway is the smaller of these shares of the usual miss and the level. */
-const LEEWAY = { ofMiss: 0.5, ofLevel: 0.1 };
+/** The leeway is the smaller of these shares of a usual change and the level. */
+const LEEWAY = { ofChange: 0.5, ofLevel: 0.05 };
 
 /** Real growth mostly does fade, so only a very steady one is continued. */
 const STEADINESS_POWER = 8;
@@ -47,21 +47,22 @@ const withSteadyGrowth = (year: number[], twoYears: readonly number[]) => {
 
 export function* guideSteps(history: CleanHistory): Steps<Guide> {
   const values = history.values.slice(-GUIDE_MONTHS);
-  const blend = yield* blendSteps({ ...history, values });
+  const blend = yield* blendSteps(
+    { ...history, values },
+    { withFitted: false },
+  );
   const ahead = blend.generated.slice(0, PERIOD);
   const year = blend.season
     ? withSteadyGrowth(ahead, values.slice(-2 * PERIOD))
     : ahead;
-  const fitted = blend.fitted.slice(-PERIOD);
-  const usualMiss = medianOf(
-    values
-      .slice(-fitted.length)
-      .map((value, at) => Math.abs(value - fitted[at])),
+  const recent = values.slice(-1 - PERIOD);
+  const usualChange = medianOf(
+    recent.slice(1).map((value, before) => Math.abs(value - recent[before])),
   );
   return {
     year,
     leeway:
-      Math.min(LEEWAY.ofMiss * usualMiss, LEEWAY.ofLevel * meanOf(year)) +
+      Math.min(LEEWAY.ofChange * usualChange, LEEWAY.ofLevel * meanOf(year)) +
       roundingErrorOf(values),
   };
 }

@@ -1,17 +1,17 @@
 import type { Steps } from '@monthcast/domain';
 import { roundingErrorOf } from '../numbers';
-import type { ModelSpace, Moves, Point } from './families';
+import type { ModelSpace, Point, Stage } from './families';
 import { costOf, type Objective } from './objective';
 
 /**
- * Coordinate descent. From the best start, each parameter in turn takes the
- * best of its moves until none helps; then the next stage begins.
+ * Walks downhill from the best start. A stage's moves are tried in turn until
+ * none of them lowers the cost; then the next stage begins.
  */
 export function* searchSteps(
   { traceAt }: ModelSpace,
   objective: Objective,
   starts: readonly Point[],
-  stages: readonly Moves[],
+  stages: readonly Stage[],
 ): Steps<Point> {
   const tolerance = roundingErrorOf(objective.values);
   const tried = new Set<number>();
@@ -30,21 +30,15 @@ export function* searchSteps(
       }
     }
   };
-  const scan = (axis: number, moves: Moves) =>
-    moves(best[axis]).forEach(value => {
-      const point = best.slice();
-      point[axis] = value;
-      consider(point);
-    });
 
   starts.forEach(consider);
-  for (const moves of stages) {
+  for (const stage of stages) {
     let before: Point;
     do {
       before = best;
-      for (let axis = 0; axis < best.length; axis++) {
+      for (const moves of stage) {
         yield;
-        scan(axis, moves);
+        moves(best).forEach(consider);
       }
     } while (best !== before);
   }

@@ -38,10 +38,14 @@ const meanPathOf = (paths: readonly number[][]): number[] =>
   });
 
 /** As with Holt-Winters, a season's first year only starts the model. */
-const fittedInSeason = (fitted: readonly number[], { unseen }: Season) =>
-  unseen.indices
-    .slice(PERIOD)
-    .map((index, later) => index * fitted[PERIOD - 1 + later]);
+const fittedInSeason = (fitted: readonly number[], { unseen }: Season) => {
+  const count = unseen.indices.length;
+  return fitted
+    .slice(PERIOD - count)
+    .map(
+      (value, at, { length }) => value * unseen.indices[count - length + at],
+    );
+};
 
 function* projectionSteps(
   adjusted: Adjusted,
@@ -57,8 +61,14 @@ function* projectionSteps(
     : yield* memberSteps({ values, unseen: adjusted.unseen.slice(shift) });
 }
 
-/** Takes the season out, averages a few simple models, and puts it back. */
-export function* blendSteps(history: CleanHistory): Steps<Model> {
+/**
+ * Takes the season out, averages a few simple models, and puts it back. Fitted
+ * values are half the work, so a caller that needs none can leave them out.
+ */
+export function* blendSteps(
+  history: CleanHistory,
+  { withFitted = true } = {},
+): Steps<Model> {
   const values = sinceLaunch(history.values);
   const intermittent = isOftenIdle(values);
   const spare = values.length - MIN_SEASONAL_ACTUALS;
@@ -75,7 +85,7 @@ export function* blendSteps(history: CleanHistory): Steps<Model> {
   const season = history.noSeasonReason === null ? found : null;
   const adjusted = {
     values: found?.adjusted ?? values,
-    unseen: found?.unseen.adjusted ?? values,
+    unseen: withFitted ? (found?.unseen.adjusted ?? values) : [],
   };
   const members = yield* projectionSteps(adjusted, intermittent);
   yield;

@@ -13,9 +13,6 @@ const NOISE_MARGIN = 1.6;
 /** A season is strong when at least this share of it survives shrinking. */
 const STRONG_SHARE = 0.85;
 
-/** A sale in a mostly idle month counts for at most this many times the level. */
-const STRAY_SALE = 2;
-
 interface Adjustment {
   /** One factor for each month of the history. */
   indices: readonly number[];
@@ -52,9 +49,6 @@ const movingAverageOf = (values: readonly number[]): number[] => {
 
 /** A moving average would smear a step over a year, and pass it for a season. */
 function* levelSteps(values: readonly number[]): Steps<number[]> {
-  if (values.includes(0)) {
-    return movingAverageOf(values);
-  }
   const levelled = withoutShifts(values);
   yield;
   return movingAverageOf(levelled).map(
@@ -98,15 +92,13 @@ const noiseOf = (ratios: readonly number[]): number => {
   return squares / weights / 2;
 };
 
-/** No adjusted month is more than `ceiling` times its level. */
 const adjust = (
   values: readonly number[],
   levels: readonly number[],
   indices: readonly number[],
-  ceiling: number,
 ): Adjustment => ({
   indices,
-  adjusted: withoutSeason(values, indices, month => levels[month]).map((value, month) => value > ceiling * levels[month] ? ceiling * levels[month] : value),
+  adjusted: withoutSeason(values, indices, month => levels[month]),
 });
 
 /**
@@ -119,7 +111,11 @@ export function* seasonSteps(
   values: readonly number[],
   intermittent: boolean,
 ): Steps<Season | null> {
-  const levels = yield* levelSteps(values);
+  // Steps are found from growth rates, which idle months do not have.
+  const levels =
+    intermittent || values.includes(0)
+      ? movingAverageOf(values)
+      : yield* levelSteps(values);
   yield;
   const ratios = values.map((value, month) =>
     levels[month] > 0 ? Math.sqrt(value / levels[month]) : 1,
@@ -150,10 +146,9 @@ export function* seasonSteps(
   const pastLevels = levels.map(
     (_, month) => levels[Math.max(0, month - HALF_YEAR)],
   );
-  const ceiling = intermittent ? STRAY_SALE : Infinity;
   yield;
   return {
-    ...adjust(values, levels, indices, ceiling),
-    unseen: adjust(values, pastLevels, unseenIndices, ceiling),
+    ...adjust(values, levels, indices),
+    unseen: adjust(values, pastLevels, unseenIndices),
   };
 }

@@ -42,6 +42,7 @@ export interface Projection {
 /** A history without its season, in the two forms that `Season` describes. */
 export interface Adjusted {
   values: readonly number[];
+  /** Empty when no fitted values are wanted. */
   unseen: readonly number[];
 }
 
@@ -89,7 +90,7 @@ export function* smoothingSteps(
   smoothers: readonly Smoother[],
   drift: number,
 ): Steps<Projection> {
-  const fitted = new Array<number>(values.length - 1).fill(0);
+  const fitted = unseen.slice(1).fill(0);
   const ends: ReturnType<typeof smooth>[] = [];
   for (const smoother of smoothers) {
     ends.push(smooth(values, smoother, drift, fitted, 0));

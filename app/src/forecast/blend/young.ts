@@ -13,7 +13,7 @@ export function* youngSteps({ values, unseen }: Adjusted): Steps<Projection> {
   const count = values.length;
   const fitted: number[] = [];
   const first = middleOf(count - PERIOD, MIN_ACTUALS, count - 1);
-  for (let origin = first; origin < count; origin++) {
+  for (let origin = first; origin < unseen.length; origin++) {
     const before = outlookOf(
       unseen.slice(Math.max(0, origin - 2 * PERIOD), origin),
     );

@@ -57,7 +57,7 @@ it('says why no season was allowed', () => {
   expect(explain(UNEVEN).noSeasonReason).toBe('tooFewMonths');
   expect(explain(RETAIL, { seasonal: false })).toMatchObject({
     noSeasonReason: 'turnedOff',
-    auto: { heldOutMae: { seasonal: null } },
+    auto: { finalists: [{ family: 'sma' }, { family: 'holt' }] },
   });
 });
 

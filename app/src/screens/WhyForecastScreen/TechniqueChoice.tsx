@@ -5,42 +5,35 @@ import { Divider } from '../../components/Divider';
 import { Section } from '../../components/Section';
 import { Wrap } from '../../components/Wrap';
 import { TECHNIQUE_NAMES } from '../../config/labels';
-import type { Explanation } from '../../forecast';
-import { formatRounded } from '../../utils/formatNumber';
-import { FAMILY_NAMES, whyChosen } from './choiceWording';
+import type { Explanation, ForecastRequest } from '../../forecast';
+import { choiceTextsOf } from './choiceWording';
 
 interface TechniqueChoiceProps {
   explanation: Explanation;
+  request: ForecastRequest;
 }
-
-const FAMILIES = ['sma', 'holt', 'seasonal'] as const;
 
 export const TechniqueChoice: React.FC<TechniqueChoiceProps> = ({
   explanation,
+  request,
 }) => {
-  const { auto, fit } = explanation;
+  const { reason, trial } = choiceTextsOf(explanation, request);
   return (
-    <Section title={`Why ${TECHNIQUE_NAMES[fit.technique]}`}>
+    <Section title={`Why ${TECHNIQUE_NAMES[explanation.fit.technique]}`}>
       <Card>
-        <AppText>{whyChosen(explanation)}</AppText>
-        {auto && (
+        <AppText>{reason}</AppText>
+        {trial && (
           <>
             <Divider />
             <AppText variant="caption" tone="muted" align="right">
-              Average miss
+              {trial.heading}
             </AppText>
-            {FAMILIES.map(family => {
-              const mae = auto.heldOutMae[family];
-              const variant = family === auto.family ? 'strong' : 'body';
-              return (
-                <Wrap key={family} spread>
-                  <AppText variant={variant}>{FAMILY_NAMES[family]}</AppText>
-                  <AppText variant={variant}>
-                    {mae === null ? 'Not tried' : formatRounded(mae)}
-                  </AppText>
-                </Wrap>
-              );
-            })}
+            {trial.rows.map(({ name, miss, chosen }) => (
+              <Wrap key={name} spread>
+                <AppText variant={chosen ? 'strong' : 'body'}>{name}</AppText>
+                <AppText variant={chosen ? 'strong' : 'body'}>{miss}</AppText>
+              </Wrap>
+            ))}
           </>
         )}
       </Card>

@@ -59,7 +59,7 @@ export const WhyForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
                 {texts.season ? <AppText>{texts.season}</AppText> : null}
               </Card>
             </Section>
-            <TechniqueChoice explanation={explanation} />
+            <TechniqueChoice explanation={explanation} request={request} />
             <Corrections
               doc={doc}
               explanation={explanation}
