@@ -91,6 +91,10 @@ describe('the trend', () => {
     expectNear(nextYear(line.slice(0, 30)), line.slice(30), 1e-6);
   });
 
+  it('does not run three months that line up by chance on to zero', () => {
+    expect(nextYear([105, 95, 86])[11]).toBeGreaterThan(75);
+  });
+
   it('lets a fading product settle, neither dead nor reviving', () => {
     const year = nextYear([900, 610, 420, 300, 210, 150, 110, 80]);
     expect(year[11]).toBeGreaterThan(1);

@@ -51,7 +51,8 @@ function* projectionSteps(
   adjusted: Adjusted,
   intermittent: boolean,
 ): Steps<Projection[]> {
-  if (intermittent && isScattered(adjusted.values)) {
+  const young = adjusted.values.length < MIN_SEASONAL_ACTUALS;
+  if (!young && intermittent && isScattered(adjusted.values)) {
     return slowMembersOf(adjusted);
   }
   const shift = levelShiftOf(adjusted.values);

@@ -13,6 +13,9 @@ const ONE_WAY = { from: 0.5, to: 0.85 };
 /** A slope counts up to this many times the slope of the last few months. */
 const RECENT = { months: 5, margin: 1.5 };
 
+/** Fewer months than this often line up by chance, so they must be straighter. */
+const FEW = { months: 8, power: 6 };
+
 /** A straight line or, where it fits better, today's pace of compound growth. */
 const trendOf = (values: readonly number[]): Line => {
   const line = lineOf(values);
@@ -102,10 +105,11 @@ export const outlookOf = (history: readonly number[]): Outlook => {
   const trend = trendOf(values);
   // A few months after a shift may line up by chance, so earlier ones must too.
   const { credibility } = shift > 0 ? lineOf(withoutJumps(history)) : trend;
+  const strictness = Math.max(1, (FEW.months / values.length) ** FEW.power);
   const exact = trend.rSquared > 1 - ROUNDING;
   return {
     level: levelOf(values, trend),
-    drift: trend.slope * Math.min(credibility, trend.credibility),
+    drift: trend.slope * Math.min(credibility, trend.credibility) ** strictness,
     damping: exact ? 1 : 1 - 0.5 ** (values.length - 1),
   };
 };
