@@ -95,6 +95,11 @@ describe('the trend', () => {
     expect(nextYear([105, 95, 86])[11]).toBeGreaterThan(75);
   });
 
+  it('takes no line from two months and a corrected one between them', () => {
+    const events = [{ month: '2023-02', kind: 'special', upliftPct: null }];
+    expect(Math.max(...nextYear([100, 39, 347], { events }))).toBeLessThan(347);
+  });
+
   it('lets a fading product settle, neither dead nor reviving', () => {
     const year = nextYear([900, 610, 420, 300, 210, 150, 110, 80]);
     expect(year[11]).toBeGreaterThan(1);

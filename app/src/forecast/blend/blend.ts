@@ -1,9 +1,10 @@
 import type { Steps } from '@monthcast/domain';
 import { MIN_ACTUALS, MIN_SEASONAL_ACTUALS, PERIOD } from '../constants';
-import { levelShiftOf } from './levelShift';
 import type { CleanHistory, Model } from '../model';
 import { meanOf } from '../numbers';
+import { statisticsOf } from '../statistics';
 import { isOftenIdle, isScattered, slowMembersOf } from './intermittent';
+import { levelShiftOf } from './levelShift';
 import { memberSteps } from './members';
 import { type Season, seasonSteps } from './season';
 import type { Adjusted, Projection } from './smoothing';
@@ -50,6 +51,7 @@ const fittedInSeason = (fitted: readonly number[], { unseen }: Season) => {
 function* projectionSteps(
   adjusted: Adjusted,
   intermittent: boolean,
+  { actuals, outliers, baselines }: CleanHistory,
 ): Steps<Projection[]> {
   const young = adjusted.values.length < MIN_SEASONAL_ACTUALS;
   if (!young && intermittent && isScattered(adjusted.values)) {
@@ -57,9 +59,12 @@ function* projectionSteps(
   }
   const shift = levelShiftOf(adjusted.values);
   const values = adjusted.values.slice(shift);
-  return values.length < MIN_SEASONAL_ACTUALS
-    ? [yield* youngSteps(adjusted)]
-    : yield* memberSteps({ values, unseen: adjusted.unseen.slice(shift) });
+  if (values.length >= MIN_SEASONAL_ACTUALS) {
+    return yield* memberSteps({ values, unseen: adjusted.unseen.slice(shift) });
+  }
+  const typed =
+    statisticsOf(actuals).actualCount - outliers.length - baselines.length;
+  return [yield* youngSteps(adjusted, typed)];
 }
 
 /**
@@ -73,14 +78,14 @@ export function* blendSteps(
   const values = sinceLaunch(history.values);
   const intermittent = isOftenIdle(values);
   const spare = values.length - MIN_SEASONAL_ACTUALS;
-  const maySeason = spare >= 0;
   // A season is looked for from the first sale, or as near it as two years allow.
-  const found = maySeason
-    ? yield* seasonSteps(
-        values.slice(Math.min(firstSaleOf(values), spare)),
-        intermittent,
-      )
-    : null;
+  const found =
+    spare >= 0
+      ? yield* seasonSteps(
+          values.slice(Math.min(firstSaleOf(values), spare)),
+          intermittent,
+        )
+      : null;
   yield;
   // One that is not allowed is still taken out, or its peak would be held all year.
   const season = history.noSeasonReason === null ? found : null;
@@ -88,7 +93,7 @@ export function* blendSteps(
     values: found?.adjusted ?? values,
     unseen: withFitted ? (found?.unseen.adjusted ?? values) : [],
   };
-  const members = yield* projectionSteps(adjusted, intermittent);
+  const members = yield* projectionSteps(adjusted, intermittent, history);
   yield;
   const level = meanOf(members.map(member => Math.max(0, member.level)));
   const ahead = meanPathOf(members.map(member => member.ahead));

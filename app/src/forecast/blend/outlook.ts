@@ -95,21 +95,29 @@ interface Outlook {
   damping: number;
 }
 
-/** Where a history with under two years since any level shift is heading. */
-export const outlookOf = (history: readonly number[]): Outlook => {
+/**
+ * Where a history with under two years since any level shift is heading. Only
+ * `typed` of its months are evidence: a corrected or filled month lies on the
+ * line because it was put there.
+ */
+export const outlookOf = (
+  history: readonly number[],
+  typed: number,
+): Outlook => {
   const shift = levelShiftOf(history);
   const values = history.slice(shift);
-  if (values.length < LASTING_MONTHS) {
+  const months = Math.min(typed, values.length);
+  if (months < LASTING_MONTHS) {
     return { level: meanOf(values), drift: 0, damping: 1 };
   }
   const trend = trendOf(values);
   // A few months after a shift may line up by chance, so earlier ones must too.
   const { credibility } = shift > 0 ? lineOf(withoutJumps(history)) : trend;
-  const strictness = Math.max(1, (FEW.months / values.length) ** FEW.power);
+  const strictness = Math.max(1, (FEW.months / months) ** FEW.power);
   const exact = trend.rSquared > 1 - ROUNDING;
   return {
     level: levelOf(values, trend),
     drift: trend.slope * Math.min(credibility, trend.credibility) ** strictness,
-    damping: exact ? 1 : 1 - 0.5 ** (values.length - 1),
+    damping: exact ? 1 : 1 - 0.5 ** (months - 1),
   };
 };

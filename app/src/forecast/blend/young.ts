@@ -9,18 +9,22 @@ import type { Adjusted, Projection } from './smoothing';
  * The projection from under two years of months, or as few since a level shift.
  * Its fitted values cover the last year.
  */
-export function* youngSteps({ values, unseen }: Adjusted): Steps<Projection> {
+export function* youngSteps(
+  { values, unseen }: Adjusted,
+  typed: number,
+): Steps<Projection> {
   const count = values.length;
   const fitted: number[] = [];
   const first = middleOf(count - PERIOD, MIN_ACTUALS, count - 1);
   for (let origin = first; origin < unseen.length; origin++) {
     const before = outlookOf(
       unseen.slice(Math.max(0, origin - 2 * PERIOD), origin),
+      typed,
     );
     fitted.push(before.level + before.drift);
   }
   yield;
-  const { level, drift, damping } = outlookOf(values);
+  const { level, drift, damping } = outlookOf(values, typed);
   const ahead = [level + drift];
   for (let step = 1; step < LIMITS.horizon; step++) {
     ahead.push(ahead[step - 1] + drift * damping ** step);

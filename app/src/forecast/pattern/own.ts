@@ -1,6 +1,6 @@
 import { type Month, monthToIndex, type Steps } from '@monthcast/domain';
 import { PERIOD, ROUNDING } from '../constants';
-import { meanOf, medianOf } from '../numbers';
+import { meanOf, medianOf, middleOf } from '../numbers';
 import { decomposeSteps } from './decompose';
 import type { FoundPattern } from './types';
 
@@ -25,7 +25,11 @@ const finalLeapOf = (logs: readonly number[]): number => {
   const usual = medianOf(changes.map(Math.abs));
   const last = changes[changes.length - 1];
   return logs.length <= PERIOD && Math.abs(last) > LEAP * usual
-    ? last - Math.sign(last) * usual
+    ? middleOf(
+        0,
+        last - Math.sign(last) * usual,
+        logs[logs.length - 1] - medianOf(logs),
+      )
     : 0;
 };
 
