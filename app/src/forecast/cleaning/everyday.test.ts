@@ -150,6 +150,7 @@ it.each([
     });
     return String(flaggedIn(values)) === String(slips);
   });
+  // A slip on one of very few orders leaves too few to tell them from slips.
   expect(share).toBeLessThan(0.03);
 });
 

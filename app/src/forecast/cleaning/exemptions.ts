@@ -55,16 +55,17 @@ const estimatesOf = ({ values, month, baseline }: Suspect, side: number) =>
         values[other],
     );
 
-/** Sales often jump over fourfold, and two others are within fourfold of it. */
+/** Elsewhere too, sales jump over fourfold to or from about this size. */
 const isLumpyDemand = ({ values, month, actual }: Suspect) => {
   const months = neighboursOf(values, month, 2 * PERIOD).sort((a, b) => a - b);
-  const sales = months.map(other => values[other]);
+  const isAlike = (sale: number) => deviationOf(actual, sale) <= FOURFOLD;
+  const jumps = months.filter((other, at) => {
+    const from = values[other];
+    const to = values[months[at + 1]];
+    return deviationOf(from, to) > FOURFOLD && (isAlike(from) || isAlike(to));
+  });
   // Counted by calendar month, so that a yearly peak counts once.
-  const jumps = months
-    .filter((_, at) => deviationOf(sales[at], sales[at + 1]) > FOURFOLD)
-    .map(other => other % PERIOD);
-  const alike = sales.filter(sale => deviationOf(actual, sale) <= FOURFOLD);
-  return new Set(jumps).size >= LUMPY_JUMPS && alike.length > 1;
+  return new Set(jumps.map(other => other % PERIOD)).size >= LUMPY_JUMPS;
 };
 
 /** The nearest sale on one side agrees with it. */
@@ -94,7 +95,6 @@ const isSeasonal = (suspect: Suspect) => {
   const { values, month } = suspect;
   const level = plainBaseline(values, month);
   return otherYearsOf(values, month)
-    .filter(other => deviationOf(suspect.actual, values[other]) <= FOURFOLD)
     .map(other => values[other] / plainBaseline(values, other))
     .some(index => agrees({ ...suspect, fitted: level }, level * index));
 };
@@ -122,10 +122,10 @@ const endsShortHistory = ({ values, month, actual }: Suspect) => {
 /** A median smooths away some things that are real. The first match is named. */
 const EXEMPTIONS = [
   { name: 'lumpyDemand', test: isLumpyDemand },
+  { name: 'besideZero', test: isOrdinaryBesideZero },
   { name: 'levelShift', test: isLevelShift },
   { name: 'seasonal', test: isSeasonal },
   { name: 'trend', test: isTrend },
-  { name: 'besideZero', test: isOrdinaryBesideZero },
   { name: 'noOtherYear', test: hasNoOtherYear },
   { name: 'shortHistory', test: endsShortHistory },
 ] as const;

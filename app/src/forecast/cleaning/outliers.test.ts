@@ -112,6 +112,7 @@ it.each([
   ['high and low months by turns', [99, 201, 100, 199, 101, 200, 100, 202, 99]],
   ['doubling sales', [1, 2, 4, 8, 16, 32, 64, 128]],
   ['a decline to zero', [60, 50, 40, 30, 20, 10, 0]],
+  ['small counts with a MAD of 0', [2, 2, 1, 2, 3, 2, 2, 1, 2, 3, 2, 2, 1]],
   ['small orders among zeros', [0, 1, 0, 0, 1, 0, 3, 0, 1, 0, 0, 1, 1]],
 ])('lets %s stand', (_, values) => {
   expect(flaggedIn(values)).toEqual([]);
@@ -126,6 +127,13 @@ it('judges an intermittent sale against the other sales', () => {
 it('lets a December peak stand when the only other December is flagged', () => {
   const values = [...YEARS.retail, ...YEARS.retail].with(11, 2620);
   expect(flaggedIn(values)).toEqual(['2023-12']);
+});
+
+it('finds a slip as large as the yearly peak', () => {
+  const year = FLAT_YEAR.with(6, 900);
+  expect(flaggedIn([...year, ...year, ...year].with(14, 1000))).toEqual([
+    '2024-03',
+  ]);
 });
 
 it('flags nothing with outlier correction off', () => {

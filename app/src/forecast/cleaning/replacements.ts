@@ -43,10 +43,12 @@ function* byMonthSteps<Result>(
   return results;
 }
 
-/** Over twice, or under half, the median sale of the year around it. */
+/** Over twofold from a sale beside it, and from the median of its year. */
 const standsOut = (values: Values, month: number) => {
-  const year = neighboursOf(values, month, PERIOD / 2).map(at => values[at]);
-  return deviationOf(values[month], medianOf(year)) > TWOFOLD;
+  const salesAround = (count: number) =>
+    neighboursOf(values, month, count).map(at => values[at]);
+  const isFar = (sale: number) => deviationOf(values[month], sale) > TWOFOLD;
+  return salesAround(1).some(isFar) && isFar(medianOf(salesAround(PERIOD / 2)));
 };
 
 /**

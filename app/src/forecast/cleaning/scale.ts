@@ -11,6 +11,7 @@ const TEN_PERCENT = Math.log(1.1) + ROUNDING;
 export const HALF_AGAIN = Math.log(1.5) + ROUNDING;
 export const TWOFOLD = Math.log(2) + ROUNDING;
 export const FOURFOLD = Math.log(4) + ROUNDING;
+const FIVEFOLD = Math.log(5) + ROUNDING;
 
 /**
  * |actual − fitted| between logarithms, so that it is in proportion to the
@@ -24,10 +25,10 @@ export const deviationOf = (actual: number, fitted: number): number =>
 /**
  * 3 × MAD, where the mean deviation stands in for a MAD of 0. It is bounded,
  * since a few percent is no outlier however regular the series, and over
- * fourfold is one however noisy or short.
+ * fivefold is one however noisy or short.
  */
 export const limitOf = (deviations: readonly number[]): number => {
   const mad = MEDIAN_FACTOR * medianOf(deviations);
   const scale = mad > ROUNDING ? mad : MEAN_FACTOR * meanOf(deviations);
-  return Math.min(Math.max(MADS * scale, TEN_PERCENT), FOURFOLD);
+  return Math.min(Math.max(MADS * scale, TEN_PERCENT), FIVEFOLD);
 };
