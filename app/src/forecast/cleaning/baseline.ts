@@ -11,8 +11,11 @@ const medianSaleOf = (values: number[]): number | null => {
 };
 
 // These two run for every month, where sorting would be too slow.
-const medianOfThree = (a: number, b: number, c: number): number =>
-  a < b === b < c ? b : a < b === a < c ? c : a;
+const medianOfThree = (a: number, b: number, c: number): number => {
+  const low = a < b ? a : b;
+  const high = a < b ? b : a;
+  return c < low ? low : c > high ? high : c;
+};
 
 /** Null unless all four are sales. */
 const medianOfFour = (a: number, b: number, c: number, d: number) =>
@@ -68,7 +71,7 @@ export const plainBaseline: Baseline = (values, month) =>
   medianSaleOf(neighboursOf(values, month, 3).map(at => values[at])) ??
   0;
 
-/** The same of their seasonal estimates, whose ratios carry the trend too. */
+/** The running median of seasonal estimates, whose ratios carry the trend. */
 export const seasonalBaseline: Baseline = (values, month) => {
   const from = (at: number) => seasonalEstimateOf(values, month, at);
   return (

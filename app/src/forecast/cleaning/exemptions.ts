@@ -26,7 +26,7 @@ interface Suspect {
 }
 
 const SIDES = [-1, 1];
-/** One other typing slip makes two jumps, one up and one down. */
+/** More than the two jumps, up and down, that a second typing slip makes. */
 const LUMPY_JUMPS = 3;
 /** A trend's next step may be this many times its last. */
 const STEEPENING = 2;
@@ -80,10 +80,12 @@ const isTrend = (suspect: Suspect) => {
     return isBetween(actual, before[0], after[0]);
   }
   const [near, far] = before.concat(after);
+  // No percentage fall reaches 0, so a zero is judged by the step's amount.
   if (actual === 0) {
     return STEEPENING * (far / near - 1) > 1 - ROUNDING;
   }
   const steepest = near * (near / far) ** STEEPENING;
+  // Squared, one steep step would excuse a tenfold typing slip.
   const leaps = actual > near && deviationOf(actual, near) > FOURFOLD;
   return (
     !leaps && (isBetween(actual, near, steepest) || agrees(suspect, steepest))

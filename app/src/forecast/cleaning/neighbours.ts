@@ -16,7 +16,7 @@ export const otherYearsOf = (values: Values, month: number): number[] =>
 export const isBesideZero = (values: Values, month: number): boolean =>
   values[month - 1] === 0 || values[month + 1] === 0;
 
-/** The `count` nearest months with a sale on each side, nearest first. */
+/** The `count` nearest months with a sale before a month, then those after. */
 export const neighboursOf = (
   values: Values,
   month: number,

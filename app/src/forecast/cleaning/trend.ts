@@ -2,9 +2,10 @@ import { MIN_ACTUALS } from '../constants';
 import { meanOf, medianOf } from '../numbers';
 import { isBesideZero, neighboursOf, type Values } from './neighbours';
 
+/** How many sales show the trend at an end. A ramp to a zero is shorter. */
 const TREND_SALES = 8;
-/** Kendall's tau is 1 if every pair of sales rises, and 0 if half of them do. */
-const STEADY_TAU = 0.7;
+/** In a steady trend, this share of all pairs of sales rise, or fall. */
+const STEADY_SHARE = 0.85;
 
 const pairSlopesOf = (xs: number[], ys: number[]): number[] => {
   const slopes: number[] = [];
@@ -39,11 +40,14 @@ export const trendAt = (values: Values, month: number): number | null => {
   }
   const xs = months.map(other => other - month);
   const sales = months.map(other => values[other]);
-  const tau = meanOf(pairSlopesOf(xs, sales).map(Math.sign));
-  if (Math.abs(tau) < STEADY_TAU) {
+  const slopes = pairSlopesOf(xs, sales);
+  const steady = STEADY_SHARE * slopes.length;
+  const rises = slopes.filter(slope => slope > 0).length >= steady;
+  if (!rises && slopes.filter(slope => slope < 0).length < steady) {
     return null;
   }
-  const risesToMonth = tau * meanOf(xs) < 0;
+  // Followed back to an earlier month, a rise is a fall.
+  const risesToMonth = meanOf(xs) < 0 ? rises : !rises;
   const linear = risesToMonth ? theilSenInterceptOf(xs, sales) : 0;
   return linear > 0
     ? linear
