@@ -26,7 +26,7 @@ interface Suspect {
 }
 
 const SIDES = [-1, 1];
-/** One other typing slip makes two jumps, one up and one down. */
+/** More than the two jumps, up and down, that a second typing slip makes. */
 const LUMPY_JUMPS = 3;
 /** A trend's next step may be this many times its last. */
 const STEEPENING = 2;
@@ -55,16 +55,17 @@ const estimatesOf = ({ values, month, baseline }: Suspect, side: number) =>
         values[other],
     );
 
-/** Sales often jump over fourfold, and two others are within fourfold of it. */
+/** Elsewhere too, sales jump over fourfold to or from about this size. */
 const isLumpyDemand = ({ values, month, actual }: Suspect) => {
   const months = neighboursOf(values, month, 2 * PERIOD).sort((a, b) => a - b);
-  const sales = months.map(other => values[other]);
+  const isAlike = (sale: number) => deviationOf(actual, sale) <= FOURFOLD;
+  const jumps = months.filter((other, at) => {
+    const from = values[other];
+    const to = values[months[at + 1]];
+    return deviationOf(from, to) > FOURFOLD && (isAlike(from) || isAlike(to));
+  });
   // Counted by calendar month, so that a yearly peak counts once.
-  const jumps = months
-    .filter((_, at) => deviationOf(sales[at], sales[at + 1]) > FOURFOLD)
-    .map(other => other % PERIOD);
-  const alike = sales.filter(sale => deviationOf(actual, sale) <= FOURFOLD);
-  return new Set(jumps).size >= LUMPY_JUMPS && alike.length > 1;
+  return new Set(jumps.map(other => other % PERIOD)).size >= LUMPY_JUMPS;
 };
 
 /** The nearest sale on one side agrees with it. */
@@ -79,10 +80,12 @@ const isTrend = (suspect: Suspect) => {
     return isBetween(actual, before[0], after[0]);
   }
   const [near, far] = before.concat(after);
+  // No percentage fall reaches 0, so a zero is judged by the step's amount.
   if (actual === 0) {
     return STEEPENING * (far / near - 1) > 1 - ROUNDING;
   }
   const steepest = near * (near / far) ** STEEPENING;
+  // Squared, one steep step would excuse a tenfold typing slip.
   const leaps = actual > near && deviationOf(actual, near) > FOURFOLD;
   return (
     !leaps && (isBetween(actual, near, steepest) || agrees(suspect, steepest))
@@ -94,7 +97,6 @@ const isSeasonal = (suspect: Suspect) => {
   const { values, month } = suspect;
   const level = plainBaseline(values, month);
   return otherYearsOf(values, month)
-    .filter(other => deviationOf(suspect.actual, values[other]) <= FOURFOLD)
     .map(other => values[other] / plainBaseline(values, other))
     .some(index => agrees({ ...suspect, fitted: level }, level * index));
 };
@@ -122,10 +124,10 @@ const endsShortHistory = ({ values, month, actual }: Suspect) => {
 /** A median smooths away some things that are real. The first match is named. */
 const EXEMPTIONS = [
   { name: 'lumpyDemand', test: isLumpyDemand },
+  { name: 'besideZero', test: isOrdinaryBesideZero },
   { name: 'levelShift', test: isLevelShift },
   { name: 'seasonal', test: isSeasonal },
   { name: 'trend', test: isTrend },
-  { name: 'besideZero', test: isOrdinaryBesideZero },
   { name: 'noOtherYear', test: hasNoOtherYear },
   { name: 'shortHistory', test: endsShortHistory },
 ] as const;
