@@ -1,7 +1,7 @@
 import type { AutoChoice } from './auto/types';
 import type { History } from './history';
 import type { Factors, FoundPattern } from './pattern/types';
-import type { Correction, FitResult } from './types';
+import type { Correction, Exemption, FitResult } from './types';
 
 /** What a technique is given. */
 export interface CleanHistory extends History {
@@ -9,6 +9,7 @@ export interface CleanHistory extends History {
   values: readonly number[];
   outliers: Correction[];
   baselines: Correction[];
+  exemptions: Exemption[];
   liftPct: number | null;
   /** The yearly pattern to apply; null without one. */
   factors: Factors | null;

@@ -21,8 +21,12 @@ export const medianOf = (values: readonly number[]): number => {
     : (sorted[count / 2 - 1] + sorted[count / 2]) / 2;
 };
 
-export const middleOf = (one: number, two: number, three: number): number =>
-  Math.max(Math.min(one, two), Math.min(Math.max(one, two), three));
+/** The median of three, without the cost of sorting. */
+export const middleOf = (one: number, two: number, three: number): number => {
+  const low = one < two ? one : two;
+  const high = one < two ? two : one;
+  return three < low ? low : three > high ? high : three;
+};
 
 /** The largest difference between such values that is only rounding error. */
 export const roundingErrorOf = (values: readonly number[]): number =>

@@ -4,6 +4,7 @@ import type {
   Month,
   Technique,
 } from '@monthcast/domain';
+import type { ExemptionName } from './cleaning/exemptions';
 import type { Factors, Pattern } from './pattern/types';
 
 export interface ForecastEvent {
@@ -70,6 +71,12 @@ export interface FitResult {
 export interface Correction {
   month: Month;
   corrected: number;
+}
+
+/** A month that stands out, but was kept as typed. */
+export interface Exemption {
+  month: Month;
+  name: ExemptionName;
 }
 
 export interface ReadyForecast {

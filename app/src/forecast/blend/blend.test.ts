@@ -73,6 +73,13 @@ describe('the season', () => {
     );
   });
 
+  it('keeps its level when a closed month opens for the first time', () => {
+    const values = withNoise(repeated(FLAT_YEAR, 37), 0.1)
+      .with(1, 1)
+      .with(13, 1);
+    expect(totalOf(nextYear(values))).toBeLessThan(1350);
+  });
+
   it('keeps its shape through a step to a new level', () => {
     const values = withNoise(repeated(YEARS.wave, 36), 0.02).map(
       (value, month) => (month < 30 ? value : 2 * value),

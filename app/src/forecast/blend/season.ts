@@ -1,6 +1,6 @@
 import type { Steps } from '@monthcast/domain';
 import { PERIOD, ROUNDING } from '../constants';
-import { meanOf } from '../numbers';
+import { meanOf, middleOf } from '../numbers';
 import { withoutSeason } from '../withoutSeason';
 import { withoutShifts } from './jumps';
 import { MONTH_WEIGHT, YEAR_WEIGHT } from './recency';
@@ -51,8 +51,12 @@ const movingAverageOf = (values: readonly number[]): number[] => {
 function* levelSteps(values: readonly number[]): Steps<number[]> {
   const levelled = withoutShifts(values);
   yield;
-  return movingAverageOf(levelled).map(
+  const levels = movingAverageOf(levelled).map(
     (level, month) => (level / levelled[month]) * values[month],
+  );
+  // A jump that is undone the next month is no new level.
+  return levels.map((level, month) =>
+    middleOf(levels[month - 1] ?? level, level, levels[month + 1] ?? level),
   );
 }
 

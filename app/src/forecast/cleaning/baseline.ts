@@ -1,4 +1,4 @@
-import { medianOf } from '../numbers';
+import { medianOf, middleOf } from '../numbers';
 import { neighboursOf, type Values, YEAR_OFFSETS } from './neighbours';
 import { trendAt } from './trend';
 
@@ -10,14 +10,7 @@ const medianSaleOf = (values: number[]): number | null => {
   return sales.length > 0 ? medianOf(sales) : null;
 };
 
-// These two run for every month, where sorting would be too slow.
-const medianOfThree = (a: number, b: number, c: number): number => {
-  const low = a < b ? a : b;
-  const high = a < b ? b : a;
-  return c < low ? low : c > high ? high : c;
-};
-
-/** Null unless all four are sales. */
+/** Null unless all four are sales. Sorting would be too slow for every month. */
 const medianOfFour = (a: number, b: number, c: number, d: number) =>
   a > 0 && b > 0 && c > 0 && d > 0
     ? (Math.max(a < b ? a : b, c < d ? c : d) +
@@ -47,7 +40,7 @@ export const seasonalEstimateOf = (
     const from = values[neighbour + offset];
     if (to > 0 && from > 0) {
       if (second > 0) {
-        return values[neighbour] * medianOfThree(first, second, to / from);
+        return values[neighbour] * middleOf(first, second, to / from);
       }
       second = first;
       first = to / from;

@@ -60,6 +60,10 @@ export function* cleanSteps(
     values,
     outliers,
     baselines,
+    exemptions: [...found.exempt].map(([month, name]) => ({
+      month: addMonths(history.start, month),
+      name,
+    })),
     liftPct: averageLiftPct(events, history, found.baselines),
   };
 }

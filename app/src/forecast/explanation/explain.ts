@@ -80,6 +80,7 @@ export function* explainSteps(
     noSeasonReason: history.noSeasonReason,
     outliers: history.outliers,
     baselines: history.baselines,
+    exemptions: history.exemptions,
     gaps: gapsOf(history),
     activeRuns: history.intermittent ? activeRunsOf(history) : null,
     auto: model.choice ?? null,

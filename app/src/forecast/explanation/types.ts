@@ -1,6 +1,11 @@
 import type { Month } from '@monthcast/domain';
 import type { AutoChoice } from '../auto/types';
-import type { Correction, FitResult, NoSeasonReason } from '../types';
+import type {
+  Correction,
+  Exemption,
+  FitResult,
+  NoSeasonReason,
+} from '../types';
 
 export type FlatReason =
   /** Every month of the corrected history is 0. */
@@ -29,6 +34,7 @@ export interface Explanation {
   noSeasonReason: NoSeasonReason | null;
   outliers: Correction[];
   baselines: Correction[];
+  exemptions: Exemption[];
   /** Months inside the history that have no value, and were interpolated. */
   gaps: Month[];
   /** How many runs of activity lie among the zeros; null unless intermittent. */

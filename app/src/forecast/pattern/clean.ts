@@ -41,7 +41,8 @@ function* borrowedSteps(pattern: Factors, ...[history, ...rest]: Arguments) {
   const inSeason = (fitted: Map<number, number>) =>
     new Map([...fitted].map(([at, value]) => [at, value * factors[at]]));
   return {
-    ...found,
+    // Their reasons hold of the divided values, which the user never sees.
+    exempt: new Map(),
     outliers: inSeason(found.outliers),
     baselines: inSeason(found.baselines),
   };

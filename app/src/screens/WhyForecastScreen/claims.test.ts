@@ -49,6 +49,17 @@ const expectNoSeason = ({ generated, digit }) => {
   ).toBeLessThan(3);
 };
 
+/** A month's value, and those before and after it, nearest first. */
+const around = ({ values }, month) => {
+  const at = values.findIndex((_, one) => formatMonth(monthAt(one)) === month);
+  const [before, after] = [values.slice(0, at).reverse(), values.slice(at + 1)];
+  return { at, value: values[at], before, after };
+};
+
+const ratioOf = (one, other) => Math.max(one / other, other / one);
+
+const KEPT = '^(\\w+ \\d+) stands out but is no outlier, as';
+
 const FLAT = '^This forecast is flat because';
 
 const { check, unsaid } = checkerOf([
@@ -177,6 +188,34 @@ const { check, unsaid } = checkerOf([
         first,
         last,
       ]),
+  ],
+  [
+    new RegExp(`${KEPT} (.+)\\.$`),
+    (facts, month, reason) => {
+      const { at, value, before, after } = around(facts, month);
+      const others = [...before, ...after].filter(other => other > 0);
+      const otherYears = facts.values.filter(
+        (other, one) => other > 0 && one !== at && (one - at) % 12 === 0,
+      );
+      const [previous, next] = [before, after].map(side =>
+        side.find(other => other > 0),
+      );
+      expect(facts.corrected).not.toContain(monthAt(at));
+      expect(others.some(other => ratioOf(value, other) > 2)).toBe(true);
+      const holds = {
+        'other months also jump to or from about this size':
+          others.filter(other => ratioOf(value, other) <= 4).length >= 2,
+        'it is next to a month of 0': before[0] === 0 || after[0] === 0,
+        'the level lasts more than that one month':
+          otherYears.length > 0 ||
+          others.some(other => ratioOf(value, other) <= 1.5),
+        'that month stood out in another year too': otherYears.length > 0,
+        'it is part of a rise or fall': previous !== next,
+        'no other year has an ordinary value for that month':
+          otherYears.length <= facts.corrected.length,
+      };
+      expect(holds).toMatchObject({ [reason]: true });
+    },
   ],
   [
     /^Outlier correction is turned off in Tuning\.$/,

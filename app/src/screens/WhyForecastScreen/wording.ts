@@ -1,7 +1,9 @@
+import { uniqBy } from 'es-toolkit';
 import { TECHNIQUE_NAMES } from '../../config/labels';
 import {
   MIN_SEASONAL_ACTUALS,
   statisticsOf,
+  type Exemption,
   type Explanation,
   type FlatReason,
   type ForecastRequest,
@@ -125,6 +127,23 @@ const gapsText = ({ gaps }: Explanation) => {
     : `${countOf(gaps.length, 'month')} from ${first} to ${last} have no value, so they are filled in from the values on either side.`;
 };
 
+const EXEMPTION_REASONS: Record<Exemption['name'], string> = {
+  lumpyDemand: 'other months also jump to or from about this size',
+  besideZero: 'it is next to a month of 0',
+  levelShift: 'the level lasts more than that one month',
+  seasonal: 'that month stood out in another year too',
+  trend: 'it is part of a rise or fall',
+  noOtherYear: 'no other year has an ordinary value for that month',
+  shortHistory: 'it is at one end of a history too short to show a season',
+};
+
+/** Names the newest month for each reason. */
+const exemptionTexts = ({ exemptions }: Explanation) =>
+  uniqBy([...exemptions].reverse(), ({ name }) => name).map(
+    ({ month, name }) =>
+      `${formatMonth(month)} stands out but is no outlier, as ${EXEMPTION_REASONS[name]}.`,
+  );
+
 const correctionsText = (
   explanation: Explanation,
   { settings }: ForecastRequest,
@@ -134,6 +153,7 @@ const correctionsText = (
     outliers.length + baselines.length + gaps.length === 0 &&
       'None: every month is used as you entered it.',
     gaps.length > 0 && gapsText(explanation),
+    ...exemptionTexts(explanation),
     !settings.outlierCorrection &&
       'Outlier correction is turned off in Tuning.',
   );
