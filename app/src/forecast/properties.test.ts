@@ -92,6 +92,26 @@ const largestGap = (ones, others, factor) =>
     ),
   );
 
+it.each(['auto', 'blend'])(
+  '%s stays near the sales among near-zeros',
+  technique => {
+    const value = fc.oneof(
+      fc.constantFrom(0.01, 1),
+      between(20, 400),
+      between(80, 120),
+    );
+    fc.assert(
+      fc.property(fc.array(value, { minLength: 24, maxLength: 48 }), values => {
+        const { generated } = forecastFor(values, { technique });
+        expect(Math.max(...generated.slice(0, 12))).toBeLessThan(
+          3 * Math.max(...values),
+        );
+      }),
+      RUNS,
+    );
+  },
+);
+
 describe.each(TECHNIQUES)('%s', technique => {
   it.each([
     ['ordinary', ordinaryHistories],

@@ -73,12 +73,15 @@ describe('the season', () => {
     );
   });
 
-  it('keeps its level when a closed month opens for the first time', () => {
-    const values = withNoise(repeated(FLAT_YEAR, 37), 0.1)
-      .with(1, 1)
-      .with(13, 1);
-    expect(totalOf(nextYear(values))).toBeLessThan(1350);
-  });
+  it.each([0.01, 1, 8])(
+    'keeps its level when a month of %d sells in full at last',
+    low => {
+      const values = withNoise(repeated(FLAT_YEAR, 37), 0.1)
+        .with(1, low)
+        .with(13, low);
+      expect(Math.max(...nextYear(values))).toBeLessThan(125);
+    },
+  );
 
   it('keeps its shape through a step to a new level', () => {
     const values = withNoise(repeated(YEARS.wave, 36), 0.02).map(

@@ -1,9 +1,14 @@
 import type { Steps } from '@monthcast/domain';
-import { MIN_ACTUALS, MIN_SEASONAL_ACTUALS, PERIOD } from '../constants';
+import {
+  INTERMITTENT_SHARE,
+  MIN_ACTUALS,
+  MIN_SEASONAL_ACTUALS,
+  PERIOD,
+} from '../constants';
 import type { CleanHistory, Model } from '../model';
 import { meanOf } from '../numbers';
 import { statisticsOf } from '../statistics';
-import { isOftenIdle, isScattered, slowMembersOf } from './intermittent';
+import { idleShareOf, isScattered, slowMembersOf } from './intermittent';
 import { levelShiftOf } from './levelShift';
 import { memberSteps } from './members';
 import { type Season, seasonSteps } from './season';
@@ -76,7 +81,7 @@ export function* blendSteps(
   { withFitted = true } = {},
 ): Steps<Model> {
   const values = sinceLaunch(history.values);
-  const intermittent = isOftenIdle(values);
+  const intermittent = idleShareOf(values) > INTERMITTENT_SHARE;
   const spare = values.length - MIN_SEASONAL_ACTUALS;
   // A season is looked for from the first sale, or as near it as two years allow.
   const found =

@@ -1,5 +1,5 @@
 import { LIMITS } from '@monthcast/domain';
-import { INTERMITTENT_SHARE, PERIOD, ROUNDING } from '../constants';
+import { PERIOD, ROUNDING } from '../constants';
 import { meanOf } from '../numbers';
 import type { Adjusted, Projection } from './smoothing';
 
@@ -32,8 +32,8 @@ const salesOf = (values: readonly number[]): number[] => {
   return values.map(value => (value > negligible ? 1 : 0));
 };
 
-export const isOftenIdle = (values: readonly number[]): boolean =>
-  1 - meanOf(salesOf(values)) > INTERMITTENT_SHARE;
+export const idleShareOf = (values: readonly number[]): number =>
+  1 - meanOf(salesOf(values));
 
 /**
  * Whether sales come scattered among idle months. A product that has died has as

@@ -2,6 +2,7 @@ import type { Steps } from '@monthcast/domain';
 import { PERIOD, ROUNDING } from '../constants';
 import { meanOf, middleOf } from '../numbers';
 import { withoutSeason } from '../withoutSeason';
+import { idleShareOf } from './intermittent';
 import { withoutShifts } from './jumps';
 import { MONTH_WEIGHT, YEAR_WEIGHT } from './recency';
 
@@ -117,7 +118,7 @@ export function* seasonSteps(
 ): Steps<Season | null> {
   // Steps are found from growth rates, which idle months do not have.
   const levels =
-    intermittent || values.includes(0)
+    idleShareOf(values) > 0
       ? movingAverageOf(values)
       : yield* levelSteps(values);
   yield;

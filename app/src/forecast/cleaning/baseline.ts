@@ -1,5 +1,10 @@
 import { medianOf, middleOf } from '../numbers';
-import { neighboursOf, type Values, YEAR_OFFSETS } from './neighbours';
+import {
+  neighboursOf,
+  otherYearsOf,
+  type Values,
+  YEAR_OFFSETS,
+} from './neighbours';
 import { trendAt } from './trend';
 
 /** A month's fitted value, which its own actual has no part in. */
@@ -78,3 +83,14 @@ export const seasonalBaseline: Baseline = (values, month) => {
     plainBaseline(values, month)
   );
 };
+
+/**
+ * No fitted value is over twice both the plain baseline and the month's sales
+ * in other years. A ratio to a near-zero could make it thousands of times.
+ */
+export const ceilingAt: Baseline = (values, month) =>
+  2 *
+  Math.max(
+    plainBaseline(values, month),
+    ...otherYearsOf(values, month).map(other => values[other]),
+  );

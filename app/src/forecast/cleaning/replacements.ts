@@ -2,7 +2,7 @@ import { inBatches, type Steps } from '@monthcast/domain';
 import { PERIOD } from '../constants';
 import type { History } from '../history';
 import { medianOf } from '../numbers';
-import { seasonalBaseline } from './baseline';
+import { ceilingAt, seasonalBaseline } from './baseline';
 import type { ExemptionName } from './exemptions';
 import {
   isBesideZero,
@@ -83,9 +83,12 @@ export function* replacementSteps(
   const isYearly = (month: number) =>
     exempt.get(month) === 'seasonal' || exempt.get(month) === 'noOtherYear';
   const fittedAt = (month: number) =>
-    otherYearsOf(values, month).some(isYearly)
-      ? seasonalBaseline(values, month)
-      : baseline(values, month);
+    Math.min(
+      ceilingAt(values, month),
+      otherYearsOf(values, month).some(isYearly)
+        ? seasonalBaseline(values, month)
+        : baseline(values, month),
+    );
   // Among scattered zeros, a tagged sale is measured against the other sales.
   const wouldBeZero = (month: number) =>
     idleSeason
