@@ -37,3 +37,9 @@ export const pairId = (firstId: string, secondId: string): string =>
       addTo(digits, 3 * parseInt(secondId.slice(at, at + 4), 16)),
     ),
   );
+
+/**
+ * The same in every series: an id need only be unique within its series, and
+ * this one stays right when a series is duplicated or takes another's id.
+ */
+export const PLANNING_SETTINGS_ID = '00000000-0000-8000-8000-000000000001';

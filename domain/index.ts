@@ -6,6 +6,7 @@ export * from './kinds';
 export * from './limits';
 export * from './month';
 export * from './monthRecords';
+export * from './planningRecords';
 export * from './readRecord';
 export * from './records';
 export * from './settings';

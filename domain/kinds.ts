@@ -4,13 +4,20 @@ import {
   groupSchema,
   groupTargetSchema,
 } from './groupRecords';
-import { observationId, overrideId, pairId, targetId } from './ids';
+import {
+  observationId,
+  overrideId,
+  pairId,
+  PLANNING_SETTINGS_ID,
+  targetId,
+} from './ids';
 import { LIMITS } from './limits';
 import {
   observationSchema,
   overrideSchema,
   targetSchema,
 } from './monthRecords';
+import { planningSettingsSchema } from './planningRecords';
 import { eventSchema, seriesSchema, type Role } from './records';
 import { DEFAULT_HORIZON, DEFAULT_SETTINGS } from './settings';
 
@@ -106,6 +113,16 @@ const KINDS = {
     noun: 'target',
     idOf: ({ seriesId, month }) => targetId(seriesId, month),
     valueField: 'value',
+  }),
+  planningSettings: kind({
+    schema: planningSettingsSchema,
+    belongsTo: 'series',
+    layout: 'list',
+    writer: 'owner',
+    limit: 1,
+    noun: 'planning setting',
+    idOf: () => PLANNING_SETTINGS_ID,
+    fallbacks: { pattern: 'none' },
   }),
   groups: kind({
     schema: groupSchema,

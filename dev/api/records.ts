@@ -6,7 +6,9 @@ import {
   observationId,
   overrideId,
   pairId,
+  PLANNING_SETTINGS_ID,
   targetId,
+  type BorrowedPattern,
   type Month,
   type Observation,
   type Override,
@@ -81,6 +83,24 @@ export const aTarget = (
 ): RecordsByKind['targets'] => ({
   ...monthOf(seriesId, step, targetId),
   value: 900,
+  ...fields,
+});
+
+export const aBorrowedPattern = (
+  sourceName = 'Garden centre',
+): BorrowedPattern => ({
+  sourceName,
+  factors: [0, 0.1 + 0.2, 0.7, 1, 1.5, 2, 2.5, 1.5, 1, 0.75, 0.5, 0.25],
+});
+
+export const somePlanningSettings = (
+  seriesId: string,
+  fields: Partial<RecordsByKind['planningSettings']> = {},
+): RecordsByKind['planningSettings'] => ({
+  id: PLANNING_SETTINGS_ID,
+  seriesId,
+  pattern: aBorrowedPattern(),
+  ...FRESH,
   ...fields,
 });
 

@@ -7,6 +7,7 @@ import {
   anObservation,
   anOverride,
   aTarget,
+  somePlanningSettings,
 } from '../../dev/api/records';
 import { NESTED_KINDS } from '../../server/services/nestedKinds';
 
@@ -20,6 +21,8 @@ export const SAMPLES = {
   events: (seriesId, step, fields = {}) =>
     anEvent(seriesId, { id: idAt(step), ...fields }),
   targets: aTarget,
+  planningSettings: (seriesId, _step, fields = {}) =>
+    somePlanningSettings(seriesId, fields),
   groups: (_seriesId, step, fields = {}) =>
     aGroup({ id: idAt(step), ...fields }),
   groupMembers: (_seriesId, step, fields = {}) =>

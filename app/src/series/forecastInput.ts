@@ -1,10 +1,11 @@
-import type { ForecastSettings } from '@monthcast/domain';
+import type { ForecastSettings, YearlyPattern } from '@monthcast/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { APP_VERSION } from '../config/version';
 import type { ForecastEvent, ForecastRequest } from '../forecast/types';
 import type { SeriesDoc } from '../types/seriesDoc';
 import { fingerprint } from '../utils/fingerprint';
 import { liveEventsOf } from './edits';
+import { isBorrowed, patternOf } from './pattern';
 
 export const settingsOf = (series: ForecastSettings): ForecastSettings => ({
   technique: series.technique,
@@ -15,6 +16,13 @@ export const settingsOf = (series: ForecastSettings): ForecastSettings => ({
   seasonal: series.seasonal,
   outlierCorrection: series.outlierCorrection,
 });
+
+const forEngine = (pattern: YearlyPattern): ForecastRequest['pattern'] => {
+  if (isBorrowed(pattern)) {
+    return pattern.factors;
+  }
+  return pattern === 'own' ? pattern : undefined;
+};
 
 export const requestOf = weakMapMemoize((doc: SeriesDoc): ForecastRequest => ({
   start: doc.observations.start,
@@ -27,6 +35,7 @@ export const requestOf = weakMapMemoize((doc: SeriesDoc): ForecastRequest => ({
       upliftPct,
     }),
   ),
+  pattern: forEngine(patternOf(doc)),
 }));
 
 /** Changes when the forecast must be redone: new inputs, or a new release. */

@@ -16,7 +16,7 @@ export const roleOf = (doc: SeriesDoc): Role => doc.link?.role ?? 'owner';
 export const canEdit = (doc: SeriesDoc, accountId: string | null): boolean =>
   !isOfOtherAccount(doc, accountId) && !doc.link?.readOnly;
 
-/** May also rename, tune, share and delete the series, and set its targets. */
+/** May also rename, tune, plan, share and delete the series. */
 export const isOwner = (doc: SeriesDoc, accountId: string | null): boolean =>
   canEdit(doc, accountId) && roleOf(doc) === 'owner';
 

@@ -3,7 +3,14 @@ import {
   KIND_RULES,
   type RecordKind,
 } from '@monthcast/domain';
-import { difference, mapValues, omit, pick, union } from 'es-toolkit';
+import {
+  difference,
+  isEqual,
+  mapValues,
+  omit,
+  pick,
+  unionWith,
+} from 'es-toolkit';
 import { putRecords, type Doc } from '../records/access';
 import { changedNames, fieldsOf } from '../records/content';
 import { stampAfter } from '../records/write';
@@ -20,6 +27,9 @@ const areMinor = (kind: RecordKind, names: string[]): boolean =>
 
 type Replaced = Record<string, unknown[]>;
 
+const including = (values: unknown[], value: unknown): unknown[] =>
+  unionWith(values, [value], isEqual);
+
 /** The fields in which two copies differ, by where they were changed. */
 const changesIn = (
   local: FieldRecord,
@@ -30,7 +40,9 @@ const changesIn = (
   const differing = changedNames(fieldsOf(local), theirs);
   return {
     here: differing.filter(name => name in replaced),
-    there: differing.filter(name => !replaced[name]?.includes(theirs[name])),
+    there: differing.filter(
+      name => !replaced[name]?.some(value => isEqual(value, theirs[name])),
+    ),
   };
 };
 
@@ -86,7 +98,7 @@ const mergeFields = (
     unsent: {
       baseStamp: server.updatedAt,
       replaced: Object.fromEntries(
-        kept.map(name => [name, union(replaced[name] ?? [], [theirs[name]])]),
+        kept.map(name => [name, including(replaced[name] ?? [], theirs[name])]),
       ),
     },
   };
@@ -105,7 +117,7 @@ export const noteSent = <D extends Doc>(
         return [];
       }
       const replaced = mapValues(record.unsent.replaced, (values, name) =>
-        union(values, [fieldsOf(record)[name]]),
+        including(values, fieldsOf(record)[name]),
       );
       return { ...record, unsent: { ...record.unsent, replaced } };
     }),

@@ -3,6 +3,7 @@ import { RECORD_KINDS } from '@monthcast/domain';
 import { deleteCloudData } from '../../../app/src/store/thunks/account';
 import { copySeries } from '../../../app/src/store/thunks/series';
 import { uploadAgain } from '../../../app/src/store/thunks/sync';
+import { aBorrowedPattern } from '../../../dev/api/records';
 import { DAY_MS } from '../../../server/services/durations';
 import { FEB, JAN } from '../support/phone';
 import { PULL, PUSH } from '../support/relay';
@@ -41,6 +42,7 @@ onEachBackend(world => {
     phone.enter(id, FEB, 500, 'overrides');
     phone.enter(id, FEB, 0.1 + 0.2, 'targets');
     phone.tag(id, { id: randomUUID(), label: 'Fair' });
+    phone.setPattern(id, aBorrowedPattern());
     phone.put('groups', PROFIT);
     phone.put('groupMembers', memberOf(id, -1.08));
     phone.put('groupTargets', { groupId: PROFIT.id, month: FEB, value: -50 });
@@ -53,6 +55,7 @@ onEachBackend(world => {
     expect(await emptyKinds()).toEqual([]);
     expect(other.doc(id)).toEqual(phone.doc(id));
     expect(other.valueAt(copyId, FEB, 'targets')).toBe(0.1 + 0.2);
+    expect(other.pattern(copyId)).toEqual(aBorrowedPattern());
     expect([other.labels(id), other.labels(copyId)]).toEqual([
       ['Fair'],
       ['Fair'],

@@ -1,6 +1,7 @@
 import { KIND_RULES, LIMITS } from '@monthcast/domain';
+import { aBorrowedPattern } from '../../../dev/api/records';
 import { FEB, JAN, MAR } from '../support/phone';
-import { isMonthly } from './views';
+import { interned, isMonthly } from './views';
 
 /** Few, so that edits meet. */
 export const MONTHS = [JAN, FEB, MAR];
@@ -10,6 +11,11 @@ const text =
   start =>
   ({ unique }) =>
     `${start} ${unique()}`;
+
+const pattern = run =>
+  run.dice.percent(30)
+    ? run.dice.pick(['own', 'none'])
+    : interned(aBorrowedPattern(text('Source')(run)));
 
 const aGroupId = ({ dice }, phone) => dice.pick(phone.listed('groups'))?.id;
 
@@ -29,6 +35,7 @@ const PLAYS = {
     fields: { label: text('Event'), upliftPct: number },
     rest: () => ({ month: JAN, kind: 'special' }),
   },
+  planningSettings: { fields: { pattern }, rest: () => ({}) },
   groups: {
     fields: { name: text('Group'), unit: text('Unit') },
     rest: () => ({}),

@@ -6,7 +6,13 @@ import {
   RECORD_KINDS,
   SERIES_KINDS,
 } from '@monthcast/domain';
-import { difference, memoize, pick } from 'es-toolkit';
+import {
+  difference,
+  isPlainObject,
+  mapValues,
+  memoize,
+  pick,
+} from 'es-toolkit';
 import { selectAccountDoc } from '../../../app/src/store/selectors/ownership';
 import { Mark } from '../../../app/src/types/records';
 
@@ -34,13 +40,23 @@ const fieldNamesOf = memoize(kind =>
   ]),
 );
 
+/** Equal objects become one, so that the oracles can compare any values with `===`. */
+export const interned = memoize(object => object, {
+  getCacheKey: object => JSON.stringify(object, Object.keys(object).sort()),
+});
+
+const fieldsIn = (kind, record) =>
+  mapValues(pick(record, fieldNamesOf(kind)), value =>
+    isPlainObject(value) ? interned(value) : value,
+  );
+
 /** A record of a push or a pull. */
 export const readWire = (kind, record) => ({
   docId: isAccountKind(kind) ? ACCOUNT_DOC : (record.seriesId ?? record.id),
   key: keyOf(kind, record),
   values: isMonthly(kind)
     ? { value: record[KIND_RULES[kind].valueField] }
-    : pick(record, fieldNamesOf(kind)),
+    : fieldsIn(kind, record),
 });
 
 /** Of a push's body, a pulled series or a pull's `accountRecords`. */
@@ -70,7 +86,9 @@ const entriesOf = (doc, kind) =>
     record => [
       keyOf(kind, record),
       {
-        values: pick(record, isMonthly(kind) ? ['value'] : fieldNamesOf(kind)),
+        values: isMonthly(kind)
+          ? { value: record.value }
+          : fieldsIn(kind, record),
         synced: record.mark === Mark.synced,
       },
     ],

@@ -7,6 +7,7 @@ import {
   setValues,
 } from '../../../app/src/series/edits';
 import { putAccountRecords } from '../../../app/src/series/groups';
+import { patternOf, setPattern } from '../../../app/src/series/pattern';
 import { selectAccountDoc } from '../../../app/src/store/selectors/ownership';
 import { selectDoc, selectDocs } from '../../../app/src/store/selectors/series';
 import {
@@ -126,6 +127,7 @@ export const startPhone = async ({ server, relay }, overrides = {}) => {
     enter: (id, month, value, column = 'observations') =>
       phone.edit(id, setValues(column, [{ month, value }])),
     tune: (id, changes) => phone.edit(id, changeSeries(changes)),
+    setPattern: (id, pattern) => phone.edit(id, setPattern(pattern)),
     tag: (id, event) =>
       phone.edit(
         id,
@@ -154,6 +156,7 @@ export const startPhone = async ({ server, relay }, overrides = {}) => {
     values: id => phone.doc(id).observations.values,
     valueAt: (id, month, column = 'observations') =>
       valueAt(phone.doc(id)[column], month),
+    pattern: id => patternOf(phone.doc(id)),
     labels: id =>
       liveEventsOf(phone.doc(id))
         .map(event => event.label)

@@ -1,4 +1,5 @@
 import { LIMITS, RECORD_KINDS } from '@monthcast/domain';
+import { aBorrowedPattern } from '../../../../dev/api/records';
 import {
   addSeries,
   backupOf,
@@ -18,6 +19,7 @@ import {
   setValues,
 } from '../../series/edits';
 import { putAccountRecords } from '../../series/groups';
+import { setPattern } from '../../series/pattern';
 import { summarizeRestore } from '../../series/restoreSummary';
 import { selectAccountDoc } from '../selectors/ownership';
 import { preferencesChanged } from '../slices/preferencesSlice';
@@ -98,6 +100,7 @@ test('holds every kind of record, and Undo takes them all away again', async () 
     addEvent('2024-01', 'special', 'Fair'),
     setValues('overrides', [{ month: '2024-05', value: 5 }]),
     setValues('targets', [{ month: '2024-06', value: 6 }]),
+    setPattern(aBorrowedPattern()),
   ]) {
     device.dispatch(editSeries(id, edit));
   }
