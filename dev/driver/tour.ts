@@ -1,4 +1,5 @@
 import { cloud, restoring, twoPeople } from './accountTours';
+import { patterns } from './patternTour';
 import { monthLabel } from './phone';
 import { itemNames, monthAt, plannerSheet, salesOf } from './sheets';
 import { closeSheet, see, type Tour } from './tourSteps';
@@ -158,6 +159,7 @@ export const TOURS = {
   forecasting,
   extremes,
   routine,
+  patterns,
   cloud,
   twoPeople,
   restoring,

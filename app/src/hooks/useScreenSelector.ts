@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef } from 'react';
 import type { RootState } from '../store/types';
-import { useAppSelector } from './useAppSelector';
+import { useSelectorWhile } from './useSelectorWhile';
 
 /**
  * Follows the store only while its screen is in front, so that typing on one
@@ -10,13 +9,4 @@ import { useAppSelector } from './useAppSelector';
 export const useScreenSelector = <Value>(
   select: (state: RootState) => Value,
   isEqual?: (one: Value, other: Value) => boolean,
-): Value => {
-  const focused = useIsFocused();
-  const last = useRef<{ value: Value }>(null);
-  return useAppSelector(state => {
-    if (focused || !last.current) {
-      last.current = { value: select(state) };
-    }
-    return last.current.value;
-  }, isEqual);
-};
+): Value => useSelectorWhile(useIsFocused(), select, isEqual);

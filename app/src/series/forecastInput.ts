@@ -17,6 +17,11 @@ export const settingsOf = (series: ForecastSettings): ForecastSettings => ({
   outlierCorrection: series.outlierCorrection,
 });
 
+export const actualCountOf = weakMapMemoize(
+  (doc: SeriesDoc): number =>
+    doc.observations.values.filter(value => value !== null).length,
+);
+
 const forEngine = (pattern: YearlyPattern): ForecastRequest['pattern'] => {
   if (isBorrowed(pattern)) {
     return pattern.factors;

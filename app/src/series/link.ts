@@ -15,6 +15,10 @@ export const withLink = (
 export const isInCloud = (doc: SeriesDoc): boolean =>
   doc.series.ownerId !== null;
 
+/** Someone else is a member, or can become one with a code that is out. */
+export const isOpenToOthers = (doc: SeriesDoc): boolean =>
+  doc.link?.shared === true || doc.series.shareCode !== null;
+
 const outOfCloud = (doc: SeriesDoc): SeriesDoc =>
   withFields(doc, {
     series: withFields(doc.series, { ownerId: null, shareCode: null }),

@@ -1,6 +1,8 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { accountDocsSlice } from './slices/accountDocsSlice';
+import { declinedOffersSlice } from './slices/declinedOffersSlice';
 import { forecastsSlice } from './slices/forecastsSlice';
+import { importOfferSlice } from './slices/importOfferSlice';
 import { importSlice } from './slices/importSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { seriesSlice } from './slices/seriesSlice';
@@ -12,6 +14,8 @@ export const rootReducer = combineSlices(
   accountDocsSlice,
   forecastsSlice,
   importSlice,
+  importOfferSlice,
+  declinedOffersSlice,
   preferencesSlice,
   storageSlice,
   syncSlice,

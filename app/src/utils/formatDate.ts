@@ -1,4 +1,12 @@
-import { midMonthDate, yearOf, type Month } from '@monthcast/domain';
+import {
+  midMonthDate,
+  monthsFrom,
+  yearOf,
+  type Month,
+} from '@monthcast/domain';
+
+/** The months of some year, for naming them. */
+export const CALENDAR = monthsFrom('2000-01', 12);
 
 // Series months are Gregorian, whatever calendar the device prefers.
 const gregorianLocale = (): string => {

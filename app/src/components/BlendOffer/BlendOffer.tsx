@@ -2,7 +2,7 @@ import React from 'react';
 import { TECHNIQUE_NAMES } from '../../config/labels';
 import { blendOfferSteps, type TypicalMiss } from '../../forecast';
 import { useEdit } from '../../hooks/useEdit';
-import { useRights } from '../../hooks/useRights';
+import { useOffer } from '../../hooks/useOffer';
 import { useSteps } from '../../hooks/useSteps';
 import { changeSeries } from '../../series/edits';
 import { inputKeyOf, requestOf } from '../../series/forecastInput';
@@ -12,8 +12,7 @@ import {
   formatRounded,
   withUnit,
 } from '../../utils/formatNumber';
-import { Notice } from '../Notice';
-import { Pill } from '../Pill';
+import { OfferCard } from '../OfferCard';
 
 export const formatMiss = (
   { miss, missPct }: TypicalMiss,
@@ -25,12 +24,12 @@ export const formatMiss = (
 
 /** Shown only where Blend did clearly better on the series' own recent past. */
 export const BlendOffer: React.FC<SeriesProps> = ({ doc }) => {
-  const { isOwner } = useRights(doc);
+  const { allowed, decline } = useOffer('blend', doc);
   const { id, technique, unit } = doc.series;
   const edit = useEdit(id);
   const offer = useSteps(
     blendOfferSteps,
-    isOwner && technique !== 'blend' ? requestOf(doc) : null,
+    allowed && technique !== 'blend' ? requestOf(doc) : null,
     inputKeyOf(doc),
   );
   if (!offer) {
@@ -42,9 +41,13 @@ export const BlendOffer: React.FC<SeriesProps> = ({ doc }) => {
       undo: () => changeSeries({ technique }),
     });
   return (
-    <Notice
-      message={`Blend did better on your recent months: it usually missed by ${formatMiss(offer.blend, unit)}, and ${TECHNIQUE_NAMES[technique]} by ${formatMiss(offer.current, unit)}.`}>
-      <Pill label="Use Blend" icon="wand-magic-sparkles" onPress={accept} />
-    </Notice>
+    <OfferCard
+      icon="wand-magic-sparkles"
+      title="Try Blend?"
+      reason={`Blend did better on your recent months: it usually missed by ${formatMiss(offer.blend, unit)}, and ${TECHNIQUE_NAMES[technique]} by ${formatMiss(offer.current, unit)}.`}
+      acceptLabel="Use Blend"
+      onAccept={accept}
+      onDecline={decline}
+    />
   );
 };

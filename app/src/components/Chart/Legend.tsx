@@ -7,7 +7,7 @@ import { Wrap } from '../Wrap';
 import type { ChartMonth } from './chartMonths';
 import { marksIn } from './marks';
 import { useStyles } from './styles';
-import { MARK_NAMES } from './wording';
+import { markNamesFor } from './wording';
 
 interface LegendProps {
   months: readonly ChartMonth[];
@@ -26,6 +26,7 @@ const samplesIn = (theme: Theme) => {
   const column = { centres: [centre.x], width: 10, height: HEIGHT };
   return [
     ['actual', marks.actual([across(centre.y)])],
+    ['before', marks.before([across(centre.y)])],
     ['forecast', marks.forecast([across(centre.y)])],
     ['range', marks.range([...across(1), ...across(HEIGHT - 1).reverse()])],
     ['override', marks.override([centre])],
@@ -38,6 +39,7 @@ const samplesIn = (theme: Theme) => {
 /** Names the marks that this chart has. */
 export const Legend: React.FC<LegendProps> = memo(({ months }) => {
   const styles = useStyles();
+  const names = markNamesFor(months);
   const samples = samplesIn(useTheme()).filter(([mark]) =>
     months.some(month => month[mark] || month[mark] === 0),
   );
@@ -59,7 +61,7 @@ export const Legend: React.FC<LegendProps> = memo(({ months }) => {
             ))}
           </Svg>
           <AppText variant="caption" tone="muted">
-            {MARK_NAMES[mark]}
+            {names[mark]}
           </AppText>
         </View>
       ))}

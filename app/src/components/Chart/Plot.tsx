@@ -29,6 +29,7 @@ const shapesOf = (geometry: Geometry, theme: Theme): Shape[] => {
     ...marks.event({ ...column, centres: geometry.events }),
     ...marks.promotion({ ...column, centres: geometry.promotions }),
     ...marks.range(geometry.band),
+    ...marks.before(geometry.beforeRuns),
     ...marks.forecast(geometry.forecastRuns),
     ...marks.actual(geometry.actualRuns),
     ...marks.outlier(geometry.outliers),

@@ -15,6 +15,8 @@ export interface ChartMonth {
   actual: number | null;
   /** The final value. */
   forecast: number | null;
+  /** Where the forecast previews a change: the final value without it. */
+  before?: number;
   range?: Range | null;
   override?: boolean;
   outlier?: boolean;

@@ -12,9 +12,10 @@ const INSET = { top: 16, side: 7, bottom: 7 };
 
 const valueTicksOf = (months: readonly ChartMonth[]) => {
   const values = months
-    .flatMap(({ actual, forecast, range }) => [
+    .flatMap(({ actual, forecast, before, range }) => [
       actual,
       forecast,
+      before,
       range?.low,
       range?.high,
     ])
@@ -58,7 +59,7 @@ export const geometryOf = (
   const columns = (has: (month: ChartMonth) => boolean | undefined) =>
     months.flatMap((month, at) => (has(month) ? xOf(at) : []));
 
-  // The forecast and its band set out from the last actual.
+  // The forecasts and the band set out from the last actual.
   const forecasts = months.map(({ actual, forecast }, at) => {
     const next = months.at(at + 1);
     return (
@@ -66,6 +67,10 @@ export const geometryOf = (
       (next?.actual === null && next.forecast !== null ? actual : null)
     );
   });
+  const befores = months.map(
+    ({ actual, before }, at) =>
+      before ?? (months.at(at + 1)?.before === undefined ? null : actual),
+  );
   const bandEdge = (edge: 'low' | 'high') =>
     forecasts.flatMap(
       (value, at) => pointAt(months[at].range?.[edge] ?? value, at) ?? [],
@@ -81,6 +86,7 @@ export const geometryOf = (
     gridLines: ticks.map(({ value, label }) => ({ y: yOf(value), label })),
     actualRuns: runsOf(months.map(({ actual }, at) => pointAt(actual, at))),
     forecastRuns: runsOf(forecasts.map(pointAt)),
+    beforeRuns: runsOf(befores.map(pointAt)),
     band: [...bandEdge('high'), ...bandEdge('low').reverse()],
     overrides: marked(month => (month.override ? month.forecast : null)),
     outliers: marked(month => (month.outlier ? month.actual : null)),

@@ -70,6 +70,7 @@ const shade = (
 export const marksIn = ({ colors, accents }: Theme) => ({
   actual: (runs: Point[][]) => line(runs, colors.ink),
   forecast: (runs: Point[][]) => line(runs, accents.violet.text, [5, 3]),
+  before: (runs: Point[][]) => line(runs, colors.edge, [2, 3]),
   range: (outline: Point[]): Shape[] => [
     { path: lineThrough(outline), color: colors.band },
   ],

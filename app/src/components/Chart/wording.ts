@@ -7,9 +7,10 @@ import {
 } from '../../utils/formatNumber';
 import type { ChartMonth } from './chartMonths';
 
-export const MARK_NAMES = {
+const MARK_NAMES = {
   actual: 'Actual',
   forecast: 'Forecast',
+  before: 'Before',
   range: 'Likely range',
   override: 'Override',
   outlier: 'Outlier',
@@ -17,14 +18,21 @@ export const MARK_NAMES = {
   event: 'Event',
 };
 
+export const markNamesFor = (months: readonly ChartMonth[]) =>
+  months.some(({ before }) => before !== undefined)
+    ? { ...MARK_NAMES, forecast: 'After' }
+    : MARK_NAMES;
+
 const FLAGS = ['override', 'outlier', 'promotion', 'event'] as const;
 
 /** What a finger on the month reads. */
 export const readingOf = (month: ChartMonth): string[] => {
-  const { actual, forecast, range } = month;
+  const { actual, forecast, before, range } = month;
   return [
     actual !== null && `Actual ${formatBrief(actual)}`,
-    forecast !== null && `Forecast ${formatRounded(forecast)}`,
+    before !== undefined && `Before ${formatRounded(before)}`,
+    forecast !== null &&
+      `${markNamesFor([month]).forecast} ${formatRounded(forecast)}`,
     actual === null && forecast === null && 'No data',
     range && `Likely ${formatRange(range)}`,
     FLAGS.filter(flag => month[flag])
@@ -35,10 +43,10 @@ export const readingOf = (month: ChartMonth): string[] => {
 
 const courseOf = (
   months: readonly ChartMonth[],
-  line: 'actual' | 'forecast',
+  line: 'actual' | 'before' | 'forecast',
 ) => {
   const points = months.flatMap(({ month, [line]: value }) =>
-    value === null ? [] : { month, value },
+    typeof value === 'number' ? { month, value } : [],
   );
   if (points.length === 0) {
     return [];
@@ -48,7 +56,7 @@ const courseOf = (
   const peak = points.reduce((best, point) =>
     point.value > best.value ? point : best,
   );
-  return `${MARK_NAMES[line]} from ${say(points[0])} to ${say(points[points.length - 1])}, highest ${say(peak)}.`;
+  return `${markNamesFor(months)[line]} from ${say(points[0])} to ${say(points[points.length - 1])}, highest ${say(peak)}.`;
 };
 
 /** What a screen reader says in place of the picture. */
@@ -56,6 +64,7 @@ export const summaryOf = (months: readonly ChartMonth[]): string =>
   [
     'Chart.',
     courseOf(months, 'actual'),
+    courseOf(months, 'before'),
     courseOf(months, 'forecast'),
     FLAGS.flatMap(flag => {
       const { length } = months.filter(month => month[flag]);

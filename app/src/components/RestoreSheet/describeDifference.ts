@@ -1,5 +1,10 @@
-import { isMonth, KIND_RULES } from '@monthcast/domain';
-import { lowerCase, upperFirst } from 'es-toolkit';
+import {
+  isMonth,
+  KIND_RULES,
+  type RecordKind,
+  type YearlyPattern,
+} from '@monthcast/domain';
+import { lowerCase, lowerFirst, upperFirst } from 'es-toolkit';
 import { EVENT_KIND_NAMES, TECHNIQUE_NAMES } from '../../config/labels';
 import { isLive } from '../../records/access';
 import { changedNames, fieldsOf, type Fields } from '../../records/content';
@@ -8,6 +13,7 @@ import {
   type Difference,
   type Preference,
 } from '../../records/differences';
+import { patternName } from '../../series/patternWording';
 import type { HeldRecord } from '../../types/records';
 import { formatMonth } from '../../utils/formatDate';
 import { formatExact } from '../../utils/formatNumber';
@@ -42,7 +48,17 @@ const wordValue = (name: string, value: unknown): string => {
 
 const isEmpty = (value: unknown): boolean => (value ?? '') === '';
 
+const wordPattern = (pattern: YearlyPattern | null): string => {
+  if (pattern === null) {
+    return 'no yearly pattern';
+  }
+  return `yearly pattern ${pattern === 'none' ? 'removed' : lowerFirst(patternName(pattern))}`;
+};
+
 const wordField = (name: string, value: unknown): string => {
+  if (name === 'pattern') {
+    return wordPattern(value as YearlyPattern | null);
+  }
   const label = FIELD_LABELS[name] ?? lowerCase(name);
   return isEmpty(value)
     ? `no ${label || name}`
@@ -67,7 +83,13 @@ const wordRecord = (
     .filter(name => !/^(id|deleted)$|Id$/.test(name))
     .filter(name => !(isEmpty(fields[name]) && isEmpty(others[name])))
     .map(name => wordField(name, fields[name]));
-  return record.deleted ? 'deleted' : words.join(', ');
+  return record.deleted ? 'deleted' : words.join(', ') || 'nothing set';
+};
+
+/** For the kinds that hold several settings in one record. */
+const RECORD_NOUNS: Partial<Record<RecordKind, string>> = {
+  series: 'settings',
+  planningSettings: 'planning settings',
 };
 
 const CHIPS = {
@@ -83,7 +105,7 @@ export const describeDifference = (
 ) => {
   const { kind, here, saved } = difference;
   const month = 'month' in saved && isMonth(saved.month) ? saved.month : null;
-  const noun = kind === 'series' ? 'settings' : KIND_RULES[kind].noun;
+  const noun = RECORD_NOUNS[kind] ?? KIND_RULES[kind].noun;
   const title = upperFirst(
     [month && formatMonth(month), kind !== 'observations' && noun]
       .filter(Boolean)

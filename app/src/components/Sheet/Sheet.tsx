@@ -18,6 +18,8 @@ interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
   /** Something has been typed, so closing asks first. */
   dirty?: boolean;
+  /** False if the children hold a list, which scrolls by itself. */
+  scrolls?: boolean;
 }
 
 const SLIDE = 240;
@@ -26,6 +28,7 @@ export const Sheet: React.FC<SheetProps> = ({
   title,
   footer,
   dirty,
+  scrolls = true,
   children,
 }) => {
   const styles = useStyles();
@@ -73,9 +76,13 @@ export const Sheet: React.FC<SheetProps> = ({
             </AppText>
             <IconButton icon="xmark" label="Close" onPress={dismiss} />
           </View>
-          <ScrollArea contentContainerStyle={styles.fields}>
-            {children}
-          </ScrollArea>
+          {scrolls ? (
+            <ScrollArea contentContainerStyle={styles.fields}>
+              {children}
+            </ScrollArea>
+          ) : (
+            children
+          )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>

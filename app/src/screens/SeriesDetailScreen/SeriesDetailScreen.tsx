@@ -1,5 +1,4 @@
 import React from 'react';
-import { BlendOffer } from '../../components/BlendOffer';
 import { Button } from '../../components/Button';
 import { ChangeLine } from '../../components/ChangeLine';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { IconDisc } from '../../components/IconDisc';
 import { InnerHeader } from '../../components/InnerHeader';
 import { ListCard } from '../../components/ListCard';
+import { PatternRow } from '../../components/PatternRow';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -16,12 +16,14 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForecast } from '../../hooks/useForecast';
 import { lastActualOf } from '../../records/column';
 import { changeOnLastYear } from '../../series/lastYear';
+import { hasPattern } from '../../series/pattern';
 import { accentOfSeries } from '../../styles';
 import type { SeriesProps, SeriesRoute } from '../../types/navigation';
 import { formatMonth } from '../../utils/formatDate';
 import { formatBrief } from '../../utils/formatNumber';
 import { Actions } from './Actions';
 import { ChartCard } from './ChartCard';
+import { Offers } from './Offers';
 import { StatsCard } from './StatsCard';
 import { useChartSpan } from './useChartSpan';
 import { useSeriesMenu } from './useSeriesMenu';
@@ -69,7 +71,8 @@ export const SeriesDetailScreen: React.FC<SeriesProps> = ({ doc }) => {
         <ReadOnlyNotice doc={doc} />
         {last ? (
           <>
-            <ChartCard span={span} />
+            <ChartCard span={span} aboveRow={hasPattern(doc)} />
+            {hasPattern(doc) && <PatternRow doc={doc} />}
             <StatsCard doc={doc} forecast={ready} tooFewMonths={tooFewMonths} />
           </>
         ) : (
@@ -83,7 +86,7 @@ export const SeriesDetailScreen: React.FC<SeriesProps> = ({ doc }) => {
         <Actions onPress={goTo} />
         {ready && (
           <>
-            <BlendOffer doc={doc} />
+            <Offers doc={doc} />
             <ListCard>
               <Row
                 leading={<IconDisc icon="bullseye" accent="green" />}

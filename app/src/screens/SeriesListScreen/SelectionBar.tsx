@@ -16,9 +16,10 @@ import { useSnackbar } from '../../hooks/useSnackbar';
 import { changeSeries, type Edit } from '../../series/edits';
 import { isOwner } from '../../series/rights';
 import { selectActingId } from '../../store/selectors/ownership';
-import { selectDoc } from '../../store/selectors/series';
+import { selectDoc, selectDocsOf } from '../../store/selectors/series';
 import { editSeries } from '../../store/thunks/series';
 import { formatCount } from '../../utils/formatNumber';
+import { SelectionPatternSheet } from './SelectionPatternSheet';
 
 interface SelectionBarProps {
   ids: ReadonlySet<string>;
@@ -30,10 +31,7 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({ ids, onDone }) => {
   const store = useAppStore();
   const open = useOverlay();
   const showSnackbar = useSnackbar();
-  const docs = useAppSelector(
-    state => [...ids].flatMap(id => selectDoc(state, id) ?? []),
-    shallowEqual,
-  );
+  const docs = useAppSelector(state => selectDocsOf(state, ids), shallowEqual);
   const accountId = useAppSelector(selectActingId);
   const owned = docs.filter(doc => isOwner(doc, accountId));
   const othersCount = docs.length - owned.length;
@@ -87,6 +85,15 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({ ids, onDone }) => {
                 onSave={changeTechnique}
               />,
             )
+          }
+        />
+        <Pill
+          label="Yearly pattern"
+          icon="calendar-days"
+          on="card"
+          disabled={owned.length === 0}
+          onPress={() =>
+            open(<SelectionPatternSheet ids={ids} onSaved={onDone} />)
           }
         />
         <Pill

@@ -21,7 +21,9 @@ import {
   selectListedIds,
   type ListQuery,
 } from '../../store/selectors/seriesList';
+import { toggled } from '../../utils/toggled';
 import { CloseMonthCard } from './CloseMonthCard';
+import { ImportOfferCard } from './ImportOfferCard';
 import { ListHeader } from './ListHeader';
 import { ListTools, type Filter } from './ListTools';
 import { SelectionBar } from './SelectionBar';
@@ -68,11 +70,7 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
   const endSelection = () => setSelection(null);
   const toggle = useCallback(
-    (id: string) =>
-      setSelection(selected => {
-        const next = new Set(selected);
-        return next.delete(id) ? next : next.add(id);
-      }),
+    (id: string) => setSelection(selected => toggled(selected, id)),
     [],
   );
   useBackButton(endSelection, useIsFocused() && selection !== null);
@@ -116,6 +114,7 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
       <View style={styles.aboveRows}>
         <UnreadableNotice />
         <SyncNotices />
+        <ImportOfferCard />
         <CloseMonthCard month={lastMonth} />
         <Section title="Your series" aside={titleAside} />
       </View>

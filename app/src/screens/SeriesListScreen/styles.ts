@@ -13,6 +13,12 @@ export const ROW_HEIGHT = 71;
 export const useStyles = makeStyles(({ colors }) => ({
   list: { paddingBottom: FAB_CLEARANCE },
   aboveRows: { gap: space.sm, paddingHorizontal: GUTTER, paddingTop: space.lg },
+  aboveOffers: {
+    gap: space.xs,
+    paddingHorizontal: GUTTER,
+    paddingTop: space.sm,
+  },
+  offerRow: { paddingHorizontal: GUTTER - space.lg },
   monthTile: {
     minWidth: 60,
     minHeight: 60,

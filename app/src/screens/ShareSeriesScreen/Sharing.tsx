@@ -19,6 +19,8 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRemote } from '../../hooks/useRemote';
 import { useRights } from '../../hooks/useRights';
+import { isBorrowed, patternOf } from '../../series/pattern';
+import { wordSourceShown } from '../../series/patternWording';
 import { listMembers, revokeMember } from '../../store/thunks/sharing';
 import type { SeriesProps } from '../../types/navigation';
 import { formatDay } from '../../utils/formatDate';
@@ -37,6 +39,7 @@ export const Sharing: React.FC<SharingProps> = ({ doc, accountId }) => {
   const navigation = useAppNavigation();
   const open = useOverlay();
   const seriesId = doc.series.id;
+  const pattern = patternOf(doc);
   const { data, error, loading, reload } = useRemote(
     useCallback(
       () => dispatch(listMembers(seriesId)).unwrap(),
@@ -70,6 +73,11 @@ export const Sharing: React.FC<SharingProps> = ({ doc, accountId }) => {
               code={data.shareCode}
               expiresAt={data.shareCodeExpiresAt}
               onCreated={reload}
+            />
+          )}
+          {isBorrowed(pattern) && (
+            <Notice
+              message={wordSourceShown('this series', [pattern.sourceName])}
             />
           )}
         </SubscribersOnly>

@@ -1,9 +1,9 @@
-import { DEFAULT_SETTINGS } from '@monthcast/domain';
 import React from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
+import { PatternRow } from '../../components/PatternRow';
 import { Screen } from '../../components/Screen';
 import { ScrollArea } from '../../components/ScrollArea';
 import { Select } from '../../components/Select';
@@ -12,10 +12,9 @@ import { TECHNIQUE_HINTS, TECHNIQUE_OPTIONS } from '../../config/labels';
 import { MIN_SEASONAL_ACTUALS, statisticsOf } from '../../forecast';
 import { useEdit } from '../../hooks/useEdit';
 import { useRights } from '../../hooks/useRights';
-import { changeSeries } from '../../series/edits';
-import { settingsOf } from '../../series/forecastInput';
+import { hasPattern } from '../../series/pattern';
+import { resetTuning, undoReset } from '../../series/reset';
 import type { SeriesProps } from '../../types/navigation';
-import { changedFields } from '../../utils/changedFields';
 import { Preview } from './Preview';
 import { Sliders } from './Sliders';
 import { Switches } from './Switches';
@@ -31,11 +30,15 @@ export const TuningScreen: React.FC<SeriesProps> = ({ doc }) => {
   const seasonal = actualCount >= MIN_SEASONAL_ACTUALS && settings.seasonal;
 
   const reset = () =>
-    edit(changeSeries(DEFAULT_SETTINGS), {
-      message: 'Settings reset to Auto',
-      undo: ({ series }) =>
-        changeSeries(changedFields(DEFAULT_SETTINGS, settingsOf(series))),
+    edit(resetTuning, {
+      message: hasPattern(doc)
+        ? 'Settings reset to Auto, with no yearly pattern'
+        : 'Settings reset to Auto',
+      undo: undoReset,
     });
+  const hint =
+    TECHNIQUE_HINTS[settings.technique] +
+    (hasPattern(doc) ? ' Here the yearly pattern sets the season.' : '');
 
   return (
     <Screen>
@@ -51,7 +54,7 @@ export const TuningScreen: React.FC<SeriesProps> = ({ doc }) => {
           message={locked ? 'Only the owner can change these settings.' : null}
         />
         <Card>
-          <Field label="Technique" hint={TECHNIQUE_HINTS[settings.technique]}>
+          <Field label="Technique" hint={hint}>
             <Select
               label="Technique"
               options={TECHNIQUE_OPTIONS}
@@ -63,6 +66,7 @@ export const TuningScreen: React.FC<SeriesProps> = ({ doc }) => {
         </Card>
         <Sliders tuning={tuning} seasonal={seasonal} locked={locked} />
         <Switches doc={doc} actualCount={actualCount} />
+        <PatternRow doc={doc} />
         {!locked && (
           <Button
             variant="secondary"

@@ -148,11 +148,12 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
         ].filter(key => journal.texts[key] !== null);
         const parts = await Promise.all(SECTIONS.map(readSection));
         const entries: Entries = Object.assign({ ...defaults }, ...parts);
-        const { packs, accounts, preferences, sync } = entries;
+        const { packs, accounts, preferences, declinedOffers, sync } = entries;
         const contents = {
           series: seriesIn(entries),
           accounts,
           preferences,
+          declinedOffers,
           sync,
         };
         stored = { ...entries, ...contents };

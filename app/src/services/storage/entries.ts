@@ -8,6 +8,10 @@ import type { AccountDoc } from '../../types/accountDoc';
 import type { FieldRecord } from '../../types/records';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { displaced } from '../../utils/displaced';
+import {
+  declinedOffersFormat,
+  type DeclinedOffers,
+} from './declinedOffersFormat';
 import { accountFormat, seriesFormat } from './docFormats';
 import type { Format } from './format';
 import { packFormat, type Arrangement, type Pack } from './packs';
@@ -18,6 +22,7 @@ import { syncFormat, type SavedSync } from './syncFormat';
 export interface Entries extends Arrangement {
   accounts: readonly AccountDoc[];
   preferences: Preferences;
+  declinedOffers: DeclinedOffers;
   sync: SavedSync;
 }
 
@@ -91,7 +96,7 @@ const accounts: Section<AccountDoc> = {
   }),
 };
 
-const singleEntry = <Name extends 'preferences' | 'sync'>(
+const singleEntry = <Name extends 'preferences' | 'declinedOffers' | 'sync'>(
   name: Name,
   format: Format<Entries[Name]>,
 ): Section<Entries[Name]> => ({
@@ -107,6 +112,7 @@ export const SECTIONS: Section<unknown>[] = [
   packedSeries,
   accounts,
   singleEntry('preferences', preferencesFormat),
+  singleEntry('declinedOffers', declinedOffersFormat),
   singleEntry('sync', syncFormat),
 ];
 

@@ -1,4 +1,5 @@
 import type { Steps } from '@monthcast/domain';
+import { isAnyOf } from '@reduxjs/toolkit';
 import { reviewSteps } from '../../forecast';
 import { requestOf } from '../../series/forecastInput';
 import type { CachedForecast } from '../../types/cachedForecast';
@@ -6,6 +7,7 @@ import { runInSlices } from '../../utils/runInSlices';
 import { selectFreshForecast } from '../selectors/forecasts';
 import { selectCurrentDoc } from '../selectors/series';
 import { selectDocsByName } from '../selectors/seriesList';
+import { candidatesAdded, candidatesRemoved } from '../slices/importOfferSlice';
 import { seriesRemoved } from '../slices/seriesSlice';
 import { storageOpened } from '../slices/storageSlice';
 import { reportError } from '../thunks/errors';
@@ -15,6 +17,7 @@ import {
   loadStoredForecasts,
   refreshForecast,
 } from '../thunks/forecasts';
+import { importOfferSteps } from '../thunks/importOffer';
 import type { AppDispatch, RootState, StartListening } from '../types';
 
 /** The background pass waits for a pause in typing. */
@@ -58,12 +61,18 @@ function* reviewAll(
   }
 }
 
-/** Every series whose inputs have changed is forecast and reviewed in turn. */
+const startsPass = isAnyOf(storageOpened, candidatesAdded, candidatesRemoved);
+
+/**
+ * Every series whose inputs have changed is forecast and reviewed in turn. Once
+ * it is known which have a season to lend, imported series are searched for
+ * yearly patterns.
+ */
 export const forecastInBackground = (startListening: StartListening) => {
   let storedForecasts: Promise<void> | undefined;
   return startListening({
     predicate: (action, state, before) =>
-      storageOpened.match(action) ||
+      startsPass(action) ||
       (state.storage.status === 'ready' && state.series !== before.series),
     effect: async (_action, api) => {
       api.cancelActiveListeners();
@@ -76,6 +85,7 @@ export const forecastInBackground = (startListening: StartListening) => {
       } finally {
         api.dispatch(keepForecasts(results));
       }
+      await runInSlices(api.dispatch(importOfferSteps()), api);
     },
   });
 };

@@ -12,6 +12,11 @@ export const selectDoc = (
   return doc?.series.deleted ? undefined : doc;
 };
 
+export const selectDocsOf = (
+  state: RootState,
+  ids: Iterable<string>,
+): SeriesDoc[] => [...ids].flatMap(id => selectDoc(state, id) ?? []);
+
 export const selectDocs = createSelector(
   [(state: RootState) => state.series.rows],
   rows => rows.filter(doc => !doc.series.deleted),

@@ -1,11 +1,15 @@
-import type { Month, Series } from '@monthcast/domain';
+import type { Month } from '@monthcast/domain';
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { partition } from 'es-toolkit';
 import { valueAt } from '../../records/column';
 import { tallyOf } from '../../records/marks';
 import { lacksMonth, missShareOf, reasonsOf } from '../../series/attention';
+import { canLend } from '../../series/lending';
+import { matchesSearch, sortedByName } from '../../series/names';
+import { isOfOtherAccount } from '../../series/rights';
 import type { CachedForecast } from '../../types/cachedForecast';
 import type { SeriesDoc } from '../../types/seriesDoc';
-import { foldText } from '../../utils/foldText';
+import { sortedBy } from '../../utils/sortedBy';
 import type { SortOrder } from '../slices/preferencesSlice';
 import { rowOf } from '../table';
 import type { RootState } from '../types';
@@ -19,28 +23,16 @@ export interface ListQuery {
   lastMonth: Month;
 }
 
-/** Numbers are padded, so that "Item 9" comes before "Item 10". */
-const sortKeyOf = weakMapMemoize(({ name }: Series) =>
-  foldText(name).replace(/\d+/g, digits => digits.padStart(12, '0')),
-);
+export const selectDocsByName = createSelector([selectDocs], sortedByName);
 
-const searchTextOf = weakMapMemoize(({ name, unit }: Series) =>
-  foldText(`${name} ${unit}`),
-);
-
-const sortedBy = <Key extends string | number>(
-  docs: readonly SeriesDoc[],
-  keyOf: (doc: SeriesDoc) => Key,
-): SeriesDoc[] =>
-  docs
-    .map(doc => ({ doc, key: keyOf(doc) }))
-    .sort(
-      (one, other) => Number(one.key > other.key) - Number(one.key < other.key),
-    )
-    .map(({ doc }) => doc);
-
-export const selectDocsByName = createSelector([selectDocs], docs =>
-  sortedBy(docs, doc => sortKeyOf(doc.series)),
+/** Every series but other accounts'. Those that can lend a pattern come first. */
+export const selectDocsLendersFirst = createSelector(
+  [selectDocsByName, selectActingId],
+  (docs, accountId) =>
+    partition(
+      docs.filter(doc => !isOfOtherAccount(doc, accountId)),
+      canLend,
+    ).flat(),
 );
 
 const selectMonth = (_state: RootState, month: Month) => month;
@@ -104,20 +96,15 @@ const SELECT_SORTED: Record<SortOrder, (state: RootState) => SeriesDoc[]> = {
   ),
 };
 
-/** A series is found when its name or unit holds every word of the search. */
 export const selectListedIds = (
   state: RootState,
   query: ListQuery,
 ): string[] => {
-  const words = foldText(query.search).split(' ').filter(Boolean);
+  const isFound = matchesSearch(query.search);
   const wanted = query.onlyNeedingAttention
     ? selectNeedingAttention(state, query.lastMonth)
     : null;
   return SELECT_SORTED[query.sortOrder](state)
-    .filter(
-      doc =>
-        (!wanted || wanted.has(doc)) &&
-        words.every(word => searchTextOf(doc.series).includes(word)),
-    )
+    .filter(doc => (!wanted || wanted.has(doc)) && isFound(doc))
     .map(doc => doc.series.id);
 };

@@ -15,6 +15,7 @@ import { Refusal } from '../../utils/refusal';
 import type { SliceOptions } from '../../utils/runInSlices';
 import { selectActingId } from '../selectors/ownership';
 import { selectDocs } from '../selectors/series';
+import { candidatesAdded, candidatesRemoved } from '../slices/importOfferSlice';
 import { sourceChosen } from '../slices/importSlice';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import type { AppThunk } from '../types';
@@ -91,5 +92,10 @@ export const importSeries =
     if (firstAdded) {
       dispatch(preferencesChanged({ lastOpenedId: firstAdded.seriesId }));
     }
-    return undo;
+    const ids = revisions.map(({ seriesId }) => seriesId);
+    dispatch(candidatesAdded(ids));
+    return () => {
+      dispatch(candidatesRemoved(ids));
+      return dispatch(undo);
+    };
   };

@@ -12,6 +12,7 @@ export const contentsOf = (state: RootState): Contents => ({
   series: state.series.rows,
   accounts: state.accountDocs,
   preferences: state.preferences,
+  declinedOffers: state.declinedOffers,
   sync: state.sync.saved,
 });
 

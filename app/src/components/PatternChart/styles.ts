@@ -1,0 +1,3 @@
+import { makeStyles, space } from '../../styles';
+
+export const useStyles = makeStyles(() => ({ frame: { gap: space.sm } }));

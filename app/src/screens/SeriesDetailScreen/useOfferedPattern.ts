@@ -1,0 +1,27 @@
+import type { YearlyPattern } from '@monthcast/domain';
+import { useMemo } from 'react';
+import { useOffer } from '../../hooks/useOffer';
+import { useScreenSelector } from '../../hooks/useScreenSelector';
+import { useSteps } from '../../hooks/useSteps';
+import {
+  isOpenToPattern,
+  offeredPatternSteps,
+} from '../../series/patternOffer';
+import { selectSeasonalDocs } from '../../store/selectors/offers';
+import type { SeriesDoc } from '../../types/seriesDoc';
+
+/** Null if there is none to offer, and undefined while that is worked out. */
+export const useOfferedPattern = (
+  doc: SeriesDoc,
+): YearlyPattern | null | undefined => {
+  const wanted = useOffer('pattern', doc).allowed && isOpenToPattern(doc);
+  const seasonalDocs = useScreenSelector(state =>
+    wanted ? selectSeasonalDocs(state) : null,
+  );
+  const search = useMemo(
+    () => seasonalDocs && { doc, seasonalDocs },
+    [doc, seasonalDocs],
+  );
+  const pattern = useSteps(offeredPatternSteps, search);
+  return wanted ? pattern : null;
+};
