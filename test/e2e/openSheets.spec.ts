@@ -1,13 +1,7 @@
 // Sync fault 44: a pull changes a record while a sheet or a control shows it.
 import { signIn } from '../../dev/driver/account';
 import { test as base, expect, forecastRow, override } from './fixtures';
-import { becomeSubscriber, holdLongTimers } from './steps';
-
-/** A return to the foreground syncs, and leaves any sheet open. */
-const returnToApp = phone =>
-  phone.page.evaluate(() =>
-    document.dispatchEvent(new Event('visibilitychange')),
-  );
+import { becomeSubscriber, holdLongTimers, returnToApp } from './steps';
 
 /** Two devices of one account, each on Series Detail. */
 const test = base.extend({

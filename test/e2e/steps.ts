@@ -39,3 +39,9 @@ export const holdLongTimers = phone =>
     window.setTimeout = (run, ms, ...rest) =>
       ms >= 5000 ? 0 : schedule(run, ms, ...rest);
   });
+
+/** A return to the foreground syncs, and leaves any sheet open. */
+export const returnToApp = phone =>
+  phone.page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange')),
+  );

@@ -22,11 +22,9 @@ export const patternName = (pattern: YearlyPattern): string => {
 /** Announces one series' new pattern. */
 export const wordPatternSet = (pattern: YearlyPattern): string => {
   if (isBorrowed(pattern)) {
-    return `This series now uses the yearly pattern of “${pattern.sourceName}”`;
+    return `Pattern borrowed from “${pattern.sourceName}”`;
   }
-  return pattern === 'own'
-    ? 'This series now uses its own yearly pattern'
-    : 'Yearly pattern removed';
+  return pattern === 'own' ? 'Yearly pattern set' : 'Yearly pattern removed';
 };
 
 /** "November, December and January". Null if too many months are that high. */

@@ -19,7 +19,7 @@ export const whyPattern = ({
     : 'a yearly pattern';
   const peaks = factors && wordPeaks(factors);
   const shape = peaks ? `, which is highest in ${peaks}` : '';
-  return `Its ${monthsOf(doc)} fit ${which}${shape}. Without a pattern, a forecast has no season until there are ${MIN_SEASONAL_ACTUALS}.`;
+  return `Its ${monthsOf(doc)} fit ${which}${shape}. The forecast needs ${MIN_SEASONAL_ACTUALS} months to find a season by itself.`;
 };
 
 /** Why the series' settings rule a season out. Null if they do not. */
@@ -41,8 +41,8 @@ const wordReadiness = (doc: SeriesDoc): string => {
 export const whyDropPattern = (doc: SeriesDoc, fit: FitResult): string => {
   const technique = TECHNIQUE_NAMES[doc.series.technique];
   const outcome = obstacleIn(doc)
-    ? 'the forecast has no season until you change that in Tuning'
-    : `${technique} ${fit.seasonal ? 'uses one' : 'uses none so far'}`;
+    ? 'its forecast will have no season until you change that in Tuning'
+    : `${technique} ${fit.seasonal ? 'would use that season' : 'would use no season for now'}`;
   return `${wordReadiness(doc)} Without the pattern, ${outcome}.`;
 };
 

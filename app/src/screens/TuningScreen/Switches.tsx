@@ -31,7 +31,7 @@ const seasonCaptionOf = ({ doc, actualCount }: SwitchesProps): string => {
 export const Switches: React.FC<SwitchesProps> = memo(
   ({ doc, actualCount }) => {
     const { isOwner } = useRights(doc);
-    const { id, technique, seasonal, outlierCorrection } = doc.series;
+    const { id, seasonal, outlierCorrection } = doc.series;
     const edit = useEdit(id);
     const seasonAllowed =
       actualCount >= MIN_SEASONAL_ACTUALS && !hasPattern(doc);

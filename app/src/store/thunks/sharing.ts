@@ -12,6 +12,7 @@ import { joinedButNotPulled } from '../../services/api/wording';
 import { queuedCountOf } from '../../sync/gatherPush';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { Refusal } from '../../utils/refusal';
+import { withFields } from '../../utils/withFields';
 import { selectDoc } from '../selectors/series';
 import {
   selectAccountId,
@@ -59,12 +60,15 @@ export const listMembers = createCloudThunk(
         failedWith(error, 'NOT_FOUND') ? UNSHARED : Promise.reject(error),
       );
     // An owner who has lapsed cannot pull, so this is how their badge follows.
+    // A new code is noted too, rather than at the next pull.
     const doc = selectDoc(getState(), seriesId);
     if (
       doc?.link === link &&
       doc?.link?.accountId === selectAccountId(getState())
     ) {
-      dispatch(seriesPut([withLink(doc, { shared: members.length > 1 })]));
+      const linked = withLink(doc, { shared: members.length > 1 });
+      const series = withFields(doc.series, { shareCode });
+      dispatch(seriesPut([withFields(linked, { series })]));
     }
     return { members, shareCode, shareCodeExpiresAt };
   },
