@@ -1,5 +1,5 @@
 import { monthLabel } from './phone';
-import { monthAt } from './sheets';
+import { monthAt, plannerSheet } from './sheets';
 import { closeSheet, see, type Tour } from './tourSteps';
 import { firewoodIn, youngSeriesSheet } from './youngSeries';
 
@@ -47,7 +47,7 @@ export const patterns = async (tour: Tour) => {
 
   await phone.row('Firewood').click({ delay: 800 });
   await phone.tap('Select all');
-  await phone.tap('Yearly pattern');
+  await phone.tap('Pattern');
   await pick(/^From its own/);
   await see(tour, 'pattern-selection', '4 series will change');
   await phone.tap('Save');
@@ -59,4 +59,10 @@ export const patterns = async (tour: Tour) => {
     .fill(String(firewoodIn(monthAt(0))));
   await phone.back();
   await seeDownTo(tour, 'pattern-own-season', 'Remove it');
+  await phone.back();
+
+  await phone.previewFile('tea.csv', plannerSheet(['Tea'], 24, monthAt(-1)));
+  await phone.tap('Import 1 series');
+  await phone.row('Tea').click();
+  await seeDownTo(tour, 'season-notice', 'Dismiss');
 };

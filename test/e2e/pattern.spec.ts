@@ -186,7 +186,7 @@ test('a selection counts what it changes and skips, and has one Undo', async ({
   const openForAll = async () => {
     await phone.row('Firewood').click({ delay: 800 });
     await phone.tap('Select all');
-    await openSheet(phone);
+    await phone.tap('Pattern');
   };
   await openForAll();
   await expect(phone.button('Save')).toBeDisabled();
@@ -194,6 +194,7 @@ test('a selection counts what it changes and skips, and has one Undo', async ({
   await expect(
     phone.text('4 series will change. Skipped: 1 with under 12 months'),
   ).toBeVisible();
+  await expect(phone.text('1 has enough months to find')).toBeVisible();
   await option(phone, 'Borrow').click();
   await expect(
     phone.button('Hose reels, 8 months, too few to borrow from'),

@@ -50,7 +50,7 @@ export const PatternOptions: React.FC<PatternOptionsProps> = ({
           title="Borrow from another series"
           caption={
             borrowed && isBorrowed(borrowed.pattern)
-              ? `A copy from “${borrowed.pattern.sourceName}”. Later changes there do not reach it.`
+              ? `Copied from “${borrowed.pattern.sourceName}”. It stays as it is if that series changes or is deleted.`
               : undefined
           }
           ticked={borrowing}

@@ -88,7 +88,7 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({ ids, onDone }) => {
           }
         />
         <Pill
-          label="Yearly pattern"
+          label="Pattern"
           icon="calendar-days"
           on="card"
           disabled={owned.length === 0}

@@ -13,7 +13,6 @@ import {
   planPatternChange,
   type PatternChoice,
 } from '../../series/patternChange';
-import { wordExposure } from '../../series/patternWording';
 import { selectActingId } from '../../store/selectors/ownership';
 import { selectDocsOf } from '../../store/selectors/series';
 import { setPatterns } from '../../store/thunks/patterns';
@@ -41,10 +40,6 @@ export const SelectionPatternSheet: React.FC<SelectionPatternSheetProps> = ({
     () => planPatternChange(docs, { pattern, lenderId }, accountId),
     [accountId, docs, lenderId, pattern],
   );
-  const outlook = [
-    wordPatternChange(change, pattern),
-    wordExposure(change.changed.map(doc => ({ doc, pattern }))),
-  ];
 
   const submit = () =>
     save(
@@ -71,7 +66,7 @@ export const SelectionPatternSheet: React.FC<SelectionPatternSheetProps> = ({
         </>
       }>
       <PatternOptions value={choice} onChange={setChoice} />
-      {choice && <Notice message={outlook.filter(Boolean).join(' ')} />}
+      {choice && <Notice message={wordPatternChange(change, pattern)} />}
       {isBorrowed(pattern) && <PatternFactors factors={pattern.factors} />}
     </Sheet>
   );

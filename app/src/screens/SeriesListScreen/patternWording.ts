@@ -1,13 +1,12 @@
 import type { YearlyPattern } from '@monthcast/domain';
 import type { PatternChange, SkipReason } from '../../series/patternChange';
+import { hasMonthsForSeason } from '../../series/patternOffer';
+import { wordExposure } from '../../series/patternWording';
 import { formatList } from '../../utils/formatNames';
 import { countOf, formatCount } from '../../utils/formatNumber';
 
 /** How many of a selection the pattern would change, and why not the others. */
-export const wordPatternChange = (
-  change: PatternChange,
-  pattern: YearlyPattern,
-): string => {
+const wordCounts = (change: PatternChange, pattern: YearlyPattern): string => {
   const skipped = (reason: SkipReason, one: string, many = one) =>
     change[reason].length > 0 ? countOf(change[reason].length, one, many) : [];
   const held = pattern === 'none' ? 'no pattern' : 'this pattern already';
@@ -22,6 +21,23 @@ export const wordPatternChange = (
   return reasons.length > 0
     ? `${changed} Skipped: ${formatList(reasons)}.`
     : changed;
+};
+
+/** What the user should know before giving a selection the pattern. */
+export const wordPatternChange = (
+  change: PatternChange,
+  pattern: YearlyPattern,
+): string => {
+  const longCount =
+    pattern === 'none' ? 0 : change.changed.filter(hasMonthsForSeason).length;
+  return [
+    wordCounts(change, pattern),
+    longCount > 0 &&
+      `Of those that change, ${countOf(longCount, 'has', 'have')} enough months to find a season, and the pattern takes its place.`,
+    wordExposure(change.changed.map(doc => ({ doc, pattern }))),
+  ]
+    .filter(Boolean)
+    .join(' ');
 };
 
 export const wordPatternsSet = (count: number): string =>
