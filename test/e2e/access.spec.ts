@@ -37,14 +37,16 @@ const layoutFaults = page =>
     return [...small, ...offScreen];
   });
 
-/** Sheets have stopped fading, so that contrast is measured as it stays. */
+/** The top sheet has stopped fading, so that contrast is measured as it stays. */
 const atRest = page =>
   page.waitForFunction(() =>
-    [...document.querySelectorAll('[aria-modal]')].every(
-      node =>
-        getComputedStyle(node).opacity === '1' &&
-        !node.closest('[aria-hidden=true]'),
-    ),
+    [...document.querySelectorAll('[aria-modal]')]
+      .slice(-1)
+      .every(
+        node =>
+          getComputedStyle(node).opacity === '1' &&
+          !node.closest('[aria-hidden=true]'),
+      ),
   );
 
 const DEVICES = {
