@@ -45,10 +45,13 @@ const isFairField = (key, own, theirs, name, value) => {
       (mayWin && (whole || mayBeSeen || !follows(stored, ours)))
     );
   }
+  // After a purge, the server may get the record from a device that never saw
+  // our value. Only unsent changes are put onto that copy.
+  const yields = byField && !whole && !own.changed.includes(name);
   return (
     value === stored.value &&
     ((byField && follows(stored, ours)) ||
-      (mayLose && (whole || !follows(ours, stored))))
+      ((mayLose || yields) && (whole || !follows(ours, stored))))
   );
 };
 
