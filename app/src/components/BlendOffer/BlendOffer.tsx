@@ -1,32 +1,19 @@
 import React from 'react';
 import { TECHNIQUE_NAMES } from '../../config/labels';
-import { blendOfferSteps, type TypicalMiss } from '../../forecast';
-import { useEdit } from '../../hooks/useEdit';
+import { blendOfferSteps, settingsOnSwitch } from '../../forecast';
 import { useOffer } from '../../hooks/useOffer';
 import { useSteps } from '../../hooks/useSteps';
-import { changeSeries } from '../../series/edits';
+import { useSwitchTechnique } from '../../hooks/useSwitchTechnique';
 import { inputKeyOf, requestOf } from '../../series/forecastInput';
 import type { SeriesProps } from '../../types/navigation';
-import {
-  formatPercent,
-  formatRounded,
-  withUnit,
-} from '../../utils/formatNumber';
+import { formatMiss } from '../../utils/formatMiss';
 import { OfferCard } from '../OfferCard';
-
-export const formatMiss = (
-  { miss, missPct }: TypicalMiss,
-  unit: string,
-): string =>
-  missPct === null
-    ? withUnit(formatRounded(miss), unit)
-    : formatPercent(missPct);
 
 /** Shown only where Blend did clearly better on the series' own recent past. */
 export const BlendOffer: React.FC<SeriesProps> = ({ doc }) => {
   const { allowed, decline } = useOffer('blend', doc);
-  const { id, technique, unit } = doc.series;
-  const edit = useEdit(id);
+  const { technique, unit } = doc.series;
+  const switchTechnique = useSwitchTechnique(doc);
   const offer = useSteps(
     blendOfferSteps,
     allowed && technique !== 'blend' ? requestOf(doc) : null,
@@ -36,15 +23,12 @@ export const BlendOffer: React.FC<SeriesProps> = ({ doc }) => {
     return null;
   }
   const accept = () =>
-    edit(changeSeries({ technique: 'blend' }), {
-      message: 'This series now uses Blend',
-      undo: () => changeSeries({ technique }),
-    });
+    switchTechnique(settingsOnSwitch(requestOf(doc), 'blend'));
   return (
     <OfferCard
       icon="wand-magic-sparkles"
       title="Try Blend?"
-      reason={`Blend did better on your recent months: it usually missed by ${formatMiss(offer.blend, unit)}, and ${TECHNIQUE_NAMES[technique]} by ${formatMiss(offer.current, unit)}.`}
+      reason={`Blend did better on your recent months: on average it missed by ${formatMiss(offer.blend, unit)}, and ${TECHNIQUE_NAMES[technique]} by ${formatMiss(offer.current, unit)}.`}
       acceptLabel="Use Blend"
       onAccept={accept}
       onDecline={decline}

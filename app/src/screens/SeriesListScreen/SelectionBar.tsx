@@ -8,16 +8,20 @@ import { RemoveDialog } from '../../components/RemoveDialog';
 import { TechniqueSheet } from '../../components/TechniqueSheet';
 import { Wrap } from '../../components/Wrap';
 import { TECHNIQUE_NAMES } from '../../config/labels';
+import { settingsOnSwitch } from '../../forecast';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { changeSeries, type Edit } from '../../series/edits';
+import { requestOf } from '../../series/forecastInput';
 import { isOwner } from '../../series/rights';
+import { selectForecast } from '../../store/selectors/forecasts';
 import { selectActingId } from '../../store/selectors/ownership';
 import { selectDoc, selectDocsOf } from '../../store/selectors/series';
 import { editSeries } from '../../store/thunks/series';
+import { changedFields } from '../../utils/changedFields';
 import { formatCount } from '../../utils/formatNumber';
 import { SelectionPatternSheet } from './SelectionPatternSheet';
 
@@ -37,18 +41,28 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({ ids, onDone }) => {
   const othersCount = docs.length - owned.length;
 
   const changeTechnique = (technique: Technique) => {
-    const before = Object.fromEntries(
+    const state = store.getState();
+    const switches = Object.fromEntries(
       owned
-        .flatMap(({ series }) => selectDoc(store.getState(), series.id) ?? [])
-        .map(({ series }) => [series.id, series.technique]),
+        .flatMap(({ series }) => selectDoc(state, series.id) ?? [])
+        .map(doc => {
+          const request = requestOf(doc);
+          const forecast = selectForecast(state, doc.series.id);
+          const fit = forecast?.status === 'ready' ? forecast.fit : undefined;
+          const after = settingsOnSwitch(request, technique, fit);
+          const back = changedFields(after, request.settings);
+          return [doc.series.id, { after, back }];
+        }),
     );
-    const ownedIds = Object.keys(before);
-    const undo: Edit = (doc, now) =>
-      changeSeries({ technique: before[doc.series.id] })(doc, now);
-    dispatch(editSeries(ownedIds, changeSeries({ technique })));
+    const ownedIds = Object.keys(switches);
+    const write =
+      (side: 'after' | 'back'): Edit =>
+      (doc, now) =>
+        changeSeries(switches[doc.series.id][side])(doc, now);
+    dispatch(editSeries(ownedIds, write('after')));
     showSnackbar(
       `${formatCount(ownedIds.length)} series set to ${TECHNIQUE_NAMES[technique]}`,
-      () => dispatch(editSeries(ownedIds, undo)),
+      () => dispatch(editSeries(ownedIds, write('back'))),
     );
     onDone();
   };
