@@ -36,8 +36,10 @@ export const seasonalEstimateOf = (
   const latest = values.length - 1 - (month < neighbour ? neighbour : month);
   let first = 0;
   let second = 0;
-  for (let at = 0, count = YEAR_OFFSETS.length; at < count; at++) {
-    const offset = YEAR_OFFSETS[at];
+  // An import would be looked up again on every turn of the loop.
+  const offsets = YEAR_OFFSETS;
+  for (let at = 0, count = offsets.length; at < count; at++) {
+    const offset = offsets[at];
     if (offset < earliest || offset > latest) {
       continue;
     }
@@ -70,19 +72,19 @@ export const plainBaseline: Baseline = (values, month) =>
   0;
 
 /** The running median of seasonal estimates, whose ratios carry the trend. */
-export const seasonalBaseline: Baseline = (values, month) => {
-  const from = (at: number) => seasonalEstimateOf(values, month, at);
-  return (
-    medianOfFour(
-      from(month - 2),
-      from(month - 1),
-      from(month + 1),
-      from(month + 2),
-    ) ??
-    medianSaleOf(neighboursOf(values, month, 2).map(from)) ??
-    plainBaseline(values, month)
-  );
-};
+export const seasonalBaseline: Baseline = (values, month) =>
+  medianOfFour(
+    seasonalEstimateOf(values, month, month - 2),
+    seasonalEstimateOf(values, month, month - 1),
+    seasonalEstimateOf(values, month, month + 1),
+    seasonalEstimateOf(values, month, month + 2),
+  ) ??
+  medianSaleOf(
+    neighboursOf(values, month, 2).map(at =>
+      seasonalEstimateOf(values, month, at),
+    ),
+  ) ??
+  plainBaseline(values, month);
 
 /**
  * No fitted value is over twice both the plain baseline and the month's sales

@@ -1,5 +1,10 @@
 import { inBatches, type Steps } from '@monthcast/domain';
-import { MIN_ACTUALS, MIN_SEASONAL_ACTUALS, ROUNDING } from '../constants';
+import {
+  MIN_ACTUALS,
+  MIN_SEASONAL_ACTUALS,
+  PERIOD,
+  ROUNDING,
+} from '../constants';
 import { meanOf } from '../numbers';
 import { type Baseline, plainBaseline, seasonalBaseline } from './baseline';
 import { type ExemptionName, exemptionOf } from './exemptions';
@@ -7,6 +12,8 @@ import { isLoneZero } from './zeros';
 import type { Values } from './neighbours';
 import { deviationOf, limitOf } from './scale';
 
+/** Older sales cost time, and say little of whether there is a season today. */
+const RECENT_SALES = 10 * PERIOD;
 const MONTHS_PER_BATCH = 60;
 const SUSPECTS_PER_BATCH = 5;
 
@@ -33,28 +40,42 @@ function* deviationSteps(
   return deviations;
 }
 
-/** Chooses the baseline that fits better, and lists its suspects worst first. */
-function* suspectSteps(values: Values, sales: number[], zeros: number[]) {
-  const plain = yield* deviationSteps(values, plainBaseline, sales);
+/** The baseline that fits the recent sales better, and every sale's deviation. */
+function* baselineSteps(values: Values, sales: readonly number[]) {
+  const recent = sales.slice(-RECENT_SALES);
+  const plain = yield* deviationSteps(values, plainBaseline, recent);
   const seasonal =
     values.length < MIN_SEASONAL_ACTUALS
       ? plain
-      : yield* deviationSteps(values, seasonalBaseline, sales);
+      : yield* deviationSteps(values, seasonalBaseline, recent);
   const hasSeason = meanOf(seasonal) < meanOf(plain) - ROUNDING;
-  const deviations = hasSeason ? seasonal : plain;
+  const baseline = hasSeason ? seasonalBaseline : plainBaseline;
+  const older = yield* deviationSteps(
+    values,
+    baseline,
+    sales.slice(0, -RECENT_SALES),
+  );
+  return { baseline, deviations: older.concat(hasSeason ? seasonal : plain) };
+}
+
+/** The months that are over the limit, worst first. */
+function* suspectSteps(values: Values, sales: number[], zeros: number[]) {
+  const { baseline, deviations } = yield* baselineSteps(values, sales);
   const limit = limitOf(deviations);
   yield;
+  const months = sales.filter((_, at) => deviations[at] > limit);
+  const plain = yield* deviationSteps(values, plainBaseline, months);
   // Of two Junes that disagree, the one far from its neighbours is the worse.
   // Rounding keeps equal suspects in the same order in any unit.
-  const severityOf = (at: number) =>
-    Math.round((deviations[at] + plain[at]) / ROUNDING);
-  const suspects = sales
-    .map((_, at) => at)
-    .filter(at => deviations[at] > limit)
-    .sort((a, b) => severityOf(b) - severityOf(a) || b - a)
-    .map(at => sales[at])
+  const suspects = deviations
+    .filter(deviation => deviation > limit)
+    .map((deviation, at) => ({
+      month: months[at],
+      severity: Math.round((deviation + plain[at]) / ROUNDING),
+    }))
+    .sort((a, b) => b.severity - a.severity || b.month - a.month)
+    .map(({ month }) => month)
     .concat(zeros);
-  const baseline = hasSeason ? seasonalBaseline : plainBaseline;
   return { baseline, limit, suspects };
 }
 
