@@ -12,6 +12,9 @@ import type { Family } from './types';
 const MAX_HELD_OUT = 6;
 const TRIAL_ORIGINS = 12;
 
+/** Older months cost time, and say nothing of which family suits today. */
+const TRIAL_MONTHS = 20 * PERIOD;
+
 /** A family's best point on the grid, and the two parts of its cost. */
 function* finalistSteps(family: Family, trial: Objective) {
   const space = spaceOf(family, trial);
@@ -29,22 +32,26 @@ function* finalistSteps(family: Family, trial: Objective) {
  * on from the winner with those months included, down to the sliders' own step.
  */
 export function* autoSteps(history: CleanHistory): Steps<Model> {
-  const { values } = history;
-  const count = values.length;
+  const count = history.values.length;
   const seasonAllowed = history.noSeasonReason === null;
   const families: Family[] = seasonAllowed
     ? ['sma', 'holt', 'seasonal']
     : ['sma', 'holt'];
   const heldOutMonths = middleOf(1, Math.floor(count / 4), MAX_HELD_OUT);
-  const seen = count - heldOutMonths;
   // Every family has the same origins, and a season takes a year to start.
-  const firstOrigin = Math.max(
-    seasonAllowed ? PERIOD : 1,
-    seen + 1 - TRIAL_ORIGINS,
+  const scoredMonths = Math.min(
+    heldOutMonths + TRIAL_ORIGINS - 1,
+    count - (seasonAllowed ? PERIOD : 1),
   );
   const { year, leeway } = yield* guideSteps(history);
-  const trial = { values, seen, firstOrigin, guide: year };
+  const objectiveOf = (values: readonly number[], hidden: number) => ({
+    values,
+    seen: values.length - hidden,
+    firstOrigin: values.length - scoredMonths,
+    guide: year,
+  });
 
+  const trial = objectiveOf(history.values.slice(-TRIAL_MONTHS), heldOutMonths);
   const results = [];
   for (const family of families) {
     results.push(yield* finalistSteps(family, trial));
@@ -57,18 +64,12 @@ export function* autoSteps(history: CleanHistory): Steps<Model> {
   }));
   const { family, decidedBy } = chooseFamily(finalists, history);
 
-  const refit = { ...trial, seen: count };
+  const refit = objectiveOf(history.values, 0);
   const space = spaceOf(family, refit);
   const winner = results[families.indexOf(family)].point;
   const best = yield* searchSteps(space, refit, [winner], space.refinements);
   return {
     ...space.fitAt(best),
-    choice: {
-      family,
-      decidedBy,
-      finalists,
-      heldOutMonths,
-      scoredMonths: count - firstOrigin,
-    },
+    choice: { family, decidedBy, finalists, heldOutMonths, scoredMonths },
   };
 }
