@@ -149,6 +149,20 @@ test('undoes a mistake when the user takes the backup’s, and that can be undon
   expect(valuesOf(device)).toEqual([[10, null, 300, 40]]);
 });
 
+test('Undo gives a namesake no group that only the deleted series was in', async () => {
+  const device = await launch();
+  const id = addSeries(device, 'Tea', [1, 2]);
+  const backup = await backupOf(device);
+  addGroupOf(device, id);
+  device.dispatch(deleteSeries([id]));
+  await importInto(device, [{ name: 'Tea', values: [1, 2, 3] }]);
+  const before = accountOf(device);
+
+  await device.dispatch((await restoreFrom(device, backup)).undo);
+
+  expect(accountOf(device)).toEqual(before);
+});
+
 describe('on a new phone that has imported the same spreadsheet', () => {
   const twoPhones = async () => {
     const old = at(await launch(), 1000);

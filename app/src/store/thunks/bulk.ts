@@ -50,6 +50,18 @@ const commitAndSave =
     const after = selectAccountDoc(getState());
     const handled = traffic.watch();
 
+    // Groups that are as they were do not follow a series back to its old id:
+    // a member that has the other id had it before the change.
+    const commitUndo =
+      (undone: readonly Revised[]): AppThunk =>
+      () => {
+        const groupsAsBefore = selectAccountDoc(getState()) === before;
+        dispatch(commitChanges(undone));
+        if (groupsAsBefore) {
+          dispatch(putAccountDoc(before));
+        }
+      };
+
     const undo = async () => {
       const now = dispatch(stampTime());
       const accountId = selectActingId(getState());
@@ -59,7 +71,7 @@ const commitAndSave =
       const held = selectAccountDoc(getState());
       dispatch(putAccountDoc(undoChange(held, { before, after, synced, now })));
       const revisions = revisionsOfUndo(changes, { handled, accountId, now });
-      await dispatch(revise(revisions, commitChanges));
+      await dispatch(revise(revisions, commitUndo));
       dispatch(recordsEdited());
     };
 
