@@ -47,11 +47,16 @@ const isFairField = (key, own, theirs, name, value) => {
   }
   // After a purge, the server may get the record from a device that never saw
   // our value. Only unsent changes are put onto that copy.
-  const yields = byField && !whole && !own.changed.includes(name);
+  const yields =
+    byField &&
+    !whole &&
+    !own.changed.includes(name) &&
+    (mayLose || !follows(ours, stored));
   return (
     value === stored.value &&
     ((byField && follows(stored, ours)) ||
-      ((mayLose || yields) && (whole || !follows(ours, stored))))
+      yields ||
+      (mayLose && (whole || !follows(ours, stored))))
   );
 };
 
