@@ -42,7 +42,7 @@ const KINDS = {
   },
   'a fixed bill that changed once': () => {
     const [before, now] = [whole(3, 40), 4200 + 50 * whole(-10, 20)];
-    const values = months(before + whole(3, 30), 0, at =>
+    const values = months(before + whole(2, 30), 0, at =>
       at < before ? 4200 : now,
     );
     return [values, eachMonth(now - 1, now + 1)];

@@ -33,6 +33,16 @@ it('interpolates a gap, and keeps a zero', () => {
   expect(forecastFor([10, 10, 0, 0, 40], SMA_2).generated[0]).toBe(20);
 });
 
+it('forecasts exactly 0 once a decline has all but reached it', () => {
+  const values = [400, 300, 200, ...new Array(11).fill(0)];
+  const { generated } = forecastFor(values, {
+    technique: 'hw',
+    alpha: 0.9,
+    beta: 0.9,
+  });
+  expect(new Set(generated)).toEqual(new Set([0]));
+});
+
 it('keeps a spike out of the gap beside it', () => {
   const values = [10, 10, 10, 10, 100, null, 10];
   expect(forecastFor(values, { technique: 'sma' }).generated[0]).toBe(10);

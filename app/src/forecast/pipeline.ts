@@ -6,9 +6,11 @@ import {
 import { autoSteps } from './auto/auto';
 import { blendSteps } from './blend/blend';
 import { cleanSteps } from './cleaning/clean';
+import { ROUNDING } from './constants';
 import { fitResultOf } from './fit';
 import { historyOf } from './history';
 import type { CleanHistory, Model } from './model';
+import { meanOf } from './numbers';
 import { withoutPattern, withPattern } from './pattern/apply';
 import { ownPatternSteps } from './pattern/own';
 import { spreadOf } from './range/spread';
@@ -33,7 +35,14 @@ function* techniqueSteps(
   }
 }
 
-const clipped = (values: number[]) => values.map(value => Math.max(0, value));
+/** A decline only nears 0, so under this share of the smallest sale it is 0. */
+const NEGLIGIBLE_SHARE = 0.001 - ROUNDING;
+
+const clipperFor = ({ values }: CleanHistory) => {
+  const smallest = Math.min(meanOf(values), ...values.filter(one => one > 0));
+  const least = NEGLIGIBLE_SHARE * smallest;
+  return (forecast: number) => (forecast < least ? 0 : forecast);
+};
 
 /** The history that every technique is given; null with too few actuals. */
 export function* cleanHistorySteps(
@@ -62,10 +71,11 @@ export function* fitSteps(
     yield* techniqueSteps(withoutPattern(history), settings),
   );
   yield;
+  const clip = clipperFor(history);
   return {
     ...model,
-    generated: clipped(model.generated),
-    fitted: clipped(model.fitted),
+    generated: model.generated.map(clip),
+    fitted: model.fitted.map(clip),
   };
 }
 

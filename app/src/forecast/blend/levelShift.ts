@@ -28,15 +28,17 @@ export const levelShiftOf = (values: readonly number[]): number => {
     const change = values[month] - values[month - 1];
     travelled.push(travelled[month - 1] + (change < 0 ? -change : change));
   }
-  for (let month = count - LASTING_MONTHS; month >= LASTING_MONTHS; month--) {
+  for (let month = count - 2; month >= LASTING_MONTHS; month--) {
     const from = month > PERIOD ? month - PERIOD : 0;
     const to = month + PERIOD < count ? month + PERIOD : count;
     const step = travelled[month] - travelled[month - 1];
     const others = travelled[to - 1] - travelled[from] - step;
-    const needed =
-      (CLEAR_GAP * others) / (to - from - 2) + ROUNDING * values[month];
+    const rounding = ROUNDING * (values[month] + step);
+    const needed = (CLEAR_GAP * others) / (to - from - 2) + rounding;
     if (
       step > needed &&
+      // An amount that is otherwise fixed needs only a second month.
+      (count - month >= LASTING_MONTHS || others <= rounding) &&
       gapBetween(values.slice(from, month), values.slice(month, to)) > needed
     ) {
       return month;

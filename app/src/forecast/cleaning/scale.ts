@@ -11,7 +11,7 @@ const TEN_PERCENT = Math.log(1.1) + ROUNDING;
 export const HALF_AGAIN = Math.log(1.5) + ROUNDING;
 export const TWOFOLD = Math.log(2) + ROUNDING;
 export const FOURFOLD = Math.log(4) + ROUNDING;
-const FIVEFOLD = Math.log(5) + ROUNDING;
+export const FIVEFOLD = Math.log(5) + ROUNDING;
 
 /**
  * |actual − fitted| between logarithms, so that it is in proportion to the

@@ -2,7 +2,7 @@ import { addMonths, monthToIndex, type Steps } from '@monthcast/domain';
 import { PERIOD, ROUNDING } from '../constants';
 import { fitResultOf } from '../fit';
 import type { CleanHistory, Model } from '../model';
-import { meanOf, roundingErrorOf } from '../numbers';
+import { meanOf } from '../numbers';
 import { modelSteps } from '../pipeline';
 import type { ForecastRequest } from '../types';
 import type { Explanation, FlatReason } from './types';
@@ -19,11 +19,7 @@ const flatReasonOf = (
   { values }: CleanHistory,
   model: Model,
 ): FlatReason | null => {
-  // A line that ends at 0 may miss it by rounding error.
-  const rounding = roundingErrorOf(values);
-  const generated = model.generated.map(value =>
-    value > rounding ? value : 0,
-  );
+  const { generated } = model;
   if (!staysWithin(generated, FLAT_SHARE)) {
     return null;
   }

@@ -1,12 +1,10 @@
 import { replacementSteps } from '../cleaning/replacements';
-import { PERIOD, ROUNDING } from '../constants';
+import { deviationOf, FIVEFOLD } from '../cleaning/scale';
+import { PERIOD } from '../constants';
 import type { History } from '../history';
 import { QUIET_FACTOR } from '../withoutSeason';
 import { factorsFrom } from './apply';
 import type { Factors, Pattern } from './types';
-
-/** A month seen once may be the pattern, up to this many times its fitted value. */
-const STEEPEST_SEASON = 5 + ROUNDING;
 
 type Arguments = [
   history: History,
@@ -14,17 +12,13 @@ type Arguments = [
   correct: boolean,
 ];
 
-/** Correcting a first December would take it out of the pattern. */
+/** A month seen once, such as a first December, may be the pattern itself. */
 function* ownSteps(...[history, ...rest]: Arguments) {
   const { actuals } = history;
   const found = yield* replacementSteps(history, ...rest);
-  const mayBePattern = ([month, fitted]: [number, number]) => {
-    const actual = actuals[month] ?? 0;
-    return (
-      (actuals[month - PERIOD] ?? actuals[month + PERIOD] ?? null) === null &&
-      Math.max(actual / fitted, fitted / actual) < STEEPEST_SEASON
-    );
-  };
+  const mayBePattern = ([month, fitted]: [number, number]) =>
+    (actuals[month - PERIOD] ?? actuals[month + PERIOD] ?? null) === null &&
+    deviationOf(actuals[month] ?? 0, fitted) <= FIVEFOLD;
   const outliers = [...found.outliers].filter(entry => !mayBePattern(entry));
   return { ...found, outliers: new Map(outliers) };
 }

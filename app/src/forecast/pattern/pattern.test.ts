@@ -78,13 +78,17 @@ describe('its own pattern', () => {
     expect(forecast[11]).toBeGreaterThan(160);
   });
 
-  it('takes in a peak seen once, and still corrects a tenfold slip', () => {
+  it('takes in a peak or a closed month seen once, and still corrects a tenfold slip', () => {
     const flagged = factor => {
       const values = withNoise(repeated(FLAT_YEAR, 15), 0.03);
       values[7] *= factor;
       return forecastFor(values, own).outliers.map(({ month }) => month);
     };
-    expect([flagged(2), flagged(10)]).toEqual([[], [monthAt(7)]]);
+    expect([flagged(0), flagged(2), flagged(10)]).toEqual([
+      [],
+      [],
+      [monthAt(7)],
+    ]);
   });
 
   it('is far shallower than the noise that it was found in', () => {
