@@ -20,13 +20,24 @@ export interface History {
   noSeasonReason: NoSeasonReason | null;
 }
 
-/** Null when there are too few actuals to forecast from. */
-export const historyOf = ({
-  start,
-  values: typed,
+/** Why no technique may have a season of its own; null when one may. */
+export const noSeasonReasonOf = ({
+  values,
   settings,
   pattern,
-}: ForecastRequest): History | null => {
+}: ForecastRequest): NoSeasonReason | null => {
+  if (pattern) {
+    return 'pattern';
+  }
+  if (values.filter(value => value !== null).length < MIN_SEASONAL_ACTUALS) {
+    return 'tooFewMonths';
+  }
+  return settings.seasonal ? null : 'turnedOff';
+};
+
+/** Null when there are too few actuals to forecast from. */
+export const historyOf = (request: ForecastRequest): History | null => {
+  const { start, values: typed } = request;
   const values = typed.map(value =>
     value !== null && value < SMALLEST_ACTUAL ? 0 : value,
   );
@@ -39,14 +50,11 @@ export const historyOf = ({
   while (values[end - 1] === null) {
     end--;
   }
-  const bySetting = settings.seasonal ? null : 'turnedOff';
-  const withoutPattern =
-    actualCount < MIN_SEASONAL_ACTUALS ? 'tooFewMonths' : bySetting;
   return {
     start: addMonths(start, first),
     actuals: values.slice(first, end),
     intermittent: zeroCount > INTERMITTENT_SHARE * actualCount,
-    noSeasonReason: pattern ? 'pattern' : withoutPattern,
+    noSeasonReason: noSeasonReasonOf(request),
   };
 };
 

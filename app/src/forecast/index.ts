@@ -3,6 +3,7 @@ export { MIN_ACTUALS, MIN_SEASONAL_ACTUALS } from './constants';
 export { isPromotion, monthUpliftOf, upliftsOf } from './events';
 export { explainSteps } from './explanation/explain';
 export type * from './explanation/types';
+export { noSeasonReasonOf } from './history';
 export {
   lentFactorSteps,
   MIN_LENDER_ACTUALS,
@@ -14,7 +15,7 @@ export { planForecast } from './plan/plan';
 export type * from './plan/types';
 export { MIN_RANGE_ACTUALS } from './range/spread';
 export { statisticsOf } from './statistics';
-export { noSeasonReasonOf, settingsOnSwitch } from './switching';
+export { settingsOnSwitch } from './switching';
 export { MIN_SCORED, MIN_SEASONAL_RECORD_ACTUALS } from './trackRecord/replay';
 export { reviewSteps } from './trackRecord/review';
 export { blendOfferSteps, trackRecordSteps } from './trackRecord/trackRecord';

@@ -1,6 +1,6 @@
 import type { ForecastSettings, Technique } from '@monthcast/domain';
-import { historyOf } from './history';
-import type { FitResult, ForecastRequest, NoSeasonReason } from './types';
+import { noSeasonReasonOf } from './history';
+import type { FitResult, ForecastRequest } from './types';
 
 type FittedParameters = Pick<
   FitResult,
@@ -9,17 +9,6 @@ type FittedParameters = Pick<
 
 const hasSliders = (technique: Technique) =>
   technique === 'sma' || technique === 'hw';
-
-/** Why no technique may have a season of its own; null when one may. */
-export const noSeasonReasonOf = (
-  request: ForecastRequest,
-): NoSeasonReason | null => {
-  if (request.pattern) {
-    return 'pattern';
-  }
-  const history = historyOf(request);
-  return history ? history.noSeasonReason : 'tooFewMonths';
-};
 
 /**
  * The settings after a switch of technique. `autoFit` is read only under Auto.

@@ -1,7 +1,7 @@
 import React from 'react';
-import { statisticsOf } from '../../forecast';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRights } from '../../hooks/useRights';
+import { actualCountOf } from '../../series/forecastInput';
 import type { SeriesProps } from '../../types/navigation';
 import { countOf } from '../../utils/formatNumber';
 import { Button } from '../Button';
@@ -17,7 +17,7 @@ export const NeedMoreMonths: React.FC<NeedMoreMonthsProps> = ({
 }) => {
   const { canEdit } = useRights(doc);
   const navigation = useAppNavigation();
-  const { actualCount } = statisticsOf(doc.observations.values);
+  const actualCount = actualCountOf(doc);
   return (
     <EmptyState
       icon="calendar-plus"

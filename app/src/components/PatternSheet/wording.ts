@@ -5,6 +5,7 @@ import type { PatternTrial } from '../../series/patternEffect';
 import { hasMonthsForSeason } from '../../series/patternOffer';
 import { wordExposure } from '../../series/patternWording';
 import { formatCount } from '../../utils/formatNumber';
+import { joinSentences } from '../../utils/joinSentences';
 
 /** What the owner should know before saving the pattern. It may be nothing. */
 export const wordCautions = ({ doc, pattern }: PatternTrial): string => {
@@ -12,7 +13,7 @@ export const wordCautions = ({ doc, pattern }: PatternTrial): string => {
     return '';
   }
   const count = actualCountOf(doc);
-  return [
+  return joinSentences(
     pattern === 'own' &&
       !hasYearOfActuals(doc) &&
       `Its own months do not yet cover a year: it has ${count} with a value. Borrowing gives a pattern for all twelve.`,
@@ -21,7 +22,5 @@ export const wordCautions = ({ doc, pattern }: PatternTrial): string => {
     hasMonthsForSeason(doc) &&
       `With ${formatCount(count)} months, this series has enough to find its own season. A pattern takes the place of that.`,
     wordExposure([{ doc, pattern }]),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
 };

@@ -4,6 +4,7 @@ import type { RestoreSummary } from '../../series/restoreSummary';
 import type { Restored } from '../../store/thunks/backup';
 import { formatNames } from '../../utils/formatNames';
 import { countOf, formatCount } from '../../utils/formatNumber';
+import { joinSentences } from '../../utils/joinSentences';
 
 export const wordSummary = (summary: RestoreSummary): string => {
   const { addedNames, differing, sameCount, readOnlyCount, differs } = summary;
@@ -11,7 +12,7 @@ export const wordSummary = (summary: RestoreSummary): string => {
     return 'This device already has everything in that backup.';
   }
   const differingCount = differing.filter(one => isSeriesDoc(one.ours)).length;
-  return [
+  return joinSentences(
     addedNames.length > 0 && `${formatNames(addedNames)} will be added.`,
     differingCount > 0 &&
       `${countOf(differingCount, 'series differs', 'series differ')} from the backup.`,
@@ -21,9 +22,7 @@ export const wordSummary = (summary: RestoreSummary): string => {
     readOnlyCount > 0 &&
       `${countOf(readOnlyCount, 'series is', 'series are')} read-only here, and left out.`,
     differs && 'Nothing is stored yet.',
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
 };
 
 export const wordNamesakes = (

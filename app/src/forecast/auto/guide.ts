@@ -1,9 +1,10 @@
 import type { Steps } from '@monthcast/domain';
 import { blendSteps } from '../blend/blend';
 import { levelShiftOf } from '../blend/levelShift';
+import { usualChangeOf } from '../changes';
 import { PERIOD } from '../constants';
 import type { CleanHistory } from '../model';
-import { meanOf, medianOf, roundingErrorOf } from '../numbers';
+import { meanOf, roundingErrorOf } from '../numbers';
 
 /** Older months cost time and hardly move the guide. */
 const GUIDE_MONTHS = 10 * PERIOD;
@@ -55,10 +56,7 @@ export function* guideSteps(history: CleanHistory): Steps<Guide> {
   const year = blend.season
     ? withSteadyGrowth(ahead, values.slice(-2 * PERIOD))
     : ahead;
-  const recent = values.slice(-1 - PERIOD);
-  const usualChange = medianOf(
-    recent.slice(1).map((value, before) => Math.abs(value - recent[before])),
-  );
+  const usualChange = usualChangeOf(values.slice(-1 - PERIOD));
   return {
     year,
     leeway:

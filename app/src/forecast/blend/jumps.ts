@@ -1,3 +1,4 @@
+import { movementOf } from '../changes';
 import { PERIOD } from '../constants';
 import { middleOf } from '../numbers';
 import { levelShiftOf } from './levelShift';
@@ -6,13 +7,8 @@ import { levelShiftOf } from './levelShift';
 const JUMP_CHANGES = 4;
 
 /** The largest change over `lag` months that is not a jump in this series. */
-export const jumpLimitOf = (values: readonly number[], lag = 1): number => {
-  let sum = 0;
-  for (let month = lag; month < values.length; month++) {
-    sum += Math.abs(values[month] - values[month - lag]);
-  }
-  return (JUMP_CHANGES * sum) / (values.length - lag);
-};
+export const jumpLimitOf = (values: readonly number[], lag = 1): number =>
+  (JUMP_CHANGES * movementOf(values, lag)) / (values.length - lag);
 
 /** An ordinary change stands. The larger a jump, the less of it is left. */
 export const withoutJump = (change: number, limit: number): number =>

@@ -1,3 +1,4 @@
+import { movementOf } from '../changes';
 import { PERIOD, ROUNDING } from '../constants';
 import { meanOf, middleOf, roundingErrorOf } from '../numbers';
 import { withoutJumps } from './jumps';
@@ -33,12 +34,8 @@ const trendOf = (values: readonly number[]): Line => {
 /** How plainly the history has gone one way, from 0 to 1. */
 const trustOf = (values: readonly number[], { rSquared }: Line): number => {
   const count = values.length;
-  let travelled = 0;
-  for (let month = 1; month < count; month++) {
-    const change = values[month] - values[month - 1];
-    travelled += change < 0 ? -change : change;
-  }
-  const oneWay = Math.abs(values[count - 1] - values[0]) / (travelled || 1);
+  const oneWay =
+    Math.abs(values[count - 1] - values[0]) / (movementOf(values) || 1);
   return middleOf(
     rSquared ** (TRUSTED_MONTHS / count),
     (oneWay - ONE_WAY.from) / (ONE_WAY.to - ONE_WAY.from),

@@ -1,5 +1,6 @@
-import { addMonths, monthToIndex, type Steps } from '@monthcast/domain';
-import { PERIOD, ROUNDING } from '../constants';
+import { addMonths, type Steps } from '@monthcast/domain';
+import { fromJanuary } from '../calendar';
+import { ROUNDING } from '../constants';
 import { fitResultOf } from '../fit';
 import type { CleanHistory, Model } from '../model';
 import { meanOf } from '../numbers';
@@ -48,11 +49,6 @@ const activeRunsOf = ({ actuals }: CleanHistory) =>
     .filter((actual, at, all) => actual > 0 && (at === 0 || all[at - 1] === 0))
     .length;
 
-const fromJanuary = (season: number[], { start, values }: CleanHistory) => {
-  const january = PERIOD - ((monthToIndex(start) + values.length) % PERIOD);
-  return [...season.slice(january), ...season.slice(0, january)];
-};
-
 /** The parts of the forecast for this request; null with too few actuals. */
 export function* explainSteps(
   request: ForecastRequest,
@@ -67,12 +63,13 @@ export function* explainSteps(
   const level = Math.max(0, model.level + shared);
   // A yearly pattern multiplies the level, so it adds nothing to a level of 0.
   const season = history.factors && level === 0 ? null : model.season;
+  const next = addMonths(history.start, history.values.length);
   return {
     fit: fitResultOf(history, model),
     level,
     trendPerYear: model.trendPerYear,
     seasonalEffects:
-      season && fromJanuary(season, history).map(effect => effect - shared),
+      season && fromJanuary(season, next).map(effect => effect - shared),
     noSeasonReason: history.noSeasonReason,
     outliers: history.outliers,
     baselines: history.baselines,

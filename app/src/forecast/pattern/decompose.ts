@@ -1,4 +1,5 @@
 import { inBatches, type Steps } from '@monthcast/domain';
+import { changesOf } from '../changes';
 import { PERIOD, ROUNDING } from '../constants';
 import { HYPOTHESES, type Hypothesis } from './hypotheses';
 import { predictorsOf } from './predictors';
@@ -95,7 +96,7 @@ const addTo = (sum: Decomposition, fit: Fit, share: number) => {
 export function* decomposeSteps(
   values: readonly number[],
 ): Steps<Decomposition> {
-  const changes = values.slice(1).map((value, at) => value - values[at]);
+  const changes = changesOf(values);
   const fits: Fit[] = [];
   yield* inBatches(
     HYPOTHESES.length,

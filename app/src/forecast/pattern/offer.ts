@@ -1,6 +1,7 @@
 import { mapInSteps, type Steps } from '@monthcast/domain';
 import { isScattered } from '../blend/intermittent';
 import { lineOf } from '../blend/line';
+import { cleanSteps } from '../cleaning/clean';
 import { MIN_ACTUALS, PERIOD } from '../constants';
 import { historyOf } from '../history';
 import type { CleanHistory } from '../model';
@@ -60,7 +61,7 @@ const scatterOf = (values: readonly number[], factors: readonly number[]) => {
 };
 
 function* bestLenderSteps(
-  { start, values }: CleanHistory,
+  { start, values }: Pick<CleanHistory, 'start' | 'values'>,
   lenders: readonly Lender[],
 ): Steps<Lender | null> {
   const plain = scatterOf(
@@ -85,9 +86,10 @@ export function* patternOfferSteps(
   request: ForecastRequest,
   lenders: readonly Lender[],
 ): Steps<PatternOffer | null> {
+  const typed = historyOf(request);
   const history =
-    historyOf(request)?.noSeasonReason === 'tooFewMonths'
-      ? yield* cleanHistorySteps({ ...request, pattern: 'own' })
+    typed?.noSeasonReason === 'tooFewMonths'
+      ? yield* cleanSteps(typed, { ...request, pattern: 'own' })
       : null;
   const sales = history?.values.filter(value => value > 0).length ?? 0;
   // Two sales may fall exactly a quarter or a year apart by chance.

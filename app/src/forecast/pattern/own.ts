@@ -1,4 +1,6 @@
-import { type Month, monthToIndex, type Steps } from '@monthcast/domain';
+import { addMonths, type Month, type Steps } from '@monthcast/domain';
+import { fromJanuary } from '../calendar';
+import { changesOf, usualChangeOf } from '../changes';
 import { PERIOD, ROUNDING } from '../constants';
 import { meanOf, medianOf, middleOf } from '../numbers';
 import { decomposeSteps } from './decompose';
@@ -21,9 +23,8 @@ const LEAP = 3 + ROUNDING;
  * month after it, the decomposition would take such a peak for a new level.
  */
 const finalLeapOf = (logs: readonly number[]): number => {
-  const changes = logs.slice(1).map((log, before) => log - logs[before]);
-  const usual = medianOf(changes.map(Math.abs));
-  const last = changes[changes.length - 1];
+  const usual = usualChangeOf(logs);
+  const [last] = changesOf(logs.slice(-2));
   return logs.length <= PERIOD && Math.abs(last) > LEAP * usual
     ? middleOf(
         0,
@@ -48,7 +49,7 @@ export function* ownPatternSteps(
   const level = meanOf(logs.map((log, at) => log - season[at % PERIOD]));
   season[newest % PERIOD] += leap;
   selfMade[newest] += leap;
-  const first = (monthToIndex(start) + history.length - values.length) % PERIOD;
+  const first = addMonths(start, history.length - values.length);
   const year = season.map((effect, at) => {
     const share = Math.exp(level + effect) - OFFSET;
     const sold = values.some(
@@ -57,9 +58,10 @@ export function* ownPatternSteps(
     return share > (sold ? 0 : IDLE_SHARE) ? share : 0;
   });
   const scale = meanOf(year);
-  const fromJanuary = year.slice(-first).concat(year.slice(0, -first));
   return {
-    factors: fromJanuary.map(share => (scale > ROUNDING ? share / scale : 1)),
+    factors: fromJanuary(year, first).map(share =>
+      scale > ROUNDING ? share / scale : 1,
+    ),
     selfMade,
     confidence,
   };

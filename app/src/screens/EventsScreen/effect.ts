@@ -3,7 +3,6 @@ import {
   isPromotion,
   MIN_ACTUALS,
   monthUpliftOf,
-  statisticsOf,
   upliftsOf,
   type Plan,
   type ReadyForecast,
@@ -11,6 +10,7 @@ import {
 import { valueAt } from '../../records/column';
 import { liveEventsOf, type EventFields } from '../../series/edits';
 import { firstFutureMonthOf } from '../../series/eventTiming';
+import { actualCountOf } from '../../series/forecastInput';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { countOf, formatChange } from '../../utils/formatNumber';
 import { joinSentences } from '../../utils/joinSentences';
@@ -35,8 +35,7 @@ const isEveryMonthTagged = (doc: SeriesDoc) => {
   const tagged = liveEventsOf(doc)
     .map(({ month }) => month)
     .filter(month => valueAt(doc.observations, month) !== null);
-  const { actualCount } = statisticsOf(doc.observations.values);
-  return new Set(tagged).size === actualCount;
+  return new Set(tagged).size === actualCountOf(doc);
 };
 
 const pastEffect = (

@@ -4,6 +4,7 @@ import { hasMonthsForSeason } from '../../series/patternOffer';
 import { wordExposure } from '../../series/patternWording';
 import { formatList } from '../../utils/formatNames';
 import { countOf, formatCount } from '../../utils/formatNumber';
+import { joinSentences } from '../../utils/joinSentences';
 
 /** How many of a selection the pattern would change, and why not the others. */
 const wordCounts = (change: PatternChange, pattern: YearlyPattern): string => {
@@ -30,14 +31,12 @@ export const wordPatternChange = (
 ): string => {
   const longCount =
     pattern === 'none' ? 0 : change.changed.filter(hasMonthsForSeason).length;
-  return [
+  return joinSentences(
     wordCounts(change, pattern),
     longCount > 0 &&
       `Of those that change, ${countOf(longCount, 'has', 'have')} enough months to find a season, and the pattern takes its place.`,
     wordExposure(change.changed.map(doc => ({ doc, pattern }))),
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
 };
 
 export const wordPatternsSet = (count: number): string =>

@@ -6,19 +6,18 @@ import { MIN_SEASONAL_ACTUALS } from '../../forecast';
 import { useEdit } from '../../hooks/useEdit';
 import { useRights } from '../../hooks/useRights';
 import { changeSeries } from '../../series/edits';
+import { actualCountOf } from '../../series/forecastInput';
 import { hasPattern } from '../../series/pattern';
+import { hasMonthsForSeason } from '../../series/patternOffer';
 import type { SeriesProps } from '../../types/navigation';
+import type { SeriesDoc } from '../../types/seriesDoc';
 
-interface SwitchesProps extends SeriesProps {
-  actualCount: number;
-}
-
-const seasonCaptionOf = ({ doc, actualCount }: SwitchesProps): string => {
-  if (actualCount < MIN_SEASONAL_ACTUALS) {
+const seasonCaptionOf = (doc: SeriesDoc): string => {
+  if (!hasMonthsForSeason(doc)) {
     const instead = hasPattern(doc)
       ? ', and uses its yearly pattern instead'
       : '';
-    return `Needs ${MIN_SEASONAL_ACTUALS} months with a value. This series has ${actualCount}${instead}.`;
+    return `Needs ${MIN_SEASONAL_ACTUALS} months with a value. This series has ${actualCountOf(doc)}${instead}.`;
   }
   if (hasPattern(doc)) {
     return 'Not used while a yearly pattern is set.';
@@ -28,31 +27,28 @@ const seasonCaptionOf = ({ doc, actualCount }: SwitchesProps): string => {
     : 'Looks for a season that repeats every 12 months.';
 };
 
-export const Switches: React.FC<SwitchesProps> = memo(
-  ({ doc, actualCount }) => {
-    const { isOwner } = useRights(doc);
-    const { id, seasonal, outlierCorrection } = doc.series;
-    const edit = useEdit(id);
-    const seasonAllowed =
-      actualCount >= MIN_SEASONAL_ACTUALS && !hasPattern(doc);
-    return (
-      <Card>
-        <SwitchRow
-          label="Seasonal"
-          caption={seasonCaptionOf({ doc, actualCount })}
-          value={seasonAllowed && seasonal}
-          disabled={!isOwner || !seasonAllowed}
-          onChange={on => edit(changeSeries({ seasonal: on }))}
-        />
-        <Divider />
-        <SwitchRow
-          label="Outlier correction"
-          caption="Keeps abnormally high or low months out of the forecast. Your values stay as typed."
-          value={outlierCorrection}
-          disabled={!isOwner}
-          onChange={on => edit(changeSeries({ outlierCorrection: on }))}
-        />
-      </Card>
-    );
-  },
-);
+export const Switches: React.FC<SeriesProps> = memo(({ doc }) => {
+  const { isOwner } = useRights(doc);
+  const { id, seasonal, outlierCorrection } = doc.series;
+  const edit = useEdit(id);
+  const seasonAllowed = hasMonthsForSeason(doc) && !hasPattern(doc);
+  return (
+    <Card>
+      <SwitchRow
+        label="Seasonal"
+        caption={seasonCaptionOf(doc)}
+        value={seasonAllowed && seasonal}
+        disabled={!isOwner || !seasonAllowed}
+        onChange={on => edit(changeSeries({ seasonal: on }))}
+      />
+      <Divider />
+      <SwitchRow
+        label="Outlier correction"
+        caption="Keeps abnormally high or low months out of the forecast. Your values stay as typed."
+        value={outlierCorrection}
+        disabled={!isOwner}
+        onChange={on => edit(changeSeries({ outlierCorrection: on }))}
+      />
+    </Card>
+  );
+});

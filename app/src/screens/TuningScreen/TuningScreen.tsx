@@ -9,7 +9,6 @@ import { ScrollArea } from '../../components/ScrollArea';
 import { Select } from '../../components/Select';
 import { SeriesHeader } from '../../components/SeriesHeader';
 import { TECHNIQUE_HINTS, TECHNIQUE_OPTIONS } from '../../config/labels';
-import { statisticsOf } from '../../forecast';
 import { useEdit } from '../../hooks/useEdit';
 import { useRights } from '../../hooks/useRights';
 import { hasPattern } from '../../series/pattern';
@@ -26,7 +25,6 @@ export const TuningScreen: React.FC<SeriesProps> = ({ doc }) => {
   const tuning = useTuning(doc);
   const { settings, change } = tuning;
   const locked = !isOwner;
-  const { actualCount } = statisticsOf(doc.observations.values);
 
   const reset = () =>
     edit(resetTuning, {
@@ -64,7 +62,7 @@ export const TuningScreen: React.FC<SeriesProps> = ({ doc }) => {
           </Field>
         </Card>
         <Sliders tuning={tuning} locked={locked} />
-        <Switches doc={doc} actualCount={actualCount} />
+        <Switches doc={doc} />
         <PatternRow doc={doc} />
         {!locked && (
           <Button
