@@ -18,10 +18,27 @@ it('names every setting that is missing, a line each', () => {
   );
 });
 
-it('listens on loopback and trusts no proxy unless told to', () => {
-  expect(read(REQUIRED)).toMatchObject({ HOST: '127.0.0.1', TRUST_PROXY: 0 });
+it('listens on loopback and trusts the one proxy there, unless told otherwise', () => {
+  expect(read(REQUIRED)).toMatchObject({ HOST: '127.0.0.1', TRUST_PROXY: 1 });
   expect(read({ ...REQUIRED, TRUST_PROXY: '2' }).TRUST_PROXY).toBe(2);
 });
+
+it.each(['localhost', '127.0.0.2', '::1'])('takes %s for loopback', HOST => {
+  expect(read({ ...REQUIRED, HOST }).TRUST_PROXY).toBe(1);
+});
+
+it.each(['0.0.0.0', '::', '192.0.2.1', '127.0.0.1.example.com'])(
+  'requires TRUST_PROXY to listen on %s',
+  HOST => {
+    expect(() => read({ ...REQUIRED, HOST })).toThrow(
+      /^TRUST_PROXY is missing/,
+    );
+    expect(() => read({ HOST })).toThrow(
+      /MAIL_FROM .*\nTRUST_PROXY is missing/,
+    );
+    expect(read({ ...REQUIRED, HOST, TRUST_PROXY: '0' }).TRUST_PROXY).toBe(0);
+  },
+);
 
 it.each([
   [
@@ -42,6 +59,8 @@ it.each([
 
 it('has an example that lists every setting, and holds no secret', () => {
   const example = parse(readFileSync(join(__dirname, '.env.example')));
-  expect(Object.keys(example)).toEqual(Object.keys(serverSettingsSchema.shape));
+  expect(Object.keys(example)).toEqual(
+    Object.keys(serverSettingsSchema.in.shape),
+  );
   expect(() => read(example)).toThrow('SERVER_SECRET is missing');
 });

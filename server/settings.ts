@@ -1,11 +1,9 @@
 import { z } from 'zod';
+import { isLoopback } from './services/loopback';
 
-const wholeNumber = (min: number, max: number, fallback: number) => {
+const wholeNumber = (min: number, max: number) => {
   const error = `a whole number from ${min} to ${max}`;
-  return z.coerce
-    .number({ error })
-    .pipe(z.int({ error }).min(min).max(max))
-    .default(fallback);
+  return z.coerce.number({ error }).pipe(z.int({ error }).min(min).max(max));
 };
 
 // Each message completes "Set it to …".
@@ -16,7 +14,7 @@ export const databaseSettingsSchema = z.object({
   }),
 });
 
-export const serverSettingsSchema = databaseSettingsSchema.extend({
+const serverVariables = databaseSettingsSchema.extend({
   SERVER_SECRET: z
     .string({ error: 'at least 32 random characters (openssl rand -hex 32)' })
     .min(32),
@@ -29,10 +27,25 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
     .regex(/\S@\S/),
   RECEIPT_VERIFIER: z.string().optional(),
   HOST: z.string().default('127.0.0.1'),
-  PORT: wholeNumber(0, 65_535, 3000),
-  TRUST_PROXY: wholeNumber(0, 10, 0),
-  DATABASE_POOL_SIZE: wholeNumber(1, 200, 10),
+  PORT: wholeNumber(0, 65_535).default(3000),
+  TRUST_PROXY: wholeNumber(0, 10).optional(),
+  DATABASE_POOL_SIZE: wholeNumber(1, 200).default(10),
 });
+
+// Phones reach loopback only through a proxy on this machine. Anywhere else a
+// caller may be a proxy or a stranger, so no default is safe.
+export const serverSettingsSchema = serverVariables
+  .refine(
+    ({ HOST, TRUST_PROXY }) => TRUST_PROXY !== undefined || isLoopback(HOST),
+    {
+      path: ['TRUST_PROXY'],
+      error:
+        'the number of proxies in front of the server, since HOST is not a loopback address',
+      // Reported together with any other bad setting.
+      when: () => true,
+    },
+  )
+  .transform(({ TRUST_PROXY = 1, ...rest }) => ({ ...rest, TRUST_PROXY }));
 
 /** Throws with a line for each bad setting, and never quotes a value. */
 export const readSettings = <Settings>(

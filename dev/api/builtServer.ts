@@ -98,7 +98,6 @@ export const deployServer = async () => {
     MAIL_FROM: 'signin@monthcast.test',
     RECEIPT_VERIFIER: 'verifier.mjs',
     PORT: '0',
-    TRUST_PROXY: '1',
   };
   const processes: ServerProcess[] = [];
   let people = 0;
