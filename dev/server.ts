@@ -52,7 +52,7 @@ export const startDevServer = async ({
   onMail = printCode,
 }: DevServerOptions): Promise<DevServer> => {
   await ensureDatabase(databaseUrl);
-  const mailbox = await startMailbox(onMail);
+  const mailbox = await startMailbox({ onMail });
   const receipts = createReceiptStandIn();
   const server = await serve(
     {

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { SIGN_IN_CODE_LENGTH } from '@monthcast/domain';
 import type { Mail } from '../../server/services/types';
 
@@ -38,13 +38,21 @@ export const createInbox = () => {
 
 export type Inbox = ReturnType<typeof createInbox>;
 
+interface MailboxOptions extends SMTPServerOptions {
+  onMail?: (mail: ReceivedMail) => void;
+}
+
 /** An SMTP server on this machine that keeps all mail and passes none on. */
-export const startMailbox = async (onMail?: (mail: ReceivedMail) => void) => {
+export const startMailbox = async ({
+  onMail,
+  ...options
+}: MailboxOptions = {}) => {
   const inbox = createInbox();
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    ...options,
     onData: (stream, { envelope }, done) => {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
         for (const { address } of envelope.rcptTo) {
