@@ -66,18 +66,19 @@ export const withClient = async <Result>(
   return work(client).finally(() => client.end());
 };
 
-const administer = (url: string, statement: (name: string) => string) => {
-  const name = decodeURIComponent(parseUrl(url).pathname.slice(1));
-  return withClient(withDatabase(url, 'postgres'), client =>
-    client.query(statement(client.escapeIdentifier(name))),
-  );
-};
+const quotedNameOf = (url: string) =>
+  pg.escapeIdentifier(decodeURIComponent(parseUrl(url).pathname.slice(1)));
 
-const createDatabase = async (url: string) => {
+const administer = (url: string, statement: (name: string) => string) =>
+  withClient(withDatabase(url, 'postgres'), client =>
+    client.query(statement(quotedNameOf(url))),
+  );
+
+const createDatabase = async (url: string, template = 'template0') => {
   try {
     await administer(
       url,
-      name => `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`,
+      name => `CREATE DATABASE ${name} TEMPLATE ${template} ENCODING 'UTF8'`,
     );
   } catch (error) {
     if (codeOf(error) === NOT_PERMITTED) {
@@ -103,11 +104,14 @@ export const ensureDatabase = async (url: string) => {
   }
 };
 
-/** An empty database on DATABASE_URL's server. The one it names is untouched. */
-export const createScratchDatabase = async () => {
+/**
+ * A new database on DATABASE_URL's server: empty, or a copy of the unused one at
+ * `originalUrl`. The one that DATABASE_URL names is untouched.
+ */
+export const createScratchDatabase = async (originalUrl?: string) => {
   const name = `monthcast_scratch_${randomBytes(6).toString('hex')}`;
   const url = withDatabase(configuredDatabaseUrl(), name);
-  await createDatabase(url);
+  await createDatabase(url, originalUrl && quotedNameOf(originalUrl));
   return {
     url,
     drop: async () => {

@@ -1,8 +1,14 @@
 import express from 'express';
+import { withMigratedDatabase, type Database } from '../server/db/database';
 import { listen } from '../server/listen';
 import { serve } from '../server/serve';
+import {
+  isUnconfirmedCopy,
+  resetAfterRestore,
+} from '../server/services/databaseCopy';
 import { accountIdFor } from '../server/services/secrets';
 import { createSmtpMailer } from '../server/services/smtpMailer';
+import { DEFAULT_TIMEOUTS } from '../server/services/timeouts';
 import { configuredDatabaseUrl, ensureDatabase } from './postgres';
 import { RAISED_RATE_LIMITS } from './rateLimits';
 import {
@@ -45,6 +51,13 @@ const mailReader = ({ messages }: Inbox) =>
     );
   });
 
+/** In development there is no operator to ask, so the safe answer is given. */
+const resetIfCopy = async (database: Database) => {
+  if (await isUnconfirmedCopy(database)) {
+    await resetAfterRestore(database);
+  }
+};
+
 /** The real server on PostgreSQL, with a local mailbox and a pretend store. */
 export const startDevServer = async ({
   port,
@@ -52,6 +65,7 @@ export const startDevServer = async ({
   onMail = printCode,
 }: DevServerOptions): Promise<DevServer> => {
   await ensureDatabase(databaseUrl);
+  await withMigratedDatabase(databaseUrl, resetIfCopy);
   const mailbox = await startMailbox({ onMail });
   const receipts = createReceiptStandIn();
   const server = await serve(
@@ -69,6 +83,7 @@ export const startDevServer = async ({
       logger: { info: () => {}, error: console.error },
       secret: DEV_SECRET,
       rateLimits: RAISED_RATE_LIMITS,
+      timeouts: DEFAULT_TIMEOUTS,
     },
   ).catch(async error => {
     await mailbox.close();

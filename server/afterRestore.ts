@@ -1,17 +1,7 @@
-import { openDatabase } from './db/database';
-import { runCommand } from './runCommand';
-import { resetAfterRestore } from './services/cloudData';
-import { databaseSettingsSchema, readSettings } from './settings';
+import { runDatabaseCommand } from './runCommand';
+import { resetAfterRestore } from './services/databaseCopy';
 
-runCommand(async () => {
-  const settings = readSettings(databaseSettingsSchema, process.env);
-  const database = await openDatabase({
-    url: settings.DATABASE_URL,
-    poolSize: 1,
-  });
-  await resetAfterRestore(database);
-  await database.close();
-  console.info(
-    'Everyone is signed out, all sharing has ended, and each device will ask to upload its data again.',
-  );
-});
+runDatabaseCommand(
+  resetAfterRestore,
+  'Everyone is signed out, all sharing has ended, and each device will ask to upload its data again.',
+);

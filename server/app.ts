@@ -1,5 +1,6 @@
 import express, { type Express } from 'express';
 import helmet from 'helmet';
+import { checkDatabase } from './middleware/databaseCheck';
 import { answerErrors, refuseUnknownRoute } from './middleware/errors';
 import { logRequests } from './middleware/requestLog';
 import { accountRoutes } from './routes/account';
@@ -17,6 +18,7 @@ export const createApp = (context: Context, proxyHops = 0): Express => {
     .set('trust proxy', proxyHops)
     .set('etag', false)
     .use(logRequests(context), helmet())
+    .use(checkDatabase(context))
     .use(syncRoutes(context, guards))
     .use(shareRoutes(context, guards))
     .use(accountRoutes(context, guards))

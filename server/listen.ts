@@ -1,15 +1,14 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
+import { DEFAULT_TIMEOUTS } from './services/timeouts';
 
-/** The app's own timeout: past it, nobody is waiting for the reply. */
-const DRAIN_MS = 15_000;
 const IDLE_SWEEP_MS = 50;
 
-export interface Listening {
+interface Listening {
   url: string;
-  /** Takes no new calls, and lets those under way finish. */
-  close(): Promise<void>;
+  /** Takes no new calls, and gives those under way `drainMs` to finish. */
+  close(drainMs?: number): Promise<void>;
 }
 
 export const listen = async (
@@ -26,12 +25,12 @@ export const listen = async (
 
   return {
     url: `http://${isIPv6(host) ? `[${host}]` : host}:${bound.port}`,
-    close: async () => {
+    close: async (drainMs = DEFAULT_TIMEOUTS.shutdownMs) => {
       const sweep = setInterval(
         () => server.closeIdleConnections(),
         IDLE_SWEEP_MS,
       );
-      const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+      const deadline = setTimeout(() => server.closeAllConnections(), drainMs);
       await new Promise(resolve => server.close(resolve));
       clearInterval(sweep);
       clearTimeout(deadline);

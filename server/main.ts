@@ -3,6 +3,7 @@ import { runCommand } from './runCommand';
 import { serve } from './serve';
 import { DEFAULT_RATE_LIMITS } from './services/rateLimits';
 import { createSmtpMailer } from './services/smtpMailer';
+import { DEFAULT_TIMEOUTS } from './services/timeouts';
 import { readSettings, serverSettingsSchema } from './settings';
 
 // The listeners stay, because npm passes on a signal that the terminal has
@@ -38,6 +39,7 @@ runCommand(async () => {
       logger: console,
       secret: settings.SERVER_SECRET,
       rateLimits: DEFAULT_RATE_LIMITS,
+      timeouts: DEFAULT_TIMEOUTS,
     },
   );
   const stopped = stopSignal();
@@ -46,6 +48,6 @@ runCommand(async () => {
   await stopped;
   await server.close();
   console.info('Stopped.');
-  // The verifier's module may hold connections of its own open.
+  // The verifier's module or a silent database may hold connections open.
   process.exit(0);
 });

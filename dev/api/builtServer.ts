@@ -110,10 +110,11 @@ export const deployServer = async () => {
       processes.push(started);
       return started;
     },
-    afterRestore: () =>
-      run(process.execPath, ['afterRestore.js'], {
+    /** Runs another entry of the build, such as `afterRestore.js`. */
+    runCommand: (command: string[], changes: Settings = {}) =>
+      run(process.execPath, command, {
         cwd: folder,
-        env: settings,
+        env: { ...settings, ...changes },
       }),
     /** Each comes from a network of their own, as the sign-in limit expects. */
     subscriber: async (

@@ -1,12 +1,15 @@
 import pg from 'pg';
 import { Sequelize } from 'sequelize';
 import type { Repository } from '../services/repository';
+import { waitAtMost } from '../services/timeouts';
 import { withMigrator } from './migrate';
 import { createRepository } from './repository';
 
-export interface DatabaseOptions {
+interface DatabaseOptions {
   url: string;
   poolSize: number;
+  /** Without it, a statement may take any time. */
+  queryTimeoutMs?: number;
 }
 
 export interface Database {
@@ -14,12 +17,16 @@ export interface Database {
   close(): Promise<void>;
 }
 
+/** A connection that has gone silent never acknowledges its closing. */
+const CLOSE_TIMEOUT_MS = 1000;
+
 // pg gives BIGINT as text. Ours are counts, stamps and versions, all under 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 export const createSequelize = ({
   url,
   poolSize,
+  queryTimeoutMs,
 }: DatabaseOptions): Sequelize =>
   new Sequelize(url, {
     dialect: 'postgres',
@@ -37,26 +44,42 @@ export const createSequelize = ({
       keepAlive: true,
       connectionTimeoutMillis: 5000,
       lock_timeout: 5000,
+      // The first ends the work in PostgreSQL. The second ends our wait, and
+      // retires the connection, when not even that error arrives.
+      statement_timeout: queryTimeoutMs,
+      query_timeout: queryTimeoutMs,
       // Frees the locks of a process that hangs, or whose machine vanishes.
       idle_in_transaction_session_timeout: 30_000,
     },
   });
 
-/** Connects to a database that exists, and brings its schema up to date. */
-export const openDatabase = async (
-  options: DatabaseOptions,
-): Promise<Database> => {
-  const sequelize = createSequelize(options);
+const databaseOn = (sequelize: Sequelize): Database => ({
+  repository: createRepository(sequelize),
+  close: () => waitAtMost(CLOSE_TIMEOUT_MS, sequelize.close()),
+});
+
+/** A pool of connections to a database that has been migrated. */
+export const openDatabase = (options: DatabaseOptions): Database =>
+  databaseOn(createSequelize(options));
+
+/**
+ * Brings the schema of a database that exists up to date, and then runs `work`.
+ * Both may go over whole tables, so their connection has no time limit.
+ */
+export const withMigratedDatabase = async <Result>(
+  url: string,
+  work: (database: Database) => Promise<Result>,
+): Promise<Result> => {
+  const sequelize = createSequelize({ url, poolSize: 1 });
+  const database = databaseOn(sequelize);
   try {
-    await withMigrator(sequelize, migrator => migrator.up());
-  } catch (cause) {
-    await sequelize.close();
-    throw new Error(`The database at DATABASE_URL did not open: ${cause}`, {
-      cause,
+    await withMigrator(sequelize, migrator => migrator.up()).catch(cause => {
+      throw new Error(`The database at DATABASE_URL did not open: ${cause}`, {
+        cause,
+      });
     });
+    return await work(database);
+  } finally {
+    await database.close();
   }
-  return {
-    repository: createRepository(sequelize),
-    close: () => sequelize.close(),
-  };
 };

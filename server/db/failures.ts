@@ -14,8 +14,15 @@ const LOST_RACE = /^(23505|40001|40P01)$/;
  */
 const OUTAGE = /^(08...|53...|57...|55P03|25P03|25006)$/;
 
-export const isLostRace = (error: unknown): boolean =>
-  LOST_RACE.test(driverErrorOf(error)?.code ?? '');
+/** No such table, or no such function. */
+const MISSING_FROM_SCHEMA = /^(42P01|42883)$/;
+
+const hasCode = (codes: RegExp) => (error: unknown) =>
+  codes.test(driverErrorOf(error)?.code ?? '');
+
+export const isLostRace = hasCode(LOST_RACE);
+
+export const isMissingFromSchema = hasCode(MISSING_FROM_SCHEMA);
 
 export const isOutage = (error: unknown): boolean => {
   const cause = driverErrorOf(error);

@@ -3,10 +3,16 @@ import { Umzug, type UmzugStorage } from 'umzug';
 import { createTables } from './migrations/20270107000000-create-tables';
 import { addTargetsAndGroups } from './migrations/20270108000000-add-targets-and-groups';
 import { addPlanningSettings } from './migrations/20270108030000-add-planning-settings';
+import { addDatabaseIdentity } from './migrations/20270108050000-add-database-identity';
 import { createSql, type Sql } from './sql';
 
 /** Listed rather than found on disk, so that the bundle holds them. */
-const MIGRATIONS = [createTables, addTargetsAndGroups, addPlanningSettings];
+const MIGRATIONS = [
+  createTables,
+  addTargetsAndGroups,
+  addPlanningSettings,
+  addDatabaseIdentity,
+];
 
 /** Any number that nothing else in the database locks. */
 const MIGRATION_LOCK = 7_120_301;

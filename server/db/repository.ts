@@ -3,6 +3,7 @@ import { ApiError } from '../services/apiError';
 import type { Repository, Store, Work } from '../services/repository';
 import { createAccessStore } from './accessStore';
 import { isLostRace, isOutage } from './failures';
+import { createIdentityStore } from './identityStore';
 import { defineAccessModels } from './models/access';
 import { defineRecordModels } from './models/records';
 import { defineSeriesModels } from './models/series';
@@ -29,7 +30,7 @@ export const createRepository = (sequelize: Sequelize): Repository => {
       ...createAccessStore(sql, accessModels),
       ...createSeriesStore(sql, seriesModels),
       ...createRecordStore(sql, recordModels),
-      ping: () => sql.execute('SELECT 1'),
+      identity: createIdentityStore(sql),
     };
   };
   const plainStore = storeIn();

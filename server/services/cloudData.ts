@@ -68,19 +68,3 @@ export const deleteCloudData = (context: Context, accountId: string) =>
 
 export const deleteAccount = (context: Context, accountId: string) =>
   eraseDataOf(context, accountId, store => store.accounts.remove(accountId));
-
-/**
- * A backup brings back tokens, codes and memberships that may have been ended
- * since, and lacks edits that devices believe to be synced. This withdraws all
- * that access, and makes every device offer its data again.
- */
-export const resetAfterRestore = ({
-  repository,
-}: Pick<Context, 'repository'>) =>
-  repository.transaction(async store => {
-    await store.series.unshareAll();
-    await store.accounts.replaceEveryCloudId();
-    await store.memberships.removeEditors();
-    await store.sessions.removeExpired(Number.MAX_SAFE_INTEGER);
-    await store.challenges.removeExpired(Number.MAX_SAFE_INTEGER);
-  });

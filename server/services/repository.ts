@@ -117,7 +117,11 @@ export interface Store {
   records: { [Kind in NestedKind]: RecordTable<RecordsByKind[Kind]> };
   /** One entry for each series' range, in the order given. */
   countChanged(ranges: ChangeRange[]): Promise<Record<ChildKind, number>[]>;
-  ping(): Promise<void>;
+  identity: {
+    /** True once the data has been restored or moved, until `confirm`. */
+    isCopy(): Promise<boolean>;
+    confirm(): Promise<void>;
+  };
 }
 
 export type Work<Result> = (store: Store) => Promise<Result>;

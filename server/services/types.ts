@@ -1,6 +1,8 @@
 import type { ConfirmRequest } from '@monthcast/domain';
+import type { Background } from './background';
 import type { RateLimits } from './rateLimits';
 import type { Repository } from './repository';
+import type { Timeouts } from './timeouts';
 
 interface Clock {
   /** Milliseconds since 1970. */
@@ -54,4 +56,6 @@ export interface Context {
   /** Keys the hashes of codes and addresses. */
   secret: string;
   rateLimits: RateLimits;
+  timeouts: Timeouts;
+  background: Background;
 }

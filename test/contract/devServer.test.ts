@@ -1,4 +1,4 @@
-import { signIn } from '../../dev/api/client';
+import { createUser, signIn } from '../../dev/api/client';
 import { aSeries } from '../../dev/api/records';
 import { createScratchDatabase } from '../../dev/postgres';
 import { startDevServer } from '../../dev/server';
@@ -43,6 +43,26 @@ describe('the dev server', () => {
     } finally {
       await server.close();
     }
+  });
+
+  it('keeps a sign-in over a restart, and starts on a copy by ending it', async () => {
+    const withServer = async (databaseUrl, work) => {
+      const server = await startDevServer({
+        port: 0,
+        databaseUrl,
+        onMail: () => {},
+      });
+      return work(server).finally(server.close);
+    };
+    const user = await withServer(database.url, ({ url, mailbox }) =>
+      signIn(url, 'bob@example.com', mailbox.codeFor),
+    );
+    const tryToken = ({ url }) => outcomeOf(createUser(url, user).getAccount());
+    expect(await withServer(database.url, tryToken)).toBe('ok');
+    const copy = await createScratchDatabase(database.url);
+    expect(await withServer(copy.url, tryToken).finally(copy.drop)).toBe(
+      '401 UNAUTHENTICATED',
+    );
   });
 
   it('says in one line what to do when PostgreSQL is not there', async () => {

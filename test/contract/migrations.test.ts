@@ -4,19 +4,20 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createCaller, createUser } from '../../dev/api/client';
 import { anObservation } from '../../dev/api/records';
 import { createScratchDatabase } from '../../dev/postgres';
-import { LOOPBACK } from '../../dev/standIns/mailbox';
-import { createReceiptStandIn } from '../../dev/standIns/receipts';
-import { createSequelize } from '../../server/db/database';
+import {
+  createSequelize,
+  withMigratedDatabase,
+} from '../../server/db/database';
 import { withMigrator } from '../../server/db/migrate';
 import { createRepository } from '../../server/db/repository';
-import { serve } from '../../server/serve';
-import { DEFAULT_RATE_LIMITS } from '../../server/services/rateLimits';
+import { confirmAfterMove } from '../../server/services/databaseCopy';
 import first from '../fixtures/database/firstSchema.json';
 import { TABLE_NAMES } from '../standIns/memoryTables';
 import { dumpPostgres } from '../standIns/postgresDatabase';
 import { expectRightCounters } from './recount';
 import { oneOfEach } from './samples';
 import { DAY_MS, outcomeOf } from './support';
+import { serveDatabase } from './wholeServer';
 
 const FIRST_SCHEMA = readFileSync(
   join(__dirname, '../fixtures/database/firstSchema.sql'),
@@ -37,25 +38,44 @@ afterEach(async () => {
   await database?.drop();
 });
 
+const serveAt = async time => {
+  server = await serveDatabase(database.url, {
+    clock: { now: () => time },
+    secret: first.secret,
+  });
+};
+
 const serveFirstSchema = async time => {
   await sequelize.query(FIRST_SCHEMA);
-  server = await serve(
-    {
-      host: LOOPBACK,
-      port: 0,
-      proxyHops: 0,
-      database: { url: database.url, poolSize: 2 },
-    },
-    {
-      mailer: null,
-      receipts: createReceiptStandIn(),
-      clock: { now: () => time },
-      logger: { info: () => {}, error: console.error },
-      secret: first.secret,
-      rateLimits: DEFAULT_RATE_LIMITS,
-    },
-  );
+  await withMigratedDatabase(database.url, confirmAfterMove);
+  await serveAt(time);
 };
+
+it('upgrades a database of the first schema where it stands, and asks nothing', async () => {
+  await withMigrator(sequelize, migrator => migrator.up({ step: 1 }));
+  const rows = FIRST_SCHEMA.match(
+    /^INSERT INTO public\.(accounts|sessions|subscriptions|series|memberships) .*$/gm,
+  );
+  await sequelize.query(rows.join('\n'));
+  await serveAt(first.time);
+  const [owner] = first.users;
+  expect(await createUser(server.url, owner).getAccount()).toMatchObject(
+    owner.account,
+  );
+});
+
+it.each([
+  ['in one transaction', [FIRST_SCHEMA]],
+  ['a statement at a time', FIRST_SCHEMA.trim().split(';\n')],
+])(
+  'notices a dump of the first schema that was restored %s',
+  async (_name, statements) => {
+    for (const statement of statements) {
+      await sequelize.query(statement);
+    }
+    await expect(serveAt(first.time)).rejects.toThrow('is a copy');
+  },
+);
 
 it('migrates a database of the first schema, and serves all that it held', async () => {
   await serveFirstSchema(first.time);

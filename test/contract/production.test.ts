@@ -63,7 +63,7 @@ describe('the production build', () => {
     const { url } = await deployment.start();
     const before = await deployment.subscriber(url);
     await before.push({ series: [aSeries()] });
-    await deployment.afterRestore();
+    await deployment.runCommand(['afterRestore.js']);
 
     expect(await outcomeOf(before.pull())).toBe('401 UNAUTHENTICATED');
     const after = await deployment.subscriber(url, before.account.email);

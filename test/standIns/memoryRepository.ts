@@ -196,7 +196,7 @@ export const createMemoryDatabase = () => {
     ...accessStore(tables),
     ...seriesStore(tables),
     ...recordStore(tables),
-    ping: async () => {},
+    identity: { isCopy: async () => false, confirm: async () => {} },
   };
 
   let queue = Promise.resolve();

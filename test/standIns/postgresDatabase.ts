@@ -1,5 +1,5 @@
 import { createScratchDatabase, withClient } from '../../dev/postgres';
-import { openDatabase } from '../../server/db/database';
+import { openDatabase, withMigratedDatabase } from '../../server/db/database';
 import { TABLE_NAMES } from './memoryTables';
 
 const renameKeys = rename => row =>
@@ -43,7 +43,8 @@ const loadPostgres = (url, dump) =>
 /** The real repository on a migrated database, which `close` drops. */
 export const createPostgresDatabase = async () => {
   const { url, drop } = await createScratchDatabase();
-  const database = await openDatabase({ url, poolSize: 10 });
+  await withMigratedDatabase(url, async () => {});
+  const database = openDatabase({ url, poolSize: 10 });
   return {
     url,
     repository: database.repository,

@@ -5,8 +5,10 @@ import { writeReceipt } from '../../dev/standIns/receiptFormat';
 import { createReceiptStandIn } from '../../dev/standIns/receipts';
 import { createApp } from '../../server/app';
 import { listen } from '../../server/listen';
-import { resetAfterRestore } from '../../server/services/cloudData';
+import { createBackground } from '../../server/services/background';
+import { resetAfterRestore } from '../../server/services/databaseCopy';
 import { DAY_MS } from '../../server/services/durations';
+import { DEFAULT_TIMEOUTS } from '../../server/services/timeouts';
 import { runUpkeep } from '../../server/services/upkeep';
 import { createMemoryDatabase } from './memoryRepository';
 import { createPostgresDatabase } from './postgresDatabase';
@@ -92,6 +94,8 @@ export const startTestServer = async (backend, overrides = {}) => {
         },
         secret: 'A secret for tests, which guards nothing.',
         rateLimits: RAISED_RATE_LIMITS,
+        timeouts: DEFAULT_TIMEOUTS,
+        background: createBackground(),
         ...controls,
       });
     },

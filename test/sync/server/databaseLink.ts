@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
-import { pipeline } from 'node:stream';
 import { LOOPBACK } from '../../../dev/standIns/mailbox';
 
 /**
@@ -9,9 +8,10 @@ import { LOOPBACK } from '../../../dev/standIns/mailbox';
  */
 export const startDatabaseLink = async databaseUrl => {
   const { hostname, port } = new URL(databaseUrl);
-  const sockets = new Set();
+  /** From the server's end of each connection to the database's. */
+  const sockets = new Map();
   let up = true;
-  const relay = createServer({ noDelay: true }, near => {
+  const relay = createServer({ noDelay: true, allowHalfOpen: true }, near => {
     if (!up) {
       near.resetAndDestroy();
       return;
@@ -21,19 +21,32 @@ export const startDatabaseLink = async databaseUrl => {
       port: Number(port || 5432),
       noDelay: true,
     });
-    sockets.add(near);
-    pipeline(near, far, near, () => sockets.delete(near));
+    const drop = () => {
+      sockets.delete(near);
+      near.destroy();
+      far.destroy();
+    };
+    sockets.set(near, far);
+    near.on('error', drop).on('close', drop);
+    far.on('error', drop);
+    near.pipe(far).pipe(near);
   });
   await once(relay.listen(0, LOOPBACK), 'listening');
   const host = `${LOOPBACK}:${relay.address().port}`;
 
   const cut = () => {
     up = false;
-    sockets.forEach(socket => socket.destroy());
+    sockets.forEach((_far, near) => near.destroy());
   };
   return {
     url: Object.assign(new URL(databaseUrl), { host }).href,
     cut,
+    /** Open connections neither answer nor close again. New ones work. */
+    silence: () =>
+      sockets.forEach((far, near) => {
+        near.unpipe(far).resume();
+        far.destroy();
+      }),
     mend: () => {
       up = true;
     },
