@@ -4,8 +4,10 @@ import { describeAccount } from './accounts';
 import { ApiError } from './apiError';
 import { spendAttempt } from './attempts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
+import { logFailure } from './logFailure';
 import { accountIdFor, isSameHash, keyedHash, randomCode } from './secrets';
 import { openSession } from './sessions';
+import { waitAtMost } from './timeouts';
 import type { Context, Mail } from './types';
 import { NO_USAGE } from './usage';
 import { nextVersion } from './versions';
@@ -25,26 +27,44 @@ const codeMail = (to: string, code: string): Mail => ({
 const hashCode = (secret: string, { challengeId, code }: SignInRequest) =>
   keyedHash(secret, 'code', challengeId, code);
 
+const spendCode = (context: Context, email: string, network: string) => {
+  const { rateLimits } = context;
+  return spendAttempt(
+    context,
+    {
+      key: ['network', network],
+      windows: [{ limit: rateLimits.codesPerIpPerHour, windowMs: HOUR_MS }],
+      refusal: 'This network has asked for too many codes.',
+    },
+    {
+      key: ['address', email],
+      windows: [
+        { limit: rateLimits.codesPerAddressPerHour, windowMs: HOUR_MS },
+        { limit: rateLimits.codesPerAddressPerDay, windowMs: DAY_MS },
+      ],
+      refusal: 'This address has been sent too many codes.',
+    },
+  );
+};
+
+/** False if the code has been tried, and so is left as it is. */
+const withdrawCode = ({ repository }: Context, challengeId: string) =>
+  repository.transaction(async ({ challenges }) => {
+    const untried = (await challenges.lock(challengeId))?.tries === 0;
+    if (untried) {
+      await challenges.remove(challengeId);
+    }
+    return untried;
+  });
+
 /** Never reads the accounts, so it cannot reveal who has one. */
 export const sendSignInCode = async (
   context: Context,
   email: string,
   network: string,
 ) => {
-  const { repository, mailer, clock, secret, rateLimits } = context;
-  await spendAttempt(context, {
-    key: ['network', network],
-    windows: [{ limit: rateLimits.codesPerIpPerHour, windowMs: HOUR_MS }],
-    refusal: 'This network has asked for too many codes.',
-  });
-  const refund = await spendAttempt(context, {
-    key: ['address', email],
-    windows: [
-      { limit: rateLimits.codesPerAddressPerHour, windowMs: HOUR_MS },
-      { limit: rateLimits.codesPerAddressPerDay, windowMs: DAY_MS },
-    ],
-    refusal: 'This address has been sent too many codes.',
-  });
+  const { repository, mailer, clock, secret, logger } = context;
+  const refund = await spendCode(context, email, network);
 
   const challengeId = randomUUID();
   const code = randomCode('0123456789', SIGN_IN_CODE_LENGTH);
@@ -58,15 +78,18 @@ export const sendSignInCode = async (
       expiresAt,
     }),
   );
-  try {
-    await mailer.send(codeMail(email, code));
-  } catch (cause) {
-    // Otherwise an outage of ours would lock the address out.
-    await refund();
-    throw new ApiError('MAIL_UNAVAILABLE', 'The code could not be mailed.', {
-      cause,
-    });
-  }
+
+  const sending = mailer.send(codeMail(email, code)).catch(async cause => {
+    logFailure(logger, 'MAIL_UNAVAILABLE', cause);
+    // An outage of ours must lock nobody out, nor give anybody free guesses.
+    if (await withdrawCode(context, challengeId)) {
+      await refund();
+    }
+    throw new ApiError('MAIL_UNAVAILABLE', 'The code could not be mailed.');
+  });
+  // A code that arrives late is of use only if the app got its challenge.
+  context.background.add(sending);
+  await waitAtMost(context.timeouts.mailWaitMs, sending);
   return { challengeId, expiresAt };
 };
 

@@ -1,25 +1,28 @@
 import { createTransport } from 'nodemailer';
+import { MINUTE_MS } from './durations';
 import { isLoopback } from './loopback';
 import type { Mailer } from './types';
 
-// Nodemailer's own run to minutes, and the app gives up after 15 s.
-const TIMEOUT_MS = 10_000;
+// Less than a call waits for its mail, so that a dead mail server is reported.
+const STEP_TIMEOUT_MS = 10_000;
+const TOTAL_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export const createSmtpMailer = (url: string, from: string): Mailer => {
   const transport = createTransport(
     {
       url,
       requireTLS: !isLoopback(new URL(url).hostname),
-      dnsTimeout: TIMEOUT_MS,
-      connectionTimeout: TIMEOUT_MS,
-      greetingTimeout: TIMEOUT_MS,
-      socketTimeout: TIMEOUT_MS,
+      dnsTimeout: STEP_TIMEOUT_MS,
+      connectionTimeout: STEP_TIMEOUT_MS,
+      greetingTimeout: STEP_TIMEOUT_MS,
+      socketTimeout: STEP_TIMEOUT_MS,
     },
     { from },
   );
   return {
     send: async mail => {
-      await transport.sendMail(mail);
+      const signal = AbortSignal.timeout(TOTAL_TIMEOUT_MS);
+      await transport.sendMail({ ...mail, signal });
     },
   };
 };

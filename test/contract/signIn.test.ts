@@ -110,6 +110,14 @@ describe.each(BACKENDS)('sign-in on %s', backend => {
     expect(await outcomeOf(ask())).toBe('ok');
   });
 
+  it("does not count an address's refused requests against its network", async () => {
+    expect(await inParallel(30, () => ask())).toEqual({
+      ok: 5,
+      '429 RATE_LIMITED': 25,
+    });
+    expect(await outcomeOf(ask('bob@example.com'))).toBe('ok');
+  });
+
   it('ends only the token that signs out', async () => {
     const phone = await server.signIn('ann@example.com');
     const tablet = await server.signIn('ann@example.com');
