@@ -3,6 +3,7 @@ import helmet from 'helmet';
 import { checkDatabase } from './middleware/databaseCheck';
 import { answerErrors, refuseUnknownRoute } from './middleware/errors';
 import { logRequests } from './middleware/requestLog';
+import { discardUnreadBody } from './middleware/unreadBody';
 import { accountRoutes } from './routes/account';
 import { authRoutes } from './routes/auth';
 import { createGuards } from './routes/guards';
@@ -17,7 +18,7 @@ export const createApp = (context: Context, proxyHops = 0): Express => {
   return express()
     .set('trust proxy', proxyHops)
     .set('etag', false)
-    .use(logRequests(context), helmet())
+    .use(logRequests(context), helmet(), discardUnreadBody(context))
     .use(checkDatabase(context))
     .use(syncRoutes(context, guards))
     .use(shareRoutes(context, guards))

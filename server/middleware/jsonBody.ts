@@ -1,5 +1,6 @@
 import { isUtf8 } from 'node:buffer';
-import { raw, type RequestHandler } from 'express';
+import type { RequestHandler } from 'express';
+import readBody, { type RawBodyError } from 'raw-body';
 import { ApiError } from '../services/apiError';
 
 const JSON_TYPE = 'application/json';
@@ -46,35 +47,27 @@ export const parseJson = (bytes: Buffer): unknown => {
 };
 
 /** Reads a JSON body and leaves it as bytes, for `parseJson`. */
-export const jsonBytes = (limit: number): RequestHandler => {
-  const read = raw({ type: JSON_TYPE, limit, inflate: false });
-  const tooLarge = () =>
-    new ApiError('TOO_LARGE', `The body is larger than ${limit} bytes.`);
-  const explain = ({ type }: { type?: string }) => {
-    switch (type) {
-      case 'entity.too.large':
-        return tooLarge();
-      case 'encoding.unsupported':
-        return badBody('The body must not be compressed.');
-      default:
-        return badBody('The body did not arrive whole.');
-    }
-  };
-
-  return (request, response, next) => {
-    // The reader would wait for all of it before saying so.
-    if (Number(request.get('Content-Length')) > limit) {
-      throw tooLarge();
-    }
+export const jsonBytes =
+  (limit: number): RequestHandler =>
+  async (request, _response, next) => {
     if (!request.is(JSON_TYPE)) {
       throw badBody(`Send a body of type ${JSON_TYPE}.`);
     }
-    read(request, response, error =>
-      // A caller who has already hung up leaves neither an error nor a body.
-      next(error || !request.body ? explain(error ?? {}) : undefined),
-    );
+    const encoding = request.get('Content-Encoding');
+    if (encoding && encoding.toLowerCase() !== 'identity') {
+      throw badBody('The body must not be compressed.');
+    }
+    // Express's own readers wait for the end of a body before they refuse it.
+    request.body = await readBody(request, {
+      limit,
+      length: request.get('Content-Length'),
+    }).catch(({ type }: RawBodyError) => {
+      throw type === 'entity.too.large'
+        ? new ApiError('TOO_LARGE', `The body is larger than ${limit} bytes.`)
+        : badBody('The body did not arrive whole.');
+    });
+    next();
   };
-};
 
 /** Reads and parses a JSON body, or refuses it with the cause. */
 export const jsonBody = (limit = SMALL_BODY_BYTES): RequestHandler[] => [
