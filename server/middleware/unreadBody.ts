@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { RequestHandler } from 'express';
 import type { Context } from '../services/types';
 
@@ -8,14 +9,14 @@ import type { Context } from '../services/types';
 export const discardUnreadBody =
   ({ timeouts }: Context): RequestHandler =>
   (request, response, next) => {
-    response.once('finish', () => {
+    response.once('finish', async () => {
       request.resume();
+      if (request.complete) {
+        return;
+      }
+      await sleep(timeouts.unreadBodyMs, null, { ref: false });
       if (!request.complete) {
-        const cutOff = setTimeout(
-          () => request.destroy(),
-          timeouts.unreadBodyMs,
-        ).unref();
-        request.once('close', () => clearTimeout(cutOff));
+        request.destroy();
       }
     });
     next();
