@@ -64,3 +64,22 @@ test('Android has the Gradle plugins that Firebase was tested with', () => {
   expect(gradle).toContain(`services:${android.gmsGoogleServicesGradle}"`);
   expect(gradle).toContain(`gradle:${android.firebaseCrashlyticsGradle}"`);
 });
+
+// AsyncStorage's docs put its folder under files/. Its source, in
+// DatabaseFiles.android.kt, puts it under databases/.
+test.each([
+  ['backup_rules', 'full-backup-content'],
+  ['data_extraction_rules', 'cloud-backup'],
+  ['data_extraction_rules', 'device-transfer'],
+])("Android's %s has AsyncStorage's folder alone in %s", (file, section) => {
+  const main = 'app/android/app/src/main';
+  const [rules] = captures(
+    read(`${main}/res/xml/${file}.xml`),
+    new RegExp(`<${section}>(.*)</${section}>`, 'gs'),
+  );
+
+  expect(rules.trim()).toBe(
+    '<include domain="database" path="async-storage" />',
+  );
+  expect(read(`${main}/AndroidManifest.xml`)).toContain(`"@xml/${file}"`);
+});

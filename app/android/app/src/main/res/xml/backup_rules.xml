@@ -1,4 +1,4 @@
 <!-- Android 11 and earlier. Keep in step with data_extraction_rules.xml. -->
 <full-backup-content>
-    <include domain="file" path="async-storage" />
+    <include domain="database" path="async-storage" />
 </full-backup-content>
