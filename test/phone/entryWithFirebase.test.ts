@@ -5,7 +5,11 @@ import { native } from './support/nativeModules';
 import { loadEntry } from './support/phoneApp';
 
 const crashlytics = linkFirebase();
+const trackRejections = jest.fn();
+globalThis.HermesInternal = { enablePromiseRejectionTracker: trackRejections };
 const launch = loadEntry();
+
+beforeEach(() => crashlytics.recordErrorPromise.mockClear());
 
 test('starts on the empty state, with nothing to report', async () => {
   expect(await launch('No series yet')).toBeOnTheScreen();
@@ -27,3 +31,21 @@ test("shows an adapter's failure, and reports it without the file's name", async
   expect(reports[0][0].message).toBe('TypeError');
   expect(JSON.stringify(reports)).not.toContain('Lawn care');
 });
+
+test.each([
+  ['RangeError', new RangeError('Lawn care has no level')],
+  ['ThrownValue', { name: 'Lawn care' }],
+])(
+  "reports an unhandled rejection as %s, without the series' name",
+  async (message, reason) => {
+    await launch('No series yet');
+    const [[{ allRejections, onUnhandled }]] = trackRejections.mock.calls;
+
+    onUnhandled(0, reason);
+
+    const reports = crashlytics.recordErrorPromise.mock.calls;
+    await waitFor(() => expect(reports).toHaveLength(1));
+    expect([allRejections, reports[0][0].message]).toEqual([true, message]);
+    expect(JSON.stringify(reports)).not.toContain('Lawn care');
+  },
+);

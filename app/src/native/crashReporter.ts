@@ -8,15 +8,31 @@ import type { CrashReporter } from '../services/types';
  * Crashlytics' global handler reports an uncaught error's message, then hands
  * the error to React Native, whose native crash quotes it again. Standing in
  * front of that handler covers both.
- *
- * Its handler for unhandled rejections needs no such guard. It watches only the
- * `promise` package, and under Hermes the app's promises are the engine's own.
  */
 const anonymiseUncaughtErrors = (): void => {
   const report = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) =>
     report(toAnonymousError(error), isFatal),
   );
+};
+
+interface Hermes {
+  enablePromiseRejectionTracker(options: {
+    allRejections: boolean;
+    onUnhandled: (id: number, reason: unknown) => void;
+  }): void;
+}
+
+/**
+ * Crashlytics watches only the `promise` package, and the app's promises are
+ * Hermes's own. React Native tracks those in debug builds alone.
+ */
+const reportUnhandledRejections = (reporter: CrashReporter): void => {
+  const { HermesInternal } = globalThis as { HermesInternal?: Hermes };
+  HermesInternal?.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (_id, reason) => reporter.record(toAnonymousError(reason)),
+  });
 };
 
 export const startCrashReporter = (): CrashReporter => {
@@ -31,9 +47,13 @@ export const startCrashReporter = (): CrashReporter => {
   }: typeof Crashlytics = require('@react-native-firebase/crashlytics');
 
   const crashlytics = getCrashlytics();
+  const reporter: CrashReporter = {
+    record: error => recordError(crashlytics, error),
+  };
   // Debug builds collect nothing, and keep the message for the developer.
   if (crashlytics.isCrashlyticsCollectionEnabled) {
     anonymiseUncaughtErrors();
+    reportUnhandledRejections(reporter);
   }
-  return { record: error => recordError(crashlytics, error) };
+  return reporter;
 };
