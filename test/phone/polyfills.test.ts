@@ -21,3 +21,14 @@ test.each([
 ])('lets the importer decode %s', (_encoding, bytes) => {
   expect(ensureString(Uint8Array.from(bytes))).toBe('é€');
 });
+
+test("leaves an engine's own TextDecoder in place", () => {
+  const polyfill = globalThis.TextDecoder;
+  const { TextDecoder } = require('node:util');
+  globalThis.TextDecoder = TextDecoder;
+
+  jest.isolateModules(() => require('../../app/src/native/polyfills'));
+
+  expect(globalThis.TextDecoder).toBe(TextDecoder);
+  globalThis.TextDecoder = polyfill;
+});
