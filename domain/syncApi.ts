@@ -117,6 +117,8 @@ export const pullRequestSchema = z.strictObject({
   since: z.coerce.number().pipe(cursorSchema).default(0),
   /** The `nextPage` of the page before. It never expires. */
   page: z.string().optional(),
+  /** Closes the page at this many records, if that is under `pullRecords`. */
+  limit: z.coerce.number().pipe(z.int().min(1)).optional(),
 });
 export type PullRequest = z.infer<typeof pullRequestSchema>;
 

@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { createDeviceStore } from '../services/storage/deviceStore';
 import type { Services } from '../services/types';
+import { createPageSizes } from '../sync/pageSizes';
 import { createSyncQueue } from '../sync/syncQueue';
 import { createTraffic } from '../sync/traffic';
 import { Cancelled } from '../utils/runInSlices';
@@ -23,6 +24,7 @@ export const createStore = (services: Services) => {
     deviceStore: createDeviceStore(services.storage),
     syncQueue: createSyncQueue(),
     traffic: createTraffic(),
+    pageSizes: createPageSizes(),
   };
   const { middleware, startListening } = createListenerMiddleware<
     RootState,

@@ -6,6 +6,7 @@ import type {
 } from '@reduxjs/toolkit';
 import type { DeviceStore } from '../services/storage/deviceStore';
 import type { Services } from '../services/types';
+import type { PageSizes } from '../sync/pageSizes';
 import type { SyncQueue } from '../sync/syncQueue';
 import type { Traffic } from '../sync/traffic';
 import type { rootReducer } from './rootReducer';
@@ -17,6 +18,7 @@ export interface ThunkExtra {
   deviceStore: DeviceStore;
   syncQueue: SyncQueue;
   traffic: Traffic;
+  pageSizes: PageSizes;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;

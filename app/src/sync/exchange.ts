@@ -1,11 +1,11 @@
-import type { Account } from '@monthcast/domain';
+import { SYNC_LIMITS, type Account } from '@monthcast/domain';
 import { groupBy, sumBy } from 'es-toolkit';
 import { tallyOf } from '../records/marks';
 import { cutOff, withLink } from '../series/link';
 import type { Revision } from '../series/revision';
 import { canEdit } from '../series/rights';
 import type { Api } from '../services/api/client';
-import { START_CURSOR } from '../services/storage/syncFormat';
+import { START_CURSOR, type Cursor } from '../services/storage/syncFormat';
 import type { SeriesDoc } from '../types/seriesDoc';
 import { displaced } from '../utils/displaced';
 import { answersOf, applyAccountAnswer, applySeriesAnswer } from './applyPush';
@@ -17,6 +17,7 @@ import {
   type PushPart,
 } from './gatherPush';
 import { mergePulledAccount, needsWhole, revisionsOfPull } from './mergePull';
+import type { PageSizes } from './pageSizes';
 import type { Replica } from './replica';
 import { lowerStamps } from './stamps';
 import type { Traffic } from './traffic';
@@ -26,6 +27,7 @@ interface Session {
   account: Pick<Account, 'id' | 'cloudId'>;
   replica: Replica;
   traffic: Traffic;
+  pageSizes: PageSizes;
 }
 
 interface Pass {
@@ -34,9 +36,27 @@ interface Pass {
   lastTry: boolean;
 }
 
+const pullPage = (
+  { api, account, pageSizes }: Session,
+  { lastPulledAt, nextPage }: Cursor,
+) => {
+  const size = pageSizes.pull.records();
+  const request = {
+    cloudId: account.cloudId,
+    since: lastPulledAt,
+    page: nextPage ?? undefined,
+    limit: size < SYNC_LIMITS.pullRecords ? size : undefined,
+  };
+  return pageSizes.pull.measure(
+    size,
+    () => api.pull(request),
+    reply => reply.nextPage !== null,
+  );
+};
+
 /** Resolves to the `latestStamp` of the last reply. */
 const pull = async (session: Session): Promise<number> => {
-  const { api, account, replica, traffic } = session;
+  const { account, replica, traffic } = session;
   const noting = ({ seriesId, revise }: Revision): Revision => ({
     seriesId,
     revise: held => {
@@ -46,14 +66,13 @@ const pull = async (session: Session): Promise<number> => {
   });
   let seriesCount = 0;
   for (;;) {
-    const { lastPulledAt: since, nextPage: page } = replica.cursor();
-    const { cloudId } = account;
-    const reply = await api.pull({ cloudId, since, page: page ?? undefined });
+    const from = replica.cursor();
+    const reply = await pullPage(session, from);
     const { changes, accountRecords, latestStamp, cursor, nextPage } = reply;
     const incomplete = changes.some(pulled =>
       needsWhole(replica.doc(pulled.series.id), pulled, account.id),
     );
-    if (incomplete && since > 0) {
+    if (incomplete && from.lastPulledAt > 0) {
       replica.moveCursor(START_CURSOR);
       continue;
     }
@@ -86,8 +105,11 @@ const isNoLongerJoined = ({ link, restoredAs }: SeriesDoc, accountId: string) =>
   link?.accountId === accountId &&
   link.role === 'editor';
 
+const recordCountOf = (parts: PushPart[]): number =>
+  sumBy(parts, part => part.records.length);
+
 const pushOnce = async (
-  { api, account, replica, traffic }: Session,
+  { api, account, replica, traffic, pageSizes }: Session,
   parts: PushPart[],
   pass: Pass,
 ): Promise<void> => {
@@ -108,7 +130,9 @@ const pushOnce = async (
   await replica.checkpoint();
 
   const since = replica.cursor().lastPulledAt;
-  const reply = await api.push({ cloudId, since, ...listsOf(parts) });
+  const reply = await pageSizes.push.measure(recordCountOf(parts), () =>
+    api.push({ cloudId, since, ...listsOf(parts) }),
+  );
   const revisions: Revision[] = [];
   answersOf(parts, reply, accountId).forEach((answer, docId) => {
     if (docId === accountId) {
@@ -139,7 +163,7 @@ const push = async (
   cap: number,
   pass: Pass,
 ): Promise<void> => {
-  const { account, replica } = session;
+  const { account, replica, pageSizes } = session;
   const isQueued = (doc: SeriesDoc) => countToSend(doc, account.id) > 0;
   const queued = replica.docs().filter(isQueued);
   changeEach(replica, queued, doc => lowerStamps(doc, cap));
@@ -155,10 +179,10 @@ const push = async (
   };
   const docIds = [...queued.map(doc => doc.series.id), account.id];
   let sent = 0;
-  for (const parts of gatherPushes(docIds, read)) {
+  for (const parts of gatherPushes(docIds, read, pageSizes.push.records)) {
     replica.report({ phase: 'push', sent: Math.min(sent, total), total });
     await pushOnce(session, parts, pass);
-    sent += sumBy(parts, part => part.records.length);
+    sent += recordCountOf(parts);
   }
 };
 

@@ -1,6 +1,5 @@
 import {
   KIND_RULES,
-  SYNC_LIMITS,
   type RecordBatch,
   type RecordKind,
 } from '@monthcast/domain';
@@ -46,15 +45,16 @@ const placesFor = (kind: RecordKind): number =>
   KIND_RULES[kind].layout === 'months' ? 1 : 2;
 
 /**
- * The documents' pending records, in pushes that fit the server's limits. Each
+ * The documents' pending records, in pushes of up to `places()` places. Each
  * push reads its documents anew, or it could send one that was deleted meanwhile.
  */
 export function* gatherPushes(
   docIds: readonly string[],
   read: (docId: string) => Doc | undefined,
+  places: () => number,
 ): Generator<PushPart[], void> {
   let parts: PushPart[] = [];
-  let room: number = SYNC_LIMITS.pushRecords;
+  let room = places();
 
   /** Adds the records that are not yet taken. False if some did not fit. */
   const fill = (docId: string, taken: Set<string>): boolean => {
@@ -82,7 +82,7 @@ export function* gatherPushes(
     while (!fill(docId, taken)) {
       yield parts;
       parts = [];
-      room = SYNC_LIMITS.pushRecords;
+      room = places();
     }
   }
   if (parts.length > 0) {

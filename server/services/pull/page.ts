@@ -1,5 +1,10 @@
 import { keyBy, sum } from 'es-toolkit';
-import { idSchema, SYNC_LIMITS, type ChildKind } from '@monthcast/domain';
+import {
+  idSchema,
+  SYNC_LIMITS,
+  type ChildKind,
+  type PullRequest,
+} from '@monthcast/domain';
 import { ApiError } from '../apiError';
 import type { ChangeRange, FeedPosition, Store } from '../repository';
 import type { MembershipRow, SeriesRow } from '../rows';
@@ -61,7 +66,7 @@ export const planPage = async (
   store: Store,
   accountId: string,
   start: FeedPosition,
-  since: number,
+  { since, limit = Infinity }: PullRequest,
 ): Promise<{ items: FeedItem[]; nextPage: string | null }> => {
   const items: FeedItem[] = [];
   let position = start;
@@ -70,7 +75,7 @@ export const planPage = async (
   do {
     batch = await store.memberships.feed(accountId, position, FEED_BATCH);
     for (const item of await measure(store, batch, since)) {
-      if (size >= SYNC_LIMITS.pullRecords) {
+      if (size >= Math.min(limit, SYNC_LIMITS.pullRecords)) {
         return { items, nextPage: toPageToken(position) };
       }
       items.push(item);

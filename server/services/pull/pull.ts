@@ -39,7 +39,12 @@ export const pull = async (
   }
   return repository.snapshot(async store => {
     const account = await accountIn(store);
-    const { items, nextPage } = await planPage(store, accountId, start, since);
+    const { items, nextPage } = await planPage(
+      store,
+      accountId,
+      start,
+      request,
+    );
     const now = clock.now();
     return {
       changes: await loadSeriesChanges(store, items, { since, now }),

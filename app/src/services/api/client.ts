@@ -21,9 +21,7 @@ import {
 import axios, { isAxiosError, type AxiosResponse } from 'axios';
 import type { z } from 'zod';
 import { Cancelled } from '../../utils/runInSlices';
-import { ApiFailure, failureOf } from './failure';
-
-const TIMEOUT_MS = 15_000;
+import { ApiFailure, failureOf, TIMEOUT_MS } from './failure';
 
 interface ApiOptions {
   apiUrl: string;
@@ -60,9 +58,12 @@ export const createApi = ({
     schema: z.ZodType<Parsed>,
     call: Promise<AxiosResponse<unknown>>,
   ): Promise<Parsed> => {
+    const startedAt = performance.now();
     const { data } = await call
       .catch((error: unknown) => {
-        throw isAxiosError(error) ? failureOf(error) : error;
+        throw isAxiosError(error)
+          ? failureOf(error, performance.now() - startedAt)
+          : error;
       })
       .finally(() => {
         if (signal?.aborted) {

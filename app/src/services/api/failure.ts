@@ -1,6 +1,8 @@
 import { errorReplySchema, type ErrorCode } from '@monthcast/domain';
 import { AxiosError } from 'axios';
 
+export const TIMEOUT_MS = 15_000;
+
 export type FailureCode = ErrorCode | 'TIMEOUT' | 'UNREACHABLE' | 'BAD_REPLY';
 
 /** A failed call. Unlike axios's error, it holds no token and no request. */
@@ -26,12 +28,15 @@ const CODE_OF_STATUS: Partial<Record<number, FailureCode>> = {
   429: 'RATE_LIMITED',
 };
 
-export const failureOf = ({ code, response }: AxiosError): ApiFailure => {
+export const failureOf = (
+  { code, response }: AxiosError,
+  elapsedMs: number,
+): ApiFailure => {
   // A 2xx here is a reply that broke off midway.
   if (!response || response.status < 300) {
-    return new ApiFailure(
-      code === AxiosError.ETIMEDOUT ? 'TIMEOUT' : 'UNREACHABLE',
-    );
+    // React Native on Android reports its own timeout as a network error.
+    const timedOut = code === AxiosError.ETIMEDOUT || elapsedMs >= TIMEOUT_MS;
+    return new ApiFailure(timedOut ? 'TIMEOUT' : 'UNREACHABLE');
   }
   return new ApiFailure(
     errorReplySchema.safeParse(response.data).data?.error.code ??

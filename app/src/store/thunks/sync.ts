@@ -59,7 +59,7 @@ const attemptSync =
     { api, signal }: Connection,
     mayUploadAgain: boolean,
   ): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { services, traffic }) => {
+  async (dispatch, getState, { services, traffic, pageSizes }) => {
     if (signal.aborted) {
       throw new Cancelled();
     }
@@ -89,7 +89,7 @@ const attemptSync =
     }
     dispatch(readerIdentified(readerOf(getState())));
     const replica = dispatch(openReplica(signal));
-    await exchangeChanges({ api, account, replica, traffic });
+    await exchangeChanges({ api, account, replica, traffic, pageSizes });
     dispatch(syncSucceeded({ now: services.clock.now() }));
   };
 
