@@ -6,21 +6,15 @@ import { formatMonth } from '../../app/src/utils/formatDate';
 import { watchDatePicker } from './support/datePicker';
 import { offerFile, receivedFile } from './support/files';
 import { giveViewsTag, native } from './support/nativeModules';
-import { layOut, loadEntry } from './support/phoneApp';
+import {
+  button,
+  layOut,
+  loadEntry,
+  press,
+  sheetIsGone,
+} from './support/phoneApp';
 
 const launch = loadEntry();
-
-const button = name => screen.findByRole('button', { name });
-const press = async name => {
-  const target = await button(name);
-  await act(async () => fireEvent.press(target));
-};
-const sheetIsGone = title =>
-  waitFor(() =>
-    expect(
-      screen.queryAllByText(title, { includeHiddenElements: true }),
-    ).toHaveLength(0),
-  );
 
 let consoleError;
 
@@ -100,7 +94,13 @@ test("sets the horizon with the system's picker", async () => {
 
 test("sends the captured chart to the system's share sheet", async () => {
   native.RNViewShot.captureRef.mockResolvedValue('iVBORw0KGgo=');
-  native.RNShare.open.mockResolvedValue({ success: true, message: 'mail' });
+  // What each system answers after the chart has been mailed.
+  native.RNShare.open.mockResolvedValue(
+    Platform.select({
+      ios: { success: true, message: 'mail' },
+      android: { success: false, message: 'CANCELED' },
+    }),
+  );
   await launch('No series yet');
   await press('Try an example');
   await press(/^More/);

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 import { filePicker } from '../../app/src/native/filePicker';
 import { cachedFiles, disk } from './support/disk';
-import { offerFile } from './support/files';
+import { offerFile, offerFiles } from './support/files';
 import { native, nativeError } from './support/nativeModules';
 
 const { RNDocumentPicker: picker, FileAccess: files } = native;
@@ -64,10 +64,51 @@ test('still gives the bytes when the last copy cannot be removed', async () => {
   expect(await readAll(await pickFile(BYTES))).toEqual(BYTES);
 });
 
-test('gives null when the user cancels', async () => {
+describe('several files', () => {
+  const ARCHIVES = [
+    { name: 'January.txt.gz', bytes: Buffer.from([0x1f, 0x8b, 0x08]) },
+    { name: 'February.zip', bytes: Buffer.from([0x50, 0x4b, 0x03, 0x04]) },
+  ];
+
+  beforeEach(() => offerFiles(ARCHIVES));
+
+  test('each has its own name, size and bytes', async () => {
+    const picked = await filePicker.pickMany();
+
+    expect(picked).toMatchObject([
+      { name: 'January.txt.gz', sizeBytes: 3 },
+      { name: 'February.zip', sizeBytes: 4 },
+    ]);
+    expect(await Promise.all(picked.map(readAll))).toEqual(
+      ARCHIVES.map(({ bytes }) => [...bytes]),
+    );
+  });
+
+  test('all are removed at the next pick', async () => {
+    await Promise.all((await filePicker.pickMany()).map(readAll));
+    await readAll(await pickFile('next'));
+
+    expect(cachedFiles()).toEqual(['next']);
+  });
+
+  test.each([
+    ['pick', false],
+    ['pickMany', true],
+  ])('%s offers every type of file', async (method, allowMultiSelection) => {
+    await filePicker[method]();
+
+    expect(picker.pick.mock.lastCall[0]).toMatchObject({
+      allowMultiSelection,
+      type: [Platform.select({ ios: 'public.item', android: '*/*' })],
+    });
+  });
+});
+
+test('gives nothing when the user cancels', async () => {
   picker.pick.mockRejectedValue(nativeError('OPERATION_CANCELED'));
 
   expect(await filePicker.pick()).toBeNull();
+  expect(await filePicker.pickMany()).toEqual([]);
 });
 
 test('fails when the picker does', async () => {

@@ -1,5 +1,7 @@
 import '../../app/src/native/polyfills';
 
+import { Platform } from 'react-native';
+
 import { sharing } from '../../app/src/native/sharing';
 import { cachedFiles, disk } from './support/disk';
 import { receivedFile } from './support/files';
@@ -33,6 +35,21 @@ test('shares the pieces as one file', async () => {
     name: 'Tea.csv',
     type: 'text/csv',
     bytes: Buffer.from('Café,1'),
+  });
+});
+
+test("hands over a cache file's address, which Android takes as one file", async () => {
+  const url = expect.stringMatching(
+    /^file:\/{3}app%20data\/cache\/.*Tea\.csv$/,
+  );
+
+  await share(['1']);
+
+  expect(sheet.mock.lastCall[0]).toEqual({
+    // The library turns `url` into `urls` on iOS.
+    ...Platform.select({ ios: { urls: [url] }, android: { url } }),
+    type: 'text/csv',
+    failOnCancel: false,
   });
 });
 
@@ -87,11 +104,12 @@ test('refuses before it writes to a full disk', async () => {
   expect(cachedFiles()).toEqual(['1']);
 });
 
-test('reports a closed sheet as cancelled', async () => {
-  sheet.mockResolvedValue({ success: false, message: '' });
+test('calls a share cancelled only where the system can tell', async () => {
+  const outcome = Platform.select({ ios: 'cancelled', android: 'unknown' });
+  sheet.mockResolvedValue({ success: false, message: 'CANCELED' });
 
-  expect(await sharing.shareText('ABCD 2345')).toBe('cancelled');
-  expect(await share(['1'])).toBe('cancelled');
+  expect(await sharing.shareText('ABCD 2345')).toBe(outcome);
+  expect(await share(['1'])).toBe(outcome);
 });
 
 test('fails when the sheet does', async () => {

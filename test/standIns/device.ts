@@ -12,7 +12,11 @@ import {
 import { importSeries } from '../../app/src/store/thunks/importing';
 import { createSeries, editSeries } from '../../app/src/store/thunks/series';
 import { openStorage } from '../../app/src/store/thunks/storage';
-import { createMemorySharing, pickedFile } from './files';
+import {
+  createMemoryFilePicker,
+  createMemorySharing,
+  pickedFile,
+} from './files';
 
 /** AsyncStorage in a Map. Set `beforeCall` to watch calls or to fail them. */
 export const createMemoryStorage = (initial = {}) => {
@@ -68,7 +72,7 @@ export const createDeviceServices = (overrides = {}) => {
     tokenStore: createMemoryTokenStore(),
     billing: null,
     sharing,
-    filePicker: { pick: async () => null },
+    filePicker: createMemoryFilePicker(),
     crashReporter: { record: error => reports.push(error) },
     connectivity: { subscribe: () => () => {} },
     clock: { now: () => Date.now() },

@@ -39,3 +39,9 @@ export const pickedFile = (name, bufferOrText) => {
     read: async (offset, length) => bytes.slice(offset, offset + length),
   };
 };
+
+/** A file picker whose user chooses these files, or cancels if there are none. */
+export const createMemoryFilePicker = (files = []) => ({
+  pick: async () => files[0] ?? null,
+  pickMany: async () => files,
+});

@@ -16,20 +16,18 @@ import { checkFreeSpace, removeFromCache } from './cache';
 // which cannot be found again after a failed copy or a restart.
 const PICKED_FOLDER = `${Dirs.CacheDir}/picked`;
 
-/** Removes the last pick's copy. Its path is not reused, so its reads fail. */
-const newCopyPath = async (): Promise<string> => {
+/** Removes the last pick's copies. No path is reused, so their reads fail. */
+const newCopyFolder = async (): Promise<string> => {
   await removeFromCache(PICKED_FOLDER);
   const folder = `${PICKED_FOLDER}/${uuid()}`;
   await FileSystem.mkdir(folder);
-  return `${folder}/copy`;
+  return folder;
 };
 
-const toPickedFile = async ({
-  uri,
-  name,
-  size,
-}: DocumentPickerResponse): Promise<PickedFile> => {
-  const path = await newCopyPath();
+const toPickedFile = async (
+  { uri, name, size }: DocumentPickerResponse,
+  path: string,
+): Promise<PickedFile> => {
   // iOS hands over a copy. Android points at the original, which is copied at
   // the first read, so that a file refused for its size costs nothing.
   if (Platform.OS === 'ios') {
@@ -63,21 +61,31 @@ const toPickedFile = async ({
   };
 };
 
-export const filePicker: FilePicker = {
-  pick: async () => {
-    try {
-      // No type filter: Android's providers disagree on a CSV's type, and would
-      // grey out good files.
-      const [document] = await pick({ mode: 'import' });
-      return await toPickedFile(document);
-    } catch (error) {
-      if (
-        isErrorWithCode(error) &&
-        error.code === errorCodes.OPERATION_CANCELED
-      ) {
-        return null;
-      }
-      throw error;
+const pickFiles = async (
+  allowMultiSelection: boolean,
+): Promise<PickedFile[]> => {
+  try {
+    // No type filter: Android's providers disagree on the type of a CSV or an
+    // archive, and would grey out good files.
+    const documents = await pick({ mode: 'import', allowMultiSelection });
+    const folder = await newCopyFolder();
+    return await Promise.all(
+      documents.map((document, at) =>
+        toPickedFile(document, `${folder}/${at}`),
+      ),
+    );
+  } catch (error) {
+    if (
+      isErrorWithCode(error) &&
+      error.code === errorCodes.OPERATION_CANCELED
+    ) {
+      return [];
     }
-  },
+    throw error;
+  }
+};
+
+export const filePicker: FilePicker = {
+  pick: async () => (await pickFiles(false))[0] ?? null,
+  pickMany: () => pickFiles(true),
 };

@@ -1,4 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
+import { Platform } from 'react-native';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import Share, { type ShareOptions } from 'react-native-share';
 import { v4 as uuid } from 'uuid';
@@ -9,7 +10,7 @@ import { checkFreeSpace, removeFromCache } from './cache';
 // On Android, react-native-share's file provider serves the app's own cache.
 const SHARED_FOLDER = `${Dirs.CacheDir}/shared`;
 
-// Android answers as soon as an app is chosen, before that app reads the file.
+// Android may answer before the chosen app has read the file.
 const KEEP_SHARED_MS = 60 * 60 * 1000;
 
 const removeOldFiles = async (): Promise<void> => {
@@ -27,7 +28,11 @@ const toFileUrl = (path: string): string =>
 
 const openSheet = async (options: ShareOptions): Promise<ShareOutcome> => {
   const { success } = await Share.open({ ...options, failOnCancel: false });
-  return success ? 'shared' : 'cancelled';
+  if (success) {
+    return 'shared';
+  }
+  // Android also says "cancelled" when the chosen app sets no result, as most don't.
+  return Platform.OS === 'android' ? 'unknown' : 'cancelled';
 };
 
 export const sharing: SharingService = {

@@ -27,7 +27,8 @@ export interface Connectivity {
   subscribe(listener: (online: boolean) => void): () => void;
 }
 
-export type ShareOutcome = 'shared' | 'cancelled';
+/** `unknown`: the sheet closed, and the system does not say how. */
+export type ShareOutcome = 'shared' | 'cancelled' | 'unknown';
 
 /** A file that is written piece by piece. Await each call before the next. */
 export interface OutgoingFile {
@@ -45,7 +46,7 @@ export interface SharingService {
   createFile(name: string, mimeType: string): Promise<OutgoingFile>;
 }
 
-/** It can be read until another file is picked. */
+/** It can be read until the next pick. */
 export interface PickedFile {
   name: string;
   /** Known before reading, where the system gives it. */
@@ -57,9 +58,12 @@ export interface PickedFile {
   read(offset: number, length: number): Promise<Uint8Array>;
 }
 
+/** Offers files of every type, archives included. A failure rejects. */
 export interface FilePicker {
-  /** Null when the user cancels. A failure rejects. */
+  /** Null when the user cancels. */
   pick(): Promise<PickedFile | null>;
+  /** Lets the user choose several at once. Empty when they cancel. */
+  pickMany(): Promise<PickedFile[]>;
 }
 
 interface StoreReceipt {

@@ -7,16 +7,19 @@ const toPicked = (file: File): PickedFile => ({
     new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
 });
 
+const pickFiles = (multiple: boolean): Promise<PickedFile[]> =>
+  new Promise(resolve => {
+    const input = Object.assign(document.createElement('input'), {
+      type: 'file',
+      multiple,
+    });
+    const settle = () => resolve(Array.from(input.files ?? [], toPicked));
+    input.addEventListener('change', settle);
+    input.addEventListener('cancel', settle);
+    input.click();
+  });
+
 export const filePicker: FilePicker = {
-  pick: () =>
-    new Promise(resolve => {
-      const input = Object.assign(document.createElement('input'), {
-        type: 'file',
-      });
-      const settle = () =>
-        resolve(input.files?.length ? toPicked(input.files[0]) : null);
-      input.addEventListener('change', settle);
-      input.addEventListener('cancel', settle);
-      input.click();
-    }),
+  pick: async () => (await pickFiles(false))[0] ?? null,
+  pickMany: () => pickFiles(true),
 };

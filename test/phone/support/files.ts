@@ -6,15 +6,24 @@ import { Platform } from 'react-native';
 import { disk } from './disk';
 import { native } from './nativeModules';
 
-/** Has the system's picker answer with this file. */
-export const offerFile = (name, bytes, size = bytes.length) => {
-  const [path, uri] = Platform.select({
-    ios: [`/inbox/${name}`, `file:///inbox/${encodeURIComponent(name)}`],
-    android: ['content://document/1', 'content://document/1'],
+/** Has the system's picker answer with these files, or the first if it takes one. */
+export const offerFiles = files => {
+  const documents = files.map(({ name, bytes, size = bytes.length }, at) => {
+    const [path, uri] = Platform.select({
+      ios: [`/inbox/${name}`, `file:///inbox/${encodeURIComponent(name)}`],
+      android: [`content://document/${at}`, `content://document/${at}`],
+    });
+    disk.files.set(path, bytes);
+    return { uri, name, size };
   });
-  disk.files.set(path, bytes);
-  native.RNDocumentPicker.pick.mockResolvedValue([{ uri, name, size }]);
+  native.RNDocumentPicker.pick.mockImplementation(
+    async ({ allowMultiSelection }) =>
+      allowMultiSelection ? documents : documents.slice(0, 1),
+  );
 };
+
+export const offerFile = (name, bytes, size = undefined) =>
+  offerFiles([{ name, bytes, size }]);
 
 /** The last file given to the share sheet, as the receiving app finds it. */
 export const receivedFile = () => {

@@ -1,4 +1,10 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
 /** Runs the real entry, and gives the way to launch what it registered. */
@@ -18,6 +24,20 @@ export const loadEntry = () => {
     return screen.findByText(firstText);
   };
 };
+
+export const button = name => screen.findByRole('button', { name });
+
+export const press = async name => {
+  const target = await button(name);
+  await act(async () => fireEvent.press(target));
+};
+
+export const sheetIsGone = title =>
+  waitFor(() =>
+    expect(
+      screen.queryAllByText(title, { includeHiddenElements: true }),
+    ).toHaveLength(0),
+  );
 
 /** Nothing has a size in Jest, and a chart draws only once it knows its width. */
 export const layOut = container =>

@@ -44,7 +44,7 @@ export const ChartImageSheet: React.FC<ChartImageSheetProps> = ({
           view: view.current,
           canvas: canvas.current,
         });
-        if ((await dispatch(shareChartImage(name, png))) === 'shared') {
+        if ((await dispatch(shareChartImage(name, png))) !== 'cancelled') {
           close();
         }
       }
