@@ -7,6 +7,7 @@ import { Provider } from 'react-redux';
 import { CrashGuard } from './src/components/CrashGuard';
 import { OverlayHost } from './src/components/OverlayHost';
 import { SnackbarHost } from './src/components/SnackbarHost';
+import { useDeviceLocale } from './src/hooks/useDeviceLocale';
 import { PlatformUiContext } from './src/hooks/usePlatformUi';
 import { useRunningStore } from './src/hooks/useRunningStore';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -20,6 +21,9 @@ interface AppProps {
 }
 
 export const App: React.FC<AppProps> = ({ services, ui }) => {
+  // The screens start afresh in a new locale, or a 1,250 that was written in the
+  // old one could be read in the new.
+  const localeKey = useDeviceLocale(services.localeSettings);
   const store = useRunningStore(services);
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   return (
@@ -30,7 +34,7 @@ export const App: React.FC<AppProps> = ({ services, ui }) => {
           <GestureHandlerRootView>
             <SafeAreaProvider>
               <KeyboardProvider>
-                <CrashGuard>
+                <CrashGuard key={localeKey}>
                   <SnackbarHost>
                     <OverlayHost>
                       <RootNavigator />

@@ -8,6 +8,7 @@ import { apiUrl } from './src/native/apiUrl';
 import { captureChart } from './src/native/captureChart';
 import { startCrashReporter } from './src/native/crashReporter';
 import { filePicker } from './src/native/filePicker';
+import { localeSettings } from './src/native/localeSettings';
 import { MonthPicker } from './src/native/MonthPicker';
 import { sharing } from './src/native/sharing';
 import { tokenStore } from './src/native/tokenStore';
@@ -27,6 +28,7 @@ const services = {
   crashReporter: startCrashReporter(),
   connectivity: createConnectivity(),
   clock: systemClock,
+  localeSettings,
 };
 
 /** @type {import('./src/types/platformUi').PlatformUi} */

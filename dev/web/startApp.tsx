@@ -4,6 +4,7 @@ import { createConnectivity } from '../../app/src/services/connectivity';
 import { createDeviceStorage } from '../../app/src/services/deviceStorage';
 import { systemClock } from '../../app/src/services/systemClock';
 import type { Services } from '../../app/src/services/types';
+import { intlLocale } from '../../app/src/utils/locale';
 import {
   createBillingStandIn,
   setBillingOutcome,
@@ -32,6 +33,7 @@ const services: Services = {
   crashReporter: { record: error => console.error('Crash report:', error) },
   connectivity: createConnectivity(),
   clock: systemClock,
+  localeSettings: { read: () => intlLocale() },
 };
 
 createRoot(document.getElementById('root') as HTMLElement).render(

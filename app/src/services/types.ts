@@ -1,3 +1,5 @@
+import type { Locale } from '../utils/locale';
+
 /** The part of AsyncStorage that the app uses. Each call is atomic. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
@@ -15,6 +17,11 @@ export interface TokenStore {
 export interface Clock {
   /** Milliseconds since 1970, by the device. */
   now(): number;
+}
+
+export interface LocaleSettings {
+  /** As they are now. The user may change them while the app runs. */
+  read(): Locale;
 }
 
 export interface CrashReporter {
@@ -103,4 +110,5 @@ export interface Services {
   crashReporter: CrashReporter;
   connectivity: Connectivity;
   clock: Clock;
+  localeSettings: LocaleSettings;
 }

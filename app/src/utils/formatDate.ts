@@ -4,29 +4,29 @@ import {
   yearOf,
   type Month,
 } from '@monthcast/domain';
+import { memoize } from 'es-toolkit';
+import { intlTag, perLocale } from './locale';
+import { isolateDate } from './textDirection';
 
 /** The months of some year, for naming them. */
 export const CALENDAR = monthsFrom('2000-01', 12);
 
-// Series months are Gregorian, whatever calendar the device prefers.
-const gregorianLocale = (): string => {
-  const [locale] = new Intl.DateTimeFormat()
-    .resolvedOptions()
-    .locale.split('-u-');
-  return `${locale}-u-ca-gregory`;
-};
-
 /** Formatting is slow on Hermes, so each month's text is kept. */
 const monthFormatter = (options: Intl.DateTimeFormatOptions) => {
-  const texts = new Map<Month, string>();
-  let formatter: Intl.DateTimeFormat | undefined;
-  return (month: Month): string => {
-    formatter ??= new Intl.DateTimeFormat(gregorianLocale(), options);
-    const text = texts.get(month) ?? formatter.format(midMonthDate(month));
-    texts.set(month, text);
-    return text;
-  };
+  const format = perLocale(() => {
+    const formatter = new Intl.DateTimeFormat(intlTag(), options);
+    return memoize((month: Month) =>
+      isolateDate(formatter.format(midMonthDate(month))),
+    );
+  });
+  return (month: Month): string => format()(month);
 };
+
+/** Not kept, as a formatter stays in the time zone that it was made in. */
+const instantFormatter =
+  (options: Intl.DateTimeFormatOptions) =>
+  (timeMs: number): string =>
+    isolateDate(new Intl.DateTimeFormat(intlTag(), options).format(timeMs));
 
 /** "Jan 2027" */
 export const formatMonth = monthFormatter({ month: 'short', year: 'numeric' });
@@ -52,16 +52,14 @@ export const formatMonthSpan = (first: Month, last: Month): string => {
 };
 
 /** "Mar 14, 2027" */
-export const formatDay = (timeMs: number): string =>
-  new Date(timeMs).toLocaleDateString(undefined, {
-    day: 'numeric',
-    month: 'short',
-    year: 'numeric',
-  });
+export const formatDay = instantFormatter({
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+});
 
 /** "9:41 AM" */
-export const formatTime = (timeMs: number): string =>
-  new Date(timeMs).toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-  });
+export const formatTime = instantFormatter({
+  hour: 'numeric',
+  minute: '2-digit',
+});

@@ -1,13 +1,27 @@
 import { mean } from 'es-toolkit';
+import { currentLocale, intlLocale, intlTag, perLocale } from './locale';
+import { isolateNumber } from './textDirection';
 
 const MINUS = '−';
 const MOST_DECIMALS = 9;
 
-// Making a formatter is slow on Hermes, so each is made once, on first use.
+/** From each separator that `Intl` writes to the one that the device uses. */
+const deviceSeparators = perLocale(device => {
+  const intl = intlLocale(intlTag());
+  return new Map([
+    [intl.decimalSeparator, device.decimalSeparator],
+    [intl.groupingSeparator, device.groupingSeparator],
+  ]);
+});
+
+const withDeviceSeparators = (text: string): string =>
+  text.replace(/\D/g, mark => deviceSeparators().get(mark) ?? mark);
+
+// Making a formatter is slow on Hermes, so each is kept.
 const formatterOf = (options: Intl.NumberFormatOptions) => {
-  let formatter: Intl.NumberFormat | undefined;
+  const formatter = perLocale(() => new Intl.NumberFormat(intlTag(), options));
   return (value: number): string =>
-    (formatter ??= new Intl.NumberFormat(undefined, options)).format(value);
+    isolateNumber(withDeviceSeparators(formatter().format(value)));
 };
 
 const whole = formatterOf({ maximumFractionDigits: 0 });
@@ -114,4 +128,4 @@ export const countOf = (count: number, one: string, many = `${one}s`): string =>
   `${formatCount(count)} ${count === 1 ? one : many}`;
 
 export const deviceDecimalMark = (): '.' | ',' =>
-  oneDecimal(1.5).includes(',') ? ',' : '.';
+  currentLocale().decimalSeparator === ',' ? ',' : '.';

@@ -24,6 +24,12 @@ test.each([
   ['$1,234.50', 1234.5, 1234.5],
   ['12,5 €', 12.5, 12.5],
   ['１２３', 123, 123],
+  ['￥１，２３４．５', 1234.5, 1234.5],
+  ['۱۹۰', 190, 190],
+  ['१९०', 190, 190],
+  ['๑๙๐', 190, 190],
+  ['1\u202F234,5', 1234.5, 1234.5],
+  ['\u200E١٬٢٥٠\u200E', 1250, 1250],
   ['-0', 0, 0],
 ])(
   'reads %j as %d where the mark is a point and %d where it is a comma',
@@ -45,8 +51,41 @@ test.each([
   '1.2.3',
   '12 34',
   '5kg',
+  '10²',
+  '1½',
+  '⁻5',
   'Infinity',
 ])('takes %j for no number', text => expect(parseTyped(text, '.')).toBeNaN());
+
+test('takes a character that normalises to digits only if it is a digit', () => {
+  const characters = Array.from({ length: 0x20000 }, (_, code) =>
+    String.fromCodePoint(code),
+  ).filter(character => /\p{Nd}/u.test(character.normalize('NFKC')));
+
+  expect(characters).toEqual(expect.arrayContaining([...'²₂②⒉㉑２𝟐']));
+  for (const character of characters) {
+    const read = parseTyped(`10${character}`, '.');
+    expect([character, !Number.isNaN(read)]).toEqual([
+      character,
+      /\p{Nd}/u.test(character),
+    ]);
+  }
+});
+
+test('reads the digits of every numbering system that Intl writes', () => {
+  const texts = Intl.supportedValuesOf('numberingSystem')
+    .map(numberingSystem =>
+      (9876543210).toLocaleString('en', {
+        numberingSystem,
+        useGrouping: false,
+      }),
+    )
+    .filter(text => /^\p{Nd}+$/u.test(text));
+
+  expect(new Set(texts.map(text => parseTyped(text, '.')))).toEqual(
+    new Set([9876543210]),
+  );
+});
 
 test('reads back whatever it offers for editing', () => {
   fc.assert(

@@ -1,6 +1,7 @@
 import { LIMITS, toPlainText } from '@monthcast/domain';
 import { z } from 'zod';
 import { deviceDecimalMark, formatCount } from './formatNumber';
+import { withoutDirectionMarks } from './textDirection';
 
 type DecimalMark = '.' | ',';
 
@@ -17,6 +18,27 @@ const readWith = (digits: string, mark: DecimalMark): number | undefined => {
     : undefined;
 };
 
+const DIGIT = /\p{Nd}/u;
+
+/** Unicode lists each script's digits in a row, from 0 to 9. */
+const toPlainDigit = (digit: string): string => {
+  const code = digit.codePointAt(0) ?? 0;
+  let first = code;
+  while (DIGIT.test(String.fromCodePoint(first - 1))) {
+    first--;
+  }
+  return String((code - first) % 10);
+};
+
+/**
+ * Keypads give their script's own digits, or full-width forms. Nothing else is
+ * normalised, as that would make digits of ², ₂ or ②.
+ */
+const toPlainCharacters = (text: string): string =>
+  withoutDirectionMarks(text)
+    .replace(/[\uFF00-\uFFEF]/g, wide => wide.normalize('NFKC'))
+    .replace(/\p{Nd}/gu, toPlainDigit);
+
 /**
  * A typed number, or NaN. Either decimal mark is taken, as some keypads offer
  * only one; text that reads both ways, such as 1,234, follows the device.
@@ -25,16 +47,11 @@ export const parseTyped = (
   text: string,
   mark: DecimalMark = deviceDecimalMark(),
 ): number => {
-  const plain = text
-    .normalize('NFKC')
+  const plain = toPlainCharacters(text)
     .replace(/^\s*[$€£¥₹]|[$€£¥₹]\s*$/, '')
     .trim()
     .replace(/(\d)[\s'’\u066C](?=\d{3}(?!\d))/g, '$1')
-    .replace(/\u066B/g, mark)
-    // Arabic and Persian keypads give their own digits.
-    .replace(/[\u0660-\u0669\u06F0-\u06F9]/g, digit =>
-      String(digit.charCodeAt(0) % 16),
-    );
+    .replace(/\u066B/g, mark);
   const digits = plain.replace(/^[-−+]/, '');
   const size =
     readWith(digits, mark) ?? readWith(digits, mark === '.' ? ',' : '.') ?? NaN;
@@ -77,10 +94,9 @@ export const typedPercentSchema = z
       z
         .number('Enter a percentage, such as 20 or -10.')
         .min(LIMITS.minUpliftPct, `Enter ${LIMITS.minUpliftPct} or more.`)
-        .max(
-          LIMITS.maxUpliftPct,
-          `Enter ${formatCount(LIMITS.maxUpliftPct)} or less.`,
-        ),
+        .max(LIMITS.maxUpliftPct, {
+          error: () => `Enter ${formatCount(LIMITS.maxUpliftPct)} or less.`,
+        }),
     ),
   );
 

@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { NativeModules } from 'react-native';
 
 import { fileAccess } from './disk';
+import { localize } from './region';
 
 /**
  * Stand-ins for the libraries' native halves, by their codegen specs. Each
@@ -26,6 +27,7 @@ export const native = {
     setGenericPasswordForOptions: jest.fn(),
     resetGenericPasswordForOptions: jest.fn(),
   },
+  RNLocalize: localize,
   RNShare: {
     getConstants: () => ({}),
     isBase64File: async url => url.startsWith('data:'),

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { resetDisk } from './disk';
 import { linkLibraries, resetLibraries } from './nativeModules';
+import { setRegion } from './region';
 
 // Each of these is its makers' own mock.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -31,3 +32,4 @@ Object.defineProperty(Platform, 'Version', {
 linkLibraries();
 beforeEach(resetLibraries);
 beforeEach(resetDisk);
+beforeEach(() => setRegion());

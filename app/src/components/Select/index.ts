@@ -1,1 +1,2 @@
+export * from './OptionPicker';
 export * from './Select';

@@ -47,7 +47,9 @@ const FAILURES: Record<FailureCode, string> = {
     'That subscription belongs to another Monthcast account. Sign in with that account.',
   RECEIPT_INVALID:
     'The store didn’t confirm that purchase. If you were charged, tap Restore.',
-  LIMIT: `A series can have ${LIMITS.membersPerSeries} members and an account ${formatCount(LIMITS.series)} series, and one of them is full.`,
+  get LIMIT() {
+    return `A series can have ${LIMITS.membersPerSeries} members and an account ${formatCount(LIMITS.series)} series, and one of them is full.`;
+  },
   RATE_LIMITED: 'Too many tries. Wait a while, then try again.',
   INTERNAL: SERVER_TROUBLE,
   UNAVAILABLE: SERVER_TROUBLE,
