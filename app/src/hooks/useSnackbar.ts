@@ -1,6 +1,6 @@
 import { requiredContext } from './requiredContext';
 
-/** Null takes the snackbar away. */
+/** Null takes every snackbar away. */
 export type ShowSnackbar = (
   message: string | null,
   onUndo?: () => void,

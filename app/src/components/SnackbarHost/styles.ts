@@ -1,7 +1,7 @@
 import { makeStyles, radius, shadows, space } from '../../styles';
 
 export const useStyles = makeStyles(({ colors }) => ({
-  frame: { position: 'absolute', left: '5%', right: '5%' },
+  frame: { position: 'absolute', left: '5%', right: '5%', gap: space.sm },
   snackbar: {
     flexDirection: 'row',
     alignItems: 'center',
