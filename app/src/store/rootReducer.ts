@@ -5,6 +5,7 @@ import { forecastsSlice } from './slices/forecastsSlice';
 import { importOfferSlice } from './slices/importOfferSlice';
 import { importSlice } from './slices/importSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
+import { reviewingSlice } from './slices/reviewingSlice';
 import { seriesSlice } from './slices/seriesSlice';
 import { storageSlice } from './slices/storageSlice';
 import { syncSlice } from './slices/syncSlice';
@@ -13,6 +14,7 @@ export const rootReducer = combineSlices(
   seriesSlice,
   accountDocsSlice,
   forecastsSlice,
+  reviewingSlice,
   importSlice,
   importOfferSlice,
   declinedOffersSlice,

@@ -3,6 +3,9 @@ import { isDeletedEverywhere } from '../../series/deletion';
 import { isInCloud } from '../../series/link';
 import { isOfOtherAccount, isOwner } from '../../series/rights';
 import type { SeriesDoc } from '../../types/seriesDoc';
+import { formatNames } from '../../utils/formatNames';
+
+const MOST_NAMED = 10;
 
 interface Viewer {
   /** Whose rights hold. */
@@ -39,10 +42,17 @@ export const removalOf = (
     const where = docs.some(doc => isDeletedEverywhere(doc, accountId))
       ? ' on all your devices, and for anyone you share with'
       : '';
+    const names = formatNames(
+      docs.map(doc => doc.series.name),
+      MOST_NAMED,
+    );
     return {
       verb: 'Delete',
       done: 'Deleted',
-      loss: `${docs.length === 1 ? 'Its' : 'Their'} values, events and overrides will be deleted${where}.`,
+      loss:
+        docs.length === 1
+          ? `Its values, events and overrides will be deleted${where}.`
+          : `The values, events and overrides of ${names} will be deleted${where}.`,
     };
   }
   return signedIn && !isOfOtherAccount(first, accountId)

@@ -47,9 +47,7 @@ export const SeriesSummary: React.FC<SeriesSummaryProps> = ({
       <View style={styles.lines}>
         <Wrap spread>
           <View style={styles.nameRoom}>
-            <AppText variant="rowTitle" numberOfLines={3}>
-              {name}
-            </AppText>
+            <AppText variant="rowTitle">{name}</AppText>
           </View>
           {figure ? <AppText variant="value">{figure}</AppText> : null}
         </Wrap>

@@ -41,6 +41,7 @@ export const ListTools: React.FC<ListToolsProps> = ({
   const needing = useScreenSelector(
     state => selectNeedingAttention(state, query.lastMonth).size,
   );
+  const reviewing = useScreenSelector(state => state.reviewing);
   // As a transition, so that drawing the new rows never holds up a keystroke.
   const change = (changes: Partial<Filter>) =>
     startTransition(() => onFilter(filter => ({ ...filter, ...changes })));
@@ -74,7 +75,7 @@ export const ListTools: React.FC<ListToolsProps> = ({
           { value: 'all', label: `All · ${formatCount(count)}` },
           {
             value: 'attention',
-            label: `Needs attention · ${formatCount(needing)}`,
+            label: `Needs attention · ${formatCount(needing)}${reviewing ? ' so far' : ''}`,
           },
         ]}
         value={query.onlyNeedingAttention ? 'attention' : 'all'}

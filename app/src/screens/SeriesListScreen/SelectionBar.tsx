@@ -1,9 +1,9 @@
 import type { Technique } from '@monthcast/domain';
 import React from 'react';
+import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { ExportSheet } from '../../components/ExportSheet';
-import { Pill } from '../../components/Pill';
 import { RemoveDialog } from '../../components/RemoveDialog';
 import { TechniqueSheet } from '../../components/TechniqueSheet';
 import { Wrap } from '../../components/Wrap';
@@ -23,14 +23,23 @@ import { selectDoc, selectDocsOf } from '../../store/selectors/series';
 import { editSeries } from '../../store/thunks/series';
 import { changedFields } from '../../utils/changedFields';
 import { formatCount } from '../../utils/formatNumber';
+import { SelectionAction } from './SelectionAction';
 import { SelectionPatternSheet } from './SelectionPatternSheet';
+import { useStyles } from './styles';
 
 interface SelectionBarProps {
   ids: ReadonlySet<string>;
+  /** The series that the search and the filter let through. */
+  listedIds: readonly string[];
   onDone: () => void;
 }
 
-export const SelectionBar: React.FC<SelectionBarProps> = ({ ids, onDone }) => {
+export const SelectionBar: React.FC<SelectionBarProps> = ({
+  ids,
+  listedIds,
+  onDone,
+}) => {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const open = useOverlay();
@@ -39,6 +48,8 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({ ids, onDone }) => {
   const accountId = useAppSelector(selectActingId);
   const owned = docs.filter(doc => isOwner(doc, accountId));
   const othersCount = docs.length - owned.length;
+  const unlistedCount =
+    docs.length - listedIds.filter(id => ids.has(id)).length;
 
   const changeTechnique = (technique: Technique) => {
     const state = store.getState();
@@ -71,52 +82,55 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({ ids, onDone }) => {
     <>
       <AppText variant="emphasis" aria-live="polite">
         {formatCount(docs.length)} selected
+        {unlistedCount > 0 && ` · ${formatCount(unlistedCount)} not shown`}
         {othersCount > 0 &&
           ` · ${formatCount(othersCount)} that you don’t own can only be exported`}
       </AppText>
       <Wrap>
-        <Pill
-          label="Export"
-          icon="file-export"
-          on="card"
-          disabled={docs.length === 0}
-          onPress={() => open(<ExportSheet ids={[...ids]} />)}
-        />
-        <Pill
-          label="Technique"
-          icon="sliders"
-          on="card"
-          disabled={owned.length === 0}
-          onPress={() =>
-            open(
-              <TechniqueSheet
-                title="Change technique"
-                initial={owned[0].series.technique}
-                mixed={owned.some(
-                  ({ series }) =>
-                    series.technique !== owned[0].series.technique,
-                )}
-                onSave={changeTechnique}
-              />,
-            )
-          }
-        />
-        <Pill
-          label="Pattern"
-          icon="calendar-days"
-          on="card"
-          disabled={owned.length === 0}
-          onPress={() =>
-            open(<SelectionPatternSheet ids={ids} onSaved={onDone} />)
-          }
-        />
-        <Pill
-          label="Delete"
-          icon="trash"
-          on="card"
-          disabled={owned.length === 0}
-          onPress={() => open(<RemoveDialog docs={owned} onRemoved={onDone} />)}
-        />
+        <View style={styles.actionPair}>
+          <SelectionAction
+            label="Export"
+            icon="file-export"
+            disabled={docs.length === 0}
+            onPress={() => open(<ExportSheet ids={[...ids]} />)}
+          />
+          <SelectionAction
+            label="Technique"
+            icon="sliders"
+            disabled={owned.length === 0}
+            onPress={() =>
+              open(
+                <TechniqueSheet
+                  title="Change technique"
+                  initial={owned[0].series.technique}
+                  mixed={owned.some(
+                    ({ series }) =>
+                      series.technique !== owned[0].series.technique,
+                  )}
+                  onSave={changeTechnique}
+                />,
+              )
+            }
+          />
+        </View>
+        <View style={styles.actionPair}>
+          <SelectionAction
+            label="Pattern"
+            icon="calendar-days"
+            disabled={owned.length === 0}
+            onPress={() =>
+              open(<SelectionPatternSheet ids={ids} onSaved={onDone} />)
+            }
+          />
+          <SelectionAction
+            label="Delete"
+            icon="trash"
+            disabled={owned.length === 0}
+            onPress={() =>
+              open(<RemoveDialog docs={owned} onRemoved={onDone} />)
+            }
+          />
+        </View>
       </Wrap>
     </>
   );

@@ -6,7 +6,6 @@ import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CardSlice } from '../../components/CardSlice';
-import { EmptyState } from '../../components/EmptyState';
 import { Fab } from '../../components/Fab';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -23,6 +22,7 @@ import {
 } from '../../store/selectors/seriesList';
 import { toggled } from '../../utils/toggled';
 import { CloseMonthCard } from './CloseMonthCard';
+import { FilterStatus } from './FilterStatus';
 import { ImportOfferCard } from './ImportOfferCard';
 import { ListHeader } from './ListHeader';
 import { ListTools, type Filter } from './ListTools';
@@ -88,7 +88,7 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
       <Button
         variant="quiet"
         label="Select all"
-        onPress={() => setSelection(new Set(ids))}
+        onPress={() => setSelection(new Set([...selection, ...ids]))}
       />
       <Button variant="quiet" label="Cancel" onPress={endSelection} />
     </Wrap>
@@ -128,31 +128,20 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
           />
         </View>
       )}
+      <FilterStatus
+        query={query}
+        listedCount={ids.length}
+        onShowAll={() => setFilter({ ...filter, onlyNeedingAttention: false })}
+      />
     </>
-  );
-
-  const nothingFound = (
-    <View style={styles.aboveRows}>
-      {query.search === '' ? (
-        <EmptyState
-          icon="check"
-          title="Nothing needs attention"
-          hint="Every series is up to date and on course."
-        />
-      ) : (
-        <EmptyState
-          icon="magnifying-glass"
-          title="No series found"
-          hint="Try another part of its name or unit."
-        />
-      )}
-    </View>
   );
 
   return (
     <Screen
       footer={
-        selection && <SelectionBar ids={selection} onDone={endSelection} />
+        selection && (
+          <SelectionBar ids={selection} listedIds={ids} onDone={endSelection} />
+        )
       }>
       <StatusBarCover>
         {scrollProps => (
@@ -170,7 +159,6 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
               query.search !== '' && { minHeight: searchOffset + windowHeight },
             ]}
             ListHeaderComponent={header}
-            ListEmptyComponent={nothingFound}
             renderItem={({ item, index }) => (
               <CardSlice first={index === 0} last={index === ids.length - 1}>
                 <SeriesRow

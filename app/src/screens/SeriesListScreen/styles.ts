@@ -31,5 +31,17 @@ export const useStyles = makeStyles(({ colors }) => ({
   },
   tools: { gap: space.sm, paddingHorizontal: GUTTER, paddingTop: space.sm },
   searchLine: { columnGap: space.sm, rowGap: space.sm },
+  // Large text wraps the actions two by two.
+  actionPair: { flexDirection: 'row', flexGrow: 1, gap: 6, maxWidth: '100%' },
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: space.xs,
+    padding: 6,
+    borderRadius: radius.md,
+    backgroundColor: colors.fill,
+  },
+  actionLabel: { minWidth: 52 },
   search: { flexGrow: 1, flexBasis: 100, minWidth: 0 },
 }));

@@ -8,6 +8,7 @@ import { selectFreshForecast } from '../selectors/forecasts';
 import { selectCurrentDoc } from '../selectors/series';
 import { selectDocsByName } from '../selectors/seriesList';
 import { candidatesAdded, candidatesRemoved } from '../slices/importOfferSlice';
+import { reviewingChanged } from '../slices/reviewingSlice';
 import { seriesRemoved } from '../slices/seriesSlice';
 import { storageOpened } from '../slices/storageSlice';
 import { reportError } from '../thunks/errors';
@@ -47,6 +48,9 @@ function* reviewAll(
   for (const doc of selectDocsByName(getState())) {
     try {
       if (selectFreshForecast(getState(), doc)?.review === undefined) {
+        if (!getState().reviewing) {
+          dispatch(reviewingChanged(true));
+        }
         const cached = yield* dispatch(cachedForecastSteps(doc));
         results.push({ ...cached, review: yield* reviewSteps(requestOf(doc)) });
       }
@@ -85,6 +89,7 @@ export const forecastInBackground = (startListening: StartListening) => {
       } finally {
         api.dispatch(keepForecasts(results));
       }
+      api.dispatch(reviewingChanged(false));
       await runInSlices(api.dispatch(importOfferSteps()), api);
     },
   });

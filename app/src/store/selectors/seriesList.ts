@@ -96,6 +96,20 @@ const SELECT_SORTED: Record<SortOrder, (state: RootState) => SeriesDoc[]> = {
   ),
 };
 
+/** How many series a search finds that Needs attention keeps off the list. */
+export const selectHiddenMatchCount = (
+  state: RootState,
+  { search, onlyNeedingAttention, lastMonth }: ListQuery,
+): number => {
+  if (!onlyNeedingAttention || search.trim() === '') {
+    return 0;
+  }
+  const wanted = selectNeedingAttention(state, lastMonth);
+  return selectDocs(state)
+    .filter(doc => !wanted.has(doc))
+    .filter(matchesSearch(search)).length;
+};
+
 export const selectListedIds = (
   state: RootState,
   query: ListQuery,

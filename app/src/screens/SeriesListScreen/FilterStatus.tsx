@@ -1,0 +1,65 @@
+import React from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { Pill } from '../../components/Pill';
+import { useScreenSelector } from '../../hooks/useScreenSelector';
+import {
+  selectHiddenMatchCount,
+  type ListQuery,
+} from '../../store/selectors/seriesList';
+import { countOf } from '../../utils/formatNumber';
+import { useStyles } from './styles';
+
+interface FilterStatusProps {
+  query: ListQuery;
+  listedCount: number;
+  onShowAll: () => void;
+}
+
+const NOT_FOUND = {
+  icon: 'magnifying-glass',
+  title: 'No series found',
+  hint: 'Try another part of its name or unit.',
+} as const;
+
+const CHECKING = {
+  icon: 'clock',
+  title: 'Still checking',
+  hint: 'Series that need attention appear here as they are found.',
+} as const;
+
+const ALL_CLEAR = {
+  icon: 'check',
+  title: 'Nothing needs attention',
+  hint: 'Every series is up to date and on course.',
+} as const;
+
+/** Says what the filter hides from a search, or why the list is empty. */
+export const FilterStatus: React.FC<FilterStatusProps> = ({
+  query,
+  listedCount,
+  onShowAll,
+}) => {
+  const styles = useStyles();
+  const reviewing = useScreenSelector(state => state.reviewing);
+  const hiddenCount = useScreenSelector(state =>
+    selectHiddenMatchCount(state, query),
+  );
+  if (hiddenCount === 0 && listedCount > 0) {
+    return null;
+  }
+  const unsearched = reviewing ? CHECKING : ALL_CLEAR;
+  return (
+    <View style={styles.aboveRows}>
+      {hiddenCount > 0 ? (
+        <Notice
+          message={`The Needs attention filter hides ${countOf(hiddenCount, 'match', 'matches')}.`}>
+          <Pill label="Show all matches" onPress={onShowAll} />
+        </Notice>
+      ) : (
+        <EmptyState {...(query.search.trim() ? NOT_FOUND : unsearched)} />
+      )}
+    </View>
+  );
+};
