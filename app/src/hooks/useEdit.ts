@@ -2,15 +2,18 @@ import { useCallback } from 'react';
 import type { Edit } from '../series/edits';
 import { selectDoc } from '../store/selectors/series';
 import { explainFailure } from '../store/thunks/errors';
-import { editSeries } from '../store/thunks/series';
+import { editSeries, editWithUndo } from '../store/thunks/series';
 import type { SeriesDoc } from '../types/seriesDoc';
 import { useAppStore } from './useAppStore';
 import { useSnackbar } from './useSnackbar';
 
 interface Announcement {
   message: string;
-  /** Is given the series as the edit found it, which a sheet may not have seen. */
-  undo: (before: SeriesDoc) => Edit;
+  /**
+   * Replaces the usual Undo, which takes back each record that the edit changed.
+   * Is given the series as the edit found it, which a sheet may not have seen.
+   */
+  undo?: (before: SeriesDoc) => Edit;
 }
 
 /** Gives the function that edits a series, and tells whether it could. */
@@ -22,12 +25,13 @@ export const useEdit = (seriesId: string) => {
     (edit: Edit, announcement?: Announcement): boolean => {
       try {
         const before = selectDoc(getState(), seriesId);
-        const changed = dispatch(editSeries(seriesId, edit));
+        const takeBack = dispatch(editWithUndo(seriesId, edit));
         if (announcement && before) {
-          showSnackbar(announcement.message, () =>
-            dispatch(editSeries(seriesId, announcement.undo(before))),
+          const { message, undo } = announcement;
+          showSnackbar(message, () =>
+            dispatch(undo ? editSeries(seriesId, undo(before)) : takeBack),
           );
-        } else if (changed) {
+        } else if (selectDoc(getState(), seriesId) !== before) {
           // An earlier Undo goes, since it could now take this edit with it.
           showSnackbar(null);
         }

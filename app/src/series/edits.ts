@@ -41,6 +41,12 @@ export const newDoc = (fields: NewSeries, now: number): SeriesDoc =>
     mark: Mark.pending,
   });
 
+/** Several edits as one. */
+export const inTurn =
+  (edits: readonly Edit[]): Edit =>
+  (doc, now) =>
+    edits.reduce((edited, edit) => edit(edited, now), doc);
+
 export const changeSeries =
   (changes: SeriesChanges): Edit =>
   (doc, now) =>
@@ -71,8 +77,13 @@ export const putEvent =
     return writeRecords(doc, 'events', [event], now);
   };
 
-export const addEvent = (month: Month, kind: EventKind, label: string): Edit =>
-  putEvent({ id: uuid(), month, kind, label, upliftPct: null, deleted: false });
+export const addEvent = (
+  month: Month,
+  kind: EventKind,
+  label: string,
+  id: string = uuid(),
+): Edit =>
+  putEvent({ id, month, kind, label, upliftPct: null, deleted: false });
 
 /** Changes only these fields of an event, if the series still has it. */
 export const changeEvent =

@@ -1,11 +1,6 @@
-import {
-  KIND_RULES,
-  LIMITS,
-  mayWrite,
-  SERIES_KINDS,
-  toPlainText,
-} from '@monthcast/domain';
+import { KIND_RULES, mayWrite, SERIES_KINDS } from '@monthcast/domain';
 import { v4 as uuid } from 'uuid';
+import { undoChange } from '../../records/undo';
 import {
   afterDeletion,
   isDeletedEverywhere,
@@ -14,12 +9,14 @@ import {
 import {
   changeSeries,
   copyRecordsOf,
+  inTurn,
   newDoc,
   type Edit,
   type NewSeries,
 } from '../../series/edits';
 import { settingsOf } from '../../series/forecastInput';
 import { bindTo } from '../../series/link';
+import { nameForCopy } from '../../series/names';
 import {
   isOfOtherAccount,
   isOwner,
@@ -29,13 +26,13 @@ import {
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { Refusal } from '../../utils/refusal';
 import { selectActingId } from '../selectors/ownership';
-import { selectDoc } from '../selectors/series';
+import { selectDoc, selectDocs } from '../selectors/series';
 import { selectAccountId } from '../selectors/sync';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import { seriesPut } from '../slices/seriesSlice';
 import { recordsEdited } from '../slices/syncSlice';
 import { rowOf } from '../table';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 import { checkRoomFor, growthOf } from './limits';
 import { commitChanges } from './revisions';
 import { stampTime } from './time';
@@ -59,8 +56,7 @@ export const createSeries =
   dispatch => {
     const id = uuid();
     const blank = dispatch(seriesMaker())({ ...fields, id });
-    const now = dispatch(stampTime());
-    const filled = edits.reduce((doc, edit) => edit(doc, now), blank);
+    const filled = inTurn(edits)(blank, dispatch(stampTime()));
     dispatch(checkRoomFor(growthOf([], [filled])));
     dispatch(seriesPut([filled]));
     dispatch(recordsEdited());
@@ -68,15 +64,25 @@ export const createSeries =
   };
 
 /** The same figures under a new id, as a series of the user's own. */
-export const copySeries = (doc: SeriesDoc): AppThunk<string> => {
-  const { unit, startMonth, horizon } = doc.series;
-  const name = toPlainText(
-    `Copy of ${doc.series.name}`.slice(0, LIMITS.nameLength),
-  );
-  return createSeries({ name, unit, startMonth }, [
-    changeSeries({ ...settingsOf(doc.series), horizon }),
-    copyRecordsOf(doc),
-  ]);
+export const copySeries =
+  (doc: SeriesDoc): AppThunk<string> =>
+  (dispatch, getState) => {
+    const { unit, startMonth, horizon } = doc.series;
+    const name = nameForCopy(doc.series.name, selectDocs(getState()));
+    return dispatch(
+      createSeries({ name, unit, startMonth }, [
+        changeSeries({ ...settingsOf(doc.series), horizon }),
+        copyRecordsOf(doc),
+      ]),
+    );
+  };
+
+const requireDoc = (state: RootState, id: string): SeriesDoc => {
+  const doc = selectDoc(state, id);
+  if (!doc) {
+    throw new Refusal('That series is no longer here, so nothing was saved.');
+  }
+  return doc;
 };
 
 const checkRights = (
@@ -107,12 +113,7 @@ export const editSeries =
   (dispatch, getState) => {
     const now = dispatch(stampTime());
     const edited = [ids].flat().flatMap(id => {
-      const before = selectDoc(getState(), id);
-      if (!before) {
-        throw new Refusal(
-          'That series is no longer here, so nothing was saved.',
-        );
-      }
+      const before = requireDoc(getState(), id);
       const after = edit(before, now);
       if (after === before) {
         return [];
@@ -135,6 +136,24 @@ export const editSeries =
     dispatch(seriesPut(docs));
     dispatch(recordsEdited());
     return true;
+  };
+
+/** As `editSeries`, but returns the thunk that undoes it. */
+export const editWithUndo =
+  (id: string, edit: Edit): AppThunk<AppThunk> =>
+  (dispatch, getState, { traffic }) => {
+    const before = requireDoc(getState(), id);
+    dispatch(editSeries(id, edit));
+    const after = requireDoc(getState(), id);
+    const handled = traffic.watch();
+    return () => {
+      const synced = handled('pulled', id) || handled('pushed', id);
+      dispatch(
+        editSeries(id, (doc, now) =>
+          undoChange(doc, { before, after, synced, now }),
+        ),
+      );
+    };
   };
 
 /**
