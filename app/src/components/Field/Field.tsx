@@ -7,28 +7,35 @@ import { useStyles } from './styles';
 export interface FieldProps {
   label: string;
   hint?: string;
+  /** Unlike an error, it does not keep the form from being saved. */
+  warning?: string;
   error?: string;
 }
 
-/** A control with its label above, and its hint or error below. */
+/** A control with its label above, and its error, warning or hint below. */
 export const Field: React.FC<PropsWithChildren<FieldProps>> = ({
   label,
   hint,
+  warning,
   error,
   children,
-}) => (
-  <View style={useStyles().field}>
-    <AppText variant="label">{label}</AppText>
-    {children}
-    {error ? (
-      <Message role="alert" variant="caption" tone="red">
-        {error}
-      </Message>
-    ) : null}
-    {hint && !error ? (
-      <AppText variant="caption" tone="muted">
-        {hint}
-      </AppText>
-    ) : null}
-  </View>
-);
+}) => {
+  const styles = useStyles();
+  const message = error || warning;
+  return (
+    <View style={styles.field}>
+      <AppText variant="label">{label}</AppText>
+      {children}
+      {message ? (
+        <Message role="alert" variant="caption" tone={error ? 'red' : 'amber'}>
+          {message}
+        </Message>
+      ) : null}
+      {hint && !message ? (
+        <AppText variant="caption" tone="muted">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+};

@@ -1,9 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { seriesSchema, type Series } from '@monthcast/domain';
-import React from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { seriesSchema, type Month, type Series } from '@monthcast/domain';
+import React, { useState, type ReactNode } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
+import { namesakesIn } from '../../series/names';
+import { selectDocs } from '../../store/selectors/series';
 import { typedTextSchema } from '../../utils/parseTyped';
 import { Button } from '../Button';
 import { MonthField } from '../MonthField';
@@ -15,7 +18,11 @@ type SeriesFields = Pick<Series, 'name' | 'unit' | 'startMonth'>;
 
 interface SeriesSheetProps {
   mode: 'create' | 'edit';
+  /** The series being edited. */
+  seriesId?: string;
   initial: SeriesFields;
+  /** Asks what a new start month means. It stays in view, by the button. */
+  renderStartChoice?: (startMonth: Month) => ReactNode;
   onSave: (fields: SeriesFields, changes: Partial<SeriesFields>) => void;
 }
 
@@ -27,7 +34,9 @@ const formSchema = z.object({
 
 export const SeriesSheet: React.FC<SeriesSheetProps> = ({
   mode,
+  seriesId,
   initial,
+  renderStartChoice,
   onSave,
 }) => {
   const form = useForm({
@@ -35,17 +44,35 @@ export const SeriesSheet: React.FC<SeriesSheetProps> = ({
     defaultValues: initial,
   });
   const { submit, error } = useSheetSubmit(form, onSave);
+  const [name, startMonth] = useWatch({
+    control: form.control,
+    name: ['name', 'startMonth'],
+  });
+  // As on opening, or the series just created would be its own namesake.
+  const [docs] = useState(useAppSelector(selectDocs));
+  const namesake = namesakesIn(docs, name).find(
+    ({ series }) => series.id !== seriesId,
+  );
   const creating = mode === 'create';
   return (
     <Sheet
       title={creating ? 'Create Series' : 'Edit series'}
       dirty={form.formState.isDirty}
-      footer={<Button label={creating ? 'Create' : 'Save'} onPress={submit} />}>
+      footer={
+        <>
+          {renderStartChoice?.(startMonth)}
+          <Button label={creating ? 'Create' : 'Save'} onPress={submit} />
+        </>
+      }>
       <TextField
         control={form.control}
         name="name"
         label="Name"
         placeholder="What do you track?"
+        warning={
+          namesake &&
+          `Another series is called “${namesake.series.name}”. A different name tells them apart.`
+        }
         autoFocus
         returnKeyType="next"
         submitBehavior="submit"

@@ -16,6 +16,7 @@ interface TextFieldProps<
   control: Control<Values, unknown, Parsed>;
   name: FieldPathByValue<Values, string>;
   hint?: string;
+  warning?: string;
 }
 
 /** A form's text input. */
@@ -23,6 +24,7 @@ export const TextField = <Values extends FieldValues, Parsed>({
   control,
   name,
   hint,
+  warning,
   ...inputProps
 }: TextFieldProps<Values, Parsed>): React.ReactNode => {
   const styles = useStyles();
@@ -31,6 +33,7 @@ export const TextField = <Values extends FieldValues, Parsed>({
     <Field
       label={inputProps.label}
       hint={hint}
+      warning={warning}
       error={fieldState.error?.message}>
       <Input
         ref={field.ref}

@@ -1,17 +1,16 @@
 import React from 'react';
 import type { ChartMonth } from '../../components/Chart';
+import { EditSeriesSheet } from '../../components/EditSeriesSheet';
 import { ExportSheet } from '../../components/ExportSheet';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
 import { RemoveDialog, removalVerbOf } from '../../components/RemoveDialog';
-import { SeriesSheet } from '../../components/SeriesSheet';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRights } from '../../hooks/useRights';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useTask } from '../../hooks/useTask';
-import { changeSeries } from '../../series/edits';
-import { copySeries, editSeries } from '../../store/thunks/series';
+import { copySeries } from '../../store/thunks/series';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { ChartImageSheet } from './ChartImageSheet';
 
@@ -26,22 +25,13 @@ export const useSeriesMenu = (
   const open = useOverlay();
   const showSnackbar = useSnackbar();
   const { run } = useTask(showSnackbar);
-  const { id, name, unit, startMonth } = doc.series;
+  const { id, name } = doc.series;
 
   const rename: MenuItem = {
     icon: 'pen',
     title: 'Edit series',
     caption: 'Name, unit and start month',
-    onPress: () =>
-      open(
-        <SeriesSheet
-          mode="edit"
-          initial={{ name, unit, startMonth }}
-          onSave={(_, changes) =>
-            dispatch(editSeries(id, changeSeries(changes)))
-          }
-        />,
-      ),
+    onPress: () => open(<EditSeriesSheet doc={doc} />),
   };
   const sendOut: MenuItem[] = [
     {
