@@ -3,6 +3,7 @@ import { patterns } from './patternTour';
 import { monthLabel } from './phone';
 import { itemNames, monthAt, plannerSheet, salesOf } from './sheets';
 import { closeSheet, see, type Tour } from './tourSteps';
+import { typing } from './typingTour';
 
 const LONG_NAME =
   'Wholesale espresso beans, northern region, all the contracts';
@@ -159,6 +160,7 @@ export const TOURS = {
   forecasting,
   extremes,
   routine,
+  typing,
   patterns,
   cloud,
   twoPeople,

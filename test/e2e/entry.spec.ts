@@ -6,20 +6,8 @@ import {
   override,
   stat,
   test,
+  valuesShown,
 } from './fixtures';
-
-const valuesShown = phone =>
-  phone.page
-    .getByRole('textbox')
-    .evaluateAll(cells => cells.map(cell => cell.value));
-
-const paste = async (phone, text) => {
-  await phone.page.evaluate(
-    copied => navigator.clipboard.writeText(copied),
-    text,
-  );
-  await phone.page.keyboard.press('ControlOrMeta+V');
-};
 
 test('either decimal mark is taken, and 1,234 follows the locale', async ({
   openPhone,
@@ -102,28 +90,6 @@ test('earlier and later months are added, with the gap left empty', async ({
   await expect(phone.text('at most 100 years')).toBeVisible();
 });
 
-test('a pasted column fills consecutive months', async ({ openPhone }) => {
-  const phone = await openPhone({
-    permissions: ['clipboard-read', 'clipboard-write'],
-  });
-  await phone.create('Sales', '', '2024-01');
-  await paste(phone, '$ 1,200.50\n300\n\n400\n');
-  await expect
-    .poll(() => valuesShown(phone))
-    .toEqual(['1200.5', '300', '', '400']);
-  await phone.tap('Undo');
-  await expect.poll(() => valuesShown(phone)).toEqual(['', '', '', '']);
-});
-
-test('a column is not run together where the clipboard cannot be read', async ({
-  openPhone,
-}) => {
-  const phone = await openPhone({ permissions: ['clipboard-write'] });
-  await phone.create('Sales', '', '2024-01');
-  await paste(phone, '100\n200\n300');
-  await expect.poll(() => valuesShown(phone)).toEqual(['100', '200', '300']);
-});
-
 test('months are the same in Los Angeles and Auckland', async ({
   openPhone,
 }) => {
@@ -192,6 +158,50 @@ test('Undo goes once a newer value is typed, and an unsaved text is told of on l
   await phone.page.keyboard.type('12..5');
   await phone.back();
   await expect(phone.page.getByRole('status')).toContainText(
-    '“12..5” isn’t saved',
+    'Feb 2024: “12..5” isn’t saved',
   );
+});
+
+for (const [order, entries, errorCount] of [
+  ['before', { 'Jul 2024': '-9', 'Aug 2024': '' }, 0],
+  ['after', { 'Aug 2024': '', 'Jul 2024': '-9' }, 1],
+]) {
+  test(`a mistake ${order} clearing a month leaves its Undo in reach`, async ({
+    phone,
+  }) => {
+    await phone.create('Sales', '', '2024-07');
+    await phone.typeValues([10, 30]);
+    for (const [month, text] of Object.entries(entries)) {
+      await phone.field(month).fill(text);
+    }
+    await phone.back();
+    await expect(stat(phone, 'Mean', 10)).toBeVisible();
+    expect(await phone.text('isn’t saved').count()).toBe(errorCount);
+    await phone.tap('Undo');
+    await expect(stat(phone, 'Mean', 20)).toBeVisible();
+  });
+}
+
+test('correcting a tagged month asks whether the tag still holds', async ({
+  phone,
+}) => {
+  await phone.addSeries('Sales', '', '2024-01', [100, 100, 1000]);
+  await phone.tap('Events');
+  await phone.tap('Add event');
+  await phone.tap('Save');
+  await phone.back();
+  await phone.tap('Data Entry');
+  for (const [value, answer, tagCount] of [
+    [900, 'Keep tag', 1],
+    [100, 'Remove tag', 0],
+  ]) {
+    await expect(phone.text('still a promotion?')).toBeHidden();
+    await phone.field('Mar 2024').focus();
+    await phone.typeValues([value]);
+    await phone.tap(answer);
+    await expect(phone.text(/^Promo$/)).toHaveCount(tagCount);
+  }
+  await phone.tap('Undo');
+  await expect(phone.text(/^Promo$/)).toBeVisible();
+  await expect(phone.field('Mar 2024')).toHaveValue('100');
 });

@@ -55,6 +55,11 @@ export const TWO_YEARS = [
 export const toNumber = text =>
   text === undefined ? null : Number(text.replaceAll(',', ''));
 
+export const valuesShown = phone =>
+  phone.page
+    .getByRole('textbox')
+    .evaluateAll(cells => cells.map(cell => cell.value));
+
 export const stat = (phone, label, value) =>
   phone.control('group', `${label}: ${value}`);
 

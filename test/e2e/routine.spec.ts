@@ -5,7 +5,9 @@ import {
   plannerSheet,
   salesOf,
 } from '../../dev/driver/sheets';
+import { LOOKALIKE_NAMES, paste } from '../../dev/driver/typingTour';
 import { expect, importSheet, readForecast, test } from './fixtures';
+import { tapWhileTyping } from './steps';
 
 const LAST_MONTH = monthAt(-1);
 
@@ -66,6 +68,143 @@ test('a surprising value is saved and queried: fix it, tag it or keep it', async
   await expect(phone.row('Promotion')).toContainText(
     `Past promotion${monthLabel(LAST_MONTH)}`,
   );
+});
+
+test('the query on the last row comes into view, and long names are shown whole', async ({
+  phone,
+}) => {
+  await importSheet(
+    phone,
+    plannerSheet(LOOKALIKE_NAMES, 6, monthAt(-2), () => 100),
+  );
+  await phone.tap(/^Close /);
+  await phone.typeValues([...Array(9).fill(100), 1000]);
+  await expect(phone.button('Keep it')).toBeInViewport({ ratio: 1 });
+  const hiddenHeight = await phone
+    .text(LOOKALIKE_NAMES[9])
+    .evaluate(name => name.scrollHeight - name.clientHeight);
+  expect(hiddenHeight).toBe(0);
+});
+
+test.describe('closing a month for 30 series of 100', () => {
+  test.beforeEach(async ({ phone }) => {
+    await importSheet(
+      phone,
+      plannerSheet(itemNames(30), 6, monthAt(-2), () => 100),
+    );
+    await phone.tap(/^Close /);
+    await expect(phone.field('Item 1')).toBeFocused();
+  });
+
+  test('Done first shows each unanswered query, even of the cell being typed in', async ({
+    phone,
+  }) => {
+    const queries = phone.text('Is it right?');
+    await phone.typeValues([1000, ...Array(29).fill(100)]);
+    await phone.field('Item 29').fill('10');
+    await tapWhileTyping(phone, 'Done');
+    await expect(queries).toHaveText([/well above/, /well below/]);
+    await expect(queries.first()).toBeInViewport();
+    await expect(queries.last()).toBeInViewport();
+
+    await phone.button('Fix it').first().click();
+    await phone.page.keyboard.type('2000');
+    await phone.tap('Done');
+    await expect(phone.field('Item 1')).toHaveValue('2000');
+    await phone.tap('Done');
+    await expect(phone.row('Item 1')).toHaveAccessibleName(/^Item 1, 2,000/);
+  });
+
+  test('going back half way shows the query, and then the other series again', async ({
+    phone,
+  }) => {
+    await phone.page.keyboard.type('1000');
+    await phone.back();
+    await expect(phone.page.getByRole('textbox')).toHaveCount(1);
+    await phone.tap('Keep it');
+    await phone.tap('Show all series');
+    await expect(phone.field('Item 2')).toBeVisible();
+    await phone.back();
+    await expect(phone.text('29 series have no value')).toBeVisible();
+  });
+
+  test('a tag goes with the value that it explained', async ({ phone }) => {
+    const tag = phone.text(/^Promo$/);
+    const retype = async value => {
+      await phone.field('Item 1').focus();
+      await phone.typeValues([value]);
+    };
+    await retype(1000);
+    await phone.tap('Promotion');
+    await retype(100);
+    await expect(tag).toBeHidden();
+    await phone.tap('Undo');
+    await expect(tag).toBeVisible();
+    await expect(phone.field('Item 1')).toHaveValue('1000');
+    await retype(900);
+    await expect(tag).toBeHidden();
+    await expect(phone.button('Promotion')).toBeVisible();
+  });
+
+  test('several figures are not run together in one cell', async ({
+    phone,
+  }) => {
+    await paste(phone, '820\n910');
+    await expect(phone.text('Paste one value at a time')).toBeVisible();
+    await paste(phone, ' $101.00 ');
+    await phone.page.keyboard.press('Enter');
+    await expect(phone.field('Item 1')).toHaveValue('101');
+  });
+});
+
+test('Needs attention says when it is still counting, and what it hides from a search', async ({
+  phone,
+}) => {
+  await importSheet(
+    phone,
+    plannerSheet(itemNames(1000), 36, LAST_MONTH, (item, month) =>
+      item === 777 ? 100 : salesOf(item, month),
+    ),
+  );
+  await phone.control('radio', /^Needs attention · \d+ so far$/).click();
+  await phone
+    .control('radio', /^Needs attention · \d+$/)
+    .waitFor({ timeout: 120_000 });
+
+  await phone.field('Search').fill('777');
+  await expect(phone.text('filter hides 1 match.')).toBeVisible();
+  await expect(phone.text('No series found')).toBeHidden();
+  await phone.tap('Show all matches');
+  await expect.poll(() => namesListed(phone)).toEqual(['Item 777']);
+});
+
+test('selections under several searches add up, and Delete names them', async ({
+  phone,
+}) => {
+  const names = [...itemNames(8), 'Black tea', 'Green tea', 'Cake'];
+  await importSheet(phone, plannerSheet(names, 6, LAST_MONTH));
+  await phone.tap('Select');
+  for (const [search, count] of [
+    ['tea', 2],
+    ['cake', 1],
+  ]) {
+    await phone.field('Search').fill(search);
+    await expect(phone.page.getByRole('checkbox')).toHaveCount(count);
+    await phone.tap('Select all');
+  }
+  await expect(phone.text('3 selected · 2 not shown')).toBeVisible();
+
+  for (const width of [390, 320]) {
+    await phone.page.setViewportSize({ width, height: 800 });
+    const topOf = async name => (await phone.button(name).boundingBox()).y;
+    expect(await topOf('Delete')).toBe(await topOf('Export'));
+  }
+  await phone.tap('Delete');
+  await expect(phone.control('alertdialog', 'Delete 3 series?')).toContainText(
+    '“Black tea”, “Green tea” and “Cake”',
+  );
+  await phone.tap('Delete');
+  await expect(phone.control('radio', 'All · 8')).toBeVisible();
 });
 
 test('two series get the calm list', async ({ phone }) => {

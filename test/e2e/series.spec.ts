@@ -241,3 +241,30 @@ test('a duplicate forecasts as its original does', async ({ phone }) => {
   await phone.tap('Forecast');
   expect(await readForecast(phone)).toEqual(original);
 });
+
+test('a name that another series has is warned of, and copies get their own', async ({
+  phone,
+}) => {
+  const warning = phone.text('Another series is called “Tea”');
+  await phone.addSeries('Tea', '', '2024-01', []);
+  for (const name of ['Copy of Tea', 'Copy 2 of Tea']) {
+    await phone.back();
+    await phone.row('Tea').click();
+    await phone.tap('More actions');
+    await phone.tap('Duplicate');
+    await expect(phone.control('heading', name)).toBeVisible();
+  }
+  await phone.tap('More actions');
+  await phone.tap('Edit series');
+  await expect(phone.field('Name')).toHaveValue('Copy 2 of Tea');
+  await expect(phone.text('Another series')).toBeHidden();
+  await phone.field('Name').fill('TEA');
+  await expect(warning).toBeVisible();
+  await phone.field('Name').fill('Green tea');
+  await expect(warning).toBeHidden();
+  await phone.tap('Save');
+  await phone.back();
+  await phone.tap('Create Series');
+  await phone.field('Name').fill('tea ');
+  await expect(warning).toBeVisible();
+});

@@ -28,7 +28,8 @@ export const setMonth = async (phone, name, month, value) => {
   await backToList(phone);
   await phone.row(name).click();
   await phone.tap('Data Entry');
-  await phone.field(month).fill(String(value));
+  await phone.field(month).focus();
+  await phone.page.keyboard.type(String(value));
   await phone.back();
 };
 
@@ -39,6 +40,10 @@ export const holdLongTimers = phone =>
     window.setTimeout = (run, ms, ...rest) =>
       ms >= 5000 ? 0 : schedule(run, ms, ...rest);
   });
+
+/** Taps as on a phone, where a button leaves the focus in the field. */
+export const tapWhileTyping = (phone, name) =>
+  phone.button(name).dispatchEvent('click');
 
 /** A return to the foreground syncs, and leaves any sheet open. */
 export const returnToApp = phone =>

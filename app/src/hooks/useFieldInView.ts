@@ -22,7 +22,7 @@ export const useFieldInView = (getScrollView: () => ScrollView | null) => {
             const hiddenBy =
               fieldTop + fieldHeight + ROOM_BELOW - (top + height);
             const distance = Math.min(hiddenBy, fieldTop - top);
-            if (distance > 0) {
+            if (distance > 0 && focused.current) {
               scrollView.scrollTo({
                 y: scrolledBy.current + distance,
                 animated: false,

@@ -1,24 +1,22 @@
 import type { Month } from '@monthcast/domain';
 import { useCallback } from 'react';
-import { valueAt } from '../records/column';
 import { setValues } from '../series/edits';
 import { formatMonth } from '../utils/formatDate';
 import { useEdit } from './useEdit';
 
-/** Gives the function that saves a typed month. Clearing one offers Undo. */
+/**
+ * Gives the function that saves a month's cell. Clearing a value offers Undo,
+ * as does pasting over one.
+ */
 export const useSaveActual = (seriesId: string) => {
   const edit = useEdit(seriesId);
   return useCallback(
-    (month: Month, value: number | null) =>
+    (month: Month, value: number | null, pastedOver: boolean) =>
       edit(
         setValues('observations', [{ month, value }]),
-        value === null
+        value === null || pastedOver
           ? {
-              message: `${formatMonth(month)} cleared`,
-              undo: ({ observations }) =>
-                setValues('observations', [
-                  { month, value: valueAt(observations, month) },
-                ]),
+              message: `${formatMonth(month)} ${value === null ? 'cleared' : 'replaced'}`,
             }
           : undefined,
       ),

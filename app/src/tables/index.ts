@@ -1,7 +1,7 @@
 export { EXPORT_HEADER, writeExportRows, type ExportRow } from './exportCsv';
 export { checkFileSize, LARGEST_FILE_BYTES } from './limits';
 export { hasUnfinishedMonths, valuesToImport } from './monthlyValues';
-export { readPastedValues } from './pastedValues';
+export * from './pastedValues';
 export { readTable } from './readTable';
 export { openFile, openText, type TableSource } from './source/open';
 export type * from './types';

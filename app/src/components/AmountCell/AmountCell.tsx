@@ -1,4 +1,11 @@
-import React, { useEffect, useRef, useState, type Ref } from 'react';
+import React, {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type Ref,
+  type RefObject,
+} from 'react';
 import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { useAppStateChange } from '../../hooks/useAppStateChange';
 import { useSnackbar } from '../../hooks/useSnackbar';
@@ -6,29 +13,39 @@ import { formatExact } from '../../utils/formatNumber';
 import { toTyped, typedValueSchema } from '../../utils/parseTyped';
 import { AppText } from '../AppText';
 import { Input } from '../Input';
+import { isPaste, mayBeSeveralCells, mayBeSeveralFigures } from './pasting';
 import { useStyles } from './styles';
+
+export interface AmountCellHandle {
+  /** Takes the keypad, with the value selected. */
+  focus: () => void;
+  /** Saves what is being typed, and tells whether it could. */
+  save: () => boolean;
+}
+
+/** The cell of a screen that had the keypad last. */
+export type ActiveCell = RefObject<AmountCellHandle | null>;
 
 interface AmountCellProps {
   label: string;
   value: number | null;
   /** Null clears the month. Called only when the user has changed the value. */
-  onSave: (value: number | null) => void;
+  onSave: (value: number | null, pastedOver: boolean) => void;
   /** With the message for text that was not saved, or null once it is mended. */
   onError: (message: string | null) => void;
   onNext: () => void;
-  /** Takes a paste of several figures, which then stays out of the cell. */
+  /** Takes a paste that may be several cells, which then stays out of this one. */
   onPasteMany?: (text: string) => void;
   invalid: boolean;
   editable?: boolean;
   /** `focus()` does nothing on a phone until the screen has arrived. */
   autoFocus: boolean;
-  ref?: Ref<TextInput>;
+  activeCell: ActiveCell;
+  ref?: Ref<AmountCellHandle>;
 }
 
 const NARROW = 132;
 const WIDE = 210;
-
-const SEVERAL_FIGURES = /\d[^\d\s]*[ \t\r\n]\D*\d/;
 
 /**
  * A month's value. What is typed is saved on Next, on blur, and on leaving the
@@ -40,20 +57,23 @@ export const AmountCell: React.FC<AmountCellProps> = ({
   onSave,
   onError,
   onNext,
-  onPasteMany = () => onError('Paste one value at a time here.'),
+  onPasteMany,
   invalid,
   editable = true,
   autoFocus,
+  activeCell,
   ref,
 }) => {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const input = useRef<TextInput>(null);
   const [draft, setDraft] = useState<string | null>(null);
   const [focused, setFocused] = useState(false);
   // Next and the blur that it causes arrive before the cell renders again.
   const unsaved = useRef<string>(null);
   // A sync may change `value` while the cell shows what is being typed.
   const valueBeforeTyping = useRef(value);
+  const pasted = useRef(false);
   const lastError = useRef<string>(null);
   const showSnackbar = useSnackbar();
   const text = draft ?? toTyped(value);
@@ -81,24 +101,36 @@ export const AmountCell: React.FC<AmountCellProps> = ({
     }
     hold(null);
     if (data !== valueBeforeTyping.current && data !== value) {
-      onSave(data);
+      onSave(data, pasted.current && value !== null);
     }
     return true;
   };
 
-  const latestSave = useRef(save);
+  const latest = useRef({ save, text, label });
   useEffect(() => {
-    latestSave.current = save;
+    latest.current = { save, text, label };
   });
+  const [handle] = useState<AmountCellHandle>({
+    focus: () => {
+      input.current?.focus();
+      // A phone drops a selection that arrives after a key, so this one does not
+      // wait for the focus event. The browser has no such delay, nor the method.
+      input.current?.setSelection?.(0, latest.current.text.length);
+    },
+    save: () => latest.current.save(),
+  });
+  useImperativeHandle(ref, () => handle, [handle]);
   useEffect(
     () => () => {
-      latestSave.current();
-      // The message under the cell leaves with it.
-      if (lastError.current) {
-        showSnackbar(lastError.current);
+      handle.save();
+      // The message under the cell leaves with it. It has been seen only if the
+      // user has gone on to another cell.
+      if (lastError.current && activeCell.current === handle) {
+        showSnackbar(`${latest.current.label}: ${lastError.current}`);
       }
+      unsaved.current = null;
     },
-    [showSnackbar],
+    [activeCell, handle, showSnackbar],
   );
   useAppStateChange(save, draft !== null);
 
@@ -107,13 +139,12 @@ export const AmountCell: React.FC<AmountCellProps> = ({
     if (unsaved.current === null) {
       valueBeforeTyping.current = value;
     }
-    const keystroke =
-      typed.replace(' ', '') === text ||
-      typed.slice(0, -1) === text ||
-      SEVERAL_FIGURES.test(text);
-    if (SEVERAL_FIGURES.test(typed) && !keystroke) {
+    pasted.current = isPaste(unsaved.current ?? text, typed);
+    if (pasted.current && onPasteMany && mayBeSeveralCells(typed)) {
       hold(null);
       onPasteMany(typed);
+    } else if (pasted.current && mayBeSeveralFigures(typed)) {
+      onError('Paste one value at a time here, with no space in it.');
     } else {
       hold(typed);
     }
@@ -125,7 +156,7 @@ export const AmountCell: React.FC<AmountCellProps> = ({
   return (
     <View style={[styles.cell, { flexBasis: width * fontScale }]}>
       <Input
-        ref={ref}
+        ref={input}
         label={label}
         value={text}
         placeholder="No data"
@@ -138,9 +169,13 @@ export const AmountCell: React.FC<AmountCellProps> = ({
         blurOnSubmit={false}
         selectAllOnFocus
         autoComplete="off"
+        smartInsertDelete={false}
         onChangeText={handleChange}
         onSubmitEditing={() => save() && onNext()}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          activeCell.current = handle;
+          setFocused(true);
+        }}
         onBlur={() => {
           save();
           hold(null);

@@ -6,7 +6,10 @@ import { useStyles } from './styles';
 export interface InputProps extends TextInputProps {
   label: string;
   invalid?: boolean;
-  /** Unlike `selectTextOnFocus`, it cannot come late and take a typed digit. */
+  /**
+   * `selectTextOnFocus` would select a typed digit too: Android repeats it at
+   * the next layout, and the browser does it after a timer.
+   */
   selectAllOnFocus?: boolean;
   ref?: Ref<TextInput>;
 }

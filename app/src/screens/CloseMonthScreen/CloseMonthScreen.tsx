@@ -1,14 +1,12 @@
-import React, { useCallback, useRef, useState } from 'react';
-import {
-  FlatList,
-  Keyboard,
-  type ScrollView,
-  type TextInput,
-} from 'react-native';
+import React, { useCallback, useEffect, useRef, useState } from 'react';
+import { FlatList, Keyboard, View, type ScrollView } from 'react-native';
+import type { AmountCellHandle } from '../../components/AmountCell';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CardSlice } from '../../components/CardSlice';
 import { InnerHeader } from '../../components/InnerHeader';
+import { Notice } from '../../components/Notice';
+import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -22,8 +20,10 @@ import {
 } from '../../store/selectors/seriesList';
 import { formatMonth } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatNumber';
+import type { Closing } from './closing';
 import { ClosingRow } from './ClosingRow';
 import { useStyles } from './styles';
+import { useQueries } from './useQueries';
 
 export const CloseMonthScreen: React.FC = () => {
   const styles = useStyles();
@@ -31,37 +31,54 @@ export const CloseMonthScreen: React.FC = () => {
   const store = useAppStore();
   const [month] = useState(useCalendar().lastMonth);
   // Fixed on opening: a row stays, with what was forecast, once it is filled.
-  const [rows] = useState(() => {
+  const [closings] = useState((): Closing[] => {
     const state = store.getState();
     return selectDocsLacking(state, month).map(before => ({
       before,
+      month,
       forecast: selectFreshForecast(state, before)?.forecast,
     }));
   });
-  const [ids] = useState(() => rows.map(({ before }) => before.series.id));
+  const [ids] = useState(() => closings.map(({ before }) => before.series.id));
   const filled = useAppSelector(state => selectFilledCount(state, ids, month));
 
-  const list = useRef<FlatList<(typeof rows)[number]>>(null);
-  const inputs = useRef<(TextInput | null)[]>([]).current;
-  const keepFieldInView = useFieldInView(
-    () => list.current?.getNativeScrollRef() as ScrollView | null,
+  const cells = useRef(new Map<Closing, AmountCellHandle | null>()).current;
+  const activeCell = useRef<AmountCellHandle>(null);
+  const { answers, answer, held, showAll } = useQueries(closings, activeCell);
+  const rows = held ?? closings;
+
+  const list = useRef<FlatList<Closing>>(null);
+  const getScrollView = () =>
+    list.current?.getNativeScrollRef() as ScrollView | null;
+  const keepFieldInView = useFieldInView(getScrollView);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [rows]);
+
+  const goAfter = useCallback(
+    (closing: Closing) => {
+      const next = rows[rows.indexOf(closing) + 1];
+      return next ? cells.get(next)?.focus() : Keyboard.dismiss();
+    },
+    [cells, rows],
   );
-  const focusRow = useCallback(
-    (at: number) =>
-      at < rows.length ? inputs[at]?.focus() : Keyboard.dismiss(),
-    [inputs, rows],
-  );
+  // Any other row's query comes into view with the next cell.
+  const revealLastQuery = () => {
+    if (activeCell.current === cells.get(rows[rows.length - 1])) {
+      getScrollView()?.scrollToEnd({ animated: false });
+    }
+  };
 
   return (
     <Screen
       footer={
-        filled === rows.length && (
+        (held || filled === closings.length) && (
           <Button label="Done" icon="check" onPress={navigation.goBack} />
         )
       }>
       <InnerHeader
         title={`Close ${formatMonth(month)}`}
-        subtitle={`${formatCount(filled)} of ${formatCount(rows.length)} entered`}
+        subtitle={`${formatCount(filled)} of ${formatCount(closings.length)} entered`}
         accent="violet"
       />
       <FlatList
@@ -72,6 +89,18 @@ export const CloseMonthScreen: React.FC = () => {
         windowSize={7}
         removeClippedSubviews={false}
         contentContainerStyle={styles.list}
+        extraData={answers}
+        ListHeaderComponent={
+          held && (
+            <View style={styles.held}>
+              <Notice message="Before you go, check what was far from its forecast.">
+                {held.length < closings.length && (
+                  <Pill label="Show all series" onPress={showAll} />
+                )}
+              </Notice>
+            </View>
+          )
+        }
         ListFooterComponent={
           <AppText
             variant="caption"
@@ -84,11 +113,16 @@ export const CloseMonthScreen: React.FC = () => {
         renderItem={({ item, index }) => (
           <CardSlice first={index === 0} last={index === rows.length - 1}>
             <ClosingRow
-              {...item}
-              month={month}
-              index={index}
-              inputs={inputs}
-              onFocusRow={focusRow}
+              closing={item}
+              answer={answers.get(item)}
+              first={index === 0}
+              cells={cells}
+              activeCell={activeCell}
+              onAnswer={answer}
+              onNext={goAfter}
+              onQueryLayout={
+                index === rows.length - 1 ? revealLastQuery : undefined
+              }
             />
           </CardSlice>
         )}

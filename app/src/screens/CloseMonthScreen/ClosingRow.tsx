@@ -1,7 +1,12 @@
-import { LIMITS, type EventKind, type Month } from '@monthcast/domain';
+import type { EventKind } from '@monthcast/domain';
 import React, { memo, useMemo, useState } from 'react';
-import { View, type TextInput } from 'react-native';
-import { AmountCell } from '../../components/AmountCell';
+import { View } from 'react-native';
+import { v4 as uuid } from 'uuid';
+import {
+  AmountCell,
+  type ActiveCell,
+  type AmountCellHandle,
+} from '../../components/AmountCell';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { EntryRow } from '../../components/EntryRow';
@@ -9,62 +14,96 @@ import { EventChip } from '../../components/EventChip';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { Wrap } from '../../components/Wrap';
-import { forecastSteps, type Forecast } from '../../forecast';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useEdit } from '../../hooks/useEdit';
 import { useSaveActual } from '../../hooks/useSaveActual';
 import { useSteps } from '../../hooks/useSteps';
 import { valueAt } from '../../records/column';
 import { surpriseOf } from '../../series/attention';
-import { addEvent, liveEventsOf } from '../../series/edits';
-import { requestOf } from '../../series/forecastInput';
-import { planOf } from '../../series/plan';
+import {
+  addEvent,
+  changeEvent,
+  inTurn,
+  liveEventsOf,
+  setValues,
+} from '../../series/edits';
 import { selectDoc } from '../../store/selectors/series';
-import type { SeriesDoc } from '../../types/seriesDoc';
 import { formatRange, formatRounded } from '../../utils/formatNumber';
+import {
+  answeringTagOf,
+  earlierForecastSteps,
+  expectedRowOf,
+  unansweredValueOf,
+  type Answer,
+  type Closing,
+} from './closing';
 import { useStyles } from './styles';
 
 interface ClosingRowProps {
-  /** The series before the month was entered, and its forecast if it had one. */
-  before: SeriesDoc;
-  forecast: Forecast | undefined;
-  month: Month;
-  index: number;
-  inputs: (TextInput | null)[];
-  onFocusRow: (index: number) => void;
+  closing: Closing;
+  answer: Answer | undefined;
+  first: boolean;
+  cells: Map<Closing, AmountCellHandle | null>;
+  activeCell: ActiveCell;
+  onAnswer: (closing: Closing, answer: Answer) => void;
+  onNext: (closing: Closing) => void;
+  onQueryLayout?: () => void;
 }
 
 export const ClosingRow: React.FC<ClosingRowProps> = memo(
-  ({ before, forecast: cached, month, index, inputs, onFocusRow }) => {
+  ({
+    closing,
+    answer,
+    first,
+    cells,
+    activeCell,
+    onAnswer,
+    onNext,
+    onQueryLayout,
+  }) => {
     const styles = useStyles();
+    const { before, month } = closing;
     const { id, name, unit } = before.series;
     const edit = useEdit(id);
-    const save = useSaveActual(id);
+    const saveActual = useSaveActual(id);
     const doc = useAppSelector(state => selectDoc(state, id)) ?? before;
-    const computed = useSteps(forecastSteps, cached ? null : requestOf(before));
-    const forecast = cached ?? computed;
+    const computed = useSteps(
+      earlierForecastSteps,
+      closing.forecast ? null : closing,
+    );
+    const forecast = closing.forecast ?? computed;
     const expected = useMemo(
-      () =>
-        planOf(before, forecast, LIMITS.horizon)?.rows.find(
-          row => row.month === month,
-        ),
-      [before, forecast, month],
+      () => expectedRowOf(closing, forecast),
+      [closing, forecast],
     );
     // Not when scrolling brings the first row back.
-    const [opensTheScreen] = useState(index === 0 && inputs.length === 0);
+    const [opensTheScreen] = useState(first && cells.size === 0);
     const [error, setError] = useState<string | null>(null);
-    const [keptValue, setKeptValue] = useState<number | null>(null);
 
-    const value = valueAt(doc.observations, month);
     const tag = liveEventsOf(doc).find(event => event.month === month);
+    const unanswered = unansweredValueOf(doc, month, answer);
     const surprise =
-      value !== null &&
-      value !== keptValue &&
-      expected &&
-      surpriseOf(value, expected);
+      unanswered !== null && expected && surpriseOf(unanswered, expected);
+
     const tagAs = (kind: EventKind) => {
-      edit(addEvent(month, kind, ''));
-      setKeptValue(value);
+      const tagId = uuid();
+      edit(addEvent(month, kind, '', tagId));
+      onAnswer(closing, { tagId });
+    };
+    // A tag that explained one value does not explain its correction.
+    const save = (value: number | null, pastedOver: boolean) => {
+      const outdated = answeringTagOf(doc, answer);
+      if (outdated) {
+        edit(
+          inTurn([
+            setValues('observations', [{ month, value }]),
+            changeEvent(outdated.id, { deleted: true }),
+          ]),
+          { message: 'Value changed, and its tag removed' },
+        );
+      } else {
+        saveActual(month, value, pastedOver);
+      }
     };
 
     return (
@@ -72,9 +111,7 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
         error={error}
         title={
           <View style={styles.title}>
-            <AppText variant="rowTitle" numberOfLines={2}>
-              {name}
-            </AppText>
+            <AppText variant="rowTitle">{name}</AppText>
             <Wrap>
               <AppText variant="caption" tone="muted">
                 {expected
@@ -90,31 +127,40 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
         }
         cell={
           <AmountCell
-            ref={input => {
-              inputs[index] = input;
+            ref={cell => {
+              cells.set(closing, cell);
             }}
             autoFocus={opensTheScreen}
             label={name}
-            value={value}
-            onSave={typed => save(month, typed)}
+            value={valueAt(doc.observations, month)}
+            activeCell={activeCell}
+            onSave={save}
             invalid={error !== null}
             onError={setError}
-            onNext={() => onFocusRow(index + 1)}
+            onNext={() => onNext(closing)}
           />
         }>
         {surprise && (
-          <Notice
-            kind="warning"
-            message={`Saved. That is well ${surprise} ${expected.range ? `the likely ${formatRange(expected.range)}` : 'the forecast'}. Is it right?`}>
-            <Pill label="Fix it" onPress={() => onFocusRow(index)} />
-            {!tag && (
-              <Pill label="Promotion" onPress={() => tagAs('pastPromo')} />
-            )}
-            {!tag && (
-              <Pill label="Special event" onPress={() => tagAs('special')} />
-            )}
-            <Pill label="Keep it" onPress={() => setKeptValue(value)} />
-          </Notice>
+          <View onLayout={onQueryLayout}>
+            <Notice
+              kind="warning"
+              message={`Saved. That is well ${surprise} ${expected.range ? `the likely ${formatRange(expected.range)}` : 'the forecast'}. Is it right?`}>
+              <Pill
+                label="Fix it"
+                onPress={() => cells.get(closing)?.focus()}
+              />
+              {!tag && (
+                <Pill label="Promotion" onPress={() => tagAs('pastPromo')} />
+              )}
+              {!tag && (
+                <Pill label="Special event" onPress={() => tagAs('special')} />
+              )}
+              <Pill
+                label="Keep it"
+                onPress={() => onAnswer(closing, { keptValue: unanswered })}
+              />
+            </Notice>
+          </View>
         )}
       </EntryRow>
     );

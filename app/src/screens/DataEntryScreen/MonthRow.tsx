@@ -1,7 +1,10 @@
-import type { EventKind, Month } from '@monthcast/domain';
+import type { Month, SeriesEvent } from '@monthcast/domain';
 import React, { memo, useLayoutEffect, useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
-import { AmountCell } from '../../components/AmountCell';
+import {
+  AmountCell,
+  type ActiveCell,
+  type AmountCellHandle,
+} from '../../components/AmountCell';
 import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { EntryRow } from '../../components/EntryRow';
@@ -11,16 +14,18 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCorrectedValue } from '../../store/selectors/forecasts';
 import { formatMonth } from '../../utils/formatDate';
 import { formatEstimate } from '../../utils/formatNumber';
+import { TagQuestion } from './TagQuestion';
 import type { FocusRequest } from './useMonthGrid';
 
 interface MonthRowProps {
   seriesId: string;
   month: Month;
   value: number | null;
-  eventKind: EventKind | undefined;
+  event: SeriesEvent | undefined;
   editable: boolean;
   focusRequest: FocusRequest | null;
-  onSave: (month: Month, value: number | null) => void;
+  activeCell: ActiveCell;
+  onSave: (month: Month, value: number | null, pastedOver: boolean) => void;
   onPaste: (month: Month, text: string) => void;
   onNext: (month: Month) => void;
 }
@@ -30,15 +35,18 @@ export const MonthRow: React.FC<MonthRowProps> = memo(
     seriesId,
     month,
     value,
-    eventKind,
+    event,
     editable,
     focusRequest,
+    activeCell,
     onSave,
     onPaste,
     onNext,
   }) => {
-    const input = useRef<TextInput>(null);
+    const input = useRef<AmountCellHandle>(null);
     const [error, setError] = useState<string | null>(null);
+    // The value that the month's event is known to go with.
+    const [taggedValue, setTaggedValue] = useState(value);
     const corrected = useAppSelector(state =>
       selectCorrectedValue(state, seriesId, month),
     );
@@ -56,7 +64,7 @@ export const MonthRow: React.FC<MonthRowProps> = memo(
           <Wrap>
             <AppText variant="rowTitle">{formatMonth(month)}</AppText>
             {corrected !== undefined && <Chip label="Outlier" accent="red" />}
-            {eventKind && <EventChip kind={eventKind} />}
+            {event && <EventChip kind={event.kind} />}
           </Wrap>
         }
         cell={
@@ -66,7 +74,8 @@ export const MonthRow: React.FC<MonthRowProps> = memo(
             value={value}
             editable={editable}
             autoFocus={focusRequest !== null}
-            onSave={typed => onSave(month, typed)}
+            activeCell={activeCell}
+            onSave={(typed, pastedOver) => onSave(month, typed, pastedOver)}
             invalid={error !== null}
             onError={setError}
             onNext={() => onNext(month)}
@@ -77,6 +86,9 @@ export const MonthRow: React.FC<MonthRowProps> = memo(
           <AppText variant="caption" tone="muted" align="right">
             Corrected to the fitted value, {formatEstimate(corrected)}
           </AppText>
+        )}
+        {event && editable && taggedValue !== null && value !== taggedValue && (
+          <TagQuestion event={event} onAnswer={() => setTaggedValue(value)} />
         )}
       </EntryRow>
     );

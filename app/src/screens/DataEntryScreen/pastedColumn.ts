@@ -1,17 +1,20 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import type { Paste } from '../../tables';
 
 const withoutSpace = (text: string) => text.replace(/\s/g, '');
 
 /**
- * A one-line field turns a pasted column's line breaks into spaces, which can
- * then not be told from those in "1 234 €". The clipboard still has them; where
- * it may not be read, each space counts as a break.
+ * A one-line field may turn a pasted column's line breaks into spaces, which
+ * can then not be told from those in "1 234 €". The clipboard still has them,
+ * unless the user refuses to have it read.
  */
-export const withLineBreaks = async (fieldText: string): Promise<string> => {
+export const originalOf = async (
+  fieldText: string,
+): Promise<Pick<Paste, 'text' | 'flattened'>> => {
   const copied = await Clipboard.getString().catch(() => '');
   return /\d/.test(copied) &&
-    withoutSpace(fieldText).includes(withoutSpace(copied)) &&
-    /\S\s+\S/.test(copied)
-    ? copied
-    : fieldText.replace(/ /g, '\n');
+    /[\s;]/.test(copied) &&
+    withoutSpace(fieldText).includes(withoutSpace(copied))
+    ? { text: copied, flattened: false }
+    : { text: fieldText, flattened: true };
 };

@@ -8,8 +8,9 @@ import {
 import { clamp } from 'es-toolkit';
 import { useCallback, useState } from 'react';
 import { useEdit } from '../../hooks/useEdit';
-import { historyLengthOf, lastActualOf } from '../../records/column';
+import { lastActualOf } from '../../records/column';
 import { checkRoomForMonth } from '../../series/edits';
+import { historyMonthsOf } from '../../series/history';
 import type { SeriesDoc } from '../../types/seriesDoc';
 
 /** Every month is a text field, so a long history is shown a few years at a time. */
@@ -24,13 +25,8 @@ const endsOf = (months: Month[]): [Month, Month] => {
   return [sorted[0], sorted[sorted.length - 1]];
 };
 
-const spanOf = ({ series, observations }: SeriesDoc): [Month, Month] => {
-  const last = lastActualOf(observations)?.month;
-  const history = last
-    ? [addMonths(last, 1 - historyLengthOf(observations)), last]
-    : [];
-  return endsOf([series.startMonth, ...history]);
-};
+const spanOf = (doc: SeriesDoc): [Month, Month] =>
+  endsOf([doc.series.startMonth, ...historyMonthsOf(doc)]);
 
 /**
  * Which months Data Entry shows, and which of them should take the keypad. It

@@ -8,6 +8,7 @@ const declinedOffersSchema = z.object({
   blend: seriesIds,
   pattern: seriesIds,
   ownSeason: seriesIds,
+  moveHistory: seriesIds.default([]),
 });
 export type DeclinedOffers = z.infer<typeof declinedOffersSchema>;
 

@@ -4,7 +4,12 @@ import { storageOpened } from './storageSlice';
 
 export type OfferName = keyof DeclinedOffers;
 
-const initialState: DeclinedOffers = { blend: [], pattern: [], ownSeason: [] };
+const initialState: DeclinedOffers = {
+  blend: [],
+  pattern: [],
+  ownSeason: [],
+  moveHistory: [],
+};
 
 /** Not among the preferences, which are stored each time a series is opened. */
 export const declinedOffersSlice = createSlice({
