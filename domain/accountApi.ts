@@ -26,6 +26,17 @@ export const signInCodeSchema = z
     `Enter the ${SIGN_IN_CODE_LENGTH} digits from the e-mail.`,
   );
 
+const platformSchema = z.enum(['ios', 'android']);
+export type StorePlatform = z.infer<typeof platformSchema>;
+
+/** `paymentFailed`: the store is still trying to collect a renewal. */
+export const renewalSchema = z.enum([
+  'automatic',
+  'cancelled',
+  'paymentFailed',
+]);
+export type Renewal = z.infer<typeof renewalSchema>;
+
 export const accountSchema = z.object({
   /** One address always gets the same id, also after deleting its account. */
   id: idSchema,
@@ -37,6 +48,10 @@ export const accountSchema = z.object({
   subscriptionUnchecked: z.boolean().default(false),
   /** In the past after a lapse; null if never subscribed, or refunded. */
   expiresAt: stampSchema.nullable(),
+  /** Null where it is not known. */
+  renewal: renewalSchema.nullable().default(null).catch(null),
+  /** Whose store sold the subscription, and so manages it. */
+  purchasedOn: platformSchema.nullable().default(null).catch(null),
 });
 export type Account = z.infer<typeof accountSchema>;
 
@@ -70,7 +85,7 @@ export type SignInReply = z.infer<typeof signInReplySchema>;
 
 /** `POST /subscription/confirm`. */
 export const confirmRequestSchema = z.strictObject({
-  platform: z.enum(['ios', 'android']),
+  platform: platformSchema,
   receipt: z
     .string()
     .min(1)

@@ -4,6 +4,7 @@ import { createTables } from './migrations/20270107000000-create-tables';
 import { addTargetsAndGroups } from './migrations/20270108000000-add-targets-and-groups';
 import { addPlanningSettings } from './migrations/20270108030000-add-planning-settings';
 import { addDatabaseIdentity } from './migrations/20270108050000-add-database-identity';
+import { addRenewal } from './migrations/20270108060000-add-renewal';
 import { createSql, type Sql } from './sql';
 
 /** Listed rather than found on disk, so that the bundle holds them. */
@@ -12,6 +13,7 @@ const MIGRATIONS = [
   addTargetsAndGroups,
   addPlanningSettings,
   addDatabaseIdentity,
+  addRenewal,
 ];
 
 /** Any number that nothing else in the database locks. */

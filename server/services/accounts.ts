@@ -7,7 +7,7 @@ export const describeAccount = async (
   context: Context,
   accountId: string,
 ): Promise<Account> => {
-  const { state, expiresAt } = await entitlementOf(context, accountId);
+  const { state, latest } = await entitlementOf(context, accountId);
   const [account] = await context.repository.run(store =>
     store.accounts.find([accountId]),
   );
@@ -18,6 +18,8 @@ export const describeAccount = async (
     cloudId,
     subscriptionActive: state === 'active',
     subscriptionUnchecked: state === 'unknown',
-    expiresAt,
+    expiresAt: latest?.expiresAt ?? null,
+    renewal: latest?.renewal ?? null,
+    purchasedOn: latest?.platform ?? null,
   };
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { renewalSchema } from '@monthcast/domain';
 import { ApiError } from './apiError';
 import type { ReceiptClaim, ReceiptVerifier, VerifiedPurchase } from './types';
 
@@ -11,6 +12,7 @@ const answerSchema = z
     purchaseKey: z.string().min(1),
     expiresAt: z.int().min(0),
     revoked: z.boolean(),
+    renewal: renewalSchema.nullish(),
   })
   .nullable();
 

@@ -1,4 +1,10 @@
-import type { Removal, Role, Series } from '@monthcast/domain';
+import type {
+  Renewal,
+  StorePlatform,
+  Removal,
+  Role,
+  Series,
+} from '@monthcast/domain';
 import type { NestedKind } from './nestedKinds';
 
 // Times are milliseconds since 1970, and versions are microseconds.
@@ -57,13 +63,15 @@ export interface SubscriptionRow {
   /** A hash of the platform and the purchase key, whose length has no bound. */
   id: string;
   accountId: string;
-  platform: 'ios' | 'android';
+  platform: StorePlatform;
   receipt: string;
   expiresAt: number;
   revoked: boolean;
+  /** Null if the verifier does not say. */
+  renewal: Renewal | null;
   /** When the store last answered. */
   checkedAt: number;
-  /** Null once the store is no longer asked. */
+  /** Null once the store is asked only when the account calls. */
   nextCheckAt: number | null;
 }
 

@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit';
 import { ApiError } from './apiError';
 import { askStore, billingUnavailable } from './askStore';
 import { DAY_MS, HOUR_MS } from './durations';
@@ -14,22 +15,26 @@ const RECHECK_BATCH = 20;
 interface Entitlement {
   /** `unknown`: the expiry has passed, and the store could not be asked. */
   state: 'active' | 'lapsed' | 'unknown';
-  expiresAt: number | null;
+  /** The purchase that lasts longest, refunded ones aside. */
+  latest?: SubscriptionRow;
 }
 
 const isActive = (row: SubscriptionRow, now: number) =>
   !row.revoked && row.expiresAt > now;
 
+/** By the store's last answer, and not merely by the time since. */
+const hasEnded = (row: SubscriptionRow) => !isActive(row, row.checkedAt);
+
 const mayHaveRenewed = (row: SubscriptionRow, now: number) =>
-  isActive(row, row.checkedAt) && !isActive(row, now);
+  !hasEnded(row) && !isActive(row, now);
 
 const answered = (
-  { expiresAt, revoked }: Omit<VerifiedPurchase, 'purchaseKey'>,
+  { expiresAt, revoked, renewal = null }: Omit<VerifiedPurchase, 'purchaseKey'>,
   now: number,
 ) => {
   const dueAt = Math.min(now + DAY_MS, expiresAt > now ? expiresAt : Infinity);
   const nextCheckAt = now < expiresAt + RENEWAL_WATCH_MS ? dueAt : null;
-  return { expiresAt, revoked, checkedAt: now, nextCheckAt };
+  return { expiresAt, revoked, renewal, checkedAt: now, nextCheckAt };
 };
 
 const postponed = (now: number) => ({ nextCheckAt: now + HOUR_MS });
@@ -49,13 +54,13 @@ const recheck = async (
   );
   return repository.transaction(async ({ subscriptions }) => {
     const current = await subscriptions.lock(row.id);
-    // While the store was asked, the account went or a newer answer came.
-    if (
-      !current ||
-      current.receipt !== row.receipt ||
-      current.checkedAt > now
-    ) {
-      return current ?? row;
+    // While the store was asked, the account went or lost the purchase.
+    if (current?.accountId !== row.accountId) {
+      return { ...row, revoked: true };
+    }
+    // Or a newer answer came.
+    if (current.receipt !== row.receipt || current.checkedAt > now) {
+      return current;
     }
     const updated = { ...current, ...update };
     await subscriptions.save([updated]);
@@ -68,7 +73,7 @@ export const entitlementOf = async (
   accountId: string,
 ): Promise<Entitlement> => {
   if (!context.receipts) {
-    return { state: 'lapsed', expiresAt: null };
+    return { state: 'lapsed' };
   }
   const now = context.clock.now();
   const stored = await context.repository.run(store =>
@@ -77,19 +82,23 @@ export const entitlementOf = async (
   // A call that would otherwise be refused does not wait for the next check.
   const covered = stored.some(row => isActive(row, now));
   const isDue = (row: SubscriptionRow) =>
-    (row.nextCheckAt ?? Infinity) <= now ||
-    (!covered && mayHaveRenewed(row, now));
+    covered
+      ? (row.nextCheckAt ?? Infinity) <= now
+      : (row.nextCheckAt ?? row.checkedAt + DAY_MS) <= now ||
+        mayHaveRenewed(row, now);
   const rows = await Promise.all(
     stored.map(row => (isDue(row) ? recheck(context, row) : row)),
   );
 
-  const expiries = rows.filter(row => !row.revoked).map(row => row.expiresAt);
-  const expiresAt = expiries.length > 0 ? Math.max(...expiries) : null;
+  const latest = maxBy(
+    rows.filter(row => !row.revoked),
+    row => row.expiresAt,
+  );
   if (rows.some(row => isActive(row, now))) {
-    return { state: 'active', expiresAt };
+    return { state: 'active', latest };
   }
   const unanswered = rows.some(row => mayHaveRenewed(row, now));
-  return { state: unanswered ? 'unknown' : 'lapsed', expiresAt };
+  return { state: unanswered ? 'unknown' : 'lapsed', latest };
 };
 
 export const requireEntitlement = async (
@@ -105,10 +114,23 @@ export const requireEntitlement = async (
   }
 };
 
-export const confirmReceipt = async (
-  { repository, receipts, clock }: Context,
-  claim: ReceiptClaim,
-) => {
+/** Asks the store whether another account that has the purchase still should. */
+const recheckHolder = async (context: Context, claimed: SubscriptionRow) => {
+  const holder = await context.repository.transaction(({ subscriptions }) =>
+    subscriptions.lock(claimed.id),
+  );
+  if (holder && holder.accountId !== claimed.accountId && !hasEnded(holder)) {
+    await recheck(context, holder);
+  }
+};
+
+/** Apple keeps the purchase key when an ended subscription is bought again. */
+const mayReplace = (holder: SubscriptionRow, claimed: SubscriptionRow) =>
+  holder.accountId === claimed.accountId ||
+  (hasEnded(holder) && !hasEnded(claimed));
+
+export const confirmReceipt = async (context: Context, claim: ReceiptClaim) => {
+  const { repository, receipts, clock } = context;
   const now = clock.now();
   const purchase = await askStore(receipts, claim);
   if (!purchase) {
@@ -119,6 +141,7 @@ export const confirmReceipt = async (
     ...claim,
     ...answered(purchase, now),
   };
+  await recheckHolder(context, row);
   await repository.transaction(async ({ accounts, subscriptions }) => {
     const [account] = await accounts.lock([claim.accountId]);
     requireAccount(account);
@@ -126,7 +149,7 @@ export const confirmReceipt = async (
     const holder = await (purchase.revoked
       ? subscriptions.lock(row.id)
       : subscriptions.lockOrAdd(row));
-    if (holder?.accountId === claim.accountId) {
+    if (holder && mayReplace(holder, row)) {
       await subscriptions.save([row]);
     } else if (!purchase.revoked) {
       throw new ApiError(

@@ -1,4 +1,4 @@
-import type { ConfirmRequest } from '@monthcast/domain';
+import type { ConfirmRequest, Renewal } from '@monthcast/domain';
 import type { Background } from './background';
 import type { RateLimits } from './rateLimits';
 import type { Repository } from './repository';
@@ -26,9 +26,11 @@ export interface VerifiedPurchase {
    * transaction id, Google's purchase token.
    */
   purchaseKey: string;
+  /** When access ends, after any grace period. */
   expiresAt: number;
   /** Refunded, or withdrawn by the store. */
   revoked: boolean;
+  renewal?: Renewal | null;
 }
 
 export interface ReceiptClaim extends ConfirmRequest {

@@ -56,6 +56,7 @@ export const defineAccessModels = (sequelize: Sequelize) => ({
     receipt: text(),
     expiresAt: bigint(),
     revoked: flag(),
+    renewal: nullable(text()),
     checkedAt: bigint(),
     nextCheckAt: nullable(bigint()),
   }),
