@@ -6,6 +6,7 @@ import { logRequests } from './middleware/requestLog';
 import { discardUnreadBody } from './middleware/unreadBody';
 import { accountRoutes } from './routes/account';
 import { authRoutes } from './routes/auth';
+import { deletionPageRoutes } from './routes/deletionPage';
 import { createGuards } from './routes/guards';
 import { healthRoutes } from './routes/health';
 import { shareRoutes } from './routes/share';
@@ -24,6 +25,7 @@ export const createApp = (context: Context, proxyHops = 0): Express => {
     .use(shareRoutes(context, guards))
     .use(accountRoutes(context, guards))
     .use(authRoutes(context, guards))
+    .use(deletionPageRoutes(context))
     .use(healthRoutes(context))
     .use(refuseUnknownRoute)
     .use(answerErrors(context));

@@ -1,17 +1,12 @@
 import { isUtf8 } from 'node:buffer';
 import type { RequestHandler } from 'express';
-import readBody, { type RawBodyError } from 'raw-body';
-import { ApiError } from '../services/apiError';
+import { badBody, bodyBytes, SMALL_BODY_BYTES } from './bodyBytes';
 
-const JSON_TYPE = 'application/json';
-const SMALL_BODY_BYTES = 4 * 1024;
 /** No request needs more than three. */
 const MAX_DEPTH = 8;
 
 const [QUOTE, BACKSLASH, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] =
   Buffer.from('"\\[]{}');
-
-const badBody = (reason: string) => new ApiError('BAD_REQUEST', reason);
 
 const isTooDeep = (bytes: Buffer): boolean => {
   let depth = 0;
@@ -47,27 +42,8 @@ export const parseJson = (bytes: Buffer): unknown => {
 };
 
 /** Reads a JSON body and leaves it as bytes, for `parseJson`. */
-export const jsonBytes =
-  (limit: number): RequestHandler =>
-  async (request, _response, next) => {
-    if (!request.is(JSON_TYPE)) {
-      throw badBody(`Send a body of type ${JSON_TYPE}.`);
-    }
-    const encoding = request.get('Content-Encoding');
-    if (encoding && encoding.toLowerCase() !== 'identity') {
-      throw badBody('The body must not be compressed.');
-    }
-    // Express's own readers wait for the end of a body before they refuse it.
-    request.body = await readBody(request, {
-      limit,
-      length: request.get('Content-Length'),
-    }).catch(({ type }: RawBodyError) => {
-      throw type === 'entity.too.large'
-        ? new ApiError('TOO_LARGE', `The body is larger than ${limit} bytes.`)
-        : badBody('The body did not arrive whole.');
-    });
-    next();
-  };
+export const jsonBytes = (limit: number): RequestHandler =>
+  bodyBytes('application/json', limit);
 
 /** Reads and parses a JSON body, or refuses it with the cause. */
 export const jsonBody = (limit = SMALL_BODY_BYTES): RequestHandler[] => [

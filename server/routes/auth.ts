@@ -1,5 +1,4 @@
 import { Router, type RequestHandler } from 'express';
-import { ipKeyGenerator } from 'express-rate-limit';
 import {
   challengeRequestSchema,
   signInRequestSchema,
@@ -13,12 +12,12 @@ import { sendSignInCode, signIn } from '../services/signIn';
 import type { Context } from '../services/types';
 import { answer } from './answer';
 import type { Guards } from './guards';
+import { networkOf } from './network';
 
 export const authRoutes = (context: Context, { signedIn }: Guards): Router => {
-  const firstStep = answer<ChallengeReply>(context, ({ body, ip = '' }) => {
-    const { email } = parseRequest(challengeRequestSchema, body);
-    // One IPv6 customer has a whole subnet, which is counted as one.
-    return sendSignInCode(context, email, ipKeyGenerator(ip));
+  const firstStep = answer<ChallengeReply>(context, request => {
+    const { email } = parseRequest(challengeRequestSchema, request.body);
+    return sendSignInCode(context, email, networkOf(request));
   });
   const secondStep = answer<SignInReply>(context, ({ body }) =>
     signIn(context, parseRequest(signInRequestSchema, body)),

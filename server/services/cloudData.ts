@@ -1,5 +1,6 @@
-import { ACCOUNT_KINDS } from '@monthcast/domain';
+import { ACCOUNT_KINDS, type SignInRequest } from '@monthcast/domain';
 import type { Store } from './repository';
+import { redeemCode } from './signIn';
 import type { Context } from './types';
 import { positionAfter } from './versions';
 import { Write } from './write';
@@ -68,3 +69,8 @@ export const deleteCloudData = (context: Context, accountId: string) =>
 
 export const deleteAccount = (context: Context, accountId: string) =>
   eraseDataOf(context, accountId, store => store.accounts.remove(accountId));
+
+export const deleteAccountByCode = async (
+  context: Context,
+  request: SignInRequest,
+) => deleteAccount(context, (await redeemCode(context, request)).accountId);

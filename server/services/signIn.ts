@@ -93,7 +93,8 @@ export const sendSignInCode = async (
   return { challengeId, expiresAt };
 };
 
-export const signIn = async (context: Context, request: SignInRequest) => {
+/** Uses up the code, and opens a session for its address's account. */
+export const redeemCode = async (context: Context, request: SignInRequest) => {
   const { repository, clock, secret } = context;
   // A wrong code returns rather than throws: its try has to be committed.
   const opened = await repository.transaction(async store => {
@@ -127,8 +128,10 @@ export const signIn = async (context: Context, request: SignInRequest) => {
   if (!opened) {
     throw new ApiError('SIGNIN_FAILED', 'The code is wrong, used or expired.');
   }
-  return {
-    token: opened.token,
-    account: await describeAccount(context, opened.accountId),
-  };
+  return opened;
+};
+
+export const signIn = async (context: Context, request: SignInRequest) => {
+  const { token, accountId } = await redeemCode(context, request);
+  return { token, account: await describeAccount(context, accountId) };
 };
