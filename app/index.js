@@ -4,7 +4,8 @@ import { AppRegistry } from 'react-native';
 
 import { App } from './App';
 import { name as appName } from './app.json';
-import { apiUrl } from './src/native/apiUrl';
+import { billing } from './src/native/billing';
+import { apiUrl, links } from './src/native/buildSettings';
 import { captureChart } from './src/native/captureChart';
 import { startCrashReporter } from './src/native/crashReporter';
 import { filePicker } from './src/native/filePicker';
@@ -19,10 +20,11 @@ import { systemClock } from './src/services/systemClock';
 /** @type {import('./src/services/types').Services} */
 const services = {
   apiUrl,
+  links,
   // The name locates users' data, so it can never change.
   storage: createDeviceStorage('monthcast'),
   tokenStore,
-  billing: null,
+  billing,
   sharing,
   filePicker,
   crashReporter: startCrashReporter(),

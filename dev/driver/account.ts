@@ -8,15 +8,19 @@ export const askForCode = async (phone: Phone, email: string) => {
   await expect(phone.field('Code')).toBeVisible();
 };
 
-/** Enters the code that reached the local mailbox over SMTP. */
+/** The code that reached the local mailbox over SMTP. */
+export const latestCode = async (email: string, mailboxUrl: string) => {
+  const reply = await fetch(`${mailboxUrl}?to=${encodeURIComponent(email)}`);
+  const [newest] = (await reply.json()) as ReceivedMail[];
+  return newest.code ?? '';
+};
+
 export const enterCode = async (
   phone: Phone,
   email: string,
   mailboxUrl: string,
 ) => {
-  const reply = await fetch(`${mailboxUrl}?to=${encodeURIComponent(email)}`);
-  const [newest] = (await reply.json()) as ReceivedMail[];
-  await phone.field('Code').fill(newest.code ?? '');
+  await phone.field('Code').fill(await latestCode(email, mailboxUrl));
   await phone.tap('Sign in');
   await expect(phone.field('Code')).toBeHidden();
 };
@@ -51,3 +55,7 @@ export const join = async (phone: Phone, code: string) => {
   await phone.field('Share code').fill(code);
   await phone.tap('Join');
 };
+
+/** Starts the app again with the pretend store changed, as by `billing=pending`. */
+export const restartWith = ({ page }: Phone, query: string) =>
+  page.goto(new URL(`/?${query}`, page.url()).href);

@@ -4,6 +4,7 @@ import {
   enterCode,
   join,
   makeShareCode,
+  restartWith,
   signIn,
   subscribe,
 } from './account';
@@ -53,6 +54,26 @@ export const cloud = async (tour: Tour) => {
   await phone.page.context().setOffline(true);
   await phone.tap('Sync Now');
   await see(tour, 'sync-offline', 'Can’t reach the server');
+};
+
+export const subscription = async (tour: Tour) => {
+  const { phone, mailboxUrl } = tour;
+  const seeAfter = async (query: string, tab: string, sign: string) => {
+    await restartWith(phone, query);
+    await phone.tab(tab);
+    await see(tour, `${tab.toLowerCase()}-${query.replace('=', '-')}`, sign);
+  };
+  await signIn(phone, addressOf('ana'), mailboxUrl);
+  await seeAfter('billing=none', 'Sync', 'available in this version');
+  await restartWith(phone, 'billing=pending');
+  await phone.tab('Sync');
+  await phone.tap('Subscribe');
+  await see(tour, 'sync-billing-pending', 'waiting for payment');
+  await seeAfter('subscription=grace', 'Sync', 'Unless it can by');
+  await seeAfter('subscription=grace', 'Account', 'Grace period ends');
+  await seeAfter('subscription=cancelled', 'Account', 'won’t renew');
+  await seeAfter('subscription=unpaid', 'Sync', 'Sync stopped on');
+  await seeAfter('subscription=ended', 'Sync', 'subscription ended on');
 };
 
 export const twoPeople = async (tour: Tour) => {

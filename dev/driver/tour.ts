@@ -1,4 +1,4 @@
-import { cloud, restoring, twoPeople } from './accountTours';
+import { cloud, restoring, subscription, twoPeople } from './accountTours';
 import { patterns } from './patternTour';
 import { monthLabel } from './phone';
 import { itemNames, monthAt, plannerSheet, salesOf } from './sheets';
@@ -161,6 +161,7 @@ export const TOURS = {
   routine,
   patterns,
   cloud,
+  subscription,
   twoPeople,
   restoring,
 };

@@ -42,6 +42,7 @@ export const createReceiptStandIn = () => {
         purchaseKey: purchase.buyerId,
         expiresAt: purchase.expiresAt,
         revoked: false,
+        renewal: purchase.renewal,
         ...amendments.get(claim.receipt),
       };
     },

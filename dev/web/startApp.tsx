@@ -7,7 +7,9 @@ import type { Services } from '../../app/src/services/types';
 import { intlLocale } from '../../app/src/utils/locale';
 import {
   createBillingStandIn,
+  isSubscriptionState,
   setBillingOutcome,
+  setSubscriptionState,
   type BillingOutcome,
 } from '../standIns/billing';
 import { captureChart } from './standIns/captureChart';
@@ -21,13 +23,34 @@ const device = `monthcast-${query.get('device') ?? 'a'}`;
 
 // All devices in one browser share an app store, as one person's phones do.
 const appStore = createDeviceStorage('app-store');
-setBillingOutcome(appStore, query.get('billing') as BillingOutcome | null);
+
+const prepareAppStore = async () => {
+  await setBillingOutcome(
+    appStore,
+    query.get('billing') as BillingOutcome | null,
+  );
+  const state = query.get('subscription') ?? '';
+  if (isSubscriptionState(state)) {
+    await setSubscriptionState(appStore, systemClock, state);
+  }
+};
 
 const services: Services = {
   apiUrl: '/api',
+  links: {
+    privacyPolicy: '/links.html#privacy-policy',
+    terms: '/links.html#terms',
+    manageSubscription: {
+      ios: '/links.html#subscriptions',
+      android: '/links.html#subscriptions',
+    },
+  },
   storage: createDeviceStorage(device),
   tokenStore: createTokenStore(device),
-  billing: createBillingStandIn(appStore, systemClock),
+  billing:
+    query.get('billing') === 'none'
+      ? null
+      : createBillingStandIn(appStore, systemClock),
   sharing,
   filePicker,
   crashReporter: { record: error => console.error('Crash report:', error) },
@@ -36,8 +59,10 @@ const services: Services = {
   localeSettings: { read: () => intlLocale() },
 };
 
-createRoot(document.getElementById('root') as HTMLElement).render(
-  <App services={services} ui={{ MonthPicker, captureChart }} />,
+prepareAppStore().finally(() =>
+  createRoot(document.getElementById('root') as HTMLElement).render(
+    <App services={services} ui={{ MonthPicker, captureChart }} />,
+  ),
 );
 
 // A phone has the workbook reader in its bundle; a browser must fetch it while

@@ -98,6 +98,8 @@ describe('the billing stand-in', () => {
     expect(await second.getStatus('ann')).toEqual({
       active: true,
       expiresAt: 365 * DAY_MS,
+      autoRenews: true,
+      pending: false,
     });
     expect(await second.restore('bob')).toEqual({ status: 'nothingToRestore' });
     expect(await createBillingStandIn(store, at(365)).restore('ann')).toEqual({

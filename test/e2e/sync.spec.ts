@@ -124,7 +124,7 @@ test('Delete Cloud Data empties the server, keeps the device, and asks before up
   const email = await becomeSubscriber(phone);
   await phone.tab('Account');
   await expect(phone.text(email)).toBeVisible();
-  await expect(phone.text('Expires')).toBeVisible();
+  await expect(phone.text(/^Renews$/)).toBeVisible();
   await phone.tap('Delete Cloud Data');
   await phone.tap('Delete');
   await expect(phone.text('Cloud data deleted')).toBeVisible();

@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState, Platform } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { withoutDirectionMarks } from '../../app/src/utils/textDirection';
 import {
@@ -8,6 +8,7 @@ import {
   docsOf,
   launch as openStore,
 } from '../standIns/device';
+import { setAppState } from './support/appState';
 import { watchDatePicker } from './support/datePicker';
 import { loadEntry, press, sheetIsGone } from './support/phoneApp';
 import { setRegion } from './support/region';
@@ -19,17 +20,7 @@ const storage = createAsyncStorage('monthcast');
 const DECIMAL_COMMA = { decimalSeparator: ',', groupingSeparator: '.' };
 const ARABIC_DIGITS = { decimalSeparator: '٫', groupingSeparator: '٬' };
 
-const appStateListeners = new Set();
-const setAppState = state =>
-  act(async () => [...appStateListeners].forEach(listener => listener(state)));
-
-beforeEach(async () => {
-  AppState.addEventListener.mockImplementation((_event, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-  await storage.clear();
-});
+beforeEach(() => storage.clear());
 
 const storedSeries = async () =>
   docsOf(await openStore(createDeviceServices({ storage })))[0];

@@ -1,28 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
+import { onRequest } from './support/network';
 import { button, loadEntry, press } from './support/phoneApp';
 
-// A phone has React Native's own, which the Jest preset leaves out.
-globalThis.XMLHttpRequest =
-  // eslint-disable-next-line @react-native/no-deep-imports
-  require('react-native/Libraries/Network/XMLHttpRequest').default;
 const launch = loadEntry();
 
 /** Asks for a sign-in code, and has the system fail that call after a while. */
 const failCall = async (afterMs, flaggedAsTimeout) => {
   let call;
-  NativeModules.Networking.sendRequest.mockImplementation(
-    Platform.select({
-      ios: ({ timeout }, onCreated) => {
-        call = { id: 1, timeout };
-        onCreated(call.id);
-      },
-      android: (...args) => {
-        call = { id: args[2], timeout: args[7] };
-      },
-    }),
-  );
+  onRequest(request => {
+    call = request;
+  });
   await launch('No series yet');
   fireEvent.press(screen.getByRole('tab', { name: 'Sync' }));
   await press('Sign in');

@@ -1,3 +1,4 @@
+import type { StorePlatform } from '@monthcast/domain';
 import type { Locale } from '../utils/locale';
 
 /** The part of AsyncStorage that the app uses. Each call is atomic. */
@@ -73,14 +74,27 @@ export interface FilePicker {
   pickMany(): Promise<PickedFile[]>;
 }
 
-interface StoreReceipt {
-  platform: 'ios' | 'android';
+export interface StoreReceipt {
+  platform: StorePlatform;
   receipt: string;
 }
 
+/** `pending`: the store awaits a payment, or a parent's approval. */
 export type PurchaseResult =
   | ({ status: 'purchased' } & StoreReceipt)
-  | { status: 'cancelled' | 'failed' | 'expired' | 'nothingToRestore' };
+  | {
+      status:
+        'pending' | 'cancelled' | 'failed' | 'expired' | 'nothingToRestore';
+    };
+
+/** The optional fields are left out where the store does not say. */
+export interface StoreStatus {
+  /** Paid for, or in a grace period. */
+  active: boolean;
+  expiresAt: number | null;
+  autoRenews?: boolean;
+  pending?: boolean;
+}
 
 /**
  * An app store's billing. `accountId` ties a purchase to the signed-in account
@@ -90,17 +104,29 @@ export type PurchaseResult =
 export interface BillingService {
   /** The yearly price as the store words it, such as "$19.99". */
   getPrice(): Promise<string>;
-  getStatus(
-    accountId: string,
-  ): Promise<{ active: boolean; expiresAt: number | null }>;
+  /** Called at every sync. */
+  getStatus(accountId: string): Promise<StoreStatus>;
   purchase(accountId: string): Promise<PurchaseResult>;
+  /** Also called unasked, when the status has changed. */
   restore(accountId: string): Promise<PurchaseResult>;
+  /** Called once the server has accepted a receipt, and maybe again later. */
+  acknowledge?(receipt: string): Promise<void>;
+  /** Calls back when a purchase arrives unasked. Returns the way to stop. */
+  onChange?(listener: () => void): () => void;
+}
+
+/** Web addresses. Any may be empty in a debug build. */
+export interface Links {
+  privacyPolicy: string;
+  terms: string;
+  manageSubscription: Record<StorePlatform, string>;
 }
 
 /** Everything outside the app, handed in by an entry point. */
 export interface Services {
   /** The sync server's address. */
   apiUrl: string;
+  links: Links;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
   /** Null in a build that has no store adapter. */

@@ -11,7 +11,11 @@ import {
   forecastInBackground,
 } from './listeners/forecasting';
 import { retryFailedSaves, saveEveryChange } from './listeners/saving';
-import { syncAfterEdits, syncAtStart } from './listeners/syncing';
+import {
+  syncAfterEdits,
+  syncAtStart,
+  watchSubscription,
+} from './listeners/syncing';
 import { rootReducer } from './rootReducer';
 import { connectivityChanged } from './slices/syncSlice';
 import { reportError } from './thunks/errors';
@@ -56,6 +60,7 @@ export const createStore = (services: Services) => {
       retryFailedSaves,
       syncAtStart,
       syncAfterEdits,
+      watchSubscription,
       forecastCurrentSeries,
       forecastInBackground,
       dropForecastsOfRemovedSeries,

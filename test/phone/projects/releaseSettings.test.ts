@@ -3,6 +3,8 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { SETTINGS } from '../support/settings';
+
 const SCRIPT = require.resolve('../../../app/scripts/checkReleaseSettings');
 const folder = mkdtempSync(join(tmpdir(), 'monthcast-'));
 
@@ -11,8 +13,12 @@ afterAll(() => rmSync(folder, { recursive: true }));
 const checkFile = ENVFILE =>
   spawnSync(process.execPath, [SCRIPT], { env: { ENVFILE }, encoding: 'utf8' });
 
-const check = settings => {
-  writeFileSync(join(folder, '.env'), settings);
+/** Checks a complete file, with these lines in place of one setting's. */
+const check = (lines, replaced = 'API_URL') => {
+  const settings = Object.entries(SETTINGS).map(([name, value]) =>
+    name === replaced ? lines : `${name}=${value}`,
+  );
+  writeFileSync(join(folder, '.env'), settings.join('\n'));
   return checkFile(join(folder, '.env'));
 };
 
@@ -32,6 +38,13 @@ test.each([
   expect(check(settings)).toMatchObject({
     status: 1,
     stderr: expect.stringMatching(/^error: .*https:\/\/ API_URL/),
+  });
+});
+
+test.each(Object.keys(SETTINGS))('stops a release build without %s', name => {
+  expect(check('', name)).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(`^error: .*https:// ${name} .*\n$`),
   });
 });
 

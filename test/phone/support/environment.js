@@ -1,5 +1,6 @@
 const { testEnvironment } = require('@react-native/jest-preset');
 const loadCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
+const tsx = require('tsx/cjs/api');
 
 const ReactNativeEnvironment = require(testEnvironment);
 
@@ -8,6 +9,11 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     await super.setup();
     // Skia's Jest mock draws with it.
     this.global.CanvasKit = await loadCanvasKit();
+    // The server runs outside the sandbox, on Node's own globals and timers.
+    this.global.startServer = () =>
+      tsx
+        .require('../../standIns/server', __filename)
+        .startTestServer('memory');
     // Without it, libraries take Jest for Chrome's debugger.
     this.global.nativeCallSyncHook = () => {};
     // Node has these and Hermes doesn't, so the entry's polyfills have to work.

@@ -4,6 +4,7 @@ import { NativeModules } from 'react-native';
 
 import { fileAccess } from './disk';
 import { localize } from './region';
+import { SETTINGS } from './settings';
 
 /**
  * Stand-ins for the libraries' native halves, by their codegen specs. Each
@@ -12,7 +13,7 @@ import { localize } from './region';
 export const native = {
   FileAccess: fileAccess,
   RNCConfigModule: {
-    getConfig: () => ({ config: { API_URL: 'https://sync.monthcast.test' } }),
+    getConfig: () => ({ config: SETTINGS }),
   },
   RNCDatePicker: { open: jest.fn(), dismiss: jest.fn() },
   RNCMaterialDatePicker: {},

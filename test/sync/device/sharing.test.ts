@@ -29,7 +29,10 @@ onEachBackend(world => {
     const { shareCode } = await owner.run(createShareCode(id));
     const typed = shareCode.toLowerCase().replace(/^.{4}/, ' $&-');
 
-    expect(await editor.run(joinSeries(typed))).toBe(id);
+    expect(await editor.run(joinSeries(typed))).toEqual({
+      seriesId: id,
+      outcome: 'added',
+    });
     expect(editor.values(id)).toEqual([10, 20]);
     expect(await owner.run(listMembers(id))).toMatchObject({
       shareCode,
@@ -141,6 +144,19 @@ onEachBackend(world => {
     expect((await owner.run(listMembers(id))).members).toHaveLength(2);
   });
 
+  test('adds nothing for the owner’s own code, or for a member’s second use of it', async () => {
+    const { id, owner, editor } = await world.sharedSeries();
+    const { shareCode } = await owner.run(listMembers(id));
+
+    expect([
+      await owner.run(joinSeries(shareCode)),
+      await editor.run(joinSeries(shareCode)),
+    ]).toEqual([
+      { seriesId: id, outcome: 'own' },
+      { seriesId: id, outcome: 'alreadyJoined' },
+    ]);
+  });
+
   test('fault 25: a lapsed owner can revoke and delete, while members sync on', async () => {
     const { id, owner, editor } = await world.sharedSeries();
     const third = await world.subscribed(CAT);
@@ -176,6 +192,7 @@ onEachBackend(world => {
     await editor.restart();
     expect(editor.select(selectSubscription).lapsed).toBe(true);
     expect([editor.values(id), editor.pending()]).toEqual([[10, 21], 1]);
+    expect(editor.badges(id)).toEqual(['shared', 'syncPending']);
 
     await editor.run(subscribe());
     expect(editor.values(id)).toEqual([11, 21]);

@@ -7,7 +7,7 @@ import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useTask } from '../../hooks/useTask';
-import { joinSeries } from '../../store/thunks/sharing';
+import { joinSeries, type JoinOutcome } from '../../store/thunks/sharing';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Notice } from '../Notice';
@@ -27,7 +27,13 @@ const formSchema = z.object({
     ),
 });
 
-/** Takes a share code, and opens the series that it adds. */
+const OUTCOMES: Record<JoinOutcome, string> = {
+  added: 'It is in your series now',
+  alreadyJoined: 'It is already in your series',
+  own: 'That code is for your own series',
+};
+
+/** Takes a share code, and opens its series. */
 export const JoinForm: React.FC = () => {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -41,8 +47,8 @@ export const JoinForm: React.FC = () => {
   const join = () =>
     run(
       form.handleSubmit(async ({ code }) => {
-        const seriesId = await dispatch(joinSeries(code)).unwrap();
-        showSnackbar('It is in your series now');
+        const { seriesId, outcome } = await dispatch(joinSeries(code)).unwrap();
+        showSnackbar(OUTCOMES[outcome]);
         if (navigation.isFocused()) {
           navigation.popToTop();
           navigation.navigate('SeriesTab', {

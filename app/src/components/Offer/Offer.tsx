@@ -1,11 +1,15 @@
 import React from 'react';
 import { View } from 'react-native';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRemote } from '../../hooks/useRemote';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useTask } from '../../hooks/useTask';
+import { MESSAGES } from '../../services/api/wording';
+import { selectSubscription } from '../../store/selectors/sync';
 import {
   getPrice,
+  hasBilling,
   restoreSubscription,
   subscribe,
 } from '../../store/thunks/subscription';
@@ -13,13 +17,11 @@ import type { AppDispatch } from '../../store/types';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
+import { LegalLinks } from '../LegalLinks';
 import { Notice } from '../Notice';
+import { Pill } from '../Pill';
 import { Shimmer } from '../Shimmer';
 import { useStyles } from './styles';
-
-interface OfferProps {
-  onSubscribed?: () => void;
-}
 
 const BENEFITS = [
   'The same series on all your devices',
@@ -30,10 +32,12 @@ const BENEFITS = [
 const loadPrice = (dispatch: AppDispatch) => dispatch(getPrice()).unwrap();
 
 /** What the subscription gives and costs, with Subscribe and Restore. */
-export const Offer: React.FC<OfferProps> = ({ onSubscribed }) => {
+export const Offer: React.FC = () => {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const showSnackbar = useSnackbar();
+  const canBuy = dispatch(hasBilling());
+  const { pending } = useAppSelector(selectSubscription);
   const price = useRemote(loadPrice);
   const { run, busy, error } = useTask();
 
@@ -41,7 +45,6 @@ export const Offer: React.FC<OfferProps> = ({ onSubscribed }) => {
     run(async () => {
       if ((await dispatch(purchase()).unwrap()) === 'subscribed') {
         showSnackbar('Your subscription is active');
-        onSubscribed?.();
       }
     });
 
@@ -57,12 +60,23 @@ export const Offer: React.FC<OfferProps> = ({ onSubscribed }) => {
       {price.data ? (
         <AppText variant="section">{price.data} a year</AppText>
       ) : null}
+      <Notice kind="warning" message={price.error}>
+        {canBuy && (
+          <Pill label="Try again" icon="rotate-right" onPress={price.reload} />
+        )}
+      </Notice>
+      {pending && <Notice message={MESSAGES.purchasePending} />}
       <Notice kind="error" message={error} />
-      <Button label="Subscribe" busy={busy} onPress={() => buy(subscribe)} />
+      <Button
+        label="Subscribe"
+        busy={busy}
+        disabled={!price.data}
+        onPress={() => buy(subscribe)}
+      />
       <Button
         variant="secondary"
         label="Restore"
-        disabled={busy}
+        disabled={busy || !canBuy}
         onPress={() => buy(restoreSubscription)}
       />
       <AppText variant="caption" tone="muted">
@@ -70,6 +84,7 @@ export const Offer: React.FC<OfferProps> = ({ onSubscribed }) => {
         settings. Forecasting stays free, and your series stay on this device
         either way.
       </AppText>
+      <LegalLinks />
     </View>
   );
 };

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconDisc } from '../../components/IconDisc';
 import { Initial } from '../../components/Initial';
+import { LegalLinks } from '../../components/LegalLinks';
 import { ListCard } from '../../components/ListCard';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
@@ -87,6 +88,7 @@ export const AccountScreen: React.FC = () => {
           <SignOutButton email={account.email} />
         </>
       )}
+      <LegalLinks />
       <AppText variant="caption" tone="muted" align="center">
         Monthcast {APP_VERSION}
       </AppText>

@@ -9,14 +9,16 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { deleteAccount, deleteCloudData } from '../../store/thunks/account';
 
+const EFFECTS =
+  'The people you share with lose your series. You leave any series that you joined, and keep a read-only copy. Your own stay on this device. This doesn’t cancel a subscription: do that in your app store.';
+
 const DELETIONS = [
   {
     thunk: deleteCloudData,
     icon: 'trash',
     title: 'Delete Cloud Data',
     caption: 'Removes server copies. Local data stays.',
-    warning:
-      'Your series are erased from our server, and the people you share with lose them. Everything on this device stays.',
+    warning: `Your series are erased from our server. ${EFFECTS}`,
     done: 'Cloud data deleted',
   },
   {
@@ -24,8 +26,7 @@ const DELETIONS = [
     icon: 'user-xmark',
     title: 'Delete account',
     caption: 'Also removes your cloud data.',
-    warning:
-      'Your account and its cloud data are erased for good. Everything on this device stays. A subscription must still be cancelled in your app store.',
+    warning: `Your account and its cloud data are erased for good. ${EFFECTS}`,
     done: 'Account deleted',
   },
 ] as const;

@@ -6,24 +6,24 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { MESSAGES } from '../../services/api/wording';
+import { useLinks } from '../../hooks/useLinks';
 import { selectSubscription } from '../../store/selectors/sync';
 import { formatDay } from '../../utils/formatDate';
+import { wordSubscription } from './subscriptionWording';
 
 export const SubscriptionSection: React.FC = () => {
   const navigation = useAppNavigation();
-  const { active, lapsed, unchecked, expiresAt } =
-    useAppSelector(selectSubscription);
-  const inactive = unchecked
-    ? MESSAGES.subscriptionUnchecked
-    : 'Not subscribed';
+  const subscription = useAppSelector(selectSubscription);
+  const { manageSubscription } = useLinks();
+  const { active, pending, unconfirmed, expiresAt } = subscription;
+  const { caption, dateLabel } = wordSubscription(subscription);
   return (
     <Section title="Subscription">
       <ListCard>
         <Row
           leading={<IconDisc icon="cloud" accent="cyan" />}
           title="Cloud sync"
-          caption={active ? 'Yearly, renews automatically' : inactive}
+          caption={caption}
           trailing={
             active && <Chip label="Active" accent="green" icon="check" />
           }
@@ -34,11 +34,19 @@ export const SubscriptionSection: React.FC = () => {
                   navigation.navigate('SyncTab', { screen: 'Sync', pop: true })
           }
         />
-        {expiresAt !== null && !unchecked && (
+        {expiresAt !== null && (
           <Row
             leading={<IconDisc icon="calendar-day" accent="violet" />}
-            title={lapsed ? 'Expired' : 'Expires'}
+            title={dateLabel}
             trailing={formatDay(expiresAt)}
+          />
+        )}
+        {(expiresAt !== null || pending || unconfirmed) && (
+          <Row
+            leading={<IconDisc icon="credit-card" accent="amber" />}
+            title="Manage subscription"
+            caption="In the store that sold it"
+            onPress={manageSubscription}
           />
         )}
       </ListCard>

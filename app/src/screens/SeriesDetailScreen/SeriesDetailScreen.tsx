@@ -12,6 +12,7 @@ import { PatternRow } from '../../components/PatternRow';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { SyncStoppedNotice } from '../../components/SyncStoppedNotice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForecast } from '../../hooks/useForecast';
 import { lastActualOf } from '../../records/column';
@@ -69,6 +70,7 @@ export const SeriesDetailScreen: React.FC<SeriesProps> = ({ doc }) => {
           )
         }>
         <ReadOnlyNotice doc={doc} />
+        <SyncStoppedNotice doc={doc} />
         {last ? (
           <>
             <ChartCard span={span} aboveRow={hasPattern(doc)} />

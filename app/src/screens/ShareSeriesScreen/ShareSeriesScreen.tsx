@@ -7,6 +7,7 @@ import { ScrollArea } from '../../components/ScrollArea';
 import { Section } from '../../components/Section';
 import { SeriesHeader } from '../../components/SeriesHeader';
 import { SubscribersOnly } from '../../components/SubscribersOnly';
+import { SyncStoppedNotice } from '../../components/SyncStoppedNotice';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRights } from '../../hooks/useRights';
 import { selectAccountId, selectBadges } from '../../store/selectors/sync';
@@ -23,7 +24,12 @@ export const ShareSeriesScreen: React.FC<SeriesProps> = ({ doc }) => {
       <ScrollArea>
         <ReadOnlyNotice doc={doc} />
         {unclaimed && <ClaimNotice />}
-        {accountId === null && <SubscribersOnly to="share" />}
+        {accountId === null && (
+          <>
+            <SyncStoppedNotice doc={doc} />
+            <SubscribersOnly to="share" />
+          </>
+        )}
         {accountId !== null && canEdit && !unclaimed && (
           <Sharing key={accountId} doc={doc} accountId={accountId} />
         )}

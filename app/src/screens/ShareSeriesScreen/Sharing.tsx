@@ -12,6 +12,7 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Shimmer } from '../../components/Shimmer';
 import { SubscribersOnly } from '../../components/SubscribersOnly';
+import { SyncStoppedNotice } from '../../components/SyncStoppedNotice';
 import { Touchable } from '../../components/Touchable';
 import { Wrap } from '../../components/Wrap';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
@@ -63,8 +64,18 @@ export const Sharing: React.FC<SharingProps> = ({ doc, accountId }) => {
       />,
     );
 
+  if (!isOwner && data?.members.length === 0) {
+    return (
+      <Notice
+        kind="warning"
+        message="This series is no longer shared with you, so your changes to it won’t sync. To keep a copy, choose Duplicate in its menu before the next sync."
+      />
+    );
+  }
+
   return (
     <>
+      <SyncStoppedNotice doc={doc} />
       {isOwner ? (
         <SubscribersOnly to="share">
           {data && (
@@ -82,7 +93,9 @@ export const Sharing: React.FC<SharingProps> = ({ doc, accountId }) => {
           )}
         </SubscribersOnly>
       ) : (
-        <Notice message="You can edit this series’ values, events and overrides. Only its owner can share it." />
+        data && (
+          <Notice message="You can edit this series’ values, events and overrides. Only its owner can share it." />
+        )
       )}
       <Section
         title="Members"

@@ -12,6 +12,7 @@ import {
   selectOnline,
   selectPendingCount,
   selectRefusedCount,
+  selectSubscription,
   selectSyncProgress,
 } from '../../store/selectors/sync';
 import { deviceTime } from '../../store/thunks/time';
@@ -25,6 +26,7 @@ export const SyncFigures: React.FC = () => {
   const pendingCount = useScreenSelector(selectPendingCount);
   const refusedCount = useScreenSelector(selectRefusedCount);
   const progress = useScreenSelector(selectSyncProgress);
+  const { active } = useScreenSelector(selectSubscription);
   const online = useScreenSelector(selectOnline);
   const cloudReset = useScreenSelector(selectCloudReset);
 
@@ -40,7 +42,7 @@ export const SyncFigures: React.FC = () => {
           icon="cloud"
           accent="cyan"
           label="Last sync"
-          value={lastSyncAt === null ? 'Never' : when(lastSyncAt)}
+          value={lastSyncAt === null ? 'Not since sign-in' : when(lastSyncAt)}
         />
         <StatCard
           icon="clock"
@@ -61,7 +63,7 @@ export const SyncFigures: React.FC = () => {
           message={`The server didn’t accept ${countOf(refusedCount, 'change')}. Nothing is lost. To sync a series marked “Not synced”, choose Duplicate in its menu.`}
         />
       )}
-      {progress && <Progress {...describeProgress(progress)} />}
+      {active && progress && <Progress {...describeProgress(progress)} />}
     </>
   );
 };

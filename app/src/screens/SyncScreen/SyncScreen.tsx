@@ -10,6 +10,7 @@ import { Notice } from '../../components/Notice';
 import { Offer } from '../../components/Offer';
 import { Row } from '../../components/Row';
 import { SignInCard } from '../../components/SignInCard';
+import { SubscriptionNotice } from '../../components/SubscriptionNotice';
 import { SyncNotices } from '../../components/SyncNotices';
 import { TabHeader } from '../../components/TabHeader';
 import { TabPage } from '../../components/TabPage';
@@ -20,7 +21,6 @@ import {
   selectSubscription,
   selectSyncFailure,
 } from '../../store/selectors/sync';
-import { formatDay } from '../../utils/formatDate';
 import { selectStatus } from './status';
 import { SyncFigures } from './SyncFigures';
 import { useSyncNow } from './useSyncNow';
@@ -28,8 +28,7 @@ import { useSyncNow } from './useSyncNow';
 export const SyncScreen: React.FC = () => {
   const navigation = useAppNavigation();
   const account = useScreenSelector(selectAccount);
-  const { active, lapsed, unchecked, expiresAt } =
-    useScreenSelector(selectSubscription);
+  const { active, lapsed, unchecked } = useScreenSelector(selectSubscription);
   const status = useScreenSelector(selectStatus);
   const failure = useScreenSelector(selectSyncFailure);
   const { sync, busy } = useSyncNow();
@@ -54,12 +53,8 @@ export const SyncScreen: React.FC = () => {
           hint="Sync and sharing are an optional yearly subscription. Everything else works without an account."
         />
       )}
-      {lapsed && expiresAt !== null && (
-        <Notice
-          kind="warning"
-          message={`Your subscription ended on ${formatDay(expiresAt)}. Your series are still on this device.`}
-        />
-      )}
+      <SubscriptionNotice />
+      {(active || unchecked || lapsed) && <SyncFigures />}
       {account && !active && !unchecked && (
         <Card>
           <AppText role="heading" variant="section">
@@ -68,7 +63,6 @@ export const SyncScreen: React.FC = () => {
           <Offer />
         </Card>
       )}
-      {(active || unchecked) && <SyncFigures />}
       <Notice kind="error" message={failure} />
       {account && (
         <Button

@@ -17,9 +17,14 @@ import { countOf, formatCount } from '../../utils/formatNumber';
 /** The first that holds is the header's word for where sync stands. */
 const STATUSES: [(state: RootState) => boolean, string][] = [
   [
+    state => selectSubscription(state).unchecked && selectSyncing(state),
+    MESSAGES.checking,
+  ],
+  [
     state => selectSubscription(state).unchecked,
     MESSAGES.subscriptionUnchecked,
   ],
+  [state => selectSubscription(state).pending, MESSAGES.paymentPending],
   [state => selectSubscription(state).lapsed, 'Stopped'],
   [state => !selectAccount(state) || !selectSubscription(state).active, 'Off'],
   [selectSyncing, 'Syncing…'],

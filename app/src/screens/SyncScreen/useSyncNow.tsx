@@ -1,18 +1,29 @@
-import React from 'react';
+import React, { useEffect } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Offer } from '../../components/Offer';
 import { Sheet } from '../../components/Sheet';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLayer } from '../../hooks/useLayer';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useTask } from '../../hooks/useTask';
+import { selectSubscription } from '../../store/selectors/sync';
 import { syncNow, uploadAgain } from '../../store/thunks/sync';
 
-const OfferSheet: React.FC = () => (
-  <Sheet title="Subscribe to sync">
-    <Offer onSubscribed={useLayer().close} />
-  </Sheet>
-);
+const OfferSheet: React.FC = () => {
+  const { active } = useAppSelector(selectSubscription);
+  const { close } = useLayer();
+  useEffect(() => {
+    if (active) {
+      close();
+    }
+  }, [active, close]);
+  return (
+    <Sheet title="Subscribe to sync">
+      <Offer />
+    </Sheet>
+  );
+};
 
 /** Sync Now, and the offer or the question that it may lead to. */
 export const useSyncNow = () => {

@@ -1,4 +1,4 @@
-import { LIMITS } from '@monthcast/domain';
+import { LIMITS, type Role } from '@monthcast/domain';
 import { formatCount } from '../../utils/formatNumber';
 import { Refusal } from '../../utils/refusal';
 import { Cancelled } from '../../utils/runInSlices';
@@ -10,6 +10,8 @@ export const MESSAGES = {
   noBilling: "Subscriptions aren't available in this version",
   storeUnavailable: 'The store didn’t answer. Try again in a moment.',
   purchaseFailed: 'The purchase didn’t go through. Try again.',
+  purchasePending:
+    'Your purchase is waiting for payment or approval. Sync starts once the store completes it.',
   purchaseUnconfirmed:
     'Your purchase is saved, but the server couldn’t confirm it yet. Tap Sync Now to try again.',
   subscriptionExpired:
@@ -21,6 +23,8 @@ export const MESSAGES = {
   interrupted: 'That was interrupted by a change of account. Try again.',
   unexpected: 'Something went wrong. Your series are safe on this device.',
   subscriptionUnchecked: "Can't be checked now",
+  checking: 'Checking…',
+  paymentPending: 'Purchase pending',
 } as const;
 
 const OUT_OF_DATE =
@@ -71,5 +75,5 @@ export const expectedMessageOf = (error: unknown): string | null => {
   return error instanceof Refusal ? error.message : null;
 };
 
-export const joinedButNotPulled = (name: string): string =>
-  `You joined “${name}”. It will appear after your next sync.`;
+export const joinedButNotPulled = (name: string, role: Role): string =>
+  `You ${role === 'owner' ? 'own' : 'joined'} “${name}”. It will appear after your next sync.`;

@@ -32,6 +32,13 @@ const savedSyncSchema = z.object({
   cloudIds: z.record(z.string(), z.string().nullable()),
   /** Accounts that began a purchase which the server has yet to hear of. */
   buyerIds: z.array(z.string()),
+  /** Since when, by the device's clock, a purchase has awaited its payment. */
+  paymentPendingSince: z.number().nullable().default(null),
+  /** What the store and the server said when a receipt was last dealt with. */
+  lastReceipt: z
+    .object({ summary: z.string(), handledAt: z.number() })
+    .nullable()
+    .default(null),
   /** How many entries of storage could not be read at the last start. */
   unreadableCount: z.int(),
   notices: z.array(

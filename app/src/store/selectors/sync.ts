@@ -1,7 +1,8 @@
-import type { Account } from '@monthcast/domain';
+import type { Account, Renewal } from '@monthcast/domain';
 import { createSelector } from '@reduxjs/toolkit';
 import { sumBy } from 'es-toolkit';
 import { tallyOf, unsentCountOf } from '../../records/marks';
+import { isInCloud } from '../../series/link';
 import { canEdit, isOfOtherAccount } from '../../series/rights';
 import { messageOf } from '../../services/api/wording';
 import { queuedCountOf } from '../../sync/gatherPush';
@@ -30,19 +31,38 @@ export interface Subscription {
   expiresAt: number | null;
   /** It was active once, and ended at `expiresAt`. */
   lapsed: boolean;
-  /** It may have renewed, but the store could not be asked. */
+  /** It may have renewed, but the server or the store could not be asked. */
   unchecked: boolean;
+  /** Null unless it is known, of a subscription that is active or lapsed. */
+  renewal: Renewal | null;
+  /** A purchase awaits its payment or approval at the store. */
+  pending: boolean;
+  /** A purchase was begun, and the server has yet to hear how it ended. */
+  unconfirmed: boolean;
 }
 
-/** As the server last confirmed it. */
+/** As the server last confirmed it, until its expiry. */
 export const selectSubscription = createSelector(
-  [selectAccount],
-  (account): Subscription => {
+  [
+    selectAccount,
+    (state: RootState) => state.sync.saved.paymentPendingSince !== null,
+    (state: RootState) => state.sync.saved.buyerIds,
+  ],
+  (account, paymentPending, buyerIds): Subscription => {
     const active = account?.subscriptionActive ?? false;
     const expiresAt = account?.expiresAt ?? null;
     const unchecked = account?.subscriptionUnchecked ?? false;
-    const lapsed = !active && !unchecked && expiresAt !== null;
-    return { active, expiresAt, lapsed, unchecked };
+    const off = account !== null && !active && !unchecked;
+    const lapsed = off && expiresAt !== null;
+    return {
+      active,
+      expiresAt,
+      lapsed,
+      unchecked,
+      renewal: account && (active || lapsed) ? account.renewal : null,
+      pending: off && paymentPending,
+      unconfirmed: off && buyerIds.includes(account.id),
+    };
   },
 );
 
@@ -138,9 +158,12 @@ export interface Badges {
 const selectUnclaimed = (state: RootState, doc: SeriesDoc): boolean =>
   !doc.link && selectMustAskToClaim(state);
 
-/** Someone who is online and has sync off is not told of unsent changes. */
+/** Online and with sync off, only a series in the cloud has changes waiting. */
 const selectSyncPending = (state: RootState, doc: SeriesDoc): boolean =>
-  (selectSyncOn(state) || !selectOnline(state)) &&
+  (isInCloud(doc) ||
+    selectSyncOn(state) ||
+    selectSubscription(state).unchecked ||
+    !selectOnline(state)) &&
   canEdit(doc, selectActingId(state)) &&
   !selectUnclaimed(state, doc) &&
   queuedCountOf(doc) > 0;

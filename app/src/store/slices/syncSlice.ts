@@ -39,6 +39,8 @@ const initialState: SyncState = {
     lastSyncAt: null,
     cloudIds: {},
     buyerIds: [],
+    paymentPendingSince: null,
+    lastReceipt: null,
     unreadableCount: 0,
     notices: [],
     signedOutNotice: false,
@@ -56,6 +58,8 @@ const changeAccount = (state: SyncState, account: Account | null): void => {
   state.saved.lastAccountId = account?.id ?? state.saved.lastAccountId;
   state.saved.cursor = START_CURSOR;
   state.saved.lastSyncAt = null;
+  state.saved.paymentPendingSince = null;
+  state.saved.lastReceipt = null;
   state.saved.signedOutNotice = false;
   state.lastFailure = null;
 };
@@ -100,9 +104,17 @@ export const syncSlice = createSlice({
     ) => {
       if (account) {
         account.subscriptionActive = false;
+        account.subscriptionUnchecked = false;
         if (account.expiresAt !== null && account.expiresAt > payload.now) {
           account.expiresAt = null;
         }
+      }
+    },
+    /** Past the expiry, only the server can say whether it has renewed. */
+    expiryPassed: ({ saved: { account } }) => {
+      if (account) {
+        account.subscriptionActive = false;
+        account.subscriptionUnchecked = true;
       }
     },
     cloudChosen: (
@@ -117,6 +129,20 @@ export const syncSlice = createSlice({
     },
     purchaseSettled: ({ saved }, { payload }: PayloadAction<string>) => {
       saved.buyerIds = saved.buyerIds.filter(id => id !== payload);
+    },
+    paymentAwaited: (
+      { saved },
+      { payload }: PayloadAction<{ accountId: string; since: number | null }>,
+    ) => {
+      if (saved.account?.id === payload.accountId) {
+        saved.paymentPendingSince = payload.since;
+      }
+    },
+    receiptHandled: (
+      { saved },
+      { payload }: PayloadAction<SavedSync['lastReceipt']>,
+    ) => {
+      saved.lastReceipt = payload;
     },
     /** A pull from the start brings what the earlier ones had to pass over. */
     readerIdentified: ({ saved }, { payload }: PayloadAction<string>) => {
@@ -164,9 +190,12 @@ export const {
   signedOut,
   accountRefreshed,
   subscriptionRefused,
+  expiryPassed,
   cloudChosen,
   purchaseBegun,
   purchaseSettled,
+  paymentAwaited,
+  receiptHandled,
   readerIdentified,
   cursorMoved,
   syncProgressed,

@@ -4,8 +4,8 @@ import {
   type RevokeRequest,
 } from '@monthcast/domain';
 import { withoutShownCopy } from '../../records/copies';
-import { withLink } from '../../series/link';
-import { canEdit, isOfOtherAccount, roleOf } from '../../series/rights';
+import { isInCloud, withLink } from '../../series/link';
+import { canEdit, roleOf } from '../../series/rights';
 import type { Api } from '../../services/api/client';
 import { ApiFailure, failedWith } from '../../services/api/failure';
 import { joinedButNotPulled } from '../../services/api/wording';
@@ -20,7 +20,7 @@ import {
   selectSyncOn,
 } from '../selectors/sync';
 import { seriesPut } from '../slices/seriesSlice';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 import { createCloudThunk } from './connection';
 import { commitChanges } from './revisions';
 import { syncNow } from './sync';
@@ -82,7 +82,14 @@ export const revokeMember = createCloudThunk(
   },
 );
 
-/** Joins by a code as typed, and gives the series' id once it is here. */
+const holdsSynced = (state: RootState, seriesId: string): boolean => {
+  const doc = selectDoc(state, seriesId);
+  return !!doc && isInCloud(doc) && canEdit(doc, selectAccountId(state));
+};
+
+export type JoinOutcome = 'added' | 'alreadyJoined' | 'own';
+
+/** Joins by a code as typed, and resolves once the series is here. */
 export const joinSeries = createCloudThunk(
   'sharing/join',
   async (typedCode: string, { api, dispatch, getState }) => {
@@ -93,13 +100,15 @@ export const joinSeries = createCloudThunk(
     if (selectCloudReset(getState())) {
       throw new ApiFailure('CLOUD_RESET');
     }
-    const { seriesId, name } = await api.join({ shareCode });
+    const before = getState();
+    const { seriesId, name, role } = await api.join({ shareCode });
     await dispatch(syncNow());
-    const doc = selectDoc(getState(), seriesId);
-    if (!doc || isOfOtherAccount(doc, selectAccountId(getState()))) {
-      throw new Refusal(joinedButNotPulled(name));
+    if (!holdsSynced(getState(), seriesId)) {
+      throw new Refusal(joinedButNotPulled(name, role));
     }
-    return seriesId;
+    const asEditor = holdsSynced(before, seriesId) ? 'alreadyJoined' : 'added';
+    const outcome: JoinOutcome = role === 'owner' ? 'own' : asEditor;
+    return { seriesId, outcome } as const;
   },
 );
 

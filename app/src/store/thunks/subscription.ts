@@ -1,16 +1,17 @@
 import type { Api } from '../../services/api/client';
 import { MESSAGES } from '../../services/api/wording';
+import { askStore } from '../../services/askStore';
 import type { BillingService, PurchaseResult } from '../../services/types';
 import { Refusal } from '../../utils/refusal';
 import { selectSubscription } from '../selectors/sync';
 import { purchaseBegun } from '../slices/syncSlice';
 import type { AppThunk } from '../types';
 import { createCloudThunk, requireAccount } from './connection';
-import { askStore, settlePurchase } from './entitlement';
+import { settlePurchase } from './entitlement';
 import { saveNow } from './storage';
 import { syncNow } from './sync';
 
-export type PurchaseOutcome = 'subscribed' | 'cancelled';
+export type PurchaseOutcome = 'subscribed' | 'pending' | 'cancelled';
 
 type Buy = (
   store: BillingService,
@@ -27,14 +28,15 @@ const REFUSALS = {
 const purchase =
   (api: Api, buy: Buy): AppThunk<Promise<PurchaseResult['status']>> =>
   (dispatch, getState, { services, syncQueue }) => {
-    const accountId = requireAccount(getState()).id;
+    const buyer = requireAccount(getState());
     return syncQueue.run(async () => {
       const result = await askStore(services, async store => {
-        dispatch(purchaseBegun(accountId));
+        dispatch(purchaseBegun(buyer.id));
         await dispatch(saveNow());
-        return buy(store, accountId);
+        return buy(store, buyer.id);
       });
-      await dispatch(settlePurchase(api, accountId, result));
+      await dispatch(settlePurchase(api, buyer, result));
+      await dispatch(saveNow());
       return result.status;
     });
   };
@@ -44,7 +46,7 @@ const createPurchaseThunk = (type: string, buy: Buy) =>
     type,
     async (_, { api, dispatch, getState }) => {
       const status = await dispatch(purchase(api, buy));
-      if (status === 'cancelled') {
+      if (status === 'cancelled' || status === 'pending') {
         return status;
       }
       if (status !== 'purchased') {
@@ -68,6 +70,11 @@ export const restoreSubscription = createPurchaseThunk(
   'subscription/restore',
   (store, accountId) => store.restore(accountId),
 );
+
+export const hasBilling =
+  (): AppThunk<boolean> =>
+  (_dispatch, _getState, { services }) =>
+    services.billing !== null;
 
 /** The yearly price as the store words it. */
 export const getPrice = createCloudThunk(

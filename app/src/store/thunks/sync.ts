@@ -95,11 +95,8 @@ const attemptSync =
 
 /** Someone who has paid, and waits for that to be confirmed, gets no offer. */
 const needsOffer = (state: RootState): boolean => {
-  const { account, buyerIds } = state.sync.saved;
-  const { active, unchecked } = selectSubscription(state);
-  return (
-    account !== null && !active && !unchecked && !buyerIds.includes(account.id)
-  );
+  const { active, unchecked, unconfirmed } = selectSubscription(state);
+  return selectAccount(state) !== null && !active && !unchecked && !unconfirmed;
 };
 
 const outcomeOfFailure =
@@ -141,17 +138,16 @@ export const syncNow = (): AppThunk<Promise<SyncOutcome>> => syncInTurn(false);
 export const uploadAgain = (): AppThunk<Promise<SyncOutcome>> =>
   syncInTurn(true);
 
-/** Syncs unasked, if there is something to send and sync can run. */
+/** Syncs unasked, if there is something to send or a renewal to learn of. */
 export const sendPending =
   (): AppThunk<Promise<void>> => async (dispatch, getState) => {
     // On leaving the app, a value that is being typed is saved in the same turn.
     await Promise.resolve();
     const state = getState();
-    if (
-      selectSyncOn(state) &&
-      selectOnline(state) &&
-      selectPendingCount(state) > 0
-    ) {
+    const due =
+      selectSubscription(state).unchecked ||
+      (selectSyncOn(state) && selectPendingCount(state) > 0);
+    if (due && selectOnline(state)) {
       await dispatch(syncNow());
     }
   };

@@ -1,0 +1,5 @@
+import { makeStyles, space } from '../../styles';
+
+export const useStyles = makeStyles(() => ({
+  links: { justifyContent: 'center', columnGap: space.xl },
+}));

@@ -1,0 +1,1 @@
+export { SubscriptionNotice } from './SubscriptionNotice';
