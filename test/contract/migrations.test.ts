@@ -59,9 +59,11 @@ it('upgrades a database of the first schema where it stands, and asks nothing', 
   await sequelize.query(rows.join('\n'));
   await serveAt(first.time);
   const [owner] = first.users;
-  expect(await createUser(server.url, owner).getAccount()).toMatchObject(
-    owner.account,
-  );
+  expect(await createUser(server.url, owner).getAccount()).toMatchObject({
+    ...owner.account,
+    renewal: null,
+    purchasedOn: 'ios',
+  });
 });
 
 it.each([
@@ -120,7 +122,13 @@ it('counts the records of the first schema, and takes newer kinds beside them', 
 it('goes back to the first schema with the rows that it had', async () => {
   const readRows = () =>
     Promise.all(
-      ['accounts', 'series', 'memberships', 'observations'].map(table =>
+      [
+        'accounts',
+        'subscriptions',
+        'series',
+        'memberships',
+        'observations',
+      ].map(table =>
         sequelize.query(`SELECT * FROM ${table} ORDER BY 1, 2`, {
           type: 'SELECT',
         }),

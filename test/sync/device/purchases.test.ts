@@ -127,6 +127,21 @@ onEachBackend(world => {
     expect(phone.select(selectStatus)).toBe('Off');
   });
 
+  test('fault 42: a renewal that only the device has seen brings no offer, and no sync', async () => {
+    const phone = await world.subscribed(ANN);
+    await setState('grace');
+    await syncAll(phone);
+    world.wait(16 * DAY_MS);
+    await setState('renewing');
+    world.server.receipts.down = true;
+
+    expect(await phone.sync()).toBe('failed');
+    expect(phone.select(selectStatus)).toBe("Can't be checked now");
+
+    world.server.receipts.down = false;
+    await syncAll(phone);
+  });
+
   test('offline past the expiry it is neither active nor ended, and a renewal is found unasked', async () => {
     const { id, a: phone } = await world.twoPhones();
     await setState('grace');

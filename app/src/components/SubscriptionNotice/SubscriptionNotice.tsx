@@ -20,7 +20,7 @@ export const SubscriptionNotice: React.FC = () => {
         kind="warning"
         message={
           lapsed
-            ? `Sync stopped on ${day} because the store couldn’t take your payment. Your series are still on this device.`
+            ? `Sync stopped on ${day} because the store couldn’t take your payment. What is on this device stays.`
             : `The store couldn’t take your payment. Unless it can by ${day}, sync stops then.`
         }>
         <Pill
@@ -35,7 +35,7 @@ export const SubscriptionNotice: React.FC = () => {
     lapsed && (
       <Notice
         kind="warning"
-        message={`Your subscription ended on ${day}. Your series are still on this device.`}
+        message={`Your subscription ended on ${day}. What is on this device stays.`}
       />
     )
   );

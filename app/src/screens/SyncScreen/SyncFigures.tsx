@@ -42,7 +42,7 @@ export const SyncFigures: React.FC = () => {
           icon="cloud"
           accent="cyan"
           label="Last sync"
-          value={lastSyncAt === null ? 'Not since sign-in' : when(lastSyncAt)}
+          value={lastSyncAt === null ? 'Not yet' : when(lastSyncAt)}
         />
         <StatCard
           icon="clock"
