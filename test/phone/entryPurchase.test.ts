@@ -7,7 +7,7 @@ import { cloudForEachTest, openTab, tap } from './support/account';
 import { setAppState } from './support/appState';
 import { createAppStore } from './support/appStore';
 import { answerCalls, onRequest } from './support/network';
-import { loadEntry, sheetIsGone } from './support/phoneApp';
+import { button, loadEntry, sheetIsGone } from './support/phoneApp';
 import { SETTINGS } from './support/settings';
 
 // The one file that a publisher writes.
@@ -138,4 +138,17 @@ test('stops saying Active when the expiry passes with the app open and cut off',
 
   expect(screen.queryByText('Active')).toBeNull();
   expectShown("Can't be checked now", 'Confirmed until', 'Jan 15, 2028');
+});
+
+test('sells nothing until the store has given its price', async () => {
+  billing.getPrice = () => Promise.reject(new Error('Disconnected'));
+  screen.unmount();
+  await start('Sync');
+  expectShown(/The store didn’t answer/);
+  expect(await button('Subscribe')).toBeDisabled();
+
+  billing.getPrice = store.billing.getPrice;
+  await tap('Try again');
+
+  expect(await button('Subscribe')).toBeEnabled();
 });

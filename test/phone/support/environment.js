@@ -12,7 +12,7 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
     // The server runs outside the sandbox, on Node's own globals and timers.
     this.global.startServer = () =>
       tsx
-        .require('../../standIns/server', __filename)
+        .require('../../standIns/server', module.filename)
         .startTestServer('memory');
     // Without it, libraries take Jest for Chrome's debugger.
     this.global.nativeCallSyncHook = () => {};

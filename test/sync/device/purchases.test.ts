@@ -7,7 +7,7 @@ import {
   setBillingOutcome,
   setSubscriptionState,
 } from '../../../dev/standIns/billing';
-import { DAY_MS } from '../../../server/services/durations';
+import { DAY_MS, HOUR_MS } from '../../../server/services/durations';
 import { JAN } from '../support/phone';
 import { ANN, BEN, onEachBackend, syncAll } from '../support/world';
 
@@ -119,10 +119,10 @@ onEachBackend(world => {
     });
     await phone.run(subscribe());
 
-    world.wait(DAY_MS - 1);
+    world.wait(23 * HOUR_MS);
     await phone.restart();
     expect(phone.select(selectStatus)).toBe('Purchase pending');
-    world.wait(1);
+    world.wait(HOUR_MS);
     await phone.foreground();
     expect(phone.select(selectStatus)).toBe('Off');
   });

@@ -20,7 +20,7 @@ export const syncAll = async (...phones) => {
 
 export const share = async (owner, id, member) => {
   const { shareCode } = await owner.run(createShareCode(id));
-  return member.run(joinSeries(shareCode));
+  return (await member.run(joinSeries(shareCode))).seriesId;
 };
 
 /** A server and the phones around it. It needs a `relay` to be set. */

@@ -36,7 +36,6 @@ const purchase =
         return buy(store, buyer.id);
       });
       await dispatch(settlePurchase(api, buyer, result));
-      await dispatch(saveNow());
       return result.status;
     });
   };
