@@ -241,6 +241,10 @@ test('fault 42: a renewal that cannot be checked shows no offer', async ({
     json.account.subscriptionUnchecked = true;
     await route.fulfill({ json });
   });
+  const error = { code: 'BILLING_UNAVAILABLE', message: 'No answer.' };
+  await phone.page.route(/subscription\/confirm/, route =>
+    route.fulfill({ status: 503, json: { error } }),
+  );
 
   await phone.tap('Sync Now');
 
