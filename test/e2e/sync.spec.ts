@@ -124,7 +124,7 @@ test('Delete Cloud Data empties the server, keeps the device, and asks before up
   const email = await becomeSubscriber(phone);
   await phone.tab('Account');
   await expect(phone.text(email)).toBeVisible();
-  await expect(phone.text('Expires')).toBeVisible();
+  await expect(phone.text(/^Renews$/)).toBeVisible();
   await phone.tap('Delete Cloud Data');
   await phone.tap('Delete');
   await expect(phone.text('Cloud data deleted')).toBeVisible();
@@ -241,6 +241,10 @@ test('fault 42: a renewal that cannot be checked shows no offer', async ({
     json.account.subscriptionUnchecked = true;
     await route.fulfill({ json });
   });
+  const error = { code: 'BILLING_UNAVAILABLE', message: 'No answer.' };
+  await phone.page.route(/subscription\/confirm/, route =>
+    route.fulfill({ status: 503, json: { error } }),
+  );
 
   await phone.tap('Sync Now');
 
