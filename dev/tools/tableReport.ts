@@ -1,7 +1,7 @@
 import { runToEnd } from '@monthcast/domain';
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import {
-  openFile,
+  openFiles,
   readTable,
   type Answers,
   type FoundSeries,
@@ -18,7 +18,7 @@ export const readFileBytes = async (
   bytes: Uint8Array,
   answers?: Answers,
 ): Promise<Reading> =>
-  runToEnd(readTable(await openFile(fileName, bytes), answers));
+  runToEnd(readTable(await openFiles([{ name: fileName, bytes }]), answers));
 
 const briefly = ({ name, start, values }: FoundSeries) => ({
   name,

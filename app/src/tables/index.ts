@@ -3,5 +3,5 @@ export { checkFileSize, LARGEST_FILE_BYTES } from './limits';
 export { hasUnfinishedMonths, valuesToImport } from './monthlyValues';
 export { readPastedValues } from './pastedValues';
 export { readTable } from './readTable';
-export { openFile, openText, type TableSource } from './source/open';
+export { openFiles, openText, type TableSource } from './source/open';
 export type * from './types';

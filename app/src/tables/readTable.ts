@@ -1,4 +1,5 @@
 import { withProgress, type Steps } from '@monthcast/domain';
+import { sumBy } from 'es-toolkit';
 import type { Sheet } from './cells/cell';
 import { isExportHeader } from './exportFormat';
 import { outcomeOf, refuse } from './halt';
@@ -127,21 +128,25 @@ export function* readTable(
     return source;
   }
   try {
-    const all =
-      source.status === 'workbook'
-        ? source.sheets
-        : [
-            yield* withProgress(
-              splitText(source.text),
-              progressBetween(0, SPLITTING_SHARE, source.text.length),
-            ),
-          ];
+    const all: Sheet[] = [];
+    const characters = sumBy(source.files, file =>
+      'text' in file ? file.text.length : 0,
+    );
+    const splitting = progressBetween(0, SPLITTING_SHARE, characters);
+    for (const file of source.files) {
+      all.push(
+        ...('text' in file
+          ? [yield* withProgress(splitText(file.text), splitting)]
+          : file.sheets),
+      );
+    }
+    const name = source.files[0].name.replace(/\.\w{1,7}$/, '');
     const sheets = all.map(withoutRules).filter(sheet => sheet.rows.length > 0);
     const cellCount = sheets
       .flatMap(sheet => sheet.rows)
       .reduce((sum, row) => sum + row.cells.length, 0);
     return yield* withProgress(
-      findSeries(sheets, source.name, answers),
+      findSeries(sheets, name, answers),
       progressBetween(SPLITTING_SHARE, 1, cellCount * PASSES),
     );
   } catch (error) {

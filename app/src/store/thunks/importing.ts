@@ -8,7 +8,7 @@ import type { PickedFile } from '../../services/types';
 import {
   checkFileSize,
   LARGEST_FILE_BYTES,
-  openFile,
+  openFiles,
   openText,
 } from '../../tables';
 import { Refusal } from '../../utils/refusal';
@@ -36,7 +36,9 @@ export const chooseTable =
   async dispatch => {
     const source =
       checkFileSize(file.sizeBytes ?? 0) ??
-      (await openFile(file.name, await file.read(0, LARGEST_FILE_BYTES + 1)));
+      (await openFiles([
+        { name: file.name, bytes: await file.read(0, LARGEST_FILE_BYTES + 1) },
+      ]));
     dispatch(sourceChosen(source));
   };
 

@@ -1,7 +1,16 @@
-import type { Steps } from '@monthcast/domain';
+import { inBatches, withProgress, type Steps } from '@monthcast/domain';
+import { dropRightWhile } from 'es-toolkit';
 import Papa from 'papaparse';
 import type { Row, Sheet } from '../cells/cell';
 import { refuse } from '../halt';
+import {
+  checkRowWidth,
+  createQuotas,
+  LONGEST_ROW_CHARACTERS,
+  MOST_COLUMNS,
+} from '../limits';
+import { spellCount } from '../wording';
+import { isBinary } from './format';
 import { chooseSeparator } from './separator';
 
 const CHUNK_CHARACTERS = 32 * 1024;
@@ -15,12 +24,30 @@ export const withLineFeeds = (text: string): string => {
   return at < 0 ? text : text.replace(/\r\n?/g, '\n');
 };
 
-// A stray control character can be text, but a PDF or a picture has many.
-const isBinary = (text: string): boolean => {
-  const head = text.slice(0, 1000);
-  const controls = head.replace(/[\s -\uffff]/g, '').length;
-  return head.startsWith('%PDF') || controls > 8 + head.length / 25;
-};
+const LINES_A_STEP = 10_000;
+
+/** Papa Parse starts an unfinished row again with each chunk: quadratic time. */
+function* checkLineLengths(text: string): Steps<void> {
+  let start = 0;
+  const checkLine = (at: number): boolean => {
+    const next = text.indexOf('\n', start) + 1 || text.length;
+    if (next - start > LONGEST_ROW_CHARACTERS) {
+      throw refuse(
+        'fileTooLarge',
+        `Row ${at + 1} is too long: a row holds at most ${spellCount(MOST_COLUMNS)} columns and ${spellCount(LONGEST_ROW_CHARACTERS)} characters. Export the table again as CSV, with each row on a line of its own.`,
+      );
+    }
+    start = next;
+    return start === text.length;
+  };
+  yield* withProgress(inBatches(text.length, checkLine, LINES_A_STEP), () => 0);
+}
+
+const refuseOpenQuote = (number: number) =>
+  refuse(
+    'brokenRow',
+    `Row ${number}: a cell opens with a quotation mark and doesn’t end with one. Remove the mark, or save the file again from your spreadsheet.`,
+  );
 
 /** Splits text into cells. Its unit of work is the character. */
 export function* splitText(written: string): Steps<Sheet> {
@@ -32,31 +59,45 @@ export function* splitText(written: string): Steps<Sheet> {
   }
   const text = withLineFeeds(written);
   yield 0;
+  yield* checkLineLengths(text);
   const { delimiter, prepare } = chooseSeparator(text);
   yield 0;
   const rows: Row[] = [];
   const paused: Papa.Parser[] = [];
+  const quotas = createQuotas();
   let number = 0;
+  let chunkStart = 0;
+  const place = () => `Row ${number}`;
+
+  const takeRow = (padded: string[]) => {
+    const all = padded.map(cell => cell.trim());
+    number++;
+    if (all.some(Boolean)) {
+      // A spreadsheet may pad each row out to its own last column.
+      const cells =
+        all.length > MOST_COLUMNS ? dropRightWhile(all, cell => !cell) : all;
+      checkRowWidth(cells.length, place);
+      quotas.rows.take(1);
+      quotas.textCells.take(cells.length);
+      rows.push({ number, cells });
+    }
+  };
 
   const takeChunk = (
-    { data, errors }: Papa.ParseResult<string[]>,
+    { data, errors, meta }: Papa.ParseResult<string[]>,
     parser: Papa.Parser,
   ) => {
     // A row that the chunk cut short is parsed again with the next one.
     const broken = errors.find(({ row = 0 }) => row < data.length);
     if (broken) {
-      throw refuse(
-        'brokenRow',
-        `Row ${number + (broken.row ?? 0) + 1}: a cell opens with a quotation mark and doesn’t end with one. Remove the mark, or save the file again from your spreadsheet.`,
-      );
+      throw refuseOpenQuote(number + (broken.row ?? 0) + 1);
     }
-    data.forEach(padded => {
-      const cells = padded.map(cell => cell.trim());
-      number++;
-      if (cells.some(Boolean)) {
-        rows.push({ number, cells });
-      }
-    });
+    data.forEach(takeRow);
+    // No line is this long, so the unfinished row is inside quotation marks.
+    if (chunkStart - meta.cursor > LONGEST_ROW_CHARACTERS) {
+      throw refuseOpenQuote(number + 1);
+    }
+    chunkStart += CHUNK_CHARACTERS;
     parser.pause();
     paused.push(parser);
   };

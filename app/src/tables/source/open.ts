@@ -1,42 +1,130 @@
-import { ensureString } from 'ensure-string';
-import type { Sheet } from '../cells/cell';
-import { checkFileSize } from '../limits';
+import { sumBy } from 'es-toolkit';
+import { Halt, refused } from '../halt';
+import { checkFileSize, createQuotas, type Quotas } from '../limits';
 import type { Refused } from '../types';
+import { formatOf } from './format';
+import { baseName, gzipContent, headOf, unpack, type Packed } from './packed';
+import { openTable, type SourceFile } from './table';
+import { refuseFile, type NotATable } from './unreadable';
+import { zipEntries } from './zip';
 
-/**
- * What `readTable` takes; keep it to read again with answers. `name` is for a
- * series that the table itself does not name.
- */
-export type TableSource =
-  | { status: 'text'; name: string; text: string }
-  | { status: 'workbook'; name: string; sheets: Sheet[] }
-  | Refused;
+export type { SourceFile };
 
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
-// The container of .xls files, and of an .xlsx that has a password.
-const COMPOUND_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+interface Opened {
+  /** At least one. */
+  files: SourceFile[];
+  /** Entries of an archive that are not tables, by name. */
+  skipped: string[];
+}
 
-const startsWith = (bytes: Uint8Array, signature: number[]): boolean =>
-  signature.every((byte, at) => bytes[at] === byte);
+/** What `readTable` takes; keep it to read again with answers. */
+export type TableSource = ({ status: 'open' } & Opened) | Refused;
 
 export const openText = (text: string, name = 'Pasted figures'): TableSource =>
-  checkFileSize(text.length) ?? { status: 'text', name, text };
+  checkFileSize(text.length) ?? {
+    status: 'open',
+    files: [{ name, text }],
+    skipped: [],
+  };
 
-/** The bytes decide the format, since pickers and exports misname files. */
-export const openFile = async (
-  fileName: string,
+/** Unpacks only what may be a table, to judge by its first bytes. */
+const openPacked = async (
+  packed: Packed,
+  quotas: Quotas,
+): Promise<SourceFile | NotATable> => {
+  const format = formatOf(headOf(packed));
+  if (format === 'other' || (format === 'gzip' && packed.method === 'gzip')) {
+    return 'binary';
+  }
+  const name = baseName(packed.path);
+  const bytes = unpack(
+    packed,
+    format === 'text' ? quotas.textBytes : quotas.workbookBytes,
+  );
+  return format === 'gzip'
+    ? openPacked(gzipContent(name, bytes), quotas)
+    : openTable(name, bytes, quotas);
+};
+
+/** Folders, dot files and what macOS adds to an archive. */
+const HIDDEN = /\/$|(^|\/)(__MACOSX\/|\.[^./])/;
+
+const openArchive = async (
+  name: string,
   bytes: Uint8Array,
+  quotas: Quotas,
+): Promise<Opened> => {
+  const entries = zipEntries(name, bytes).filter(
+    ({ path }) => !HIDDEN.test(path),
+  );
+  // The entries count in place of the archive.
+  quotas.files.take(entries.length - 1);
+  const opened: Opened = { files: [], skipped: [] };
+  for (const entry of entries) {
+    const file = await openPacked(entry, quotas);
+    if (typeof file === 'string') {
+      opened.skipped.push(baseName(entry.path));
+    } else {
+      opened.files.push(file);
+    }
+  }
+  if (opened.files.length === 0) {
+    throw refuseFile(name, 'archive');
+  }
+  return opened;
+};
+
+const openPicked = async (
+  name: string,
+  bytes: Uint8Array,
+  quotas: Quotas,
+): Promise<Opened> => {
+  const format = formatOf(bytes);
+  if (format === 'text') {
+    quotas.textBytes.take(bytes.length);
+  }
+  const file = await (format === 'gzip'
+    ? openPacked(gzipContent(name, bytes), quotas)
+    : openTable(name, bytes, quotas));
+  if (file === 'archive' && format === 'zip') {
+    return openArchive(name, bytes, quotas);
+  }
+  if (typeof file === 'string') {
+    throw refuseFile(name, file);
+  }
+  return { files: [file], skipped: [] };
+};
+
+/**
+ * Opens text files, workbooks, .gz files and archives of them, in order. A table
+ * that cannot be opened refuses them all, or its figures would be missed.
+ */
+export const openFiles = async (
+  files: readonly { name: string; bytes: Uint8Array }[],
 ): Promise<TableSource> => {
-  const tooLarge = checkFileSize(bytes.length);
+  if (files.length === 0) {
+    return refused('empty', 'No file was chosen. Choose at least one.');
+  }
+  const tooLarge = checkFileSize(sumBy(files, ({ bytes }) => bytes.length));
   if (tooLarge) {
     return tooLarge;
   }
-  const name = fileName.replace(/\.\w{1,7}$/, '');
-  const zipped = startsWith(bytes, ZIP_SIGNATURE);
-  if (!zipped && !startsWith(bytes, COMPOUND_SIGNATURE)) {
-    return openText(ensureString(bytes), name);
+  const quotas = createQuotas();
+  const all: Opened[] = [];
+  try {
+    quotas.files.take(files.length);
+    for (const { name, bytes } of files) {
+      all.push(await openPicked(baseName(name), bytes, quotas));
+    }
+  } catch (error) {
+    if (error instanceof Halt && error.outcome.status === 'refused') {
+      return error.outcome;
+    }
+    throw error;
   }
-  const { readWorkbook } = await import('./workbook');
-  const sheets = readWorkbook(bytes, zipped);
-  return Array.isArray(sheets) ? { status: 'workbook', name, sheets } : sheets;
+  return {
+    status: 'open',
+    files: all.flatMap(opened => opened.files),
+    skipped: all.flatMap(opened => opened.skipped),
+  };
 };

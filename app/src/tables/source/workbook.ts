@@ -1,139 +1,96 @@
-import { read, SSF, type CellObject, type WorkBook } from '@e965/xlsx';
-import { isMonth, monthsBetween, yearOf } from '@monthcast/domain';
-import { unzipSync } from 'fflate';
-import { textOf, type Cell, type Row, type Sheet } from '../cells/cell';
-import { isUnit } from '../cells/units';
-import { refused } from '../halt';
-import { checkUnpackedSize } from '../limits';
-import type { Refused } from '../types';
+import { CFB, read } from '@e965/xlsx';
+import { ensureString } from 'ensure-string';
+import { strToU8, zipSync } from 'fflate';
+import type { Sheet } from '../cells/cell';
+import { Halt } from '../halt';
+import { createQuotas, type Quotas } from '../limits';
+import { baseName, unpack, type Packed } from './packed';
+import { sheetsOf } from './sheets';
+import {
+  measureOdsSheets,
+  measureXlsxSheet,
+  rowCounterOf,
+  xlsxSheetNames,
+} from './sheetSize';
+import { refuseFile, type NotATable } from './unreadable';
 
-/** From the archive's directory: the filter lets nothing be inflated. */
-const unpackedSize = (bytes: Uint8Array): number => {
-  let size = 0;
-  unzipSync(bytes, {
-    filter: entry => {
-      size += entry.originalSize;
-      return false;
-    },
-  });
-  return size;
-};
-
-const unitOfFormat = (format: string): string =>
-  format
-    .replace(/\[\$([^\]-]*)[^\]]*\]/g, ' $1 ')
-    .replace(/\[[^\]]*\]|[_*].|\\/g, '')
-    .split(/[\s"#0?.,;()@+-]+/)
-    .find(isUnit) ?? '';
-
-type NumberReader = (value: number) => Cell;
-
-const twoDigits = (part: number): string => String(part).padStart(2, '0');
-
-const readerOfFormat = (format: string, date1904: boolean): NumberReader => {
-  if (/^00+$/.test(format)) {
-    return value => SSF.format(format, value);
-  }
-  if (!SSF.is_date(format)) {
-    const unit = unitOfFormat(format);
-    return unit === '%'
-      ? value => ({ value: Number((value * 100).toPrecision(15)), unit })
-      : value => ({ value, unit });
-  }
-  if (!/[dy]|mmm/i.test(format.replace(/\[[^\]]*\]/g, ''))) {
-    return value => SSF.format(format, value);
-  }
-  // The serial number is split without a `Date`, so no time zone touches it.
-  return value => {
-    const date = SSF.parse_date_code(value, { date1904 });
-    return date
-      ? `${date.y}-${twoDigits(date.m)}-${twoDigits(date.d)}`
-      : String(value);
-  };
-};
-
-/**
- * An American spreadsheet stores a typed "Jan-24" as 24 January of this year,
- * and shows it without the year. Dates like that which run on by one month when
- * the day is taken for the year (24 December, 25 January) are given back as such.
- */
-const restoreShortYears = (
-  data: CellObject[][],
-  rows: readonly Row[],
-): void => {
-  const yearless = rows.flatMap(({ number, cells }) =>
-    data[number - 1].flatMap((cell, column) =>
-      cell?.t === 'n' && cell.z === 'd-mmm' ? { cells, column } : [],
-    ),
-  );
-  const months = yearless.map(({ cells, column }) =>
-    textOf(cells[column]).replace(/^\d+-(\d\d)-(\d\d)$/, '20$2-$1'),
-  );
-  const run = [...new Set(months)].filter(isMonth).sort();
-  if (
-    new Set(run.map(yearOf)).size > 1 &&
-    monthsBetween(run[0], run[run.length - 1]) === run.length - 1
-  ) {
-    yearless.forEach(({ cells, column }, at) => (cells[column] = months[at]));
-  }
-};
-
-const sheetsOf = (book: WorkBook): Sheet[] => {
-  const date1904 = Boolean(book.Workbook?.WBProps?.date1904);
-  const readers = new Map<string, NumberReader>();
-
-  const toCell = (cell: CellObject | undefined): Cell => {
-    if (cell?.t === 'e') {
-      const NOT_AVAILABLE = 0x2a;
-      return cell.v === NOT_AVAILABLE ? '#N/A' : '#ERROR!';
-    }
-    if (typeof cell?.v !== 'number') {
-      return String(cell?.v ?? '').trim();
-    }
-    const format = String(cell.z ?? '');
-    const reader = readers.get(format) ?? readerOfFormat(format, date1904);
-    readers.set(format, reader);
-    return reader(cell.v);
-  };
-
-  return book.SheetNames.filter(
-    (_, at) => !book.Workbook?.Sheets?.[at]?.Hidden,
-  ).map(name => {
-    const rows: Row[] = [];
-    const data: CellObject[][] = book.Sheets[name]?.['!data'] ?? [];
-    data.forEach((written, at) => {
-      const cells = Array.from(written ?? [], toCell);
-      if (cells.some(Boolean)) {
-        rows.push({ number: at + 1, cells });
-      }
-    });
-    restoreShortYears(data, rows);
-    return { name, rows, commaSeparated: false };
-  });
-};
-
-/** The visible sheets. A formula counts as the value that was saved with it. */
-export const readWorkbook = (
-  bytes: Uint8Array,
-  zipped: boolean,
-): Sheet[] | Refused => {
+/** Turns an error of the workbook library into a refusal. */
+const orRefuse = <Result>(name: string, parse: () => Result): Result => {
   try {
-    return (
-      (zipped ? checkUnpackedSize(unpackedSize(bytes)) : null) ??
-      sheetsOf(
-        read(bytes, {
-          dense: true,
-          cellNF: true,
-          cellText: false,
-          cellHTML: false,
-          cellFormula: false,
-        }),
-      )
-    );
-  } catch {
-    return refused(
-      'unreadableFile',
-      'This file can’t be opened as a workbook: it is damaged, has a password, or is another kind of file. Save it again as .xlsx or CSV, without a password.',
-    );
+    return parse();
+  } catch (error) {
+    const hasPassword = /password|encrypt/i.test(String(error));
+    throw error instanceof Halt
+      ? error
+      : refuseFile(name, hasPassword ? 'password' : 'damaged');
   }
 };
+
+const readSheets = (name: string, bytes: Uint8Array, quotas: Quotas) =>
+  sheetsOf(
+    read(bytes, {
+      dense: true,
+      cellNF: true,
+      cellText: false,
+      cellHTML: false,
+      cellFormula: false,
+    }),
+    rowCounterOf(name, quotas),
+  );
+
+const WORKBOOK_STREAMS = ['/Workbook', '/Book', '/EncryptedPackage'];
+
+/** Reads an .xls. Word and other programs use the same container. */
+export const readCompoundFile = (
+  name: string,
+  bytes: Uint8Array,
+  quotas: Quotas,
+): Sheet[] | NotATable =>
+  orRefuse(name, () => {
+    const container = CFB.read(bytes, { type: 'array' });
+    return WORKBOOK_STREAMS.some(stream => CFB.find(container, stream))
+      ? readSheets(name, bytes, quotas)
+      : 'document';
+  });
+
+/** Parts such as pictures and fonts hold no cells, and stay packed. */
+const DATA_PART = /\.(xml|rels|bin|vml)$/i;
+const SHEET_PART = /sheet.*\.xml$/i;
+// The library makes a cell for each one under a link, even for a whole sheet.
+const HYPERLINK = /<(?:\w+:)?hyperlink\s[^<>]*>/g;
+
+/** The workbook without compression, once its real size is within the limits. */
+const checkedCopy = (name: string, entries: Packed[], quotas: Quotas) => {
+  const parts = Object.fromEntries(
+    entries
+      .filter(({ path }) => DATA_PART.test(path))
+      .map(entry => [entry.path, unpack(entry, quotas.workbookBytes)]),
+  );
+  const xmlAt = (path: string) => ensureString(parts[path] ?? '');
+  const sheetNames = xlsxSheetNames(
+    xmlAt('xl/workbook.xml'),
+    xmlAt('xl/_rels/workbook.xml.rels'),
+  );
+  // The import's own quotas are used up later, by the rows that are kept.
+  const countRow = rowCounterOf(name, createQuotas());
+  measureOdsSheets(xmlAt('content.xml'), countRow);
+  for (const path of Object.keys(parts)) {
+    if (SHEET_PART.test(path)) {
+      const xml = xmlAt(path);
+      measureXlsxSheet(xml, sheetNames.get(baseName(path)) ?? path, countRow);
+      const unlinked = xml.replace(HYPERLINK, '');
+      parts[path] = unlinked === xml ? parts[path] : strToU8(unlinked);
+    }
+  }
+  return zipSync(parts, { level: 0 });
+};
+
+/** Reads an .xlsx or .ods from the entries of its archive. */
+export const readZippedWorkbook = (
+  name: string,
+  entries: Packed[],
+  quotas: Quotas,
+): Sheet[] =>
+  orRefuse(name, () =>
+    readSheets(name, checkedCopy(name, entries, quotas), quotas),
+  );
