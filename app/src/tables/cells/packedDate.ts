@@ -8,14 +8,20 @@ export type PackedDate = number;
 
 const FIRST_YEAR = yearOf(FIRST_MONTH);
 const LAST_YEAR = yearOf(LAST_MONTH);
-const MOST_DAYS = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+const DAYS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+
+const isLeapYear = (year: number): boolean =>
+  year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
+
+const daysIn = (year: number, monthNumber: number): number =>
+  monthNumber === 2 && isLeapYear(year) ? 29 : DAYS[monthNumber - 1];
 
 export const packDate = (
   year: number,
   monthNumber: number,
   day = 0,
 ): PackedDate =>
-  year >= FIRST_YEAR && year <= LAST_YEAR && day <= MOST_DAYS[monthNumber - 1]
+  year >= FIRST_YEAR && year <= LAST_YEAR && day <= daysIn(year, monthNumber)
     ? (year * 12 + monthNumber - 1) * 32 + day
     : NaN;
 

@@ -1,7 +1,10 @@
 import type { DateOrder } from '../types';
 import { fold } from './cell';
+import { partsOfDate, withoutFillers } from './dateParts';
+import { withWesternSpelling } from './dateScripts';
 import { monthNumberOfName } from './monthNames';
 import { dayOf, fullYear, packDate, type PackedDate } from './packedDate';
+import { besideWeekday } from './weekdays';
 
 /** A date under each order of its parts; NaN where that order cannot be. */
 export interface WrittenDate extends Record<DateOrder, PackedDate> {
@@ -46,7 +49,10 @@ const monthAndYear = (monthNumber: number, year: string) => {
   return dateOf(date, date, date, isShort ? Number(year) : null);
 };
 
-const THREE_NUMBERS = /^(\d{1,4})([-/._ ]) ?(\d{1,2})\2 ?(\d{1,4})[.z]?$/;
+const THREE_NUMBERS =
+  /^(\d{1,4})([-/._ ]) ?(\d{1,2})\2 ?(\d{1,4})(?: ?[гр])?[.z]?$/;
+// Without its Cyrillic mark for "year", 03.2024 could be a figure.
+const MONTH_DOT_YEAR = /^(\d\d?)\.(\d{4}) ?[гр]\.?$/;
 // A space counts only beside a full year: "29 001" is a figure.
 const TWO_NUMBERS =
   /^(\d\d?|\d{4})(?: ?[-/_] ?|[ -]?m| (?=\d{4}))(\d\d?|\d{4})$/;
@@ -64,7 +70,9 @@ const readNumbers = (text: string): Period | null => {
           yearFirst,
         );
   }
-  const two = TWO_NUMBERS.exec(text.replace(/^(\d{4}) (?=\d)/, '$1-'));
+  const two =
+    TWO_NUMBERS.exec(text.replace(/^(\d{4}) (?=\d)/, '$1-')) ??
+    MONTH_DOT_YEAR.exec(text);
   if (two) {
     const [, first, last] = two;
     if (Number(first) > 12) {
@@ -75,16 +83,13 @@ const readNumbers = (text: string): Period | null => {
   return /^m\d\d$/.test(text) ? numberedMonth(Number(text.slice(1))) : null;
 };
 
-const FILLER = /^(de|del|of|st|nd|rd|th|er|o|r)$/;
-
 const readWords = (text: string): Period | null => {
-  const parts = (text.match(/\d+|[^\d\s.,/'’_–-]+/g) ?? []).filter(
-    part => !FILLER.test(part),
-  );
+  const parts = withoutFillers(partsOfDate(text));
   const numbers = parts.filter(part => /^\d/.test(part));
   const nameAt = parts.findIndex(part => !numbers.includes(part));
-  const monthNumber =
-    parts.length === numbers.length + 1 && monthNumberOfName(parts[nameAt]);
+  // A name may be several words in a row, and no other word may be left.
+  const name = parts.slice(nameAt, nameAt + parts.length - numbers.length);
+  const monthNumber = monthNumberOfName(name.join(' '));
   if (!monthNumber || numbers.length > 2) {
     return null;
   }
@@ -102,9 +107,6 @@ const readWords = (text: string): Period | null => {
   return certainDate(packDate(fullYear(year), monthNumber, Number(day)));
 };
 
-const WEEKDAY =
-  /^(mon|tue|wed|thu|fri|sat|sun|die|mit|don|fre|sam|son|lun|mard|mart|mer|jeu|ven|dim|mie|jue|vie|sab|dom|(mo|di|mi|do|fr|sa|so|mar)\b)[a-z]*[.,]* /;
-
 const readSingle = (text: string): Period | null =>
   readNumbers(text) ?? readWords(text);
 
@@ -112,6 +114,11 @@ const ifWholeDate = (period: Period | null): Period | null =>
   period?.kind === 'date' && dayOf(period.dayFirst || period.monthFirst) > 0
     ? period
     : null;
+
+const readWithWeekday = (text: string): Period | null => {
+  const date = besideWeekday(text);
+  return date ? ifWholeDate(readSingle(date)) : null;
+};
 
 /** "Jan 1-12, 2026", or two dates within a month of each other: the first. */
 const readRange = (text: string): Period | null => {
@@ -140,19 +147,40 @@ export const withoutTime = (text: string): string => {
   return at < 0 ? text : text.slice(0, at + 1);
 };
 
+/**
+ * A footnote's mark, or a flag for a provisional, revised or estimated figure.
+ * Other words in brackets, such as "(units)" or "(F)", name a measure.
+ */
+const FLAG =
+  /\s*(?:[*†‡¹²³⁰-⁹ᵖʳ]+|[([](?:[pre]|prov(?:isional)?|prelim(?:inary)?|rev(?:ised)?|(?:foot)?notes? [\d, ]+)\.?[)\]])$/i;
+/** A bare letter or number is a flag only beside a full year: not in "Set (2)". */
+const SHORT_FLAG =
+  /(\d{4}.*?)\s*(?:\s[pr]|[([]\d\d?[)\]])$|(\d{4}\S*\d|\d{4})[pr]$/i;
+/** Spares most cells the two patterns above. */
+const FLAG_END = /(?:[^\w.]|[\d\s][pr])$/i;
+
+const withoutFlags = (text: string): string => {
+  const rest = FLAG_END.test(text.slice(-2))
+    ? text.replace(FLAG, '').replace(SHORT_FLAG, '$1$2')
+    : text;
+  return rest === text ? text : withoutFlags(rest);
+};
+
 const LONGEST = 64;
+const HAS_TWO_NUMBERS = /\d\D+\d/;
 
 /** A date or month, in any spelling that could not just as well be a number. */
 export const readPeriod = (written: string): Period | null => {
   if (written.length > LONGEST) {
     return null;
   }
-  const text = fold(withoutTime(written))
+  const text = fold(withoutTime(withWesternSpelling(withoutFlags(written))))
     .replace(/^['="]+|["*:]+$/g, '')
     .replace(/\s+/g, ' ');
   return (
     readSingle(text) ??
-    ifWholeDate(readSingle(text.replace(WEEKDAY, ''))) ??
-    readRange(text)
+    (HAS_TWO_NUMBERS.test(text)
+      ? (readWithWeekday(text) ?? readRange(text))
+      : null)
   );
 };
