@@ -10,7 +10,7 @@ import { buildSeries } from './series/build';
 import { joinStretches } from './series/join';
 import { readOwnExport } from './shapes/ownExport';
 import { splitText } from './source/delimited';
-import type { TableSource } from './source/open';
+import type { SourceFile, TableSource } from './source/open';
 import type { Answers, Found, Reading, Refused } from './types';
 import { quote } from './wording';
 
@@ -33,6 +33,9 @@ const progressBetween = (from: number, to: number, expected: number) => {
     return Math.min(to, from + ((to - from) * done) / Math.max(1, expected));
   };
 };
+
+const charactersIn = (file: SourceFile): number =>
+  'text' in file ? file.text.length : 0;
 
 /** Dashes without a label are a ruled line, and not a row of zeros. */
 const withoutRules = (sheet: Sheet): Sheet => ({
@@ -129,9 +132,7 @@ export function* readTable(
   }
   try {
     const all: Sheet[] = [];
-    const characters = sumBy(source.files, file =>
-      'text' in file ? file.text.length : 0,
-    );
+    const characters = sumBy(source.files, charactersIn);
     const splitting = progressBetween(0, SPLITTING_SHARE, characters);
     for (const file of source.files) {
       all.push(
