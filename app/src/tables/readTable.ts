@@ -1,4 +1,5 @@
 import { withProgress, type Steps } from '@monthcast/domain';
+import { sumBy } from 'es-toolkit';
 import type { Sheet } from './cells/cell';
 import { isExportHeader } from './exportFormat';
 import { outcomeOf, refuse } from './halt';
@@ -9,7 +10,7 @@ import { buildSeries } from './series/build';
 import { joinStretches } from './series/join';
 import { readOwnExport } from './shapes/ownExport';
 import { splitText } from './source/delimited';
-import type { TableSource } from './source/open';
+import type { SourceFile, TableSource } from './source/open';
 import type { Answers, Found, Reading, Refused } from './types';
 import { quote } from './wording';
 
@@ -32,6 +33,9 @@ const progressBetween = (from: number, to: number, expected: number) => {
     return Math.min(to, from + ((to - from) * done) / Math.max(1, expected));
   };
 };
+
+const charactersIn = (file: SourceFile): number =>
+  'text' in file ? file.text.length : 0;
 
 /** Dashes without a label are a ruled line, and not a row of zeros. */
 const withoutRules = (sheet: Sheet): Sheet => ({
@@ -127,21 +131,23 @@ export function* readTable(
     return source;
   }
   try {
-    const all =
-      source.status === 'workbook'
-        ? source.sheets
-        : [
-            yield* withProgress(
-              splitText(source.text),
-              progressBetween(0, SPLITTING_SHARE, source.text.length),
-            ),
-          ];
+    const all: Sheet[] = [];
+    const characters = sumBy(source.files, charactersIn);
+    const splitting = progressBetween(0, SPLITTING_SHARE, characters);
+    for (const file of source.files) {
+      all.push(
+        ...('text' in file
+          ? [yield* withProgress(splitText(file.text), splitting)]
+          : file.sheets),
+      );
+    }
+    const name = source.files[0].name.replace(/\.\w{1,7}$/, '');
     const sheets = all.map(withoutRules).filter(sheet => sheet.rows.length > 0);
     const cellCount = sheets
       .flatMap(sheet => sheet.rows)
       .reduce((sum, row) => sum + row.cells.length, 0);
     return yield* withProgress(
-      findSeries(sheets, source.name, answers),
+      findSeries(sheets, name, answers),
       progressBetween(SPLITTING_SHARE, 1, cellCount * PASSES),
     );
   } catch (error) {
