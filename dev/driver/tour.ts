@@ -1,4 +1,5 @@
 import { cloud, restoring, subscription, twoPeople } from './accountTours';
+import { importing } from './importTour';
 import { patterns } from './patternTour';
 import { monthLabel } from './phone';
 import { itemNames, monthAt, plannerSheet, salesOf } from './sheets';
@@ -111,18 +112,18 @@ const routine = async (tour: Tour) => {
     'quarters.csv',
     'Quarter,Sales\n2024 Q1,5\n2024 Q2,6\n2024 Q3,7\n2024 Q4,8',
   );
-  await see(tour, 'import-refused', 'can’t be imported');
+  await see(tour, 'import-refused', 'This is quarterly data');
   await phone.giveFile(
     'Choose another file',
     'jobs.csv',
     'Date,Amount\n03/04/2024,5\n01/02/2024,6\n11/05/2024,7\n02/06/2024,7',
   );
-  await see(tour, 'import-question', 'Which is right?');
+  await see(tour, 'import-question', 'reads two ways');
   await phone.back();
   await phone.previewFile('shop.csv', plannerSheet(SHOP, 37, monthAt(0)));
   await see(tour, 'import-preview', '5 found');
-  await phone.tap(/^Months of Catering/);
-  await see(tour, 'import-months', 'Include');
+  await phone.tap(/^Details of Catering/);
+  await see(tour, 'import-months', 'Goes to');
   await closeSheet(tour);
   await phone.tap('Import 5 series');
   await phone.button('Undo').waitFor();
@@ -160,6 +161,7 @@ export const TOURS = {
   forecasting,
   extremes,
   routine,
+  importing,
   typing,
   patterns,
   cloud,

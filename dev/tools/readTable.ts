@@ -10,8 +10,15 @@ const main = async ([path, ...extra]: string[]): Promise<void> => {
   const bytes = await readFile(resolve(process.env.INIT_CWD ?? '', path));
   const reading = await readFileBytes(basename(path), bytes);
   console.log(JSON.stringify(reportOf(reading)));
-  if (reading.status === 'found') {
+  if (reading.status === 'read') {
     reading.notes.forEach(note => console.error(note));
+    reading.tables
+      .flatMap(({ partMonths }) => partMonths)
+      .forEach(({ month, firstDay, lastDay }) =>
+        console.error(
+          `${month} is left out: its rows run from day ${firstDay} to day ${lastDay}.`,
+        ),
+      );
   }
 };
 

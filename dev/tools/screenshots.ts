@@ -13,9 +13,11 @@ const README_SCREENS = ['list', 'detail', 'forecast', 'close-month'];
 const ANIMATION_MS = 500;
 
 // With --all, every screen and state goes to that folder, to be looked over.
+// --tour limits that to the tours that it names.
 const { values: options } = parseArgs({
   options: {
     all: { type: 'string' },
+    tour: { type: 'string', multiple: true },
     width: { type: 'string', default: '390' },
     dark: { type: 'boolean' },
     'large-text': { type: 'boolean' },
@@ -49,8 +51,15 @@ const main = async () => {
     return phoneOf(page);
   };
   try {
-    for (const tour of Object.values(TOURS)) {
-      await tour({ phone: await otherPhone(), otherPhone, mailboxUrl, visit });
+    for (const [name, tour] of Object.entries(TOURS)) {
+      if (options.tour?.includes(name) ?? true) {
+        await tour({
+          phone: await otherPhone(),
+          otherPhone,
+          mailboxUrl,
+          visit,
+        });
+      }
     }
   } finally {
     await browser.close();

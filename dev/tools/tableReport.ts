@@ -3,8 +3,10 @@ import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import {
   openFiles,
   readTable,
-  type Answers,
+  startsTicked,
+  withoutMonths,
   type FoundSeries,
+  type Method,
   type Reading,
 } from '../../app/src/tables';
 
@@ -14,11 +16,9 @@ Object.assign(globalThis, { TextDecoder });
 
 /** Reads a file as the app does, without the pauses. */
 export const readFileBytes = async (
-  fileName: string,
+  name: string,
   bytes: Uint8Array,
-  answers?: Answers,
-): Promise<Reading> =>
-  runToEnd(readTable(await openFiles([{ name: fileName, bytes }]), answers));
+): Promise<Reading> => runToEnd(readTable(await openFiles([{ name, bytes }])));
 
 const briefly = ({ name, start, values }: FoundSeries) => ({
   name,
@@ -26,21 +26,42 @@ const briefly = ({ name, start, values }: FoundSeries) => ({
   values,
 });
 
-/** What the preview would tick and set aside, or else say. */
+const CAUSES: Partial<Record<Method, string>> = {
+  timesQuantity: 'An amount per unit, shown times the quantity.',
+  average: 'A rate, price or average, shown as each month’s average.',
+  last: 'A running level, such as a balance, shown as each month’s last value.',
+};
+
+const causeOf = ({ warning, method }: FoundSeries): string =>
+  warning?.message ?? CAUSES[method] ?? 'Not the table’s main figure.';
+
+/** What the preview would tick and offer on an empty device, or else say. */
 export const reportOf = (reading: Reading) => {
   if (reading.status === 'refused') {
     return { refuse: reading.message };
   }
-  if (reading.status === 'ask') {
-    return { ask: reading.question.message };
+  const { problem } = reading.tables[reading.mainAt];
+  if (problem) {
+    return { [problem.status === 'ask' ? 'ask' : 'refuse']: problem.message };
   }
-  const setAside = reading.series
-    .filter(({ kind }) => kind === 'setAside')
-    .map(series => ({ ...briefly(series), cause: series.reason?.message }));
+  const found = reading.series.flatMap(series => {
+    const { partMonths } = reading.tables[series.tableAt];
+    const whole = withoutMonths(
+      series,
+      partMonths.map(({ month }) => month),
+    );
+    return whole && series.kind !== 'total' ? { ...series, ...whole } : [];
+  });
+  if (found.length === 0) {
+    return {
+      ask: 'The table holds no whole month. Should a part of one be imported?',
+    };
+  }
+  const setAside = found
+    .filter(series => !startsTicked(series))
+    .map(series => ({ ...briefly(series), cause: causeOf(series) }));
   return {
-    series: reading.series
-      .filter(({ kind }) => kind === 'ordinary')
-      .map(briefly),
+    series: found.filter(startsTicked).map(briefly),
     ...(setAside.length > 0 && { setAside }),
   };
 };

@@ -38,6 +38,10 @@ test('300 items reach a forecast in five taps, take next month’s sheet, and ex
   );
   await expect(phone.text('0 new · 300 to update')).toBeVisible();
   await expect(
+    phone.control('checkbox', /^Item 1,.*Adds 1 month, 1 month differs/),
+  ).toBeChecked();
+  await phone.control('radio', 'Replace mine').click();
+  await expect(
     phone.control('checkbox', /^Item 1,.*Adds 1 month, Changes 1 month/),
   ).toBeChecked();
   await expect(
@@ -86,7 +90,7 @@ test('pasted cells leave out totals and the unfinished month, and can be undone'
   await phone.tap('Preview');
   await expect(phone.control('checkbox', /^Total/)).not.toBeChecked();
   await expect(phone.control('checkbox', /^Tea.*3 months/)).toBeChecked();
-  await phone.control('switch', /^Include/).click();
+  await phone.control('radio', 'Include').click();
   await phone.control('checkbox', /^Cake/).click();
   await phone.tap('Import 1 series');
   await expect(
@@ -96,7 +100,7 @@ test('pasted cells leave out totals and the unfinished month, and can be undone'
   await expect(phone.text('No series yet')).toBeVisible();
 });
 
-test('doubtful dates get a question, and a set-aside column can be averaged', async ({
+test('doubtful dates get a question, and a price is offered as an average', async ({
   phone,
 }) => {
   await phone.previewFile(
@@ -105,10 +109,7 @@ test('doubtful dates get a question, and a set-aside column can be averaged', as
   );
   await phone.tap('3 April 2024');
   await expect(phone.control('checkbox', /^Unit price/)).not.toBeChecked();
-  await expect(phone.text(/^Set aside/)).toBeVisible();
-  await phone.tap('Months of Unit price');
-  await phone.choose('Each month takes', 'Average');
-  await phone.tap('Include');
+  await phone.control('checkbox', /^Unit price.*Average/).click();
   await phone.tap('Import 2 series');
   await expect(phone.button('Amount, 120, Apr 2024')).toBeVisible();
   await expect(phone.button('Unit price, 4, Apr 2024')).toBeVisible();

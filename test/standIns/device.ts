@@ -1,6 +1,7 @@
-import { addMonths } from '@monthcast/domain';
+import { addMonths, LAST_MONTH, runToEnd } from '@monthcast/domain';
 import { setValues } from '../../app/src/series/edits';
-import { importPlanner } from '../../app/src/series/importPlan';
+import { matchSeries } from '../../app/src/series/import/matching';
+import { effectOf } from '../../app/src/series/import/months';
 import { createStore } from '../../app/src/store/createStore';
 import { selectEditableDocs } from '../../app/src/store/selectors/ownership';
 import { selectDocsByName } from '../../app/src/store/selectors/seriesList';
@@ -109,19 +110,36 @@ export const setValue = (device, id, month, value) =>
 /** In name order. */
 export const docsOf = device => selectDocsByName(device.getState());
 
-/** Plans series as the import's preview does. They start in January 2024. */
-export const plansFor = (device, series) => {
-  const incoming = series.map(one => ({ unit: '', start: '2024-01', ...one }));
-  const plan = importPlanner(
-    selectEditableDocs(device.getState()),
-    incoming.map(({ name }) => name),
-  );
-  return incoming.map(one => plan(one));
+/**
+ * Imports series into their namesakes, replacing what is stored. They start in
+ * January 2024. Resolves to the thunk that undoes it.
+ */
+export const importInto = async (device, series, options = undefined) =>
+  (await device.dispatch(importSeries(plansFor(device, series), options))).undo;
+
+const REPLACING = {
+  differing: 'replace',
+  parts: new Map(),
+  unfinished: 'replace',
+  thisMonth: LAST_MONTH,
 };
 
-/** Resolves to the thunk that undoes it. */
-export const importInto = (device, series, options = undefined) =>
-  device.dispatch(importSeries(plansFor(device, series), options));
+export const plansFor = (device, series) => {
+  const incoming = series.map(one => ({ unit: '', start: '2024-01', ...one }));
+  const docs = selectEditableDocs(device.getState());
+  return runToEnd(matchSeries(incoming, docs)).map((match, at) => {
+    const { values, newCount } = effectOf(
+      incoming[at],
+      match?.doc.observations,
+      REPLACING,
+    );
+    return {
+      incoming: { ...incoming[at], values },
+      target: match?.doc ?? null,
+      newCount,
+    };
+  });
+};
 
 export const backupOf = async device => {
   await device.dispatch(backUp());

@@ -3,47 +3,93 @@ import { join } from 'node:path';
 import { runToEnd } from '@monthcast/domain';
 import { ensureString } from 'ensure-string';
 import Papa from 'papaparse';
-import { openText, readTable } from '../../app/src/tables';
+import { openText, readTable, remap, withRoleFor } from '../../app/src/tables';
+import { readFileBytes } from '../../dev/tools/tableReport';
 
-export { readFileBytes, reportOf } from '../../dev/tools/tableReport';
-
-const FOLDER = join(__dirname, '../fixtures/imports');
-
-/** Each sample file with its cells and its right reading. */
-export const SAMPLES = readdirSync(FOLDER)
-  .filter(file => /\.(csv|tsv|txt)$/.test(file))
-  .map(file => {
-    const bytes = new Uint8Array(readFileSync(join(FOLDER, file)));
-    const text = ensureString(bytes);
-    const delimiter = ['\t', ';', ','].find(mark => text.includes(mark));
-    const reading = join(FOLDER, file.replace(/\w+$/, 'expected.json'));
-    return {
+const samplesIn = folder => {
+  const pathOf = file => join(__dirname, '../fixtures', folder, file);
+  return readdirSync(pathOf(''))
+    .filter(file => /\.(csv|tsv|txt|xlsx)$/.test(file))
+    .map(file => ({
       file,
-      bytes,
-      delimiter,
-      rows: Papa.parse<string[]>(text, { delimiter }).data,
-      expected: JSON.parse(readFileSync(reading, 'utf8')),
-    };
-  });
+      bytes: new Uint8Array(readFileSync(pathOf(file))),
+      expected: JSON.parse(
+        readFileSync(pathOf(file.replace(/\w+$/, 'expected.json')), 'utf8'),
+      ),
+    }));
+};
 
-/** Reads a table written as an indented template literal. */
-export const read = (table, answers = {}) =>
+/** Files as programs export them, each with its cells and its right reading. */
+export const SAMPLES = samplesIn('imports').map(sample => {
+  const text = ensureString(sample.bytes);
+  const delimiter = ['\t', ';', ','].find(mark => text.includes(mark));
+  return {
+    ...sample,
+    delimiter,
+    rows: Papa.parse<string[]>(text, { delimiter }).data,
+  };
+});
+
+/** A file of each kind that is easily misread. */
+export const MISREAD_SAMPLES = samplesIn('mapping');
+
+/** A reading with its main table's parts, or else the problem that stops it. */
+export const outcomeOf = reading => {
+  const main = reading.tables?.[reading.mainAt];
+  return main?.problem ?? { ...main, ...reading };
+};
+
+/** Changes the main table's mapping, as a user would. */
+export const changed = (reading, changes) =>
   runToEnd(
-    readTable(openText(table.replace(/^\n/, '').replace(/^ +/gm, '')), answers),
+    remap(
+      reading,
+      reading.mainAt,
+      typeof changes === 'function'
+        ? changes(reading.tables[reading.mainAt].mapping)
+        : changes,
+    ),
   );
 
+export const splitBy =
+  (...headings) =>
+  mapping =>
+    withRoleFor(
+      mapping,
+      'key',
+      headings.map(heading => heading.toLowerCase()),
+    );
+
+/** A table that is written as an indented template literal. */
+const unindented = table =>
+  table.replace(/^\n/, '').replace(/^ +/gm, '');
+
+export const readingOf = (table, known = []) =>
+  runToEnd(readTable(openText(unindented(table)), known));
+
+export const read = (table, ...changes) =>
+  outcomeOf(changes.reduce(changed, readingOf(table)));
+
+/** Reads a file, and gives these answers if anything is asked. */
+export const readFile = async (name, bytes, answers = {}) => {
+  const reading = await readFileBytes(name, bytes);
+  const asks = outcomeOf(reading).status === 'ask';
+  return outcomeOf(asks ? changed(reading, answers) : reading);
+};
+
 /** Each series as "name [unit] (why it is unticked): start values". */
-export const outline = reading =>
-  reading.series?.map(({ name, unit, kind, reason, start, values }) => {
-    const mark = kind === 'total' ? kind : reason?.code;
+export const outline = outcome =>
+  outcome.series?.map(({ name, unit, kind, warning, start, values }) => {
+    const mark = kind === 'main' ? warning?.code : kind;
     const label = [name, unit && `[${unit}]`, mark && `(${mark})`];
     return `${label.filter(Boolean).join(' ')}: ${start} ${values}`;
-  }) ?? reading;
+  }) ?? outcome;
 
-export const seriesIn = (table, answers = {}) => outline(read(table, answers));
+export const seriesIn = (table, ...changes) => outline(read(table, ...changes));
 
-export const refusedFor = (code, words) => ({
-  status: 'refused',
-  code,
-  message: expect.stringMatching(words),
-});
+export const refusedFor = (code, words) =>
+  expect.objectContaining({
+    status: 'refused',
+    code,
+    message: expect.stringMatching(words),
+  });

@@ -95,23 +95,33 @@ export const revisionsOfRestore = (
     return { seriesId, revise };
   });
 
+/** For each of the backup's series that was merged into a namesake, that one's id. */
+export const mergedIdsOf = (
+  plan: RestorePlan,
+  { mergeNamesakes }: RestoreChoices,
+  changes: readonly Revised[],
+): Map<string, string> => {
+  const movedIds = new Set(
+    changes.flatMap(({ seriesId, moved }) => (moved ? seriesId : [])),
+  );
+  const mergedInto = new Map<string, string>();
+  for (const { saved, namesakeId } of mergeNamesakes ? plan.series : []) {
+    if (namesakeId && !movedIds.has(namesakeId)) {
+      mergedInto.set(saved.series.id, namesakeId);
+    }
+  }
+  return mergedInto;
+};
+
 /** A group's member that is merged into a namesake is replaced by it. */
 export const restoreAccount =
   (
     plan: RestorePlan,
-    { prefer, mergeNamesakes }: RestoreChoices,
+    choices: RestoreChoices,
     changes: readonly Revised[],
   ): Edit<AccountDoc> =>
   (ours, now) => {
-    const movedIds = new Set(
-      changes.flatMap(({ seriesId, moved }) => (moved ? seriesId : [])),
-    );
-    const mergedInto = new Map<string, string>();
-    for (const { saved, namesakeId } of mergeNamesakes ? plan.series : []) {
-      if (namesakeId && !movedIds.has(namesakeId)) {
-        mergedInto.set(saved.series.id, namesakeId);
-      }
-    }
+    const { prefer } = choices;
     const merged = merge({ ours, saved: plan.account.saved }, { prefer, now });
-    return followNewIds(mergedInto)(merged, now);
+    return followNewIds(mergedIdsOf(plan, choices, changes))(merged, now);
   };

@@ -5,9 +5,8 @@ import {
   mayWrite,
   type RecordKind,
   type Steps,
-  type Technique,
 } from '@monthcast/domain';
-import { omit, sortBy } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import { isSeriesDoc, kindsOf, type Doc } from '../records/access';
 import {
   differencesOf,
@@ -20,7 +19,7 @@ import type { AccountDoc } from '../types/accountDoc';
 import type { SeriesDoc } from '../types/seriesDoc';
 import { withFields } from '../utils/withFields';
 import { toPortable, toPortableAccount, withoutFutureStamps } from './backup';
-import { importPlanner } from './importPlan';
+import { matchSeries } from './import/matching';
 import { withSeriesId } from './link';
 import { canEdit, roleOf } from './rights';
 
@@ -46,8 +45,10 @@ interface PlannedRestore {
   namesakeId: string | null;
 }
 
-export interface RestorePlan {
-  newSeriesTechnique: Technique;
+export interface RestorePlan extends Pick<
+  Backup,
+  'newSeriesTechnique' | 'imports'
+> {
   series: PlannedRestore[];
   /** Series left out, because the user may not edit the device's copy. */
   readOnlyCount: number;
@@ -110,23 +111,18 @@ function* findNamesakes(
   strangers: readonly SeriesDoc[],
   candidates: readonly SeriesDoc[],
 ): Steps<Map<SeriesDoc, SeriesDoc>> {
-  const plan = importPlanner(
+  const matches = yield* matchSeries(
+    strangers.map(({ observations, series }) => ({
+      ...observations,
+      ...series,
+    })),
     candidates,
-    strangers.map(doc => doc.series.name),
   );
-  const claims = yield* mapInSteps(
-    candidates.length > 0 ? strangers : [],
-    saved => ({ saved, ...plan({ ...saved.observations, ...saved.series }) }),
+  return new Map(
+    matches.flatMap((match, at) =>
+      match && !match.unitsClash ? [[strangers[at], match.doc]] : [],
+    ),
   );
-  const namesakes = new Map<SeriesDoc, SeriesDoc>();
-  const taken = new Set<SeriesDoc>();
-  for (const claim of sortBy(claims, ['changedCount', 'newCount'])) {
-    if (claim.target && !claim.unitsClash && !taken.has(claim.target)) {
-      taken.add(claim.target);
-      namesakes.set(claim.saved, claim.target);
-    }
-  }
-  return namesakes;
 }
 
 /** Compares a backup with the device. It changes nothing. */
@@ -162,6 +158,7 @@ export function* planRestore(
   });
   return {
     newSeriesTechnique: backup.newSeriesTechnique,
+    imports: backup.imports,
     series,
     readOnlyCount: backup.series.length - series.length,
     account: compare({

@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { accountDocsSlice } from './slices/accountDocsSlice';
 import { declinedOffersSlice } from './slices/declinedOffersSlice';
 import { forecastsSlice } from './slices/forecastsSlice';
+import { importMemoriesSlice } from './slices/importMemoriesSlice';
 import { importOfferSlice } from './slices/importOfferSlice';
 import { importSlice } from './slices/importSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
@@ -16,6 +17,7 @@ export const rootReducer = combineSlices(
   forecastsSlice,
   reviewingSlice,
   importSlice,
+  importMemoriesSlice,
   importOfferSlice,
   declinedOffersSlice,
   preferencesSlice,

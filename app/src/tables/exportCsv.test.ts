@@ -1,6 +1,6 @@
 import { addMonths, LIMITS, toPlainText, runToEnd } from '@monthcast/domain';
 import fc from 'fast-check';
-import { readFileBytes, seriesIn } from '../../../test/support/tables';
+import { readFile, seriesIn } from '../../../test/support/tables';
 import { EXPORT_HEADER, writeExportRows } from './exportCsv';
 
 const row = fields => ({
@@ -131,12 +131,12 @@ test('gives back the same names, units and actuals when imported', () =>
     fc.asyncProperty(
       fc.uniqueArray(anySeries, { minLength: 1, selector: ({ name }) => name }),
       async all => {
-        const reading = await readFileBytes(
+        const reading = await readFile(
           'Export.csv',
           Buffer.from(exportOf(all)),
         );
         expect(reading.series).toMatchObject(
-          all.map(series => ({ ...series, kind: 'ordinary' })),
+          all.map(series => ({ ...series, kind: 'main' })),
         );
       },
     ),
@@ -162,5 +162,5 @@ test('is read back after a German spreadsheet has saved it', () => {
 test('is not mistaken for a sheet that only starts the same way', () => {
   expect(
     seriesIn('Series,Unit,Month,Actual,Budget\nTea,kg,2025-01,1,2'),
-  ).toEqual(['Actual: 2025-01 1', 'Budget: 2025-01 2']);
+  ).toEqual(['Actual [kg]: 2025-01 1', 'Budget [kg]: 2025-01 2']);
 });

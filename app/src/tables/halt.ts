@@ -1,12 +1,12 @@
-import type { Asking, Question, Refused, RefusedCode } from './types';
+import type { Problem, Refused, RefusedCode, Remedy } from './types';
 
 /** Ends a reading from any depth. It never leaves this folder. */
 export class Halt extends Error {
-  readonly outcome: Refused | Asking;
+  readonly problem: Problem;
 
-  constructor(outcome: Refused | Asking) {
-    super(outcome.status);
-    this.outcome = outcome;
+  constructor(problem: Problem) {
+    super(problem.status);
+    this.problem = problem;
   }
 }
 
@@ -16,16 +16,28 @@ export const refused = (code: RefusedCode, message: string): Refused => ({
   message,
 });
 
-export const refuse = (code: RefusedCode, message: string): Halt =>
-  new Halt(refused(code, message));
+export const refuse = (
+  code: RefusedCode,
+  message: string,
+  remedies?: Remedy[],
+): Halt => new Halt({ ...refused(code, message), remedies });
 
-export const ask = (question: Question): Halt =>
-  new Halt({ status: 'ask', question });
+export const ask = (message: string, remedies: Remedy[]): Halt =>
+  new Halt({ status: 'ask', message, remedies });
 
 /** What a caught `Halt` carries. Any other error is a bug, and goes on up. */
-export const outcomeOf = (error: unknown): Refused | Asking => {
+export const problemOf = (error: unknown): Problem => {
   if (error instanceof Halt) {
-    return error.outcome;
+    return error.problem;
   }
   throw error;
+};
+
+/** For work that asks no questions. */
+export const refusalOf = (error: unknown): Refused => {
+  const problem = problemOf(error);
+  if (problem.status === 'ask') {
+    throw error;
+  }
+  return problem;
 };

@@ -1,7 +1,15 @@
+export { measureIdOf } from './apply/lines';
+export { withoutFloatError } from './apply/tally';
 export { EXPORT_HEADER, writeExportRows, type ExportRow } from './exportCsv';
+export { knownLayoutOf, type KnownLayout } from './guess/recall';
 export { checkFileSize, LARGEST_FILE_BYTES } from './limits';
-export { hasUnfinishedMonths, valuesToImport } from './monthlyValues';
+export * from './mapping';
+export { trimmed, withoutMonths } from './monthlyValues';
+export { valuesIn, type ColumnOutline, type ColumnValue } from './outline';
 export * from './pastedValues';
-export { readTable } from './readTable';
+export type { Read, Reading, TableReading } from './reading';
+export { readTable, remap } from './readTable';
+export { startsTicked } from './series/build';
 export { openFiles, openText, type TableSource } from './source/open';
 export type * from './types';
+export { shorten } from './wording';

@@ -16,25 +16,13 @@ export const trimmed = ({
     : { start: addMonths(start, from), values: values.slice(from, to) };
 };
 
-/** Whether it is worth offering to include the current month. */
-export const hasUnfinishedMonths = (
+export const withoutMonths = (
   { start, values }: MonthlyValues,
-  currentMonth: Month,
-): boolean => values.length > monthsBetween(start, currentMonth);
-
-/**
- * The values to store, or null if none is left. Half a month's sales would
- * look like a slump, and later months are plans, so both stay out unless the
- * user asks for them.
- */
-export const valuesToImport = (
-  { start, values }: MonthlyValues,
-  currentMonth: Month,
-  includeUnfinished = false,
+  months: readonly Month[],
 ): MonthlyValues | null => {
-  const finished = Math.max(0, monthsBetween(start, currentMonth));
+  const places = months.map(month => monthsBetween(start, month));
   return trimmed({
     start,
-    values: includeUnfinished ? values : values.slice(0, finished),
+    values: values.map((value, at) => (places.includes(at) ? null : value)),
   });
 };

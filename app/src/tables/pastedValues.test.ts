@@ -87,5 +87,6 @@ test.each([
   ['words alone', 'Sales\nclosed', 'empty', /no figures/],
   ['nothing', ' \n', 'empty', /no figures/],
 ])('refuses %s', (_, text, code, words) => {
-  expect(read(text)).toEqual({ ...refusedFor(code, words), guesses: [] });
+  expect(read(text)).toEqual(refusedFor(code, words));
+  expect(read(text).guesses).toEqual([]);
 });

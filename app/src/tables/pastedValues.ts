@@ -1,9 +1,10 @@
-import { LIMITS, runToEnd } from '@monthcast/domain';
+import { LIMITS } from '@monthcast/domain';
 import { isFigure, isText } from './cells/amount';
+import { figuresWith } from './guess/decimalMark';
 import { refused } from './halt';
-import { readFigures, settleDecimalMark } from './lines/figures';
+import type { DecimalMark } from './mapping';
 import { withLineFeeds } from './source/delimited';
-import type { DecimalMark, Refused } from './types';
+import type { Refused } from './types';
 import { quote, spellCount } from './wording';
 
 export interface Paste {
@@ -120,19 +121,6 @@ const withoutHeadings = (cells: string[], year: number, decide: Decide) => {
       !decide('heading', cell, looksLikeHeading(cells.slice(at), year)),
   );
   return cells.slice(first);
-};
-
-/** NaN for an empty cell, and Infinity for text. */
-const figuresWith = (cells: readonly string[], decimalMark: DecimalMark) => {
-  const figures = runToEnd(
-    readFigures(
-      cells.length,
-      at => cells[at],
-      at => at + 1,
-    ),
-  );
-  runToEnd(settleDecimalMark([figures], {}, { decimalMark }));
-  return figures.values;
 };
 
 /** Three decimals are rare, so they are in doubt if only the device says so. */

@@ -7,13 +7,24 @@ import {
 } from '@monthcast/domain';
 import fc from 'fast-check';
 import Papa from 'papaparse';
+import { readFileBytes } from '../../../dev/tools/tableReport';
 import {
+  changed,
+  outcomeOf,
   read,
-  readFileBytes,
+  readFile,
   refusedFor,
   SAMPLES,
 } from '../../../test/support/tables';
-import { openText, readTable } from '.';
+import {
+  GRAINS,
+  METHODS,
+  openText,
+  readTable,
+  ROLES,
+  withColumn,
+  withRole,
+} from '.';
 
 const lines = (count, line) =>
   Array.from({ length: count }, (_, at) => line(at)).join('\n');
@@ -24,7 +35,7 @@ describe('limits', () => {
   const months = count => lines(count, at => `${addMonths('1920-01', at)},5`);
 
   test('takes 10,000 series and no more', () => {
-    expect(read(items(10_000)).status).toBe('found');
+    expect(read(items(10_000)).status).toBe('read');
     expect(read(items(10_001))).toEqual(
       refusedFor('tooManySeries', /10,001.*10,000/),
     );
@@ -39,7 +50,7 @@ describe('limits', () => {
 
   test('refuses a file over 20 MB', async () => {
     expect(
-      await readFileBytes('Big.csv', new Uint8Array(20 * 1024 * 1024 + 1)),
+      await readFile('Big.csv', new Uint8Array(20 * 1024 * 1024 + 1)),
     ).toEqual(refusedFor('fileTooLarge', /20 MB/));
   });
 });
@@ -83,37 +94,53 @@ test('reads a long file in many steps, with progress that only rises', () => {
 });
 
 describe('whatever the input', () => {
-  const isStorable = ({ name, unit, choices }) =>
+  const isStorable = ({ name, unit, start, values }) =>
     seriesSchema.pick({ name: true, unit: true }).safeParse({ name, unit })
       .success &&
-    choices.every(
-      ({ start, values }) =>
-        isMonth(start) &&
-        isMonth(addMonths(start, values.length - 1)) &&
-        values[0] !== null &&
-        values.every(value => valueSchema.nullable().safeParse(value).success),
-    );
+    isMonth(start) &&
+    isMonth(addMonths(start, values.length - 1)) &&
+    values[0] !== null &&
+    values.every(value => valueSchema.nullable().safeParse(value).success);
 
-  const isSound = ({ series, message, question }) =>
+  const isSound = ({ series, message }) =>
     series
-      ? series.length > 0 &&
-        series.every(isStorable) &&
+      ? series.every(isStorable) &&
         new Set(series.map(({ name }) => name)).size === series.length
-      : !/undefined|NaN/.test(message ?? question.message);
+      : !/undefined|NaN/.test(message);
 
   const cell = fc.constantFrom(
     ...'||Month|Date|Year|Day|SKU|Total|Total A|Qty|Price|Currency|Status|Jan|Feb|Dec|Jan 24|Feb 24|Mar 24|2024|2025|1900|2199|FY24|2023/24|Q1|2024-01-31|2024-01-02|01/02/2024|13/02/24|202401|45292|1|2|12|0|-3|1.234|1,5|$-|5%|1e99|n/a|"|A|\u0000'.split(
       '|',
     ),
   );
-  const answers = fc.constantFrom(
-    {},
-    {
-      dateOrder: 'monthFirst',
-      decimalMark: ',',
-      fiscalYear: 'ends',
-      splitBy: 'SKU',
-    },
+  /** Any change that a user can make to a mapping. */
+  const change = fc.oneof(
+    fc
+      .tuple(fc.nat(), fc.constantFrom(...ROLES), fc.constantFrom(...METHODS))
+      .map(([at, role, method]) => ({ mapping, outline }) => {
+        const column = outline.columns[at % outline.columns.length];
+        return column.roles.includes(role)
+          ? withColumn(withRole(mapping, column.id, role), column.id, {
+              method,
+            })
+          : {};
+      }),
+    fc.nat().map(
+      at =>
+        ({ problem }) =>
+          problem?.remedies?.[at % 2]?.changes ?? {},
+    ),
+    fc
+      .record(
+        {
+          headerRow: fc.nat(4),
+          across: fc.boolean(),
+          grain: fc.constantFrom(...GRAINS),
+          year: fc.constant(2024),
+        },
+        { requiredKeys: [] },
+      )
+      .map(changes => () => changes),
   );
   const grid = fc
     .integer({ min: 1, max: 6 })
@@ -157,11 +184,21 @@ describe('whatever the input', () => {
     ['a damaged sample', saved(damagedSample), 300],
   ])('%s ends in storable series or a message', (_, files, numRuns) =>
     fc.assert(
-      fc.asyncProperty(files, answers, async (file, given) => {
-        expect(isSound(await readFileBytes('Table.csv', file, given))).toBe(
-          true,
-        );
-      }),
+      fc.asyncProperty(
+        files,
+        fc.array(change, { maxLength: 3 }),
+        async (file, changes) => {
+          let reading = await readFileBytes('Table.csv', file);
+          expect(isSound(outcomeOf(reading))).toBe(true);
+          for (const changeOf of reading.tables ? changes : []) {
+            reading = changed(
+              reading,
+              changeOf(reading.tables[reading.mainAt]),
+            );
+            expect(isSound(outcomeOf(reading))).toBe(true);
+          }
+        },
+      ),
       { seed: 5, numRuns },
     ),
   );
@@ -212,13 +249,13 @@ describe('the same series, written any way', () => {
   ];
 
   /** The reading for each way of answering whatever is asked. */
-  const readingsOf = (text, given = {}) => {
-    const reading = read(text, given);
-    return (
-      reading.question?.options.flatMap(({ answer }) =>
-        readingsOf(text, { ...given, ...answer }),
-      ) ?? [reading]
-    );
+  const readingsOf = (text, ...given) => {
+    const outcome = read(text, ...given);
+    return outcome.status === 'ask'
+      ? outcome.remedies.flatMap(({ changes }) =>
+          readingsOf(text, ...given, changes),
+        )
+      : [outcome];
   };
 
   const writing = fc.record({
@@ -268,7 +305,7 @@ describe('the same series, written any way', () => {
             all.map((values, at) =>
               expect.objectContaining({
                 name: NAMES[at],
-                kind: 'ordinary',
+                kind: 'main',
                 start,
                 values,
               }),

@@ -1,30 +1,10 @@
 import type { Month } from '@monthcast/domain';
-
-export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
-export type DecimalMark = '.' | ',';
-
-/** What the user has said. It counts only where the table leaves a doubt. */
-export interface Answers {
-  dateOrder?: DateOrder;
-  decimalMark?: DecimalMark;
-  /** Whether a financial year is named after the year it starts or ends in. */
-  fiscalYear?: 'starts' | 'ends';
-  /** One of a reading's `splits`. */
-  splitBy?: string;
-}
+import type { Mapping, Method, Skip } from './mapping';
 
 /** A cell as the user can find it. Rows count from 1. */
 export interface Place {
   row: number;
   text: string;
-}
-
-export interface Question {
-  topic: 'dateOrder' | 'decimalMark' | 'fiscalYear';
-  message: string;
-  example: Place;
-  /** Each label spells the example out. Add `answer` to the earlier answers. */
-  options: { label: string; answer: Answers }[];
 }
 
 /** Storable values, one a month. The first and the last are never null. */
@@ -33,45 +13,41 @@ export interface MonthlyValues {
   values: (number | null)[];
 }
 
-/**
- * How a month's cells become its value. `positives` and `negatives` add up one
- * sign only, the latter without its minus: money in and money out.
- */
-export type Method =
-  | 'asWritten'
-  | 'sum'
-  | 'last'
-  | 'average'
-  | 'timesQuantity'
-  | 'positives'
-  | 'negatives';
-
-export interface Choice extends MonthlyValues {
-  method: Method;
-  /** Months that stay empty because their value cannot be stored. */
-  leftOut: Month[];
-}
-
 /** Something wrong with the figures themselves. */
-export type FaultCode = 'negativeMonth' | 'notANumber' | 'valueTooLarge';
+type FaultCode = 'negativeMonth' | 'notANumber' | 'valueTooLarge';
 
-export interface SetAsideReason {
-  code:
-    FaultCode | 'allNegative' | 'unitPrice' | 'rate' | 'level' | 'mixedUnits';
+/** Why a series should be looked at before it is stored. */
+export interface Warning {
+  code: FaultCode | 'allNegative' | 'mixedUnits';
   message: string;
 }
 
-/** `start` and `values` are those of the first choice. */
+/** What a series is known by in the next file of its layout. */
+export interface Identity {
+  /** Its column, and the columns that tell its item from the others. */
+  measure: string;
+  /** Its item, currency and sign. */
+  key: string;
+  /** The rest of its row, which tells two series of one key apart. */
+  labels: string;
+  /** Its file, sheet and title, which tell two sources of one layout apart. */
+  origin: string;
+}
+
 export interface FoundSeries extends MonthlyValues {
   /** Unique within the reading. */
   name: string;
   unit: string;
-  /** Only an ordinary series starts out ticked. */
-  kind: 'ordinary' | 'total' | 'setAside';
-  /** Never null when set aside; a total may have one too. */
-  reason: SetAsideReason | null;
-  /** At least one, and the suggested one first. */
-  choices: Choice[];
+  group: string;
+  /** Only a main series without a warning starts out ticked. */
+  kind: 'main' | 'offered' | 'total';
+  warning: Warning | null;
+  /** Months that stay empty because their value cannot be stored. */
+  leftOut: Month[];
+  tableAt: number;
+  columnId: string;
+  method: Method;
+  identity: Identity;
 }
 
 export type RefusedCode =
@@ -89,25 +65,52 @@ export type RefusedCode =
   | 'duplicateMonth'
   | 'noFigures';
 
+/** A change of mapping that answers a question or gets past a refusal. */
+export interface Remedy {
+  label: string;
+  changes: Partial<Mapping>;
+}
+
 export interface Refused {
   status: 'refused';
   code: RefusedCode;
   /** For the user: the cause, where it is, and the fix. */
   message: string;
+  remedies?: Remedy[];
 }
 
-export interface Asking {
+interface Question {
   status: 'ask';
-  question: Question;
+  message: string;
+  remedies: Remedy[];
 }
 
-export interface Found {
-  status: 'found';
-  series: FoundSeries[];
-  /** What the reader decided or left out, to show with the preview. */
+export type Problem = Refused | Question;
+
+/** The days of one month on which a list has rows. */
+export interface ListMonth {
+  month: Month;
+  firstDay: number;
+  lastDay: number;
+  dayCount: number;
+}
+
+export interface LeftOutRows {
+  reason: Skip | 'heading' | 'noFigure' | 'status';
+  count: number;
+  /** The first few. */
+  examples: Place[];
+}
+
+/** What a mapping made of a table, apart from its series. */
+export interface Account {
+  /** The months that it holds, but for stray rows far outside them. */
+  span: { first: Month; last: Month } | null;
+  listMonths: ListMonth[];
+  /** Those that it holds only in part. */
+  partMonths: ListMonth[];
+  /** Months within its span about which it says nothing. */
+  gaps: Month[];
+  leftOut: LeftOutRows[];
   notes: string[];
-  /** Headings by which summed rows can be split into a series each. */
-  splits: string[];
 }
-
-export type Reading = Found | Asking | Refused;

@@ -13,6 +13,9 @@ export const shorten = (text: string, length: number): string => {
 
 export const quote = (text: string): string => `“${shorten(text, 40)}”`;
 
+export const unreadable = (name: string, cause: string): string =>
+  `${quote(name)} can’t be read. ${cause}`;
+
 export const spellPlace = ({ row, text }: Place): string =>
   `Row ${row}: ${quote(text)}`;
 

@@ -9,6 +9,8 @@ interface RadioRowProps {
   title: string;
   caption?: string;
   ticked: boolean;
+  /** A checkbox is one of several that can be ticked together. */
+  role?: 'radio' | 'checkbox';
   onPress: () => void;
 }
 
@@ -16,12 +18,13 @@ export const RadioRow: React.FC<RadioRowProps> = ({
   title,
   caption,
   ticked,
+  role = 'radio',
   onPress,
 }) => {
   const styles = useStyles();
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-checked={ticked}
       label={caption ? `${title}, ${caption}` : title}
       onPress={() => onPress()}

@@ -5,10 +5,10 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useTask } from '../../hooks/useTask';
 import { isBackup } from '../../services/storage/backupFile';
-import { chooseTable, pickFile } from '../../store/thunks/importing';
+import { chooseTables, pickFiles } from '../../store/thunks/importing';
 import { RestoreSheet } from './RestoreSheet';
 
-/** Picks a file to import. A table leads to its preview, and a backup to Restore. */
+/** Picks files to import. Tables lead to their preview, and a backup to Restore. */
 export const useImportFile = () => {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -17,12 +17,13 @@ export const useImportFile = () => {
 
   const importFile = () =>
     run(async () => {
-      const file = await dispatch(pickFile());
-      if (file && (await isBackup(file))) {
+      const files = await dispatch(pickFiles());
+      const [file] = files;
+      if (files.length === 1 && (await isBackup(file))) {
         navigation.popTo('SeriesList');
         open(<RestoreSheet file={file} />);
       } else if (file) {
-        await dispatch(chooseTable(file));
+        await dispatch(chooseTables(files));
         navigation.navigate('ImportPreview');
       }
     });

@@ -1,51 +1,86 @@
 import React, { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
-import { SeriesSummary, spokenSummary } from '../../components/SeriesSummary';
+import { Tick } from '../../components/Tick';
 import { Touchable } from '../../components/Touchable';
-import type { Choice, FoundSeries } from '../../tables';
+import { Wrap } from '../../components/Wrap';
+import type { PlannedRow, RowChoice } from '../../series/import/plan';
+import type { Query } from '../../series/import/query';
+import {
+  chipsOf,
+  destinationOf,
+  latestOf,
+  titleOf,
+  warningOf,
+} from './rowWording';
 import { useStyles } from './styles';
-import type { Decision, PreviewItem } from './usePreview';
-import { chipsOf, spanOf, warningOf } from './wording';
 
-interface FoundRowProps extends PreviewItem {
-  onDecide: (found: FoundSeries, decision: Decision) => void;
-  onShowMonths: (found: FoundSeries, choice: Choice) => void;
+interface FoundRowProps {
+  row: PlannedRow;
+  query: Query | null;
+  onChoose: (row: PlannedRow, choice: RowChoice) => void;
+  onShow: (row: PlannedRow) => void;
 }
 
 export const FoundRow: React.FC<FoundRowProps> = memo(
-  ({ onDecide, onShowMonths, ...item }) => {
+  ({ row, query, onChoose, onShow }) => {
     const styles = useStyles();
-    const { found, choice, plan, ticked } = item;
-    const summary = {
-      name: found.name,
-      values: (plan?.incoming ?? choice).values,
-      accent: found.kind === 'ordinary' ? 'violet' : 'amber',
-      chips: chipsOf(item),
-      caption: plan ? spanOf(plan.incoming) : 'No finished month',
-    } as const;
-    const warning = warningOf(item);
+    const { ticked, hasMonths } = row;
+    const [title, destination] = [titleOf(row), destinationOf(row)];
+    const { figure, caption } = latestOf(row);
+    const chips = chipsOf(row);
+    const warning = warningOf(row, query);
     return (
       <View>
         <View style={styles.row}>
           <Touchable
             role="checkbox"
             aria-checked={ticked}
-            label={spokenSummary(summary)}
-            disabled={!plan}
-            onPress={() => onDecide(found, { choice, ticked: !ticked })}
+            label={[
+              title,
+              destination,
+              ...chips.map(chip => chip.label),
+              figure,
+              caption,
+            ].join(', ')}
+            disabled={!hasMonths}
+            onPress={() => onChoose(row, { ticked: !ticked })}
             style={styles.summary}>
-            <SeriesSummary {...summary} ticked={ticked} />
+            <Tick ticked={ticked} />
+            <View style={styles.lines}>
+              <Wrap spread>
+                <View style={styles.words}>
+                  <AppText variant="rowTitle">{title}</AppText>
+                  <AppText variant="caption" tone="muted">
+                    {destination}
+                  </AppText>
+                </View>
+                <View style={styles.figures}>
+                  <AppText variant="value" align="right">
+                    {figure}
+                  </AppText>
+                  <AppText variant="caption" tone="muted" align="right">
+                    {caption}
+                  </AppText>
+                </View>
+              </Wrap>
+              <Wrap>
+                {chips.map((chip, at) => (
+                  <Chip key={at} {...chip} />
+                ))}
+              </Wrap>
+            </View>
           </Touchable>
           <IconButton
             icon="chevron-right"
-            label={`Months of ${found.name}`}
-            onPress={() => onShowMonths(found, choice)}
+            label={`Details of ${title}`}
+            onPress={() => onShow(row)}
           />
         </View>
         {warning && (
-          <AppText variant="caption" tone="amber" style={styles.reason}>
+          <AppText variant="caption" tone="amber" style={styles.warning}>
             {warning}
           </AppText>
         )}

@@ -6,53 +6,45 @@ import { Progress } from '../../components/Progress';
 import { useImportFile } from '../../components/RestoreSheet';
 import { Screen } from '../../components/Screen';
 import { ScrollArea } from '../../components/ScrollArea';
-import { FoundList } from './FoundList';
+import { Preview } from './Preview';
 import { useReading } from './useReading';
+import { subtitleOf } from './wording';
 
 export const ImportPreviewScreen: React.FC = () => {
-  const { reading, fraction, splitBy, answer } = useReading();
+  const { source, reading, fraction, change } = useReading();
   const { importFile, busy } = useImportFile();
+  const header = (
+    <InnerHeader title="Import" subtitle={subtitleOf(source)} accent="violet" />
+  );
+  const anotherFile = (
+    <Button label="Choose another file" busy={busy} onPress={importFile} />
+  );
 
-  if (reading?.status === 'found') {
-    return <FoundList found={reading} splitBy={splitBy} onAnswer={answer} />;
+  if (reading?.status === 'read' && source?.status === 'open') {
+    return (
+      <Preview
+        header={header}
+        anotherFile={anotherFile}
+        reading={reading}
+        skipped={source.skipped}
+        rereadFraction={fraction}
+        onChange={change}
+      />
+    );
   }
   return (
     <Screen>
-      <InnerHeader
-        title="Import"
-        subtitle="Nothing is stored yet"
-        accent="violet"
-      />
+      {header}
       <ScrollArea>
-        {!reading && (
-          <Progress label="Reading the table…" fraction={fraction} />
-        )}
-        {reading?.status === 'ask' && (
-          <EmptyState
-            icon="circle-question"
-            title="Which is right?"
-            hint={reading.question.message}>
-            {reading.question.options.map(option => (
-              <Button
-                key={option.label}
-                variant="secondary"
-                label={option.label}
-                onPress={() => answer(option.answer)}
-              />
-            ))}
-          </EmptyState>
-        )}
-        {reading?.status === 'refused' && (
+        {reading?.status === 'refused' ? (
           <EmptyState
             icon="file-circle-exclamation"
             title="This can’t be imported"
             hint={reading.message}>
-            <Button
-              label="Choose another file"
-              busy={busy}
-              onPress={importFile}
-            />
+            {anotherFile}
           </EmptyState>
+        ) : (
+          <Progress label="Reading the table…" fraction={fraction ?? 0} />
         )}
       </ScrollArea>
     </Screen>

@@ -1,53 +1,63 @@
-import { useEffect, useState } from 'react';
+import type { Steps } from '@monthcast/domain';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useAppStore } from '../../hooks/useAppStore';
 import { coarsely } from '../../hooks/useJob';
+import { selectKnownLayouts } from '../../store/selectors/importing';
 import { sourceChosen } from '../../store/slices/importSlice';
 import { explainFailure } from '../../store/thunks/errors';
-import {
-  readTable,
-  type Answers,
-  type Reading,
-  type TableSource,
-} from '../../tables';
+import { readTable, remap, type Mapping, type Reading } from '../../tables';
 import { runInSlices } from '../../utils/runInSlices';
 
-interface Answered {
-  source: TableSource | null;
-  answers: Answers;
-}
+export type ChangeMapping = (
+  tableAt: number,
+  changes: Partial<Mapping>,
+) => void;
 
-/** Reads the chosen table, and reads it again with each answer. */
+/** Reads the chosen table, and reads it again with each change of its mapping. */
 export const useReading = () => {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
   const source = useAppSelector(state => state.import.source);
-  const [answered, setAnswered] = useState<Answered>();
   const [reading, setReading] = useState<Reading | null>(null);
-  const [fraction, setFraction] = useState(0);
-  // Answers about one table say nothing about the next.
-  const answers = answered?.source === source ? answered.answers : undefined;
+  /** Null while nothing is being read. */
+  const [fraction, setFraction] = useState<number | null>(0);
+  const running = useRef({ aborted: false });
+
+  const run = useCallback(
+    (steps: Steps<Reading>) => {
+      running.current.aborted = true;
+      const signal = (running.current = { aborted: false });
+      setFraction(0);
+      runInSlices(steps, {
+        signal,
+        onProgress: done => setFraction(coarsely(done)),
+      })
+        .catch((failure): Reading => ({
+          status: 'refused',
+          code: 'unreadableFile',
+          message: dispatch(explainFailure(failure)),
+        }))
+        .then(result => {
+          if (!signal.aborted) {
+            setReading(result);
+            setFraction(null);
+          }
+        });
+    },
+    [dispatch],
+  );
 
   useEffect(() => {
-    if (!source) {
-      return undefined;
+    if (source) {
+      run(readTable(source, selectKnownLayouts(store.getState())));
     }
-    const signal = { aborted: false };
-    runInSlices(readTable(source, answers), {
-      signal,
-      onProgress: done => setFraction(coarsely(done)),
-    })
-      .catch((failure): Reading => ({
-        status: 'refused',
-        code: 'unreadableFile',
-        message: dispatch(explainFailure(failure)),
-      }))
-      .then(result => !signal.aborted && setReading(result));
     return () => {
-      signal.aborted = true;
+      running.current.aborted = true;
       setReading(null);
-      setFraction(0);
     };
-  }, [answers, dispatch, source]);
+  }, [run, source, store]);
 
   useEffect(
     () => () => {
@@ -56,7 +66,10 @@ export const useReading = () => {
     [dispatch],
   );
 
-  const answer = (more: Answers) =>
-    setAnswered({ source, answers: { ...answers, ...more } });
-  return { reading, fraction, splitBy: answers?.splitBy, answer };
+  const change: ChangeMapping = (tableAt, changes) => {
+    if (reading?.status === 'read') {
+      run(remap(reading, tableAt, changes));
+    }
+  };
+  return { source, reading, fraction, change };
 };

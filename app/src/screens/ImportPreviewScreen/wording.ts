@@ -1,60 +1,34 @@
-import { addMonths } from '@monthcast/domain';
-import type { ChipProps } from '../../components/Chip';
-import type { PlannedImport } from '../../series/importPlan';
-import type { Method, MonthlyValues } from '../../tables';
-import { formatMonthSpan } from '../../utils/formatDate';
+import type { PlannedRow } from '../../series/import/plan';
+import type { Read, TableSource } from '../../tables';
+import type { SeriesDoc } from '../../types/seriesDoc';
+import { formatNames } from '../../utils/formatNames';
 import { countOf, formatCount } from '../../utils/formatNumber';
-import type { PreviewItem } from './usePreview';
 
-export const METHOD_NAMES: Record<Method, string> = {
-  asWritten: 'As written',
-  sum: 'Sum',
-  last: 'Last value',
-  average: 'Average',
-  timesQuantity: 'Times the quantity',
-  positives: 'Positive amounts only',
-  negatives: 'Negative amounts, without the minus',
+export const subtitleOf = (source: TableSource | null): string => {
+  const files = source?.status === 'open' ? source.files : [];
+  const name =
+    files.length > 1 ? countOf(files.length, 'file') : files[0]?.name;
+  return [name, 'Nothing stored yet'].filter(Boolean).join(' · ');
 };
 
-export const spanOf = ({ start, values }: MonthlyValues): string =>
-  formatMonthSpan(start, addMonths(start, values.length - 1));
-
-export const summaryOf = (plans: readonly PlannedImport[]): string => {
-  const added = plans.filter(plan => !plan.target).length;
-  const updated = plans.filter(
-    plan => plan.target && plan.newCount + plan.changedCount > 0,
-  ).length;
-  return `${formatCount(added)} new · ${formatCount(updated)} to update · Nothing stored yet`;
+export const summaryOf = (rows: readonly PlannedRow[]): string => {
+  const changing = rows.filter(
+    row => row.ticked && row.newCount + row.changedCount > 0,
+  );
+  const added = changing.filter(({ target }) => !target).length;
+  return `${formatCount(added)} new · ${formatCount(changing.length - added)} to update`;
 };
 
-const effectChipsOf = ({
-  target,
-  newCount,
-  changedCount,
-}: PlannedImport): (ChipProps | false)[] =>
-  target
-    ? [
-        newCount > 0 && {
-          label: `Adds ${countOf(newCount, 'month')}`,
-          accent: 'green',
-        },
-        changedCount > 0 && {
-          label: `Changes ${countOf(changedCount, 'month')}`,
-          accent: 'amber',
-        },
-        newCount + changedCount === 0 && { label: 'Up to date' },
-      ]
-    : [{ label: `New · ${countOf(newCount, 'month')}`, accent: 'violet' }];
-
-export const chipsOf = ({ found, choice, plan }: PreviewItem): ChipProps[] =>
+export const notesOf = (
+  { notes }: Read,
+  skipped: readonly string[],
+  missing: readonly SeriesDoc[],
+): string =>
   [
-    found.kind === 'total' && { label: 'Total' },
-    found.unit !== '' && { label: found.unit },
-    choice.method !== 'asWritten' && { label: METHOD_NAMES[choice.method] },
-    ...(plan ? effectChipsOf(plan) : []),
-  ].flatMap(chip => chip || []);
-
-export const warningOf = ({ found, plan }: PreviewItem): string | null =>
-  plan?.unitsClash
-    ? `These figures are in ${found.unit}, but your series of this name is in ${plan.target?.series.unit}. Tick to merge them, or rename yours to keep them apart.`
-    : found.reason && `Set aside. ${found.reason.message}`;
+    missing.length > 0 &&
+      `No longer in the file: ${formatNames(missing.map(doc => doc.series.name))}. Nothing changes there.`,
+    skipped.length > 0 && `Not tables, so left out: ${formatNames(skipped)}.`,
+    ...notes,
+  ]
+    .filter(Boolean)
+    .join('\n');

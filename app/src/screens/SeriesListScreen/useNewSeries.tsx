@@ -51,7 +51,7 @@ export const useNewSeries = () => {
           {
             icon: 'file-import',
             title: 'Choose a file',
-            caption: 'CSV, TSV, text or Excel',
+            caption: 'One or several: CSV, text, Excel or zip',
             onPress: importFile,
           },
           {

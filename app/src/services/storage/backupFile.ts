@@ -8,12 +8,14 @@ import { JSONParser } from '@streamparser/json';
 import { z } from 'zod';
 import { emptyAccountDoc } from '../../records/access';
 import type { AccountDoc } from '../../types/accountDoc';
+import type { ImportMemory } from '../../types/importMemory';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { Refusal } from '../../utils/refusal';
 import { runInSlices, type SliceOptions } from '../../utils/runInSlices';
 import type { PickedFile } from '../types';
 import { accountFormat, seriesFormat } from './docFormats';
 import type { Decoded, UnreadableReason } from './format';
+import { importMemoryFormat } from './importMemoryFormat';
 
 // A backup is one JSON value, `{version, data}`, whose version is that of its
 // series. It is written and read a series at a time.
@@ -37,12 +39,13 @@ const UNREADABLE: Record<UnreadableReason, string> = {
 export interface Backup {
   newSeriesTechnique: Technique;
   account: AccountDoc;
+  imports: readonly ImportMemory[];
   series: readonly SeriesDoc[];
 }
 
 /** `prepare` is applied to each series as its turn comes. */
 export function* writeBackup(
-  { newSeriesTechnique, account, series }: Backup,
+  { newSeriesTechnique, account, imports, series }: Backup,
   prepare: (doc: SeriesDoc) => SeriesDoc,
   append: (text: string) => void,
 ): Steps<void> {
@@ -64,6 +67,7 @@ export function* writeBackup(
       kind: BACKUP_KIND,
       newSeriesTechnique,
       account: accountFormat.toData(account),
+      imports: imports.map(importMemoryFormat.toData),
       series: [],
     },
   });
@@ -111,12 +115,14 @@ const createBackupParser = () => {
   let version = 1;
   let technique: unknown;
   let account = emptyAccountDoc(null);
+  const imports: ImportMemory[] = [];
   const series = new Map<string, SeriesDoc>();
   const parser = new JSONParser({
     paths: [
       '$.version',
       '$.data.newSeriesTechnique',
       '$.data.account',
+      '$.data.imports',
       '$.data.series.*',
     ],
     keepStack: false,
@@ -131,6 +137,14 @@ const createBackupParser = () => {
       technique = value;
     } else if (key === 'account') {
       account = valueOf(accountFormat.fromData(value, accountFormat.version));
+    } else if (key === 'imports') {
+      for (const data of z.array(z.unknown()).parse(value)) {
+        imports.push(
+          valueOf(
+            importMemoryFormat.fromData(data, importMemoryFormat.version),
+          ),
+        );
+      }
     } else {
       const doc = valueOf(seriesFormat.fromData(value, version));
       series.set(doc.series.id, doc);
@@ -150,7 +164,12 @@ const createBackupParser = () => {
           parser.end();
         }
         const newSeriesTechnique = z.enum(TECHNIQUES).parse(technique);
-        return { newSeriesTechnique, account, series: [...series.values()] };
+        return {
+          newSeriesTechnique,
+          account,
+          imports,
+          series: [...series.values()],
+        };
       }),
   };
 };

@@ -1,4 +1,4 @@
-import { chunk, noop } from 'es-toolkit';
+import { chunk, noop, omit } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { CachedForecast } from '../../types/cachedForecast';
 import type { SeriesDoc } from '../../types/seriesDoc';
@@ -148,13 +148,9 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
         ].filter(key => journal.texts[key] !== null);
         const parts = await Promise.all(SECTIONS.map(readSection));
         const entries: Entries = Object.assign({ ...defaults }, ...parts);
-        const { packs, accounts, preferences, declinedOffers, sync } = entries;
         const contents = {
+          ...omit(entries, ['loose', 'packs']),
           series: seriesIn(entries),
-          accounts,
-          preferences,
-          declinedOffers,
-          sync,
         };
         stored = { ...entries, ...contents };
         // Only packs can be due, so a full disk need not stop the app.
@@ -165,7 +161,9 @@ export const createDeviceStore = (storage: KeyValueStorage) => {
         await write(entries, packed).catch(noop);
         const unreadable = [
           ...unreadableKeys.values(),
-          ...packs.flatMap(pack => pack.unreadable.map(({ reason }) => reason)),
+          ...entries.packs.flatMap(pack =>
+            pack.unreadable.map(({ reason }) => reason),
+          ),
         ];
         return { contents, unreadable };
       }),

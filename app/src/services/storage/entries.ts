@@ -5,6 +5,7 @@ import { emptyAccountDoc, recordsOf } from '../../records/access';
 import { combineCopies } from '../../records/copies';
 import { mergeDocs } from '../../records/merge';
 import type { AccountDoc } from '../../types/accountDoc';
+import type { ImportMemory } from '../../types/importMemory';
 import type { FieldRecord } from '../../types/records';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { displaced } from '../../utils/displaced';
@@ -14,6 +15,7 @@ import {
 } from './declinedOffersFormat';
 import { accountFormat, seriesFormat } from './docFormats';
 import type { Format } from './format';
+import { importMemoryFormat } from './importMemoryFormat';
 import { packFormat, type Arrangement, type Pack } from './packs';
 import { preferencesFormat, type Preferences } from './preferencesFormat';
 import { syncFormat, type SavedSync } from './syncFormat';
@@ -23,6 +25,7 @@ export interface Entries extends Arrangement {
   accounts: readonly AccountDoc[];
   preferences: Preferences;
   declinedOffers: DeclinedOffers;
+  importMemories: readonly ImportMemory[];
   sync: SavedSync;
 }
 
@@ -96,6 +99,14 @@ const accounts: Section<AccountDoc> = {
   }),
 };
 
+const importMemories: Section<ImportMemory> = {
+  prefix: 'import:',
+  format: importMemoryFormat,
+  valuesOf: entries => entries.importMemories,
+  idOf: memory => memory.id,
+  entriesOf: memories => ({ importMemories: memories }),
+};
+
 const singleEntry = <Name extends 'preferences' | 'declinedOffers' | 'sync'>(
   name: Name,
   format: Format<Entries[Name]>,
@@ -111,6 +122,7 @@ export const SECTIONS: Section<unknown>[] = [
   looseSeries,
   packedSeries,
   accounts,
+  importMemories,
   singleEntry('preferences', preferencesFormat),
   singleEntry('declinedOffers', declinedOffersFormat),
   singleEntry('sync', syncFormat),

@@ -4,9 +4,10 @@ import type { TableSource } from '../../tables';
 interface ImportState {
   /** The table that the preview shows. */
   source: TableSource | null;
+  isPasted: boolean;
 }
 
-const initialState: ImportState = { source: null };
+const initialState: ImportState = { source: null, isPasted: false };
 
 export const importSlice = createSlice({
   name: 'import',
@@ -15,8 +16,13 @@ export const importSlice = createSlice({
     sourceChosen: (_state, { payload }: PayloadAction<TableSource | null>) => ({
       // Frozen here, so that Immer does not walk every cell of a workbook.
       source: Object.freeze(payload),
+      isPasted: false,
+    }),
+    cellsPasted: (_state, { payload }: PayloadAction<TableSource>) => ({
+      source: payload,
+      isPasted: true,
     }),
   },
 });
 
-export const { sourceChosen } = importSlice.actions;
+export const { sourceChosen, cellsPasted } = importSlice.actions;

@@ -1,5 +1,11 @@
 import { toPortable, toPortableAccount } from '../../series/backup';
 import {
+  memoriesAbout,
+  withMemories,
+  withNewIds,
+} from '../../series/import/memories';
+import {
+  mergedIdsOf,
   restoreAccount,
   revisionsOfRestore,
   type RestoreChoices,
@@ -20,6 +26,7 @@ import {
 } from '../selectors/ownership';
 import { selectSeriesCount } from '../selectors/series';
 import { selectAccountId } from '../selectors/sync';
+import { memoriesSet } from '../slices/importMemoriesSlice';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import type { AppThunk } from '../types';
 import { changeInBulk, type BulkResult } from './bulk';
@@ -32,10 +39,12 @@ export const backUp =
   (options?: SliceOptions): AppThunk<Promise<ShareOutcome>> =>
   (dispatch, getState) => {
     const state = getState();
+    const series = selectOwnDocs(state);
     const backup = {
       newSeriesTechnique: state.preferences.newSeriesTechnique,
       account: toPortableAccount(selectAccountDoc(state)),
-      series: selectOwnDocs(state),
+      imports: memoriesAbout(state.importMemories, series),
+      series,
     };
     return dispatch(
       shareTextFile(
@@ -103,14 +112,21 @@ export const restoreBackup =
       selectSeriesCount(state) === 0 ? plan : state.preferences;
     dispatch(preferencesChanged({ newSeriesTechnique }));
 
+    const restored = withNewIds(
+      plan.imports,
+      mergedIdsOf(plan, choices, changes),
+    );
+    dispatch(memoriesSet(withMemories(getState().importMemories, restored)));
+
     const updatedCount = sizeOf(changes.map(change => change.before)).series;
     return {
       addedCount: changes.length - updatedCount,
       updatedCount,
-      undo: () => {
+      undo: async () => {
         const { newSeriesTechnique: earlier } = state.preferences;
         dispatch(preferencesChanged({ newSeriesTechnique: earlier }));
-        return dispatch(undo);
+        await dispatch(undo);
+        dispatch(memoriesSet(state.importMemories));
       },
     };
   };

@@ -12,7 +12,7 @@ import {
 import { addEvent, changeSeries, setValues } from '../../series/edits';
 import { openText, readTable } from '../../tables';
 import { exportCsv } from './exporting';
-import { chooseTable, pasteTable } from './importing';
+import { chooseTables } from './importing';
 import { editSeries } from './series';
 import { saveNow } from './storage';
 
@@ -194,7 +194,7 @@ test('refuses an oversized file without reading it', async () => {
   const device = await launch();
   const read = jest.fn();
   await device.dispatch(
-    chooseTable({ name: 'big.csv', sizeBytes: 21 * 2 ** 20, read }),
+    chooseTables([{ name: 'big.csv', sizeBytes: 21 * 2 ** 20, read }]),
   );
   expect(device.getState().import.source.code).toBe('fileTooLarge');
   expect(read).not.toHaveBeenCalled();
@@ -213,19 +213,4 @@ test('an export imports as the same names, units and actuals', async () => {
   await importInto(other, runToEnd(readTable(openText(csv))).series);
   expect(valuesOf(other)).toEqual(valuesOf(device));
   expect(docsOf(other).map(doc => doc.series.unit)).toEqual(['', '€']);
-});
-
-test('a second paste without a heading does not merge into the first', async () => {
-  const device = await launch();
-  for (const value of [1, 2]) {
-    device.dispatch(pasteTable(`Jan 2024\t${value}\nFeb 2024\t${value}`));
-    await importInto(
-      device,
-      runToEnd(readTable(device.getState().import.source)).series,
-    );
-  }
-  expect(valuesOf(device)).toEqual([
-    ['Pasted figures', [1, 1]],
-    ['Pasted figures (2)', [2, 2]],
-  ]);
 });

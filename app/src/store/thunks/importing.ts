@@ -1,7 +1,10 @@
 import { sumBy } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 import { setValues } from '../../series/edits';
-import { differencesOf, type PlannedImport } from '../../series/importPlan';
+import { withMemories } from '../../series/import/memories';
+import { entriesOf } from '../../series/import/months';
+import type { PlannedImport } from '../../series/import/plan';
+import { memoriesOf, type Preview } from '../../series/import/remember';
 import type { Revision } from '../../series/revision';
 import { canEdit } from '../../series/rights';
 import type { PickedFile } from '../../services/types';
@@ -13,10 +16,12 @@ import {
 } from '../../tables';
 import { Refusal } from '../../utils/refusal';
 import type { SliceOptions } from '../../utils/runInSlices';
+import { selectMayRemember } from '../selectors/importing';
 import { selectActingId } from '../selectors/ownership';
 import { selectDocs } from '../selectors/series';
+import { memoriesSet } from '../slices/importMemoriesSlice';
 import { candidatesAdded, candidatesRemoved } from '../slices/importOfferSlice';
-import { sourceChosen } from '../slices/importSlice';
+import { cellsPasted, sourceChosen } from '../slices/importSlice';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import type { AppThunk } from '../types';
 import { changeInBulk, type BulkResult } from './bulk';
@@ -30,15 +35,31 @@ export const pickFile =
   (_dispatch, _getState, { services }) =>
     services.filePicker.pick();
 
-/** Opens a file for the preview. One that is too large is not read. */
-export const chooseTable =
-  (file: PickedFile): AppThunk<Promise<void>> =>
+/** Empty when the user cancels. */
+export const pickFiles =
+  (): AppThunk<Promise<PickedFile[]>> =>
+  (_dispatch, _getState, { services }) =>
+    services.filePicker.pickMany();
+
+/** Reads no more than it takes to know that the files are too large. */
+const readFiles = async (files: readonly PickedFile[]) => {
+  const contents = [];
+  let room = LARGEST_FILE_BYTES + 1;
+  for (const { name, read } of files) {
+    const bytes = room > 0 ? await read(0, room) : new Uint8Array();
+    room -= bytes.length;
+    contents.push({ name, bytes });
+  }
+  return contents;
+};
+
+/** Opens files for the preview. Those that are known to be too large are not read. */
+export const chooseTables =
+  (files: readonly PickedFile[]): AppThunk<Promise<void>> =>
   async dispatch => {
     const source =
-      checkFileSize(file.sizeBytes ?? 0) ??
-      (await openFiles([
-        { name: file.name, bytes: await file.read(0, LARGEST_FILE_BYTES + 1) },
-      ]));
+      checkFileSize(sumBy(files, file => file.sizeBytes ?? 0)) ??
+      (await openFiles(await readFiles(files)));
     dispatch(sourceChosen(source));
   };
 
@@ -53,15 +74,20 @@ export const pasteTable =
     for (let count = 2; isTaken(name); count++) {
       name = `Pasted figures (${count})`;
     }
-    dispatch(sourceChosen(openText(text, name)));
+    dispatch(cellsPasted(openText(text, name)));
   };
 
-/** Imports all of the series or none. Resolves to the thunk that undoes it. */
+interface Imported extends Pick<BulkResult, 'undo'> {
+  /** One for each plan. */
+  ids: string[];
+}
+
+/** Imports all of the series or none. */
 export const importSeries =
   (
     plans: readonly PlannedImport[],
     options?: SliceOptions,
-  ): AppThunk<Promise<BulkResult['undo']>> =>
+  ): AppThunk<Promise<Imported>> =>
   async (dispatch, getState) => {
     const series = plans.filter(plan => !plan.target).length;
     const records = series + sumBy(plans, plan => plan.newCount);
@@ -80,8 +106,9 @@ export const importSeries =
             `“${name}” can no longer be edited, so nothing was imported.`,
           );
         }
-        const differences = differencesOf(incoming, doc.observations);
-        return { doc: setValues('observations', differences)(doc, now) };
+        return {
+          doc: setValues('observations', entriesOf(incoming))(doc, now),
+        };
       };
       return { seriesId: id, revise };
     });
@@ -96,8 +123,35 @@ export const importSeries =
     }
     const ids = revisions.map(({ seriesId }) => seriesId);
     dispatch(candidatesAdded(ids));
+    return {
+      ids,
+      undo: () => {
+        dispatch(candidatesRemoved(ids));
+        return dispatch(undo);
+      },
+    };
+  };
+
+/** Imports what is ticked, and remembers how. Resolves to the thunk that undoes both. */
+export const confirmImport =
+  (
+    preview: Preview,
+    options?: SliceOptions,
+  ): AppThunk<Promise<BulkResult['undo']>> =>
+  async (dispatch, getState) => {
+    const mayRemember = selectMayRemember(getState());
+    const rows = preview.rows.filter(({ ticked }) => ticked);
+    const { ids, undo } = await dispatch(importSeries(rows, options));
+    const idsByRow = new Map(rows.map((row, at) => [row, ids[at]]));
+    const learned = memoriesOf(
+      preview,
+      row => idsByRow.get(row),
+      dispatch(stampTime()),
+    );
+    const before = getState().importMemories;
+    dispatch(memoriesSet(withMemories(before, learned.filter(mayRemember))));
     return () => {
-      dispatch(candidatesRemoved(ids));
+      dispatch(memoriesSet(before));
       return dispatch(undo);
     };
   };

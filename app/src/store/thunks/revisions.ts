@@ -1,5 +1,6 @@
 import { combineCopies } from '../../records/copies';
 import { followNewIds } from '../../series/groups';
+import { withNewIds } from '../../series/import/memories';
 import {
   reviseInSteps,
   type Revised,
@@ -9,6 +10,7 @@ import type { SeriesDoc } from '../../types/seriesDoc';
 import { displaced } from '../../utils/displaced';
 import { runInSlices, type SliceOptions } from '../../utils/runInSlices';
 import { selectAccountDoc } from '../selectors/ownership';
+import { memoriesSet } from '../slices/importMemoriesSlice';
 import { seriesPut, seriesRemoved } from '../slices/seriesSlice';
 import { noticesAdded } from '../slices/syncSlice';
 import { rowOf } from '../table';
@@ -39,6 +41,7 @@ export const commitChanges =
       const groups = selectAccountDoc(getState());
       const now = dispatch(stampTime());
       dispatch(putAccountDoc(followNewIds(newIds)(groups, now)));
+      dispatch(memoriesSet(withNewIds(getState().importMemories, newIds)));
     }
   };
 

@@ -13,6 +13,7 @@ export const contentsOf = (state: RootState): Contents => ({
   accounts: state.accountDocs,
   preferences: state.preferences,
   declinedOffers: state.declinedOffers,
+  importMemories: state.importMemories,
   sync: state.sync.saved,
 });
 

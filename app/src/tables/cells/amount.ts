@@ -1,6 +1,7 @@
-import type { DecimalMark } from '../types';
-import type { Cell } from './cell';
+import type { DecimalMark } from '../mapping';
+import { textOf, type Cell } from './cell';
 import { isUnit } from './units';
+import { isYear } from './year';
 
 export interface Amount {
   /** With an ambiguous mark, the whole number: 1234 for "1.234". */
@@ -18,7 +19,7 @@ const amountOf = (
   ambiguousMark: DecimalMark | null = null,
 ): Amount => ({ value, unit: '', provenMark, ambiguousMark });
 
-const WHOLE = /^-?\d+$/;
+const WHOLE = /^\d+$/;
 const ONE_MARK = /^(\d*)([.,])(\d+)$/;
 const SPACED = /^\d{1,3}(?:[\s'’]\d{3})+(?:[.,]\d+)?$/;
 // Groups of two are India's lakhs and crores.
@@ -67,7 +68,9 @@ const readAffixes = (before: string, after: string): Affixes | null => {
   const around = `${before} ${after.replace(SUFFIX_NOISE, '')}`;
   const unit = around.replace(/[\s()+−–*='"\u200e\u200f-]/g, '');
   const bracketed = before.includes('(') && after.includes(')');
-  return unit === '' || isUnit(unit)
+  // In "106,082)" the last digit is the mark of a footnote.
+  const hasFootnote = after.startsWith(')') && !bracketed;
+  return !hasFootnote && (unit === '' || isUnit(unit))
     ? {
         unit,
         negative: bracketed || /[−–-]/.test(around) || /dr$/i.test(after),
@@ -92,12 +95,11 @@ const affixesOf = (before: string, after: string): Affixes | null => {
   return affixes;
 };
 
-// Most cells of a long list of sales, which one pattern reads in place of four.
-const PLAIN_MONEY = /^[$€£]?\d+\.\d\d?$/;
 const PARTS = /^(\D*)(\d(?:[\d.,'’\s]*\d)?)([eE][+-]?\d+)?(\D*|\s?m[23])$/;
 const LEADING_MARK = /(?:^|[^a-zA-Z])[.,]$/;
+// Statistics offices mark a withheld figure with a letter, such as (S) or [x].
 const NO_VALUE =
-  /^(?:\.{1,3}|…|:(?: [a-z]+)?|-{2,}|#?n[./]?[adv]\.?|nan|null|none|tb[cd])$/i;
+  /^(?:\.{1,3}|…|[([][a-z*]{1,2}[)\]]|[x*]|:(?: [a-z]+)?|-{2,}|#?n[./]?[adv]\.?|nan|null|none|tb[cd])$/i;
 const DASH = /^([^−–—-]*)[−–—-]([^−–—-]*)$/;
 const FULL_WIDTH = /[\uff01-\uff5e]/;
 const LONGEST = 48;
@@ -115,6 +117,43 @@ const readDigitless = (text: string): Amount | 'empty' | 'text' => {
   return FULL_WIDTH.test(text) ? readAmount(text.normalize('NFKC')) : 'text';
 };
 
+const [COMMA, POINT, ZERO] = [',', '.', '0'].map(sign => sign.charCodeAt(0));
+/** A double holds this many digits exactly. */
+const MOST_DIGITS = 15;
+
+/** 120, 12.5 or $1,234.50: most cells, and on Hermes far quicker without a pattern. */
+const readPlain = (cell: string): Amount | null => {
+  const { length } = cell;
+  const sign = cell[0];
+  const unit = sign === '$' || sign === '€' || sign === '£' ? sign : '';
+  let whole = 0;
+  let scale = 1;
+  for (let at = unit.length; at < length; at++) {
+    const code = cell.charCodeAt(at);
+    const after = length - at - 1;
+    if (code >= ZERO && code <= ZERO + 9) {
+      whole = whole * 10 + code - ZERO;
+    } else if (code === POINT && scale === 1 && (after === 1 || after === 2)) {
+      scale = after === 1 ? 10 : 100;
+    } else if (
+      code !== COMMA ||
+      after !== 6 ||
+      cell[length - 3] !== '.' ||
+      !(whole > 0 && whole < 1000)
+    ) {
+      return null;
+    }
+  }
+  return length > unit.length && length <= MOST_DIGITS
+    ? {
+        value: whole / scale,
+        unit,
+        provenMark: scale > 1 ? '.' : null,
+        ambiguousMark: null,
+      }
+    : null;
+};
+
 export const readAmount = (cell: Cell): Amount | 'empty' | 'text' => {
   if (typeof cell !== 'string') {
     return {
@@ -130,17 +169,11 @@ export const readAmount = (cell: Cell): Amount | 'empty' | 'text' => {
   if (cell.length > LONGEST) {
     return 'text';
   }
-  if (WHOLE.test(cell)) {
-    return amountOf(Number(cell));
-  }
-  if (PLAIN_MONEY.test(cell)) {
-    const unit = cell[0] >= '0' && cell[0] <= '9' ? '' : cell[0];
-    return {
-      value: Number(cell.slice(unit.length)),
-      unit,
-      provenMark: '.',
-      ambiguousMark: null,
-    };
+  const isNegative = cell[0] === '-' && cell.length > 1;
+  const plain = readPlain(isNegative ? cell.slice(1) : cell);
+  if (plain) {
+    plain.value *= isNegative ? -1 : 1;
+    return plain;
   }
   const parts = PARTS.exec(cell);
   if (!parts) {
@@ -169,6 +202,10 @@ export const readAmount = (cell: Cell): Amount | 'empty' | 'text' => {
 
 export const isFigure = (cell: Cell): boolean =>
   typeof readAmount(cell) !== 'string';
+
+/** A figure, as opposed to the year in a heading. */
+export const isQuantity = (cell: Cell): boolean =>
+  isFigure(cell) && !isYear(textOf(cell));
 
 export const isText = (cell: Cell): boolean => readAmount(cell) === 'text';
 

@@ -1,39 +1,13 @@
-import { fold } from './cell';
+import { containsOneOf, isOneOf, matching, wordsOf } from './words';
 import { isYear } from './year';
 
-// The last result is cached, as one heading is tested against many word lists.
-let latest = { heading: '', words: '' };
-
-/** Lower-case words with single spaces, whatever joined them. */
-export const wordsOf = (heading: string): string => {
-  if (heading !== latest.heading) {
-    const words = fold(
-      heading.slice(0, 120).replace(/([a-z])([A-Z])/g, '$1 $2'),
-    )
-      .replace(/[%#]/g, ' $& ')
-      .replace(/[\s_.,:;*/\\()[\]'’°–-]+/g, ' ')
-      .trim();
-    latest = { heading, words };
-  }
-  return latest.words;
-};
-
-const matching = (source: string) => {
-  const pattern = new RegExp(source);
-  return (heading: string): boolean => pattern.test(wordsOf(heading));
-};
-
-/** Whether a heading holds one of the words. */
-const containsOneOf = (words: string) => matching(`(?:^| )(?:${words})(?: |$)`);
-
-/** Whether a heading is one of the words, and nothing else. */
-const isOneOf = (words: string) => matching(`^(?:${words})$`);
-
 const MONTH =
-  'month|mo|mm|monat|mois|mes|mese|maand|miesiac|manad|maned|kuukausi|period|periode|periodo';
-const YEAR = 'year|yr|yyyy|fy|[a-z]*jahr|annee|an|ano|anno|jaar|rok|ar|vuosi';
+  'month|mo|mm|monat|mois|mes|mese|maand|miesiac|manad|maned|kuukausi|месяц|月|period|periode|periodo';
+const YEAR =
+  'year|yr|yyyy|fy|[a-z]*jahr|annee|an|ano|anno|jaar|rok|ar|vuosi|год|年';
 const DAY = 'day|tag|jour|dia|giorno|dag|dzien';
-const DATE = '[a-z]*date|[a-z]*datum|fecha|data|dato|pvm|ds|timestamp|created';
+const DATE =
+  '[a-z]*date|[a-z]*datum|fecha|data|dato|pvm|tarih|дата|日付|日期|ds|timestamp|created';
 
 const holdsDateWord = containsOneOf(`${DATE}|${MONTH}|${DAY}|week`);
 const holdsSpanWord = containsOneOf('per|to|this|last|by|pro|par|por|\\d+');
@@ -70,11 +44,18 @@ export const holdsItemWord = matching(ITEM);
 export const isDescriptionHeading = isOneOf(
   `(?:(?:${ITEM}) ?)?(?:description|name|title|bezeichnung|beschreibung|designation|libelle|descripcion|descrizione|descricao|omschrijving|nazwa)|product|item|account`,
 );
+export const isOrderHeading = containsOneOf('order|invoice|receipt');
+export const isGroupHeading = containsOneOf(
+  'category|family|group|class|department|dept|kategorie|[a-z]*gruppe|categorie|famille|categoria|familia|kategoria',
+);
 export const isUnitHeading = isOneOf(
   'units?|uo ?m|unit of measure|einheit|unite|unidad|unita|eenheid',
 );
 export const isCurrencyHeading = containsOneOf(
   '[a-z]*currency|wahrung|devise|moneda|moeda|divisa|valuta|waluta',
+);
+export const isStatusHeading = matching(
+  'status|statut|(?:^| )(?:type?|tipo)(?: identifier| id| code)?$|^(?:estado|stato)$',
 );
 
 const endsAsCode = matching(
@@ -103,12 +84,13 @@ export const isIdentifierHeading = (heading: string): boolean =>
   endsAsDatePart(heading) ||
   isYearHeading(heading);
 
-export const isQuantityHeading = containsOneOf(
-  'quantity|qty|units|menge|anzahl|stuckzahl|quantite|qte|cantidad|unidades|quantita|quantidade|aantal|ilosc|antall?',
+// Old systems run words together, as in QTYSOLD and PRICEEACH.
+export const isQuantityHeading = matching(
+  'quanti[td]|qty|(?:^| )(?:units|of items|menge|anzahl|stuckzahl|qte|cantidad|unidades|aantal|ilosc|antall?|количество)(?: |$)|数量',
 );
 
 const TOTAL =
-  '(?:sub|sous )?total(?:s|e|es|i|t)?|totaux|(?:sub|eind)?totaal|sum|(?:zwischen|gesamt|jahres)?summe|(?:ins)?gesamt|gesamtergebnis|summa|suma|soma|somme|razem|ogołem|i alt|yhteensa';
+  '(?:sub|sous )?total(?:s|e|es|i|t)?|totaux|(?:sub|eind)?totaal|sum|(?:zwischen|gesamt|jahres)?summe|(?:ins)?gesamt|gesamtergebnis|summa|suma|soma|somme|razem|ogołem|i alt|yhteensa|итого|всего|合計|合计';
 
 export const holdsTotalWord = containsOneOf(`${TOTAL}|all|overall|combined`);
 
@@ -133,8 +115,8 @@ export const isSummary = containsOneOf(
   `${TOTAL}|ytd|average|avg|mean|median|min|max|minimum|maximum|count|records|rows|m13|change|growth|variance|var|diff|vs|%|durchschnitt|mittelwert|moyenne|promedio|media|gemiddelde?|balance|saldo|solde`,
 );
 
-const holdsPriceWord = containsOneOf(
-  '(?:unit)?price|unit ?(?:cost|amount)|each|per|pu|(?:einzel|stuck)?preis|prix|precio|prezzo|preco|(?:stuk)?prijs|cena|pris|hinta',
+const holdsPriceWord = matching(
+  'price|preis|prijs|(?:^| )(?:unit ?(?:cost|amount)|each|per (?:unit|item|piece)|pu|prix|precio|prezzo|preco|cena|pris|hinta|цена)(?: |$)',
 );
 const holdsExtendedWord = containsOneOf(`${TOTAL}|extended|ext|line`);
 export const isPriceHeading = (heading: string): boolean =>
@@ -143,18 +125,36 @@ export const isPriceHeading = (heading: string): boolean =>
 /** Given per unit by some reports, and per row by others. */
 export const mayBePerUnit = containsOneOf('proceeds|cost|royalty');
 
-export const isRateHeading = containsOneOf(
-  '%|percent|percentage|pct|rate|ratio|average|avg|mean|rating|index|ctr|temperature|temp|[a-z]*(?:steuersatz|kurs)|satz|taux|tasa|aliquota|stawka',
+const REVENUE = 'sales|revenue|turnover|umsatz|vent[ae]s?(?: |$)|omzet';
+export const isRevenueHeading = matching(REVENUE);
+export const isSalesHeading = matching(
+  `${REVENUE}|amount|earnings|betrag|montant|import[eo]|bedrag|kwota|belopp|сумма|(?:^| )(?:${TOTAL}|gross|net|valor)(?: |$)`,
 );
 
-const holdsLevelWord = containsOneOf(
-  'balance|stock|inventory|on hand|active|cumulative|running|ytd|mtd|lifetime|subscribers|followers|headcount|mrr|reading|saldo|solde|[a-z]*bestand|(?:konto|zahler)stand|voorraad',
+/** An amount that goes with a sale, and is not the sale. */
+export const isSideAmountHeading = matching(
+  '(?:^| )(?:tax|vat|mwst|tva|iva|fee|gebuhr|discount|rabatt|shipping|postage|delivery|tip|refund|paid|due|outstanding|cost|cogs|profit|margin|commission)',
 );
-const holdsFlowWord = containsOneOf(
-  'new|added|lost|gained|change|sold|received',
+
+/** In the seller's own currency, as opposed to each buyer's. */
+export const isHomeAmountHeading = containsOneOf(
+  'merchant|converted|settlement|settled|home|base',
 );
-export const isLevelHeading = (heading: string): boolean =>
-  holdsLevelWord(heading) && !holdsFlowWord(heading);
+
+export const isRateHeading = containsOneOf(
+  '^(?:open|high|low|(?:adj )?close)$|%|per (?!day|week|month|interval|period)[a-z]+|percent|percentage|pct|rate|ratio|average|avg|mean|rating|position|index|ctr|temperature|temp|[a-z]*(?:steuersatz|kurs)|satz|taux|tasa|aliquota|stawka',
+);
+
+const LEVEL =
+  'balance|stock|inventory|on hand|subscribers|followers|headcount|mrr|reading|saldo|solde|[a-z]*bestand|(?:konto|zahler)stand|voorraad';
+
+export const isLevelHeading = isOneOf(
+  `(?:(?:running|closing|ending|current|available|account|meter|units|in) )*(?:${LEVEL}|running total)(?: [a-z]{3}| [^a-z])?`,
+);
+/** "Chicken stock" may be a product, so the figures must bear it out. */
+export const mayHeadLevels = matching(
+  `(?:^| )(?:(?:active|cumulative|ytd|mtd|lifetime|running total)(?: |$)|(?:${LEVEL})$)`,
+);
 
 const isQuarter = matching(
   '^(?:(?:fy ?)?\\d{2,4} ?)?(?:(?:q|t|qtr|quarter|quartal|trimestre|kwartaal|kvartal) ?[1-4]|[1-4](?:st|nd|rd|th|er|e)? ?(?:q|t|qtr|quarter|quartal|trimestre|kwartaal|kvartal)|jan[a-z]* mar[a-z]*|apr[a-z]* june?|july? sep[a-z]*|o[ck]t[a-z]* de[a-z]+)(?: ?(?:fy ?)?\\d{2,4})?$',
@@ -182,18 +182,3 @@ export const cadenceOfHeading = (text: string): string | null => {
   }
   return isHalfYear(text) ? 'half-yearly' : null;
 };
-
-export const isStatusHeading = matching(
-  'status|statut|^(?:state|estado|stato|type?)$',
-);
-export const isVoidStatus = isOneOf(
-  'failed|cancell?ed|void|voided|declined|deleted|draft|storniert|annulee?',
-);
-
-/** The two sides of a ledger whose amounts carry no sign. */
-export const isDirection = isOneOf(
-  'debit|credit|d|c|dr|cr|in|out|income|expenses?|s|h|soll|haben|einnahmen?|ausgaben?|af|bij|recettes?|depenses?|ingresos?|gastos?',
-);
-export const isRefund = isOneOf(
-  'refund|return|credit (?:note|memo)|gutschrift',
-);

@@ -27,6 +27,8 @@ export const packDate = (
 
 export const monthOf = (date: PackedDate): number => Math.floor(date / 32);
 
+export const wholeMonth = (month: number): PackedDate => month * 32;
+
 export const dayOf = (date: PackedDate): number => date % 32;
 
 export const yearOfDate = (date: PackedDate): number =>

@@ -1,4 +1,4 @@
-import type { DateOrder } from '../types';
+import { DATE_ORDERS, type DateOrder } from '../mapping';
 import { fold } from './cell';
 import { partsOfDate, withoutFillers } from './dateParts';
 import { withWesternSpelling } from './dateScripts';
@@ -22,8 +22,6 @@ export interface BareMonth {
 }
 
 export type Period = WrittenDate | BareMonth;
-
-export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 
 const dateOf = (
   dayFirst: PackedDate,

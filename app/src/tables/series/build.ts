@@ -1,70 +1,84 @@
-import { LIMITS, type Steps } from '@monthcast/domain';
+import { inBatches, LIMITS, type Steps } from '@monthcast/domain';
+import { sameName } from '../cells/cell';
+import { withoutDates } from '../cells/titles';
 import { spellUnit } from '../cells/units';
-import { refuse } from '../halt';
-import type { FaultCode, FoundSeries, SetAsideReason } from '../types';
-import { quote, shorten } from '../wording';
+import type { Block } from '../layout/blocks';
+import type { FoundSeries, Warning } from '../types';
+import { shorten } from '../wording';
 import { judge } from './judge';
 import type { Line } from './line';
 import { uniqueNames } from './names';
-import { tally } from './tally';
 
-const isFault = (
-  reason: SetAsideReason | null,
-): reason is SetAsideReason & { code: FaultCode } =>
-  reason?.code === 'negativeMonth' ||
-  reason?.code === 'notANumber' ||
-  reason?.code === 'valueTooLarge';
+export const startsTicked = ({ kind, warning }: FoundSeries): boolean =>
+  kind === 'main' && !warning;
 
-export const refuseWithoutFigures = () =>
-  refuse(
-    'noFigures',
-    'The table has dates, but no figures to go with them. Add a column or row of plain numbers, such as 1200 or 1,200.50.',
+const LINES_PER_BATCH = 20;
+
+interface Built {
+  series: FoundSeries[];
+  /** Those without a single value that can be stored. */
+  lost: (Pick<FoundSeries, 'name' | 'tableAt' | 'columnId'> & {
+    warning: Warning;
+  })[];
+}
+
+/** The series of all the tables, whose lines are given table by table. */
+export function* buildSeries(linesByTable: readonly Line[][]): Steps<Built> {
+  const lines = linesByTable.flatMap((own, tableAt) =>
+    own.map(line => ({ line, tableAt })),
   );
-
-/** The series of a whole file. A fault refuses it only if no other is left. */
-export function* buildSeries(
-  lines: readonly Line[],
-  sourceName: string,
-): Steps<{ series: FoundSeries[]; notes: string[] }> {
   yield 0;
-  const names = uniqueNames(lines, sourceName);
+  const names = uniqueNames(lines.map(({ line }) => line));
   // With nothing under them, the totals are what the user came for.
-  const onlyTotals = lines.every(line => line.total === 'certain');
-  const series: FoundSeries[] = [];
-  const reasons: (SetAsideReason | null)[] = [];
-  const notes: string[] = [];
+  const onlyTotals = lines.every(({ line }) => line.total === 'certain');
+  const origins = new Map<Block, string>();
+  const built: Built = { series: [], lost: [] };
 
-  for (const [at, line] of lines.entries()) {
-    const tallied = yield* tally(line);
-    if (!tallied) {
-      continue;
-    }
-    const { reason, choices } = judge(line, tallied);
-    reasons.push(reason);
-    if (choices.length === 0) {
-      notes.push(`${quote(names[at])} is left out. ${reason?.message}`);
-      continue;
-    }
-    const kindOfPart = reason ? 'setAside' : 'ordinary';
-    series.push({
-      name: names[at],
-      unit: shorten(
-        line.unit || spellUnit(line.figures.units[0] ?? ''),
-        LIMITS.unitLength,
-      ),
-      start: choices[0].start,
-      values: choices[0].values,
-      kind: line.total === 'certain' && !onlyTotals ? 'total' : kindOfPart,
-      reason,
-      choices,
-    });
-  }
-  if (reasons.every(isFault)) {
-    const [fault] = reasons;
-    throw fault ? refuse(fault.code, fault.message) : refuseWithoutFigures();
-  }
-  if (series.length === 0) {
-    throw refuseWithoutFigures();
-  }
-  return { series, notes };
+  yield* inBatches(
+    lines.length,
+    at => {
+      const { line, tableAt } = lines[at];
+      const { mapped, block } = line;
+      const { warning, kept, leftOut } = judge(line);
+      if (!kept) {
+        built.lost.push(
+          ...(warning
+            ? [{ name: names[at], warning, tableAt, columnId: mapped.id }]
+            : []),
+        );
+        return;
+      }
+      const origin =
+        origins.get(block) ??
+        [block.sheet.file, block.sheet.name, block.title]
+          .map(withoutDates)
+          .join('\n');
+      origins.set(block, origin);
+      const kind = mapped.taken ? 'main' : 'offered';
+      built.series.push({
+        name: names[at],
+        unit: shorten(
+          line.unit || spellUnit(line.cellUnits[0] ?? ''),
+          LIMITS.unitLength,
+        ),
+        group: shorten(line.group, LIMITS.nameLength),
+        start: kept.start,
+        values: kept.values,
+        kind: line.total === 'certain' && !onlyTotals ? 'total' : kind,
+        warning,
+        leftOut,
+        tableAt,
+        columnId: mapped.id,
+        method: mapped.method,
+        identity: {
+          measure: line.measureId,
+          key: line.key,
+          labels: sameName(line.labels.join('\n')),
+          origin,
+        },
+      });
+    },
+    LINES_PER_BATCH,
+  );
+  return built;
 }

@@ -1,42 +1,29 @@
-import type { Row } from '../cells/cell';
-import type { PackedDate } from '../cells/packedDate';
-import type { Figures } from '../lines/figures';
+import type { Block } from '../layout/blocks';
+import type { ColumnMapping } from '../mapping';
+import type { Place } from '../types';
+import type { TotalSign } from './totals';
 
-/** What a label says about being a total. "Total care feed" need not be one. */
-export type TotalSign = 'certain' | 'ifItAddsUp' | 'none';
-
-/** Why a column's rows should not simply be added up. */
-export type Caution = 'unitPrice' | 'rate' | 'level';
-
-/** Dated figures under one name. Every shape of table is read into these. */
+/** The months of one item and measure, before they are named and checked. */
 export interface Line {
   item: string;
   measure: string;
-  /** Where it stands, outermost first, to tell equal names apart. */
-  scopes: string[];
-  /** From a heading or a unit column; the cells may carry their own. */
+  group: string;
+  /** Where its first row stands. */
+  block: Block;
+  /** From a heading or a column of units. The cells may carry their own. */
   unit: string;
+  cellUnits: string[];
   total: TotalSign;
-  /** A key for the lines of one group. A total adds up lines of its group. */
+  /** A total adds up the lines that have the same `peers`. */
   peers: string;
-  dates: readonly PackedDate[];
-  figures: Figures;
-  /** The figures are days or sales, and not whole months. */
-  summed: boolean;
-  /** The end of a list of sales: an item that stopped selling is 0 up to it. */
-  until?: PackedDate;
-  caution: Caution | null;
-  /** What to multiply a unit price by. */
-  quantities: Figures | null;
-}
-
-/** One table of a sheet. */
-export interface Table {
-  lines: Line[];
-  /** The rows above its headings. */
-  titles: Row[];
-  notes: string[];
-  splits: string[];
-  /** Further tables that stand beside or below it. */
-  rest: Row[][];
+  mapped: ColumnMapping;
+  measureId: string;
+  key: string;
+  labels: string[];
+  /** The index of its first month. */
+  start: number;
+  /** NaN is an empty month, which the first and the last are not. */
+  months: number[];
+  /** The cell that does most to push a month up or down. */
+  worstCellOf(month: number, sign: 1 | -1): Place;
 }

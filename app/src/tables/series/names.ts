@@ -1,33 +1,23 @@
 import { LIMITS } from '@monthcast/domain';
-import { tidy } from '../cells/cell';
-import { findYear } from '../cells/year';
+import { asName } from '../cells/titles';
 import { groupBy, upTo } from '../lists';
 import { joinParts, shorten } from '../wording';
-import { withoutPeriods } from './join';
 import type { Line } from './line';
 
+/** The item of the rows whose key is empty. */
+export const BLANK_NAME = '(blank)';
 const FALLBACK_NAME = 'Imported series';
 const SEPARATOR_LENGTH = ' - '.length;
 
-/** A title or a sheet's name as the name of a series; empty if it is none. */
-export const asName = (title: string): string => {
-  const name = findYear(title)?.rest ?? title;
-  const isDated = /\d[-/.:]\d|\d{4}/.test(name);
-  return !isDated && withoutPeriods(name) ? tidy(name) : '';
-};
-
-const UNNAMED_SHEET =
-  /^(sheet|tabelle|feuille?|hoja|foglio|blad|ark\w*) ?\d+$/i;
-
 /** A line that its table does not name goes by its title, sheet or file. */
-const named = (line: Line, sourceName: string): Line => {
-  if (line.item || line.measure) {
-    return line;
+const named = (line: Line): Line => {
+  if (line.item === BLANK_NAME && line.total === 'certain') {
+    return { ...line, item: 'Total' };
   }
-  const [sheet = '', title] = line.scopes;
-  const ofSheet = UNNAMED_SHEET.test(sheet) ? '' : asName(sheet);
-  const ofTable = title || ofSheet || sourceName;
-  return { ...line, item: line.total === 'certain' ? 'Total' : ofTable };
+  const { sheet, title } = line.block;
+  return line.item || line.measure
+    ? line
+    : { ...line, item: title || asName(sheet.name) || sheet.file };
 };
 
 /** Shortens the item first, since the measure tells its series apart. */
@@ -43,27 +33,31 @@ const nameOf = (item: string, measure: string, length: number): string => {
   return joinParts([shorten(item, room - tail.length), tail]);
 };
 
+const scopesOf = ({ block, group }: Line): string[] => [
+  block.sheet.file,
+  block.sheet.name,
+  block.title,
+  group,
+];
+
 /** The outermost scope that differs between lines of the same name. */
 const qualifiersOf = (lines: readonly Line[]): Map<Line, string> => {
   const qualifiers = new Map<Line, string>();
   for (const group of groupBy(lines, line => `${line.item}\n${line.measure}`)) {
-    const [{ scopes }] = group;
-    const depth = upTo(scopes.length).find(at =>
-      group.some(line => line.scopes[at] !== scopes[at]),
+    const scopes = group.length > 1 ? group.map(scopesOf) : [[]];
+    const depth = upTo(scopes[0].length).find(at =>
+      scopes.some(own => own[at] !== scopes[0][at]),
     );
     if (depth !== undefined) {
-      group.forEach(line => qualifiers.set(line, line.scopes[depth] ?? ''));
+      group.forEach((line, at) => qualifiers.set(line, scopes[at][depth]));
     }
   }
   return qualifiers;
 };
 
 /** A storable name for each line, and no two alike. */
-export const uniqueNames = (
-  written: readonly Line[],
-  sourceName: string,
-): string[] => {
-  const lines = written.map(line => named(line, sourceName));
+export const uniqueNames = (written: readonly Line[]): string[] => {
+  const lines = written.map(named);
   const qualifiers = qualifiersOf(lines);
   const spell = (line: Line, suffix = '') =>
     (nameOf(

@@ -1,42 +1,64 @@
 import type { Steps } from '@monthcast/domain';
-import { monthOf } from '../cells/packedDate';
-import { groupBy } from '../lists';
+import {
+  holdsTotalWord,
+  isBareTotal,
+  isProfitLine,
+  subjectOfTotal,
+} from '../cells/headings';
+import { countOf, groupBy } from '../lists';
 import type { Line } from './line';
 
-const addTo = (sums: Map<number, number>, line: Line): void =>
-  line.figures.values.forEach((value, at) => {
-    if (Number.isFinite(value)) {
-      const month = monthOf(line.dates[at]);
-      sums.set(month, (sums.get(month) ?? 0) + value);
+/** What a label says about being a total. "Total care feed" need not be one. */
+export type TotalSign = 'certain' | 'ifItAddsUp' | 'none';
+
+/** Judges a row by its labels. "Total Income" closes a section "Income". */
+export const totalSignerFor = (sections: readonly string[]) => {
+  const subjects = new Set(sections.map(subjectOfTotal));
+  return (labels: readonly string[]): TotalSign => {
+    const totals = labels.filter(
+      label => holdsTotalWord(label) || isProfitLine(label),
+    );
+    const isCertain = (label: string) =>
+      isBareTotal(label) ||
+      isProfitLine(label) ||
+      (subjectOfTotal(label) !== '' && subjects.has(subjectOfTotal(label)));
+    if (totals.some(isCertain)) {
+      return 'certain';
     }
-  });
+    return totals.length > 0 || labels.length === 0 ? 'ifItAddsUp' : 'none';
+  };
+};
 
 // A total survives a part that was retyped or emptied afterwards.
 const AGREEING_SHARE = 0.8;
 
 /** Whether some run of the lines next to `peers[at]` adds up to it. */
 const addsUp = (peers: readonly Line[], at: number, step: 1 | -1): boolean => {
-  const total = new Map<number, number>();
-  addTo(total, peers[at]);
-  const targets = [...total].filter(([, value]) => value !== 0);
+  const targets = peers[at].months
+    .map((value, place) => [peers[at].start + place, value])
+    .filter(([, value]) => value !== 0 && Number.isFinite(value));
   const needed = Math.max(1, targets.length * AGREEING_SHARE);
-  const parts = new Map<number, number>();
+  const sums = targets.map(() => 0);
 
   for (let next = at + step; peers[next]; next += step) {
-    if (peers[next].total === 'certain') {
+    const { total, start, months } = peers[next];
+    if (total === 'certain') {
       continue;
     }
-    addTo(parts, peers[next]);
-    let agreeing = 0;
-    let passed = 0;
-    for (const [month, target] of targets) {
-      const sum = parts.get(month) ?? 0;
+    targets.forEach(([month], place) => {
+      sums[place] += Number.isFinite(months[month - start])
+        ? months[month - start]
+        : 0;
+    });
+    const agreeing = countOf(targets, ([, target], place) => {
       // Each part may have been rounded for show.
       const slack = Math.min(Math.abs(next - at) / 2, Math.abs(target) / 100);
-      agreeing += Math.abs(sum - target) <= slack ? 1 : 0;
-      passed += sum / target > 2 ? 1 : 0;
-    }
-    if (agreeing >= needed || passed >= targets.length) {
+      return Math.abs(sums[place] - target) <= slack;
+    });
+    if (
+      agreeing >= needed ||
+      targets.every(([, target], place) => sums[place] / target > 2)
+    ) {
       return agreeing >= needed;
     }
   }

@@ -1,5 +1,5 @@
 import { runToEnd } from '@monthcast/domain';
-import { outcomeOf } from '../halt';
+import { problemOf } from '../halt';
 import { splitText } from './delimited';
 
 /** The cells of each row, or the refusal. */
@@ -7,7 +7,7 @@ const split = text => {
   try {
     return runToEnd(splitText(text)).rows.map(({ cells }) => cells);
   } catch (error) {
-    return outcomeOf(error).message;
+    return problemOf(error).message;
   }
 };
 

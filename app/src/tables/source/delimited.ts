@@ -43,6 +43,10 @@ function* checkLineLengths(text: string): Steps<void> {
   yield* withProgress(inBatches(text.length, checkLine, LINES_A_STEP), () => 0);
 }
 
+/** As opposed to a cell that only quotes a word without doubling the marks. */
+const hasRunOn = (cell: string): boolean =>
+  cell.includes('\n') || cell.split('"').length % 2 === 0;
+
 const refuseOpenQuote = (number: number) =>
   refuse(
     'brokenRow',
@@ -69,10 +73,12 @@ export function* splitText(written: string): Steps<Sheet> {
   let chunkStart = 0;
   const place = () => `Row ${number}`;
 
-  const takeRow = (padded: string[]) => {
-    const all = padded.map(cell => cell.trim());
+  const takeRow = (all: string[]) => {
+    for (let at = 0; at < all.length; at++) {
+      all[at] = all[at].trim();
+    }
     number++;
-    if (all.some(Boolean)) {
+    if (all[0] || all.some(Boolean)) {
       // A spreadsheet may pad each row out to its own last column.
       const cells =
         all.length > MOST_COLUMNS ? dropRightWhile(all, cell => !cell) : all;
@@ -88,7 +94,11 @@ export function* splitText(written: string): Steps<Sheet> {
     parser: Papa.Parser,
   ) => {
     // A row that the chunk cut short is parsed again with the next one.
-    const broken = errors.find(({ row = 0 }) => row < data.length);
+    const broken = errors.find(
+      ({ code, row = 0 }) =>
+        row < data.length &&
+        (code === 'MissingQuotes' || data[row].some(hasRunOn)),
+    );
     if (broken) {
       throw refuseOpenQuote(number + (broken.row ?? 0) + 1);
     }

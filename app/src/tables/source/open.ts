@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import { Halt, refused } from '../halt';
+import { refusalOf, refused } from '../halt';
 import { checkFileSize, createQuotas, type Quotas } from '../limits';
 import type { Refused } from '../types';
 import { formatOf } from './format';
@@ -117,10 +117,7 @@ export const openFiles = async (
       all.push(await openPicked(baseName(name), bytes, quotas));
     }
   } catch (error) {
-    if (error instanceof Halt && error.outcome.status === 'refused') {
-      return error.outcome;
-    }
-    throw error;
+    return refusalOf(error);
   }
   return {
     status: 'open',

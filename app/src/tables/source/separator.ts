@@ -58,6 +58,11 @@ const SPACED: Separator = {
   prepare: text => text.replace(/.+/g, line => splitAtSpaces(line.trim())),
 };
 
+const WORDS: Separator = {
+  delimiter: '\t',
+  prepare: text => text.replace(/^ +/gm, '').replace(/ +/g, '\t'),
+};
+
 const SAMPLE_CHARACTERS = 200_000;
 const SAMPLE_ROWS = 40;
 const SAMPLE_ROW_LENGTH = 500;
@@ -110,5 +115,13 @@ export const chooseSeparator = (text: string): Separator => {
   const isSpaced =
     spaced.datedRows > (best.wholeCharacters > 0 ? 1 : 0) &&
     spaced.wholeCharacters > best.wholeCharacters * 1.5;
-  return isSpaced ? SPACED : best.separator;
+  if (isSpaced) {
+    return SPACED;
+  }
+  const wordCounts = new Set(
+    sample
+      .filter(line => line.trim())
+      .map(line => line.trim().split(/ +/).length),
+  );
+  return best.splitRows === 0 && wordCounts.size === 1 ? WORDS : best.separator;
 };

@@ -2,7 +2,7 @@ import { utils, write } from '@e965/xlsx';
 import { zipSync } from 'fflate';
 import {
   outline,
-  readFileBytes,
+  readFile,
   refusedFor,
   SAMPLES,
 } from '../../../../test/support/tables';
@@ -56,7 +56,7 @@ const workbook = (sheets, { bookType = 'xlsx', ...settings } = {}) => {
 };
 
 const readBook = (sheets, settings) =>
-  readFileBytes('Book.xlsx', workbook(sheets, settings));
+  readFile('Book.xlsx', workbook(sheets, settings));
 
 const salesOf = (year, ...values) => [
   ['Month', 'Sales'],
@@ -67,14 +67,15 @@ test.each(SAMPLES)(
   'reads $file as a workbook with real dates',
   async ({ file, bytes, rows, delimiter }) => {
     const gistOf = async content => {
-      const reading = await readFileBytes(file, content, {
+      const reading = await readFile(file, content, {
         dateOrder: 'monthFirst',
       });
       return (
-        reading.series?.map(({ name, kind, choices }) => ({
+        reading.series?.map(({ name, kind, start, values }) => ({
           name,
           kind,
-          choices,
+          start,
+          values,
         })) ?? reading.code
       );
     };
@@ -195,7 +196,7 @@ test.each(['xls', 'ods'])('reads an .%s workbook too', async bookType => {
 
 test('refuses a workbook that was cut short', async () => {
   const bytes = workbook({ Sheet1: salesOf(2024, 1, 2) });
-  expect(await readFileBytes('Book.xlsx', bytes.slice(0, 900))).toEqual(
+  expect(await readFile('Book.xlsx', bytes.slice(0, 900))).toEqual(
     refusedFor('unreadableFile', /damaged/),
   );
 });
@@ -203,7 +204,7 @@ test('refuses a workbook that was cut short', async () => {
 test('refuses an archive that would unpack to over 60 MB', async () => {
   const sheet = new Uint8Array(60 * 1024 * 1024 + 1);
   const bytes = zipSync({ 'xl/worksheets/sheet1.xml': sheet }, { level: 1 });
-  expect(await readFileBytes('Book.xlsx', bytes)).toEqual(
+  expect(await readFile('Book.xlsx', bytes)).toEqual(
     refusedFor('fileTooLarge', /60 MB/),
   );
 });

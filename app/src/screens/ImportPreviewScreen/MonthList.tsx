@@ -1,0 +1,78 @@
+import { monthsBetween } from '@monthcast/domain';
+import { sortBy } from 'es-toolkit';
+import React from 'react';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { FactRow } from '../../components/FactRow';
+import { Notice } from '../../components/Notice';
+import { valueAt } from '../../records/column';
+import { entriesOf } from '../../series/import/months';
+import type { PlannedRow } from '../../series/import/plan';
+import { formatMonth } from '../../utils/formatDate';
+import { countOf, formatExact } from '../../utils/formatNumber';
+import { useStyles } from './styles';
+
+const MOST_ROWS = 60;
+
+/** Where the file and the series differ: stored months first, then the newest. */
+const differencesOf = ({ offered, incoming, target }: PlannedRow) =>
+  sortBy(
+    entriesOf(offered)
+      .map(({ month, value }) => ({
+        month,
+        value,
+        before: target && valueAt(target.observations, month),
+        after: incoming.values[monthsBetween(incoming.start, month)] ?? null,
+      }))
+      .filter(({ value, before, after }) => value !== before || after !== null)
+      .reverse(),
+    [({ before }) => before === null],
+  );
+
+export const MonthList: React.FC<{ row: PlannedRow }> = ({ row }) => {
+  const styles = useStyles();
+  const differences = differencesOf(row);
+  const { leftOut } = row.offer;
+  return (
+    <>
+      {leftOut.length > 0 && (
+        <Notice
+          kind="warning"
+          message={`${countOf(leftOut.length, 'month')} of the file can’t be stored, from ${formatMonth(leftOut[0])}.`}
+        />
+      )}
+      {differences.length === 0 && (
+        <AppText tone="muted">There is nothing to add or change.</AppText>
+      )}
+      <View style={styles.months}>
+        {differences
+          .slice(0, MOST_ROWS)
+          .map(({ month, value, before, after }) => {
+            const stored = before === null ? null : formatExact(before);
+            return after === null ? (
+              <FactRow
+                key={month}
+                title={formatMonth(month)}
+                chip={{ label: 'Skipped' }}
+                value={formatExact(value)}
+                caption={stored ? `Yours stays ${stored}` : 'Not a whole month'}
+              />
+            ) : (
+              <FactRow
+                key={month}
+                title={formatMonth(month)}
+                chip={stored ? { label: 'Changes', accent: 'amber' } : null}
+                value={formatExact(after)}
+                caption={stored ? `Was ${stored}` : 'New'}
+              />
+            );
+          })}
+      </View>
+      {differences.length > MOST_ROWS && (
+        <AppText tone="muted">
+          And {countOf(differences.length - MOST_ROWS, 'more month')}.
+        </AppText>
+      )}
+    </>
+  );
+};

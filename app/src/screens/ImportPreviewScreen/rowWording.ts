@@ -1,0 +1,126 @@
+import { addMonths } from '@monthcast/domain';
+import type { ChipProps } from '../../components/Chip';
+import { valueAt } from '../../records/column';
+import type { PlannedRow } from '../../series/import/plan';
+import type { Query } from '../../series/import/query';
+import { addsUp } from '../../tables';
+import {
+  formatMonth,
+  formatMonthSpan,
+  formatShortMonthName,
+} from '../../utils/formatDate';
+import {
+  countOf,
+  formatRange,
+  formatRounded,
+  formatValue,
+} from '../../utils/formatNumber';
+import { METHOD_NAMES } from './mapping/wording';
+
+export const titleOf = ({ target, offer, incoming }: PlannedRow): string =>
+  (target ? offer : incoming).name;
+
+export const destinationOf = ({ target }: PlannedRow): string =>
+  target ? `Goes to ${target.series.name}` : 'New series';
+
+/** The months that would be stored, or else all that the file has. */
+const shownMonthsOf = ({ incoming, offered }: PlannedRow) => {
+  const { start, values } = incoming.values.length > 0 ? incoming : offered;
+  return {
+    start,
+    last: addMonths(start, values.length - 1),
+    value: values.at(-1) ?? 0,
+  };
+};
+
+/** The newest value, beside the stored one of that month or the month before. */
+export const latestOf = (
+  row: PlannedRow,
+): { figure: string; caption: string } => {
+  const { start, last, value } = shownMonthsOf(row);
+  const [before] = [last, addMonths(last, -1)].flatMap(month => {
+    const stored =
+      row.target && row.incoming.values.length > 0
+        ? valueAt(row.target.observations, month)
+        : null;
+    return stored === null
+      ? []
+      : `was ${formatValue(stored)} in ${formatShortMonthName(month)}`;
+  });
+  return {
+    figure: formatValue(value),
+    caption: before ?? formatMonthSpan(start, last),
+  };
+};
+
+const effectChipsOf = (row: PlannedRow): (ChipProps | false)[] => {
+  const {
+    target,
+    newCount,
+    changedCount,
+    differingCount,
+    differing,
+    hasMonths,
+  } = row;
+  const unreadCount = row.offer.leftOut.length;
+  const keptCount = differing === 'skip' ? differingCount : 0;
+  return [
+    newCount > 0 && {
+      label: `${target ? 'Adds ' : ''}${countOf(newCount, 'month')}`,
+      accent: target ? 'green' : 'violet',
+    },
+    changedCount > 0 && {
+      label: `Changes ${countOf(changedCount, 'month')}`,
+      accent: 'amber',
+    },
+    keptCount > 0 && {
+      label: `${countOf(keptCount, 'month differs', 'months differ')}: yours kept`,
+      accent: 'amber',
+    },
+    unreadCount > 0 && {
+      label: `${countOf(unreadCount, 'month')} can’t be stored`,
+      accent: 'amber',
+    },
+    !hasMonths && { label: 'No whole month' },
+    hasMonths &&
+      newCount + changedCount + keptCount + unreadCount === 0 && {
+        label: row.skippedCount > 0 ? 'No whole month is new' : 'Up to date',
+      },
+  ];
+};
+
+export const chipsOf = (row: PlannedRow): ChipProps[] => {
+  const { kind, unit, group, method, isAbsent } = row.offer;
+  return [
+    ...effectChipsOf(row),
+    isAbsent && { label: 'No rows in this file' },
+    kind === 'total' && { label: 'Total' },
+    !addsUp(method) && { label: METHOD_NAMES[method] },
+    unit !== '' && { label: unit },
+    group !== '' && { label: group },
+  ].flatMap(chip => chip || []);
+};
+
+const queryWording = (row: PlannedRow, { side, expected }: Query): string => {
+  const { month, range, final } = expected;
+  const far = `${side} its ${range ? `likely ${formatRange(range)}` : `forecast of ${formatRounded(final)}`}`;
+  return month === shownMonthsOf(row).last
+    ? `Far ${far}`
+    : `${formatMonth(month)} is far ${far}`;
+};
+
+export const warningOf = (
+  row: PlannedRow,
+  query: Query | null,
+): string | null => {
+  const { doubt, offer, target } = row;
+  const doubts = {
+    units: `These figures are in ${offer.unit}, and your series is in ${target?.series.unit}. Tick to merge them, or open the row to keep them apart.`,
+    months:
+      'Most of the months that both have are different. Is it the same series?',
+    rival: 'It may belong to another series. Check where it goes.',
+  };
+  return doubt
+    ? doubts[doubt]
+    : (offer.warning?.message ?? (query && queryWording(row, query)));
+};
