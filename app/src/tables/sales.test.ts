@@ -197,6 +197,19 @@ test('dates rows by the date that stands alone above them', () => {
   ).toEqual(['Total: 2025-01 7,6']);
 });
 
+test('knows a total that leaves the quantity empty', () => {
+  expect(
+    seriesIn(`
+      Date,Item,Qty,Amount
+      2025-01-02,Tea,2,6
+      2025-01-02,Bun,1,4
+      2025-01-02,Total,,10
+      2025-01-30,Tea,1,3
+      2025-01-30,Jam,3,15
+      2025-01-30,Total,,18`),
+  ).toEqual(['Qty: 2025-01 7', 'Amount: 2025-01 28']);
+});
+
 test('counts the rows of a list that has no figures', () => {
   expect(
     seriesIn('Date,Receipt No,Item\n2025-01-02,7,Tea\n2025-01-30,9,Jam'),

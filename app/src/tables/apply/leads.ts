@@ -12,6 +12,8 @@ import type { Measure } from './measures';
 export interface Leads {
   values: number[];
   dates: PackedDate[];
+  /** What every row has in the column of this row's lead. */
+  columnOf(row: number): readonly number[];
 }
 
 export function* leadsOf(
@@ -21,7 +23,15 @@ export function* leadsOf(
   const takenFirst = [...measures].sort(
     (a, b) => Number(b.taken) - Number(a.taken),
   );
-  const leads: Leads = { values: [], dates: [] };
+  const leads: Leads = {
+    values: [],
+    dates: [],
+    columnOf: row =>
+      takenFirst.find(
+        ({ column, values }) =>
+          !column.spread && values[row] === leads.values[row],
+      )?.values ?? leads.values,
+  };
   yield* inBatches(table.rows.length, row => {
     leads.values.push(NaN);
     leads.dates.push(NaN);

@@ -2,7 +2,7 @@ import { inBatches, type Steps } from '@monthcast/domain';
 import { memoize } from 'es-toolkit';
 import { textOf } from '../cells/cell';
 import { holdsTotalWord, isBareTotal, isProfitLine } from '../cells/headings';
-import { dayOf, monthOf } from '../cells/packedDate';
+import { dayOf, monthOf, type PackedDate } from '../cells/packedDate';
 import { columnsAs } from '../columns/mapped';
 import { CONTEXT_IDS, type Table } from '../layout/table';
 import { idsOf, type Mapping } from '../mapping';
@@ -10,6 +10,43 @@ import type { Leads } from './leads';
 
 // A quick test that rules out most labels before the slower search for a word.
 const MAY_HOLD_TOTAL = /tota|s[ou]m|gesamt|razem|[итв][тс][ое]го|合/i;
+
+/** The suspects whose figure is the sum of their block, run, day or month. */
+function* summingRows(
+  { blockOf }: Table,
+  suspects: ReadonlySet<number>,
+  figures: readonly number[],
+  dates: readonly PackedDate[],
+): Steps<number[]> {
+  const parts = new Map<string, { sum: number; count: number }>();
+  const scopesOfSuspects = new Map<number, string[]>();
+  let run = 0;
+  yield* inBatches(figures.length, at => {
+    const scopes = [
+      `block ${blockOf[at]}`,
+      `run ${run}`,
+      `day ${dates[at]}`,
+      `month ${monthOf(dates[at])}`,
+    ];
+    if (suspects.has(at)) {
+      scopesOfSuspects.set(at, scopes);
+      run++;
+    } else if (Number.isFinite(figures[at])) {
+      scopes.forEach(scope => {
+        const { sum = 0, count = 0 } = parts.get(scope) ?? {};
+        parts.set(scope, { sum: sum + figures[at], count: count + 1 });
+      });
+    }
+  });
+  const isTotalOf = (at: number, scope: string) => {
+    const { sum = NaN, count = 0 } = parts.get(scope) ?? {};
+    // An undated row may merely repeat the figure above it.
+    return Math.abs(sum - figures[at]) < 0.05 && (count > 1 || dates[at] > 0);
+  };
+  return [...scopesOfSuspects].flatMap(([at, scopes]) =>
+    scopes.some(scope => isTotalOf(at, scope)) ? at : [],
+  );
+}
 
 /**
  * The rows that total others, and would count them twice. A suspect has no
@@ -20,7 +57,7 @@ const MAY_HOLD_TOTAL = /tota|s[ou]m|gesamt|razem|[итв][тс][ое]го|合/i;
 export function* findTotalRows(
   table: Table,
   mapping: Mapping,
-  { values, dates }: Leads,
+  { values, dates, columnOf }: Leads,
 ): Steps<number[]> {
   const checksDated =
     mapping.grain !== 'month' && mapping.skips.includes('total');
@@ -59,32 +96,12 @@ export function* findTotalRows(
     }
   });
 
-  const parts = new Map<string, { sum: number; count: number }>();
-  const scopesOfSuspects = new Map<number, string[]>();
-  let run = 0;
-  yield* inBatches(suspects.size > 0 ? values.length : 0, at => {
-    const scopes = [
-      `block ${table.blockOf[at]}`,
-      `run ${run}`,
-      `day ${dates[at]}`,
-      `month ${monthOf(dates[at])}`,
-    ];
-    if (suspects.has(at)) {
-      scopesOfSuspects.set(at, scopes);
-      run++;
-    } else if (Number.isFinite(values[at])) {
-      scopes.forEach(scope => {
-        const { sum = 0, count = 0 } = parts.get(scope) ?? {};
-        parts.set(scope, { sum: sum + values[at], count: count + 1 });
-      });
-    }
-  });
-  const isTotalOf = (at: number, scope: string) => {
-    const { sum = NaN, count = 0 } = parts.get(scope) ?? {};
-    // An undated row may merely repeat the figure above it.
-    return Math.abs(sum - values[at]) < 0.05 && (count > 1 || dates[at] > 0);
-  };
-  return [...scopesOfSuspects].flatMap(([at, scopes]) =>
-    certain.has(at) || scopes.some(scope => isTotalOf(at, scope)) ? at : [],
-  );
+  const totals = new Set(certain);
+  for (const figures of new Set([...suspects].map(columnOf))) {
+    const summing = yield* summingRows(table, suspects, figures, dates);
+    summing
+      .filter(at => columnOf(at) === figures)
+      .forEach(at => totals.add(at));
+  }
+  return [...totals];
 }
