@@ -63,18 +63,18 @@ export function* datesOf(
   table: Table,
   mapping: Mapping,
   { spread }: Pick<Column, 'spread'>,
-): Steps<PackedDate[]> {
+): Steps<Float64Array> {
   if (!spread) {
-    return yield* datesDown(table, mapping, null);
+    return new Float64Array(yield* datesDown(table, mapping, null));
   }
-  const dates: PackedDate[] = [];
+  const dates = new Float64Array(spread.starts[table.rows.length]);
   if (!table.across) {
     const byYear = new Map<YearLabel | null, PackedDate[]>();
     for (const row of upTo(table.rows.length)) {
-      for (const { year } of spread.slotsOf(row)) {
+      for (const [place, { year }] of spread.slotsOf(row).entries()) {
         const line =
           byYear.get(year) ?? (yield* datesDown(table, mapping, year));
-        dates.push(line[row]);
+        dates[spread.starts[row] + place] = line[row];
         byYear.set(year, line);
       }
     }
@@ -85,7 +85,7 @@ export function* datesOf(
   const years = lacksYears(headingPeriodsOf(table))
     ? yield* yearsOfRows(table, mapping)
     : null;
-  const lines = new Map<string, PackedDate[]>();
+  const lines = new Map<string, Float64Array>();
   const lineOf = (row: number): PackedDate[] => {
     const slots = spread.slotsOf(row);
     const [header] = table.blocks[table.blockOf[row]].headerRows;
@@ -102,9 +102,9 @@ export function* datesOf(
     table.rows.length,
     row => {
       const key = `${table.blockOf[row]} ${years?.[row]?.year}`;
-      const line = lines.get(key) ?? lineOf(row);
+      const line = lines.get(key) ?? new Float64Array(lineOf(row));
       lines.set(key, line);
-      dates.push(...line);
+      dates.set(line, spread.starts[row]);
     },
     table.rowsPerBatch,
   );

@@ -1,6 +1,5 @@
 import { inBatches, type Steps } from '@monthcast/domain';
 import { filledTexts } from '../cells/cell';
-import type { PackedDate } from '../cells/packedDate';
 import { UNREADABLE } from '../columns/figures';
 import type { Table } from '../layout/table';
 import type { Measure } from './measures';
@@ -10,10 +9,10 @@ import type { Measure } from './measures';
  * and that cell's date. Both are NaN if it has none.
  */
 export interface Leads {
-  values: number[];
-  dates: PackedDate[];
+  values: Float64Array;
+  dates: Float64Array;
   /** What every row has in the column of this row's lead. */
-  columnOf(row: number): readonly number[];
+  columnOf(row: number): Float64Array;
 }
 
 export function* leadsOf(
@@ -24,8 +23,8 @@ export function* leadsOf(
     (a, b) => Number(b.taken) - Number(a.taken),
   );
   const leads: Leads = {
-    values: [],
-    dates: [],
+    values: new Float64Array(table.rows.length).fill(NaN),
+    dates: new Float64Array(table.rows.length).fill(NaN),
     columnOf: row =>
       takenFirst.find(
         ({ column, values }) =>
@@ -33,8 +32,6 @@ export function* leadsOf(
       )?.values ?? leads.values,
   };
   yield* inBatches(table.rows.length, row => {
-    leads.values.push(NaN);
-    leads.dates.push(NaN);
     for (let turn = 0; turn < takenFirst.length; turn++) {
       const { column, values, dates } = takenFirst[turn];
       const starts = column.spread?.starts;

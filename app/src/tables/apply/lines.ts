@@ -59,7 +59,7 @@ const unitOf = (currencies: Labels, rows: readonly number[]): string =>
 /** What one column's cells add to a series, or to one side of an account. */
 interface Side {
   name: string;
-  values: number[];
+  values: Float64Array;
 }
 
 function* sidesOf(measure: Measure, parts: Parts): Steps<Side[]> {

@@ -1,5 +1,4 @@
 import { inBatches, type Steps } from '@monthcast/domain';
-import type { PackedDate } from '../cells/packedDate';
 import {
   figuresOf,
   UNREADABLE,
@@ -23,8 +22,8 @@ import { withoutFloatError } from './tally';
 /** A column of figures, with a value and a date for each cell. */
 export interface Measure extends Mapped {
   figures: Figures;
-  values: number[];
-  dates: PackedDate[];
+  values: Float64Array;
+  dates: Float64Array;
 }
 
 const askForMark = (table: Table, column: Column, figures: Figures) => {
@@ -51,7 +50,7 @@ export function* readMeasures(
   columns: readonly Mapped[],
 ): Steps<Measure[]> {
   const measures: Measure[] = [];
-  let rowDates: PackedDate[] | undefined;
+  let rowDates: Float64Array | undefined;
   for (const mapped of columns) {
     const { column } = mapped;
     const dates = column.spread
@@ -81,7 +80,7 @@ export function* contributionsOf(
   { column, values }: Measure,
   method: Method,
   { mapping, quantity, orders, subtracted }: Factors,
-): Steps<number[]> {
+): Steps<Float64Array> {
   let result = values;
   function* change(to: (value: number, at: number) => number): Steps<void> {
     const changed = result.slice();

@@ -1,5 +1,5 @@
 import { inBatches, type Steps } from '@monthcast/domain';
-import { monthOf, type PackedDate } from '../cells/packedDate';
+import { monthOf } from '../cells/packedDate';
 import { checkMonthSpan } from '../limits';
 import { addsUp, type Method } from '../mapping';
 import type { Line } from '../series/line';
@@ -16,8 +16,8 @@ export const withoutFloatError = (sum: number): number => {
 /** One or more filled cells of a column. */
 export interface Cells {
   picks: readonly number[];
-  values: readonly number[];
-  dates: readonly PackedDate[];
+  values: Float64Array;
+  dates: Float64Array;
 }
 
 type Tally = Pick<Line, 'start' | 'months'>;

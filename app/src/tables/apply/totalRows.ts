@@ -2,7 +2,7 @@ import { inBatches, type Steps } from '@monthcast/domain';
 import { memoize } from 'es-toolkit';
 import { textOf } from '../cells/cell';
 import { holdsTotalWord, isBareTotal, isProfitLine } from '../cells/headings';
-import { dayOf, monthOf, type PackedDate } from '../cells/packedDate';
+import { dayOf, monthOf } from '../cells/packedDate';
 import { columnsAs } from '../columns/mapped';
 import { CONTEXT_IDS, type Table } from '../layout/table';
 import { idsOf, type Mapping } from '../mapping';
@@ -15,8 +15,8 @@ const MAY_HOLD_TOTAL = /tota|s[ou]m|gesamt|razem|[итв][тс][ое]го|合/i;
 function* summingRows(
   { blockOf }: Table,
   suspects: ReadonlySet<number>,
-  figures: readonly number[],
-  dates: readonly PackedDate[],
+  figures: Float64Array,
+  dates: Float64Array,
 ): Steps<number[]> {
   const parts = new Map<string, { sum: number; count: number }>();
   const scopesOfSuspects = new Map<number, string[]>();

@@ -8,8 +8,8 @@ import { once } from './once';
 export const UNREADABLE = Infinity;
 
 export interface Figures {
-  /** NaN for an empty cell. */
-  values: number[];
+  /** NaN for an empty cell. Hermes fills a typed array several times faster. */
+  values: Float64Array;
   /** The empty one first. */
   units: string[];
   /** Each cell's place in `units`. */
@@ -27,7 +27,7 @@ export const figuresOf = once(function* ({
   cellAt,
 }: Pick<Column, 'cellCount' | 'cellAt'>): Steps<Figures> {
   const figures: Figures = {
-    values: [],
+    values: new Float64Array(cellCount),
     units: [''],
     unitOf: new Uint8Array(cellCount),
     ambiguous: [],
@@ -38,11 +38,11 @@ export const figuresOf = once(function* ({
   yield* inBatches(cellCount, at => {
     const amount = readAmount(cellAt(at));
     if (typeof amount === 'string') {
-      values.push(amount === 'empty' ? NaN : UNREADABLE);
+      values[at] = amount === 'empty' ? NaN : UNREADABLE;
       return;
     }
     const { value, unit, provenMark, ambiguousMark } = amount;
-    values.push(value);
+    values[at] = value;
     if (unit !== '') {
       const known = units.indexOf(unit);
       unitOf[at] = known < 0 ? units.push(unit) - 1 : known;
@@ -62,7 +62,7 @@ export const figuresOf = once(function* ({
 export const valuesWith = (
   { values, ambiguous }: Figures,
   decimalMark: DecimalMark | null,
-): number[] => {
+): Float64Array => {
   const settled = ambiguous.length > 0 ? values.slice() : values;
   ambiguous.forEach(({ at, mark }) => {
     settled[at] /= mark === decimalMark ? 1000 : 1;

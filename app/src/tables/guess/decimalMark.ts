@@ -110,8 +110,6 @@ export const figuresWith = (
   const figures = runToEnd(
     figuresOf({ cellCount: cells.length, cellAt: at => cells[at] }),
   );
-  return valuesWith(
-    figures,
-    provenMarkOf([figures]) ?? impliedMarkOf([figures]) ?? usualMark,
-  );
+  const mark = provenMarkOf([figures]) ?? impliedMarkOf([figures]) ?? usualMark;
+  return Array.from(valuesWith(figures, mark));
 };

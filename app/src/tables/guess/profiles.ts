@@ -146,16 +146,14 @@ function* roughDatesOf(
 export function* surveyOf(table: Table, mapping: Mapping): Steps<Survey> {
   const spread = table.columns.find(column => column.spread)?.spread ?? null;
   const cellDates = yield* roughDatesOf(table, mapping, spread);
-  const dates = spread
-    ? table.rows.map((_, at) => cellDates[spread.starts[at]])
-    : cellDates;
+  const dates = table.rows.map((_, at) => cellDates[spread?.starts[at] ?? at]);
   const all = upTo(table.rows.length);
   const dated = all.filter(at => dates[at] > 0);
   const rows = dated.length > 0 ? dated : all;
   // With months across, the first row has the dates that the others have.
   const telling = table.across
     ? cellDates.slice(0, spread?.starts[rows[0] + 1])
-    : cellDates;
+    : dates;
   const different = [...new Set(telling)].filter(Boolean).sort((a, b) => a - b);
   const ofDays = !standForMonths(different);
   const isList = !spread && (ofDays || different.length < rows.length);

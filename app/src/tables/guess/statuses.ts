@@ -29,7 +29,7 @@ const UPDATE_CODE = /^(?:F[37]|[37][FT]?)$/i;
 export const treatmentsOf = (
   heading: string,
   { texts, ofRow }: Labels,
-  amounts: readonly number[] = [],
+  amounts: Float64Array | number[] = [],
 ): ColumnMapping['treatments'] => {
   const kinds = texts.map(text => ({ text, positives: 0, negatives: 0 }));
   amounts.forEach((amount, at) => {

@@ -78,7 +78,7 @@ export const placeOf = (table: Table, column: Column, at: number): Place => ({
 export const filledCellsOf = (
   { spread }: Column,
   rows: number[],
-  values: readonly number[],
+  values: Float64Array,
 ): number[] => {
   const { isNaN } = Number;
   if (!spread) {
