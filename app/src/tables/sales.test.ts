@@ -370,6 +370,14 @@ describe('rows that are no sales', () => {
     ]);
   });
 
+  test.each(['1', '-1'])('takes back a refund’s quantity of %s', quantity => {
+    expect(
+      seriesIn(
+        `Date,Type,Qty,Amount\n2025-01-03,Sale,3,30\n2025-01-15,Sale,2,25\n2025-01-16,Sale,2,25\n2025-01-30,Refund,${quantity},-10`,
+      ),
+    ).toEqual(['Qty: 2025-01 6', 'Amount: 2025-01 70']);
+  });
+
   test('counts draft beer and a partial refund', () => {
     expect(
       seriesIn(

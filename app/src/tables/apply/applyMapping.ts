@@ -114,6 +114,9 @@ export function* applyMapping(
     mapping,
     measures,
     quantity: measures.find(({ role }) => role === 'quantity'),
+    main: measures.find(
+      ({ role, taken, column }) => role === 'amount' && taken && !column.spread,
+    ),
     orders: columnsAs(table, mapping, 'order')[0],
     currencies: columnsAs(table, mapping, 'currency'),
     keyIds: idsOf(mapping, 'key'),

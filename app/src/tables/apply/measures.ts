@@ -70,6 +70,8 @@ export function* readMeasures(
 export interface Factors {
   mapping: Mapping;
   quantity: Measure | undefined;
+  /** The amount that is taken. */
+  main: Measure | undefined;
   orders: Mapped | undefined;
   /** Rows, such as refunds. */
   subtracted: number[];
@@ -77,9 +79,9 @@ export interface Factors {
 
 /** What each cell adds to its month. */
 export function* contributionsOf(
-  { column, values }: Measure,
+  { column, role, values }: Measure,
   method: Method,
-  { mapping, quantity, orders, subtracted }: Factors,
+  { mapping, quantity, main, orders, subtracted }: Factors,
 ): Steps<Float64Array> {
   let result = values;
   function* change(to: (value: number, at: number) => number): Steps<void> {
@@ -117,7 +119,11 @@ export function* contributionsOf(
     });
   }
   if (subtracted.length > 0) {
-    const cells = new Set(filledCellsOf(column, subtracted, values));
+    // Where the main amount has a minus, the other amounts are signed too.
+    const rows = subtracted.filter(
+      row => role !== 'amount' || !main || !(main.values[row] < 0),
+    );
+    const cells = new Set(filledCellsOf(column, rows, values));
     yield* change((value, at) => (cells.has(at) ? -Math.abs(value) : value));
   }
   if (method === 'positives' || method === 'negatives') {

@@ -16,6 +16,7 @@ import type { Table } from '../layout/table';
 import { bestOf } from '../lists';
 import {
   FIGURE_ROLES,
+  idsOf,
   withColumn,
   type ColumnMapping,
   type Mapping,
@@ -30,6 +31,7 @@ export const treatmentsOf = (
   heading: string,
   { texts, ofRow }: Labels,
   amounts: Float64Array | number[] = [],
+  hasQuantity = false,
 ): ColumnMapping['treatments'] => {
   const kinds = texts.map(text => ({ text, positives: 0, negatives: 0 }));
   amounts.forEach((amount, at) => {
@@ -50,6 +52,7 @@ export const treatmentsOf = (
 
   const treatmentOf = ({
     text,
+    positives,
     negatives,
   }: (typeof kinds)[number]): Treatment => {
     // Elsewhere a text may be a note or a product, such as a return ticket.
@@ -59,9 +62,9 @@ export const treatmentsOf = (
     if (isOfProvider && isTransferType(text)) {
       return 'skip';
     }
-    // A row with a minus takes its sale back by itself.
+    // A minus takes the amount back by itself, but seldom the quantity.
     if (negatives > 0 && (isRefund(text) || /refund|return/i.test(text))) {
-      return 'count';
+      return hasQuantity && positives === 0 ? 'subtract' : 'count';
     }
     const isUpdate =
       /product type identifier/i.test(heading) && UPDATE_CODE.test(text);
@@ -107,6 +110,7 @@ export function* guessStatuses(
         heading,
         yield* labelsOf(mapped),
         amounts,
+        idsOf(mapping, 'quantity').length > 0,
       );
       if (isHeaded || treatments.length > 0) {
         guessed = withColumn(guessed, mapped.id, {
