@@ -8,6 +8,8 @@ export type MonthAction = 'skip' | 'replace' | 'add';
 export interface MonthRules {
   /** For a whole month that is stored with another value. */
   differing: MonthAction;
+  /** For one that is stored with this very value. */
+  same: MonthAction;
   /** For each month that the file holds only in part. */
   parts: ReadonlyMap<Month, MonthAction>;
   /** For `thisMonth`, which is not over, and later ones, which are plans. */
@@ -31,7 +33,7 @@ export interface MonthEffect {
 export const effectOf = (
   { start, values }: MonthlyValues,
   stored: MonthColumn | undefined,
-  { differing, parts, unfinished, thisMonth }: MonthRules,
+  { differing, same, parts, unfinished, thisMonth }: MonthRules,
 ): MonthEffect => {
   const offset = stored ? monthsBetween(stored.start, start) : 0;
   const unfinishedAt = monthsBetween(start, thisMonth);
@@ -56,7 +58,7 @@ export const effectOf = (
     );
     if (!action && value !== null && before !== null) {
       effect[value === before ? 'sameCount' : 'differingCount']++;
-      action = value === before ? 'skip' : differing;
+      action = value === before ? same : differing;
     }
     if (value === null || action === 'skip') {
       return null;

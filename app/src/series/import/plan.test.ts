@@ -497,3 +497,13 @@ test('a thousand namesakes each find their own', async () => {
     1000,
   );
 });
+
+test('adds a second shop’s months, also one that equals the first shop’s', async () => {
+  const device = await launch();
+  const list = amounts =>
+    `Date,Amount\n${['01-02', '02-14', '03-30'].map((day, at) => `2025-${day},${amounts[at]}`).join('\n')}\n2025-03-31,1`;
+  await importFile(device, list([5, 3, 6]));
+  await importFile(device, list([4, 3, 4]), { differing: 'add' });
+
+  expect(stored(device)).toEqual({ Amount: '9,6,12' });
+});

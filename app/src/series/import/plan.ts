@@ -133,6 +133,8 @@ export const importPlanner = (
     const differing = choice.differing ?? general ?? 'skip';
     const { values, ...counts } = effectOf(offered, target?.observations, {
       differing,
+      // Another shop's figure may equal the stored one by chance.
+      same: fileAgrees ? 'skip' : differing,
       parts: new Map(
         [...table.gaps, ...table.partMonths.map(({ month }) => month)].map(
           month => [month, choices.parts.get(month) ?? 'skip'],
