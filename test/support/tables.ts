@@ -61,8 +61,7 @@ export const splitBy =
     );
 
 /** A table that is written as an indented template literal. */
-const unindented = table =>
-  table.replace(/^\n/, '').replace(/^ +/gm, '');
+const unindented = table => table.replace(/^\n/, '').replace(/^ +/gm, '');
 
 export const readingOf = (table, known = []) =>
   runToEnd(readTable(openText(unindented(table)), known));
