@@ -16,6 +16,25 @@ import {
 
 const launch = loadEntry();
 
+const found = name => screen.findByRole('checkbox', { name });
+
+const pickOption = async (label, newValue, position) => {
+  if (Platform.OS === 'ios') {
+    await press(new RegExp(`^${label}`));
+    fireEvent(screen.UNSAFE_getByType('RNCPicker'), 'change', {
+      nativeEvent: { newValue, newIndex: position },
+    });
+    await press('Done');
+    await waitFor(() =>
+      expect(screen.UNSAFE_queryByType('RNCPicker')).toBeNull(),
+    );
+  } else {
+    fireEvent(await screen.findByLabelText(label), 'select', {
+      nativeEvent: { position },
+    });
+  }
+};
+
 let consoleError;
 
 beforeEach(async () => {
@@ -67,7 +86,25 @@ test("imports a Windows-1252 file from the system's picker", async () => {
   await press('Import');
   await press(/^Choose a file/);
 
-  expect(await screen.findByText(/Café/)).toBeOnTheScreen();
+  expect(await found(/^Café, New series/)).toBeChecked();
+});
+
+test("changes a mapping with the system's picker, from inside its sheet", async () => {
+  const csv = 'Date,Takings\n2024-01-01,10\n2024-01-16,20\n2024-01-31,60\n';
+  offerFile('till.csv', Buffer.from(csv));
+  await launch('No series yet');
+  await press('Import');
+  await press(/^Choose a file/);
+  expect(await found(/^Takings, New series.* 90,/)).toBeChecked();
+
+  await press(/^Amount,/);
+  await pickOption('Each month of Takings takes', 'average', 5);
+  await press('Done');
+  await found(/^Takings, New series.* 30,/);
+  // `press` would wait for the import, while its timers stand still.
+  fireEvent.press(await button('Import 1 series'));
+
+  expect(await button(/^Takings.*30/)).toBeOnTheScreen();
 });
 
 test("sets the horizon with the system's picker", async () => {
@@ -75,17 +112,7 @@ test("sets the horizon with the system's picker", async () => {
   await press('Try an example');
   await press('Forecast');
 
-  if (Platform.OS === 'ios') {
-    await press(/^Horizon/);
-    fireEvent(screen.UNSAFE_getByType('RNCPicker'), 'change', {
-      nativeEvent: { newValue: '3', newIndex: 2 },
-    });
-    await press('Done');
-  } else {
-    fireEvent(await screen.findByLabelText('Horizon'), 'select', {
-      nativeEvent: { position: 2 },
-    });
-  }
+  await pickOption('Horizon', '3', 2);
 
   await waitFor(() =>
     expect(screen.getAllByHintText('Overrides this month')).toHaveLength(3),
