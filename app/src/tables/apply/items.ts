@@ -4,7 +4,7 @@ import { sameName, textOf } from '../cells/cell';
 import { findYear } from '../cells/year';
 import { labelAt, labelsOf, rowsBy, type Labels } from '../columns/labels';
 import { columnsAs, type Mapped } from '../columns/mapped';
-import { contextOf, type Table } from '../layout/table';
+import { contextOf, isPlainColumn, type Table } from '../layout/table';
 import { groupBy } from '../lists';
 import type { Mapping } from '../mapping';
 import { BLANK_NAME } from '../series/names';
@@ -104,7 +104,7 @@ export function* readItems(
     'ignored',
   )
     .map(({ column }) => column)
-    .filter(column => isMonthly && column.position >= 0 && !column.spread);
+    .filter(column => isMonthly && isPlainColumn(column));
   const sections = contextOf(table, 'Section');
   const totalSignOf = totalSignerFor(
     table.across ? (yield* labelsOf({ column: sections })).texts : [],

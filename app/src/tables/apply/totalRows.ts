@@ -4,7 +4,7 @@ import { textOf } from '../cells/cell';
 import { holdsTotalWord, isBareTotal, isProfitLine } from '../cells/headings';
 import { dayOf, monthOf } from '../cells/packedDate';
 import { columnsAs } from '../columns/mapped';
-import { CONTEXT_IDS, type Table } from '../layout/table';
+import { CONTEXT_IDS, isPlainColumn, type Table } from '../layout/table';
 import { idsOf, type Mapping } from '../mapping';
 import type { Leads } from './leads';
 
@@ -64,7 +64,7 @@ export function* findTotalRows(
   const labels = checksDated
     ? columnsAs(table, mapping, 'key', 'name', 'group', 'status', 'ignored')
         .map(({ column }) => column)
-        .filter(({ position, spread }) => position >= 0 && !spread)
+        .filter(isPlainColumn)
     : [];
   const amongDays = checksDated && mapping.grain === 'days';
   const isDatedAbove =

@@ -27,12 +27,17 @@ import {
   type Periods,
 } from '../columns/periods';
 import { sampleOf } from '../columns/sample';
-import { contextOf, type Column, type Table } from '../layout/table';
+import {
+  contextOf,
+  isPlainColumn,
+  type Column,
+  type Table,
+} from '../layout/table';
 import { bestOf, countOf, upTo } from '../lists';
 import { withRoleFor, type Mapping, type Role } from '../mapping';
 
 const plainColumnsOf = ({ columns }: Table): Column[] =>
-  columns.filter(({ position, spread }) => position >= 0 && !spread);
+  columns.filter(isPlainColumn);
 
 interface DateColumn {
   column: Column;

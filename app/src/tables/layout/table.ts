@@ -66,6 +66,10 @@ export const contextOf = (
   name: keyof typeof CONTEXT_IDS,
 ): Column => columns.filter(({ id }) => id === CONTEXT_IDS[name])[0];
 
+/** A column of the sheet itself, with one cell in each row. */
+export const isPlainColumn = ({ position, spread }: Column): boolean =>
+  position >= 0 && !spread;
+
 export const rowOfCell = ({ spread }: Column, at: number): number =>
   spread ? bisectRight(spread.starts, at) - 1 : at;
 
