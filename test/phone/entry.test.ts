@@ -86,7 +86,7 @@ test("imports a Windows-1252 file from the system's picker", async () => {
   await press('Import');
   await press(/^Choose a file/);
 
-  expect(await found(/^Café, New series/)).toBeChecked();
+  expect(await found(/^Café, New series.* 15, in Mar 2024$/)).toBeChecked();
 });
 
 test("changes a mapping with the system's picker, from inside its sheet", async () => {

@@ -20,9 +20,6 @@ import { METHOD_NAMES } from './mapping/wording';
 export const titleOf = ({ target, offer, incoming }: PlannedRow): string =>
   (target ? offer : incoming).name;
 
-export const destinationOf = ({ target }: PlannedRow): string =>
-  target ? `Goes to ${target.series.name}` : 'New series';
-
 /** The months that would be stored, or else all that the file has. */
 const shownMonthsOf = ({ incoming, offered }: PlannedRow) => {
   const { start, values } = incoming.values.length > 0 ? incoming : offered;
@@ -33,11 +30,18 @@ const shownMonthsOf = ({ incoming, offered }: PlannedRow) => {
   };
 };
 
+export const destinationOf = (row: PlannedRow): string => {
+  const { start, last } = shownMonthsOf(row);
+  return row.target
+    ? `Goes to ${row.target.series.name}`
+    : `New series, ${formatMonthSpan(start, last)}`;
+};
+
 /** The newest value, beside the stored one of that month or the month before. */
 export const latestOf = (
   row: PlannedRow,
 ): { figure: string; caption: string } => {
-  const { start, last, value } = shownMonthsOf(row);
+  const { last, value } = shownMonthsOf(row);
   const [before] = [last, addMonths(last, -1)].flatMap(month => {
     const stored =
       row.target && row.incoming.values.length > 0
@@ -49,7 +53,7 @@ export const latestOf = (
   });
   return {
     figure: formatValue(value),
-    caption: before ?? formatMonthSpan(start, last),
+    caption: before ?? `in ${formatMonth(last)}`,
   };
 };
 
