@@ -38,8 +38,11 @@ export const pairId = (firstId: string, secondId: string): string =>
     ),
   );
 
-/**
- * The same in every series: an id need only be unique within its series, and
- * this one stays right when a series is duplicated or takes another's id.
- */
-export const PLANNING_SETTINGS_ID = '00000000-0000-8000-8000-000000000001';
+// The next two are the same in every series or account. An id need only be
+// unique there, and these stay right when a series is copied or gets a new id.
+
+/** Of a series' planning settings, and of an account's settings. */
+export const SETTINGS_ID = '00000000-0000-8000-8000-000000000001';
+
+export const soFarId = (month: Month): string =>
+  observationId(SETTINGS_ID, month);

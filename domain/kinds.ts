@@ -8,7 +8,8 @@ import {
   observationId,
   overrideId,
   pairId,
-  PLANNING_SETTINGS_ID,
+  SETTINGS_ID,
+  soFarId,
   targetId,
 } from './ids';
 import { LIMITS } from './limits';
@@ -17,7 +18,11 @@ import {
   overrideSchema,
   targetSchema,
 } from './monthRecords';
-import { planningSettingsSchema } from './planningRecords';
+import {
+  accountSettingsSchema,
+  monthSoFarSchema,
+  planningSettingsSchema,
+} from './planningRecords';
 import { eventSchema, seriesSchema, type Role } from './records';
 import { DEFAULT_HORIZON, DEFAULT_SETTINGS } from './settings';
 
@@ -121,8 +126,26 @@ const KINDS = {
     writer: 'owner',
     limit: 1,
     noun: 'planning setting',
-    idOf: () => PLANNING_SETTINGS_ID,
-    fallbacks: { pattern: 'none' },
+    idOf: () => SETTINGS_ID,
+    fallbacks: { pattern: 'none', totalRule: null },
+  }),
+  monthsSoFar: kind({
+    schema: monthSoFarSchema,
+    belongsTo: 'series',
+    layout: 'list',
+    writer: 'editor',
+    limit: LIMITS.monthsSoFarPerSeries,
+    noun: 'so-far figure',
+    idOf: ({ month }) => soFarId(month),
+  }),
+  accountSettings: kind({
+    schema: accountSettingsSchema,
+    belongsTo: 'account',
+    layout: 'list',
+    writer: 'owner',
+    limit: 1,
+    noun: 'year setting',
+    idOf: () => SETTINGS_ID,
   }),
   groups: kind({
     schema: groupSchema,

@@ -16,6 +16,7 @@ export const LIMITS = {
   overridesPerSeries: 1200,
   eventsPerSeries: 500,
   targetsPerSeries: 1200,
+  monthsSoFarPerSeries: 1200,
   membersPerSeries: 20,
   groups: 500,
   /** Over all of an account's groups, as `groupTargets` is. */

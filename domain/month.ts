@@ -44,9 +44,23 @@ export const monthsFrom = (first: Month, count: number): Month[] => {
   return Array.from({ length: count }, (_, step) => indexToMonth(index + step));
 };
 
+/** A day on the device's own calendar. `day` counts from 1. */
+export interface Day {
+  month: Month;
+  day: number;
+}
+
+export const daysInMonth = (month: Month): number =>
+  new Date(Date.UTC(yearOf(month), monthNumberOf(month), 0)).getUTCDate();
+
 /** The month on the device's own calendar at that instant. */
 export const localMonthOf = (date: Date): Month =>
   toMonth(date.getFullYear(), date.getMonth() + 1);
+
+export const localDayOf = (date: Date): Day => ({
+  month: localMonthOf(date),
+  day: date.getDate(),
+});
 
 /** Local noon on the 15th: no offset or clock change reaches another month. */
 export const midMonthDate = (month: Month): Date =>

@@ -6,7 +6,8 @@ import {
   observationId,
   overrideId,
   pairId,
-  PLANNING_SETTINGS_ID,
+  SETTINGS_ID,
+  soFarId,
   targetId,
   type BorrowedPattern,
   type Month,
@@ -97,9 +98,30 @@ export const somePlanningSettings = (
   seriesId: string,
   fields: Partial<RecordsByKind['planningSettings']> = {},
 ): RecordsByKind['planningSettings'] => ({
-  id: PLANNING_SETTINGS_ID,
+  id: SETTINGS_ID,
   seriesId,
   pattern: aBorrowedPattern(),
+  totalRule: 'last',
+  ...FRESH,
+  ...fields,
+});
+
+export const aMonthSoFar = (
+  seriesId: string,
+  step: number,
+  fields: Partial<RecordsByKind['monthsSoFar']> = {},
+): RecordsByKind['monthsSoFar'] => ({
+  ...monthOf(seriesId, step, (_, month) => soFarId(month)),
+  soFar: { value: 0.1 + 0.2, day: 14 },
+  ...fields,
+});
+
+export const someAccountSettings = (
+  fields: Partial<RecordsByKind['accountSettings']> = {},
+): RecordsByKind['accountSettings'] => ({
+  id: SETTINGS_ID,
+  pinnedId: null,
+  yearStart: 4,
   ...FRESH,
   ...fields,
 });

@@ -83,6 +83,11 @@ export const phoneOf = (page: Page) => {
     typeValues,
     create,
     giveFile,
+    /** Moves the device's clock to a local time, from which it runs on, and restarts. */
+    travelTo: async (time: string) => {
+      await page.clock.setSystemTime(new Date(time));
+      await page.reload();
+    },
     back: () => tap('Back'),
     tab: (name: Name) => control('tab', name).click(),
 

@@ -5,6 +5,7 @@ import { monthLabel } from './phone';
 import { itemNames, monthAt, plannerSheet, salesOf } from './sheets';
 import { closeSheet, see, type Tour } from './tourSteps';
 import { typing } from './typingTour';
+import { years } from './yearTour';
 
 const LONG_NAME =
   'Wholesale espresso beans, northern region, all the contracts';
@@ -128,7 +129,7 @@ const routine = async (tour: Tour) => {
   await phone.tap('Import 5 series');
   await phone.button('Undo').waitFor();
   await phone.page.reload();
-  await see(tour, 'list', /forecast$/);
+  await see(tour, 'list', /is heading for$/);
 
   await phone.previewFile(
     'items.csv',
@@ -161,6 +162,7 @@ export const TOURS = {
   forecasting,
   extremes,
   routine,
+  years,
   importing,
   typing,
   patterns,

@@ -5,6 +5,7 @@ import { addTargetsAndGroups } from './migrations/20270108000000-add-targets-and
 import { addPlanningSettings } from './migrations/20270108030000-add-planning-settings';
 import { addDatabaseIdentity } from './migrations/20270108050000-add-database-identity';
 import { addRenewal } from './migrations/20270108060000-add-renewal';
+import { addYears } from './migrations/20270111000000-add-years';
 import { createSql, type Sql } from './sql';
 
 /** Listed rather than found on disk, so that the bundle holds them. */
@@ -14,6 +15,7 @@ const MIGRATIONS = [
   addPlanningSettings,
   addDatabaseIdentity,
   addRenewal,
+  addYears,
 ];
 
 /** Any number that nothing else in the database locks. */

@@ -3,10 +3,12 @@ import {
   aGroup,
   aGroupMember,
   aGroupTarget,
+  aMonthSoFar,
   anEvent,
   anObservation,
   anOverride,
   aTarget,
+  someAccountSettings,
   somePlanningSettings,
 } from '../../dev/api/records';
 import { NESTED_KINDS } from '../../server/services/nestedKinds';
@@ -23,6 +25,9 @@ export const SAMPLES = {
   targets: aTarget,
   planningSettings: (seriesId, _step, fields = {}) =>
     somePlanningSettings(seriesId, fields),
+  monthsSoFar: aMonthSoFar,
+  accountSettings: (seriesId, _step, fields = {}) =>
+    someAccountSettings({ pinnedId: seriesId, ...fields }),
   groups: (_seriesId, step, fields = {}) =>
     aGroup({ id: idAt(step), ...fields }),
   groupMembers: (_seriesId, step, fields = {}) =>

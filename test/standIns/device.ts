@@ -120,8 +120,8 @@ export const importInto = async (device, series, options = undefined) =>
 const REPLACING = {
   differing: 'replace',
   parts: new Map(),
-  unfinished: 'replace',
-  thisMonth: LAST_MONTH,
+  later: 'replace',
+  runsTo: { month: LAST_MONTH, day: 1 },
 };
 
 export const plansFor = (device, series) => {
@@ -130,13 +130,14 @@ export const plansFor = (device, series) => {
   return runToEnd(matchSeries(incoming, docs)).map((match, at) => {
     const { values, newCount } = effectOf(
       incoming[at],
-      match?.doc.observations,
+      match?.doc ?? null,
       REPLACING,
     );
     return {
       incoming: { ...incoming[at], values },
       target: match?.doc ?? null,
       newCount,
+      soFar: null,
     };
   });
 };

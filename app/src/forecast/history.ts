@@ -5,7 +5,7 @@ import {
   MIN_SEASONAL_ACTUALS,
 } from './constants';
 import { statisticsOf } from './statistics';
-import type { ForecastRequest, NoSeasonReason } from './types';
+import type { ForecastRequest, NoSeasonReason, Statistics } from './types';
 
 /** Less than this counts as 0, so that no ratio of two actuals overflows. */
 const SMALLEST_ACTUAL = 1e-30;
@@ -14,7 +14,6 @@ const SMALLEST_ACTUAL = 1e-30;
 export interface History {
   start: Month;
   actuals: readonly (number | null)[];
-  /** More than 30% of the actuals are 0. */
   intermittent: boolean;
   /** Why no model may have a season; null when one may. */
   noSeasonReason: NoSeasonReason | null;
@@ -35,14 +34,20 @@ export const noSeasonReasonOf = ({
   return settings.seasonal ? null : 'turnedOff';
 };
 
+/** More than 30% of the actuals are 0. */
+export const isIntermittent = ({
+  actualCount,
+  zeroCount,
+}: Statistics): boolean => zeroCount > INTERMITTENT_SHARE * actualCount;
+
 /** Null when there are too few actuals to forecast from. */
 export const historyOf = (request: ForecastRequest): History | null => {
   const { start, values: typed } = request;
   const values = typed.map(value =>
     value !== null && value < SMALLEST_ACTUAL ? 0 : value,
   );
-  const { actualCount, zeroCount } = statisticsOf(values);
-  if (actualCount < MIN_ACTUALS) {
+  const statistics = statisticsOf(values);
+  if (statistics.actualCount < MIN_ACTUALS) {
     return null;
   }
   const first = values.findIndex(value => value !== null);
@@ -53,7 +58,7 @@ export const historyOf = (request: ForecastRequest): History | null => {
   return {
     start: addMonths(start, first),
     actuals: values.slice(first, end),
-    intermittent: zeroCount > INTERMITTENT_SHARE * actualCount,
+    intermittent: isIntermittent(statistics),
     noSeasonReason: noSeasonReasonOf(request),
   };
 };

@@ -1,13 +1,15 @@
 import { addMonths } from '@monthcast/domain';
-import { useState } from 'react';
-import { currentMonth } from '../store/thunks/time';
+import { useMemo, useState } from 'react';
+import { currentDay } from '../store/thunks/time';
 import { useAppDispatch } from './useAppDispatch';
 import { useAppStateChange } from './useAppStateChange';
 
-/** This month and the one before, kept true when the app comes back. */
+/** Today and the months around it, kept true whenever the screen comes back. */
 export const useCalendar = () => {
   const dispatch = useAppDispatch();
-  const [thisMonth, setThisMonth] = useState(() => dispatch(currentMonth()));
-  useAppStateChange(() => setThisMonth(dispatch(currentMonth())));
-  return { thisMonth, lastMonth: addMonths(thisMonth, -1) };
+  const { month, day } = dispatch(currentDay());
+  const [, redraw] = useState('');
+  useAppStateChange(() => redraw(JSON.stringify(dispatch(currentDay()))));
+  const today = useMemo(() => ({ month, day }), [month, day]);
+  return { today, thisMonth: month, lastMonth: addMonths(month, -1) };
 };

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 import { planOf } from '../series/plan';
+import { timelineOf } from '../series/year/timeline';
 import { selectForecast, selectHorizon } from '../store/selectors/forecasts';
 import type { SeriesDoc } from '../types/seriesDoc';
 import { useScreenSelector } from './useScreenSelector';
 
-/** The series' latest forecast. Neither `ready` nor `tooFewMonths`: on its way. */
+/** The series' latest forecast. */
 export const useForecast = (doc: SeriesDoc) => {
   const forecast = useScreenSelector(state =>
     selectForecast(state, doc.series.id),
@@ -14,10 +15,13 @@ export const useForecast = (doc: SeriesDoc) => {
     () => planOf(doc, forecast, horizon),
     [doc, forecast, horizon],
   );
+  const timeline = useMemo(() => timelineOf(doc, forecast), [doc, forecast]);
   return {
     ready: forecast?.status === 'ready' ? forecast : null,
     tooFewMonths: forecast?.status === 'tooFewMonths',
+    pending: forecast === undefined,
     plan,
+    timeline,
     horizon,
   };
 };

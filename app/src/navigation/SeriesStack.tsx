@@ -11,6 +11,7 @@ import { ShareSeriesScreen } from '../screens/ShareSeriesScreen';
 import { TrackRecordScreen } from '../screens/TrackRecordScreen';
 import { TuningScreen } from '../screens/TuningScreen';
 import { WhyForecastScreen } from '../screens/WhyForecastScreen';
+import { YearScreen } from '../screens/YearScreen';
 import type { SeriesStackParams } from '../types/navigation';
 import { seriesRoute } from './seriesRoute';
 
@@ -21,6 +22,7 @@ const SERIES_ROUTES = [
   ['DataEntry', seriesRoute(DataEntryScreen)],
   ['Events', seriesRoute(EventsScreen)],
   ['Forecast', seriesRoute(ForecastScreen)],
+  ['Year', seriesRoute(YearScreen)],
   ['Tuning', seriesRoute(TuningScreen)],
   ['TrackRecord', seriesRoute(TrackRecordScreen)],
   ['WhyForecast', seriesRoute(WhyForecastScreen)],

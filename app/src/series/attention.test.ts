@@ -1,4 +1,4 @@
-import { lacksMonth, reasonsOf, surpriseOf } from './attention';
+import { needsClosing, reasonsOf, surpriseOf } from './attention';
 
 const docOf = (values, link = null) => ({
   observations: { start: '2024-01', values },
@@ -21,12 +21,12 @@ const kindsOf = cached =>
   reasonsOf(docOf([10, 10, 30]), cached, '2024-03').map(reason => reason.kind);
 
 test('a series lacks a month only if it began earlier and can be typed in', () => {
-  expect(lacksMonth(docOf([1, 2]), '2024-03')).toBe(true);
-  expect(lacksMonth(docOf([1, 2, null, 4]), '2024-03')).toBe(true);
-  expect(lacksMonth(docOf([1, 2, 0]), '2024-03')).toBe(false);
-  expect(lacksMonth(docOf([null]), '2024-03')).toBe(false);
-  expect(lacksMonth(docOf([1]), '2023-12')).toBe(false);
-  expect(lacksMonth(docOf([1], { readOnly: true }), '2024-03')).toBe(false);
+  expect(needsClosing(docOf([1, 2]), '2024-03')).toBe(true);
+  expect(needsClosing(docOf([1, 2, null, 4]), '2024-03')).toBe(true);
+  expect(needsClosing(docOf([1, 2, 0]), '2024-03')).toBe(false);
+  expect(needsClosing(docOf([null]), '2024-03')).toBe(false);
+  expect(needsClosing(docOf([1]), '2023-12')).toBe(false);
+  expect(needsClosing(docOf([1], { readOnly: true }), '2024-03')).toBe(false);
 });
 
 test('a surprising month is named once, and not at all if an event explains it', () => {

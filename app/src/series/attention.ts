@@ -4,6 +4,7 @@ import { lastActualOf } from '../records/column';
 import type { CachedForecast } from '../types/cachedForecast';
 import type { SeriesDoc } from '../types/seriesDoc';
 import { canEdit } from './rights';
+import { earlyActualOf, soFarOf } from './soFar';
 
 export type Side = 'above' | 'below';
 
@@ -17,7 +18,7 @@ export type Reason =
 const LONG_RUN = 4;
 
 /** It has values from before the month, none for it, and can be typed in. */
-export const lacksMonth = (
+const lacksMonth = (
   doc: SeriesDoc,
   month: Month,
   accountId: string | null,
@@ -32,6 +33,16 @@ export const lacksMonth = (
     canEdit(doc, accountId)
   );
 };
+
+/** Closing the month asks for it: it has no value, or one from before it ended. */
+export const needsClosing = (
+  doc: SeriesDoc,
+  month: Month,
+  accountId: string | null,
+): boolean =>
+  lacksMonth(doc, month, accountId) ||
+  (canEdit(doc, accountId) &&
+    Boolean(soFarOf(doc, month) ?? earlyActualOf(doc, month)));
 
 /** The review, unless the newest actual has changed since it was made. */
 const reviewOf = (doc: SeriesDoc, cached?: CachedForecast): Review | null => {

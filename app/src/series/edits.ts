@@ -43,7 +43,7 @@ export const newDoc = (fields: NewSeries, now: number): SeriesDoc =>
 
 /** Several edits as one. */
 export const inTurn =
-  (edits: readonly Edit[]): Edit =>
+  <Edited>(edits: readonly Edit<Edited>[]): Edit<Edited> =>
   (doc, now) =>
     edits.reduce((edited, edit) => edit(edited, now), doc);
 

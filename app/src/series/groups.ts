@@ -7,7 +7,8 @@ import {
 import { v4 as uuid } from 'uuid';
 import { writeRecords } from '../records/write';
 import type { AccountDoc } from '../types/accountDoc';
-import type { Edit } from './edits';
+import { inTurn, type Edit } from './edits';
+import { accountSettingsOf, changeAccountSettings } from './planning';
 
 type AccountFields<Kind extends AccountKind> = Omit<
   RecordsByKind[Kind],
@@ -32,13 +33,13 @@ export const putAccountRecords =
       now,
     );
 
-/** Keeps series in their groups when they get new ids. */
+/** Keeps series pinned, and in their groups, when they get new ids. */
 export const followNewIds =
   (newIds: ReadonlyMap<string, string>): Edit<AccountDoc> =>
-  (doc, now) =>
-    putAccountRecords(
-      'groupMembers',
-      doc.groupMembers.flatMap(({ groupId, memberId, factor, deleted }) => {
+  (doc, now) => {
+    const { pinnedId } = accountSettingsOf(doc);
+    const members = doc.groupMembers.flatMap(
+      ({ groupId, memberId, factor, deleted }) => {
         const newId = newIds.get(memberId);
         return deleted || !newId
           ? []
@@ -46,5 +47,12 @@ export const followNewIds =
               { groupId, memberId, factor, deleted: true },
               { groupId, memberId: newId, factor },
             ];
+      },
+    );
+    return inTurn([
+      putAccountRecords('groupMembers', members),
+      changeAccountSettings({
+        pinnedId: newIds.get(pinnedId ?? '') ?? pinnedId,
       }),
-    )(doc, now);
+    ])(doc, now);
+  };

@@ -8,8 +8,10 @@ import { Cancelled } from '../utils/runInSlices';
 import {
   dropForecastsOfRemovedSeries,
   forecastCurrentSeries,
+  forecastHeadline,
   forecastInBackground,
 } from './listeners/forecasting';
+import { chooseHeadline } from './listeners/headline';
 import { retryFailedSaves, saveEveryChange } from './listeners/saving';
 import {
   syncAfterEdits,
@@ -61,7 +63,9 @@ export const createStore = (services: Services) => {
       syncAtStart,
       syncAfterEdits,
       watchSubscription,
+      chooseHeadline,
       forecastCurrentSeries,
+      forecastHeadline,
       forecastInBackground,
       dropForecastsOfRemovedSeries,
     ].map(start => start(startListening));

@@ -57,6 +57,8 @@ export const lightTheme = {
     focus: '#0FA466',
     snackbar: PLUM,
     band: '#9D97E938',
+    /** Last year's bars, behind this year's. */
+    shadowBar: '#C4C5CC',
   },
   accents: {
     violet: accent('#9D97E9', '#F0EFFC', '#655BDC', '#E2E0F8'),
@@ -88,6 +90,7 @@ export const darkTheme: Theme = {
     focus: '#53EFAE',
     snackbar: '#353147',
     band: '#C6C2FF38',
+    shadowBar: '#5D5973',
   },
   accents: {
     violet: accent('#C6C2FF', '#3C3850', '#C6C2FF'),

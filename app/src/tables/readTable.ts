@@ -138,6 +138,7 @@ const NOTHING = {
   span: null,
   listMonths: [],
   partMonths: [],
+  startsLate: false,
   gaps: [],
   leftOut: [],
   notes: [],

@@ -109,6 +109,8 @@ export interface Account {
   listMonths: ListMonth[];
   /** Those that it holds only in part. */
   partMonths: ListMonth[];
+  /** Its first row lies far inside the first month of its span. */
+  startsLate: boolean;
   /** Months within its span about which it says nothing. */
   gaps: Month[];
   leftOut: LeftOutRows[];

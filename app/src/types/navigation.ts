@@ -15,6 +15,7 @@ export type SeriesRoute =
   | 'DataEntry'
   | 'Events'
   | 'Forecast'
+  | 'Year'
   | 'Tuning'
   | 'TrackRecord'
   | 'WhyForecast'

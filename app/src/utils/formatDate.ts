@@ -1,10 +1,15 @@
 import {
+  addMonths,
   midMonthDate,
+  monthNumberOf,
+  monthsBetween,
   monthsFrom,
   yearOf,
   type Month,
 } from '@monthcast/domain';
 import { memoize } from 'es-toolkit';
+import { formatList } from './formatNames';
+import { formatCount } from './formatNumber';
 import { intlTag, perLocale } from './locale';
 import { isolateDate } from './textDirection';
 
@@ -49,6 +54,37 @@ export const formatMonthSpan = (first: Month, last: Month): string => {
   return yearOf(first) === yearOf(last) && formatMonth(first).startsWith(name)
     ? `${name}–${formatMonth(last)}`
     : `${formatMonth(first)} – ${formatMonth(last)}`;
+};
+
+/** "Mar 2027 and May–Jul 2027": any months, with those in a row as spans. */
+export const formatMonths = (months: readonly Month[]): string => {
+  const has = (month: Month, step: number) =>
+    months.includes(addMonths(month, step));
+  const lasts = months.filter(month => !has(month, 1));
+  return formatList(
+    months
+      .filter(month => !has(month, -1))
+      .map((first, at) => formatMonthSpan(first, lasts[at])),
+  );
+};
+
+/** "2027", or "2027/28" for a year that starts after January. */
+export const formatYear = (first: Month): string =>
+  monthNumberOf(first) === 1
+    ? String(yearOf(first))
+    : `${yearOf(first)}/${String(yearOf(first) + 1).slice(2)}`;
+
+/** "Oct" within half a year of `thisMonth`, and otherwise "Oct 2025". */
+export const formatNearMonth = (month: Month, thisMonth: Month): string =>
+  Math.abs(monthsBetween(thisMonth, month)) < 6
+    ? formatShortMonthName(month)
+    : formatMonth(month);
+
+/** "14th" */
+export const formatOrdinal = (day: number): string => {
+  const isTeen = day > 10 && day < 14;
+  const suffix = (isTeen ? null : ['th', 'st', 'nd', 'rd'][day % 10]) ?? 'th';
+  return formatCount(day) + suffix;
 };
 
 /** "Mar 14, 2027" */

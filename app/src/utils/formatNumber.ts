@@ -1,9 +1,9 @@
-import { mean } from 'es-toolkit';
+import { mean, memoize } from 'es-toolkit';
 import { currentLocale, intlLocale, intlTag, perLocale } from './locale';
 import { isolateNumber } from './textDirection';
 
 const MINUS = '−';
-const MOST_DECIMALS = 9;
+export const MOST_DECIMALS = 9;
 
 /** From each separator that `Intl` writes to the one that the device uses. */
 const deviceSeparators = perLocale(device => {
@@ -32,10 +32,17 @@ const everyDigit = formatterOf({ maximumSignificantDigits: 15 });
 
 export const formatCount = whole;
 
-export const formatHundredths = formatterOf({
-  minimumFractionDigits: 2,
-  maximumFractionDigits: 2,
-});
+export type NumberFormat = (value: number) => string;
+
+/** Gives the format with exactly so many decimals. */
+export const fixedFormatOf = memoize((decimals: number): NumberFormat =>
+  formatterOf({
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  }),
+);
+
+export const formatHundredths = fixedFormatOf(2);
 
 /** Up to two decimals, and more for a value under 1. */
 export const formatValue = (value: number): string =>
@@ -89,18 +96,19 @@ export const formatCompact = (value: number, digits = 3): string => {
 
 const TOO_LONG = 1e8;
 
-/** A value where room is short: in full, unless it is very large. */
-export const formatBrief = (value: number): string =>
-  Math.abs(value) < TOO_LONG ? formatValue(value) : formatCompact(value, 4);
+/** A format for where room is short: in full, unless a value is very large. */
+export const briefly =
+  (format: NumberFormat): NumberFormat =>
+  value =>
+    Math.abs(value) < TOO_LONG ? format(value) : formatCompact(value, 4);
+
+export const formatBrief = briefly(formatValue);
 
 /** An estimate at a glance: no decimals that its size makes meaningless. */
 export const formatRounded = (value: number): string =>
   formatBrief(
     Math.abs(value) < 100 ? Number(value.toPrecision(3)) : Math.round(value),
   );
-
-export const formatRange = (range: { low: number; high: number }): string =>
-  [...new Set([range.low, range.high].map(formatRounded))].join('–');
 
 export const withUnit = (figure: string, unit: string): string =>
   `${figure} ${unit}`.trim();

@@ -1,39 +1,30 @@
 import type { RunnableMigration } from 'umzug';
 import type { Sql } from '../sql';
-
-const accountTable = (name: string, columns: string) => `
-CREATE TABLE ${name} (
-  account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
-  id uuid NOT NULL,
-  updated_at bigint NOT NULL CHECK (updated_at >= 0),
-  received_at bigint NOT NULL,
-  version bigint NOT NULL,
-  deleted boolean NOT NULL,
-  ${columns},
-  PRIMARY KEY (account_id, id)
-);
-CREATE INDEX ${name}_tombstones ON ${name} (received_at) WHERE deleted;`;
+import { listTable } from './listTable';
 
 const TABLES = [
   `CREATE TABLE targets (
     LIKE observations INCLUDING ALL,
     FOREIGN KEY (series_id) REFERENCES series ON DELETE CASCADE
   );`,
-  accountTable(
+  listTable(
     'groups',
+    'account',
     `name text NOT NULL CHECK (length(name) BETWEEN 1 AND 60),
     unit text NOT NULL CHECK (length(unit) <= 20)`,
   ),
   // A group's records may arrive before it or outlive it, so group_id and
   // member_id have no foreign key.
-  accountTable(
+  listTable(
     'group_members',
+    'account',
     `group_id uuid NOT NULL,
     member_id uuid NOT NULL,
     factor double precision NOT NULL CHECK (factor BETWEEN -1e15 AND 1e15)`,
   ),
-  accountTable(
+  listTable(
     'group_targets',
+    'account',
     `group_id uuid NOT NULL,
     month text COLLATE "C" NOT NULL
       CHECK (month BETWEEN '1900-01' AND '2199-12' AND month LIKE '____-__'),

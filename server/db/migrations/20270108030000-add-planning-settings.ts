@@ -1,20 +1,8 @@
 import type { RunnableMigration } from 'umzug';
 import type { Sql } from '../sql';
+import { listTable } from './listTable';
 
-const UP = `
-CREATE TABLE planning_settings (
-  series_id uuid NOT NULL REFERENCES series ON DELETE CASCADE,
-  id uuid NOT NULL,
-  updated_at bigint NOT NULL CHECK (updated_at >= 0),
-  received_at bigint NOT NULL,
-  version bigint NOT NULL,
-  deleted boolean NOT NULL,
-  pattern jsonb,
-  PRIMARY KEY (series_id, id)
-);
-CREATE INDEX planning_settings_tombstones ON planning_settings (received_at)
-  WHERE deleted;
-`;
+const UP = listTable('planning_settings', 'series', 'pattern jsonb');
 
 const DOWN = 'DROP TABLE planning_settings;';
 

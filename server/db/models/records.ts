@@ -1,7 +1,7 @@
+import { byKind, KIND_RULES, monthSchema } from '@monthcast/domain';
 import { mapValues, snakeCase } from 'es-toolkit';
 import type { Sequelize } from 'sequelize';
 import { z } from 'zod';
-import { byKind, KIND_RULES, monthSchema } from '@monthcast/domain';
 import { NESTED_KINDS, type NestedKind } from '../../services/nestedKinds';
 import type { Arrival } from '../../services/repository';
 import {
@@ -18,6 +18,9 @@ import {
 } from './columns';
 
 const columnOf = (field: z.core.$ZodType): Column => {
+  if (field instanceof z.ZodDefault) {
+    return columnOf(field.unwrap());
+  }
   if (field instanceof z.ZodNullable) {
     return nullable(columnOf(field.unwrap()));
   }

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { RECORD_KINDS } from '@monthcast/domain';
+import { changeAccountSettings } from '../../../app/src/series/planning';
+import { setActuals, setSoFar, soFarsOf } from '../../../app/src/series/soFar';
 import { deleteCloudData } from '../../../app/src/store/thunks/account';
+import { editAccount } from '../../../app/src/store/thunks/accountDoc';
 import { copySeries } from '../../../app/src/store/thunks/series';
 import { uploadAgain } from '../../../app/src/store/thunks/sync';
 import { aBorrowedPattern } from '../../../dev/api/records';
 import { DAY_MS } from '../../../server/services/durations';
-import { FEB, JAN } from '../support/phone';
+import { FEB, JAN, MAR } from '../support/phone';
 import { PULL, PUSH } from '../support/relay';
 import { ANN, onEachBackend, syncAll } from '../support/world';
 
@@ -43,6 +46,8 @@ onEachBackend(world => {
     phone.enter(id, FEB, 0.1 + 0.2, 'targets');
     phone.tag(id, { id: randomUUID(), label: 'Fair' });
     phone.setPattern(id, aBorrowedPattern());
+    phone.edit(id, setSoFar({ month: FEB, day: 14, value: 4 }));
+    phone.put('accountSettings', { pinnedId: id, yearStart: 4 });
     phone.put('groups', PROFIT);
     phone.put('groupMembers', memberOf(id, -1.08));
     phone.put('groupTargets', { groupId: PROFIT.id, month: FEB, value: -50 });
@@ -55,6 +60,12 @@ onEachBackend(world => {
     expect(await emptyKinds()).toEqual([]);
     expect(other.doc(id)).toEqual(phone.doc(id));
     expect(other.valueAt(copyId, FEB, 'targets')).toBe(0.1 + 0.2);
+    expect(soFarsOf(other.doc(copyId))).toEqual([
+      { month: FEB, day: 14, value: 4 },
+    ]);
+    expect(other.listed('accountSettings')).toMatchObject([
+      { pinnedId: id, yearStart: 4 },
+    ]);
     expect(other.pattern(copyId)).toEqual(aBorrowedPattern());
     expect([other.labels(id), other.labels(copyId)]).toEqual([
       ['Fair'],
@@ -85,6 +96,46 @@ onEachBackend(world => {
     expect(() => editor.enter(id, FEB, 1, 'targets')).toThrow(
       'Only the owner can change this series’ targets.',
     );
+  });
+
+  test('a figure so far keeps its own day, and gives way to another device’s actual', async () => {
+    const { id, owner, editor } = await world.sharedSeries();
+    owner.edit(id, setSoFar({ month: MAR, day: 5, value: 50 }));
+    await syncAll(owner, editor);
+    owner.edit(id, setSoFar({ month: MAR, day: 5, value: 55 }));
+    world.wait(1000);
+    editor.edit(id, setSoFar({ month: MAR, day: 9, value: 50 }));
+
+    await syncAll(owner, editor, owner);
+    expect(soFarsOf(owner.doc(id))).toEqual([
+      { month: MAR, day: 9, value: 50 },
+    ]);
+
+    owner.edit(id, setActuals([{ month: MAR, value: 300 }]));
+    world.wait(1000);
+    editor.edit(id, setSoFar({ month: MAR, day: 20, value: 200 }));
+    await syncAll(owner, editor, owner);
+    for (const phone of [owner, editor]) {
+      expect([phone.valueAt(id, MAR), soFarsOf(phone.doc(id))]).toEqual([
+        300,
+        [],
+      ]);
+    }
+  });
+
+  test('a pin made on one device and a financial year on another both stay', async () => {
+    const { id, a, b } = await world.twoPhones();
+    a.dispatch(editAccount(changeAccountSettings({ pinnedId: id })));
+    world.wait(1000);
+    b.dispatch(editAccount(changeAccountSettings({ yearStart: 7 })));
+
+    await syncAll(a, b, a);
+
+    for (const phone of [a, b]) {
+      expect(phone.listed('accountSettings')).toMatchObject([
+        { pinnedId: id, yearStart: 7 },
+      ]);
+    }
   });
 
   test('fault 52: members that two devices add to one group both stay, and a common one is one', async () => {

@@ -1,4 +1,4 @@
-import { KIND_RULES, LIMITS } from '@monthcast/domain';
+import { KIND_RULES, LIMITS, TOTAL_RULES } from '@monthcast/domain';
 import { aBorrowedPattern } from '../../../dev/api/records';
 import { FEB, JAN, MAR } from '../support/phone';
 import { interned, isMonthly } from './views';
@@ -35,7 +35,18 @@ const PLAYS = {
     fields: { label: text('Event'), upliftPct: number },
     rest: () => ({ month: JAN, kind: 'special' }),
   },
-  planningSettings: { fields: { pattern }, rest: () => ({}) },
+  planningSettings: {
+    fields: { pattern, totalRule: ({ dice }) => dice.pick(TOTAL_RULES) },
+    rest: () => ({}),
+  },
+  monthsSoFar: {
+    fields: { soFar: ({ unique }) => interned({ value: unique(), day: 14 }) },
+    rest: ({ dice }) => ({ month: dice.pick(MONTHS) }),
+  },
+  accountSettings: {
+    fields: { yearStart: ({ unique }) => 1 + (unique() % 12) },
+    rest: () => ({ pinnedId: null }),
+  },
   groups: {
     fields: { name: text('Group'), unit: text('Unit') },
     rest: () => ({}),

@@ -1,25 +1,27 @@
+import type { Month } from '@monthcast/domain';
 import React from 'react';
 import { View } from 'react-native';
-import type { YearChange } from '../../series/lastYear';
-import { formatMonthSpan } from '../../utils/formatDate';
-import { formatChange } from '../../utils/formatNumber';
+import type { YearChange } from '../../series/year/totals';
+import { wordChange } from '../../series/year/wording';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { useStyles } from './styles';
 
 interface ChangeLineProps {
   change: YearChange | null;
+  /** The first month of the year that has changed, if it is a year. */
+  year?: Month;
 }
 
 /** Anything smaller reads as 0%. */
 const SMALLEST_PCT = 0.05;
 
-export const ChangeLine: React.FC<ChangeLineProps> = ({ change }) => {
+export const ChangeLine: React.FC<ChangeLineProps> = ({ change, year }) => {
   const styles = useStyles();
   if (!change) {
     return null;
   }
-  const { pct, first, last } = change;
+  const { pct } = change;
   return (
     <View style={styles.line}>
       {Math.abs(pct) >= SMALLEST_PCT && (
@@ -29,7 +31,7 @@ export const ChangeLine: React.FC<ChangeLineProps> = ({ change }) => {
         />
       )}
       <AppText variant="emphasis" style={styles.words}>
-        {formatChange(pct)} vs {formatMonthSpan(first, last)}
+        {wordChange(change, year)}
       </AppText>
     </View>
   );

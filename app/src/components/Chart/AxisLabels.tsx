@@ -2,17 +2,16 @@ import React, { memo } from 'react';
 import { View, type TextProps } from 'react-native';
 import { AXIS_TEXT_GROWTH } from '../../styles';
 import { AppText } from '../AppText';
-import { monthTicks } from './axes';
-import type { ChartMonth } from './chartMonths';
-import type { Geometry } from './geometry';
-import { LABEL_HEIGHT, MONTH_LABEL_WIDTH, useStyles } from './styles';
+import type { MonthTick } from './axes';
+import type { Scale } from './scale';
+import { LABEL_HEIGHT, useStyles } from './styles';
 
 interface ValueLabelsProps {
-  geometry: Geometry;
+  scale: Scale;
 }
 
 interface MonthLabelsProps extends ValueLabelsProps {
-  months: readonly ChartMonth[];
+  ticks: readonly MonthTick[];
 }
 
 // Labels are text views, not Skia text, so that the system supplies the
@@ -28,11 +27,11 @@ const Label: React.FC<TextProps> = props => (
   />
 );
 
-export const ValueLabels: React.FC<ValueLabelsProps> = memo(({ geometry }) => {
+export const ValueLabels: React.FC<ValueLabelsProps> = memo(({ scale }) => {
   const styles = useStyles();
-  const [lowest, next] = geometry.gridLines;
+  const [lowest, next] = scale.gridLines;
   const every = Math.ceil(LABEL_HEIGHT / (lowest.y - next.y));
-  const labelled = geometry.gridLines.filter((_, at) => at % every === 0);
+  const labelled = scale.gridLines.filter((_, at) => at % every === 0);
   return (
     <View>
       {labelled.map(({ y, label }) => (
@@ -45,19 +44,15 @@ export const ValueLabels: React.FC<ValueLabelsProps> = memo(({ geometry }) => {
 });
 
 export const MonthLabels: React.FC<MonthLabelsProps> = memo(
-  ({ geometry, months }) => {
+  ({ scale, ticks }) => {
     const styles = useStyles();
-    const ticks = monthTicks(
-      months.map(({ month }) => month),
-      geometry.width / MONTH_LABEL_WIDTH,
-    );
     return (
       <View style={styles.monthLabels}>
-        {geometry.width > 0 &&
+        {scale.width > 0 &&
           ticks.map(({ at, label }) => (
             <Label
               key={at}
-              style={[styles.monthLabel, { left: geometry.xOf(at) }]}>
+              style={[styles.monthLabel, { left: scale.xOf(at) }]}>
               {label}
             </Label>
           ))}

@@ -1,19 +1,24 @@
+import type { Month } from '@monthcast/domain';
 import React from 'react';
 import { View } from 'react-native';
 import { formatMonth } from '../../utils/formatDate';
 import { AppText } from '../AppText';
-import type { ChartMonth } from './chartMonths';
 import { useStyles } from './styles';
-import { readingOf } from './wording';
 
 interface ReadoutProps {
-  month: ChartMonth;
+  month: Month;
+  lines: readonly string[];
   x: number;
   plotWidth: number;
 }
 
 /** A month's figures, in the corner away from the finger. */
-export const Readout: React.FC<ReadoutProps> = ({ month, x, plotWidth }) => {
+export const Readout: React.FC<ReadoutProps> = ({
+  month,
+  lines,
+  x,
+  plotWidth,
+}) => {
   const styles = useStyles();
   return (
     <>
@@ -25,9 +30,9 @@ export const Readout: React.FC<ReadoutProps> = ({ month, x, plotWidth }) => {
           x > plotWidth / 2 ? styles.atLeft : styles.atRight,
         ]}>
         <AppText variant="chip" tone="onPlum">
-          {formatMonth(month.month)}
+          {formatMonth(month)}
         </AppText>
-        {readingOf(month).map(line => (
+        {lines.map(line => (
           <AppText key={line} variant="caption" tone="white">
             {line}
           </AppText>

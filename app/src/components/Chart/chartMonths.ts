@@ -24,6 +24,9 @@ export interface ChartMonth {
   event?: boolean;
 }
 
+/** Until the user chooses another span. */
+export const YEARS_CHARTED = 3;
+
 /** The last `historyMonths` of a series' history, and its plan after them. */
 export const chartMonthsOf = (
   doc: SeriesDoc,

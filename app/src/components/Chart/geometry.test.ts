@@ -56,3 +56,16 @@ test('labels a century without crowding', () => {
     monthTicks(monthsFrom('1927-01', 1200), 6).map(tick => tick.label),
   ).toEqual(['1940', '1960', '1980', '2000', '2020']);
 });
+
+test('an axis has years alone, or months that each carry their year', () => {
+  const labelsOf = count =>
+    monthTicks(monthsFrom('2025-06', count), 5).map(tick => tick.label);
+  expect(labelsOf(32)).toEqual(['2026', '2027', '2028']);
+  expect(labelsOf(26)).toEqual([
+    'Jul ’25',
+    'Jan ’26',
+    'Jul ’26',
+    'Jan ’27',
+    'Jul ’27',
+  ]);
+});

@@ -1,27 +1,8 @@
 import { clamp } from 'es-toolkit';
-import { valueTicks } from './axes';
+import type { Theme } from '../../styles';
 import type { ChartMonth } from './chartMonths';
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-/** Room for the event caps above the plot, and for marks at its other edges. */
-const INSET = { top: 16, side: 7, bottom: 7 };
-
-const valueTicksOf = (months: readonly ChartMonth[]) => {
-  const values = months
-    .flatMap(({ actual, forecast, before, range }) => [
-      actual,
-      forecast,
-      before,
-      range?.low,
-      range?.high,
-    ])
-    .filter(value => typeof value === 'number');
-  return valueTicks(Math.min(...values), Math.max(...values));
-};
+import { marksIn, type Shape } from './marks';
+import { scaleOf, type Point } from './scale';
 
 /** Splits at each null, so that a line has a gap where a month is missing. */
 const runsOf = <Item>(items: (Item | null)[]): Item[][] => {
@@ -36,7 +17,7 @@ const runsOf = <Item>(items: (Item | null)[]): Item[][] => {
   return runs.filter(run => run.length > 0);
 };
 
-export type Geometry = ReturnType<typeof geometryOf>;
+type Geometry = ReturnType<typeof geometryOf>;
 
 /** Where everything lies on a canvas of this size. */
 export const geometryOf = (
@@ -44,14 +25,15 @@ export const geometryOf = (
   width: number,
   height: number,
 ) => {
-  const ticks = valueTicksOf(months);
-  const low = ticks[0].value;
-  const high = ticks[ticks.length - 1].value;
-  const floor = height - INSET.bottom;
-  const monthWidth = (width - 2 * INSET.side) / months.length;
-  const xOf = (at: number) => INSET.side + (at + 0.5) * monthWidth;
-  const yOf = (value: number) =>
-    floor - ((value - low) / (high - low)) * (floor - INSET.top);
+  const values = months.flatMap(({ actual, forecast, before, range }) => [
+    actual,
+    forecast,
+    before,
+    range?.low,
+    range?.high,
+  ]);
+  const scale = scaleOf(months.length, values, width, height);
+  const { xOf, yOf } = scale;
   const pointAt = (value: number | null, at: number): Point | null =>
     value === null ? null : { x: xOf(at), y: yOf(value) };
   const marked = (valueOf: (month: ChartMonth) => number | null) =>
@@ -77,13 +59,8 @@ export const geometryOf = (
     );
 
   return {
-    width,
-    floor,
-    xOf,
-    monthAt: (x: number) =>
-      clamp(Math.floor((x - INSET.side) / monthWidth), 0, months.length - 1),
-    columnWidth: clamp(monthWidth, 5, 24),
-    gridLines: ticks.map(({ value, label }) => ({ y: yOf(value), label })),
+    ...scale,
+    columnWidth: clamp(scale.monthWidth, 5, 24),
     actualRuns: runsOf(months.map(({ actual }, at) => pointAt(actual, at))),
     forecastRuns: runsOf(forecasts.map(pointAt)),
     beforeRuns: runsOf(befores.map(pointAt)),
@@ -93,4 +70,19 @@ export const geometryOf = (
     promotions: columns(month => month.promotion),
     events: columns(month => month.event),
   };
+};
+
+export const shapesOf = (geometry: Geometry, theme: Theme): Shape[] => {
+  const marks = marksIn(theme);
+  const column = { width: geometry.columnWidth, height: geometry.floor };
+  return [
+    ...marks.event({ ...column, centres: geometry.events }),
+    ...marks.promotion({ ...column, centres: geometry.promotions }),
+    ...marks.range(geometry.band),
+    ...marks.before(geometry.beforeRuns),
+    ...marks.forecast(geometry.forecastRuns),
+    ...marks.actual(geometry.actualRuns),
+    ...marks.outlier(geometry.outliers),
+    ...marks.override(geometry.overrides),
+  ];
 };

@@ -1,5 +1,5 @@
 import type { Theme } from '../../styles';
-import type { Point } from './geometry';
+import type { Point } from './scale';
 
 /** An SVG path and its paint. The plot draws it with Skia, the legend as SVG. */
 export interface Shape {
@@ -10,6 +10,9 @@ export interface Shape {
   dashes?: number[];
   opacity?: number;
 }
+
+/** The size of a mark in a legend. */
+export const SAMPLE = { width: 16, height: 12 };
 
 const moveTo = ({ x, y }: Point) => `M${x.toFixed(1)} ${y.toFixed(1)}`;
 

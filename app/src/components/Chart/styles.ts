@@ -1,6 +1,6 @@
 import { makeStyles, radius, space } from '../../styles';
 
-export const MONTH_LABEL_WIDTH = 44;
+export const MONTH_LABEL_WIDTH = 58;
 export const LABEL_HEIGHT = 20;
 
 export const useStyles = makeStyles(({ colors }) => ({

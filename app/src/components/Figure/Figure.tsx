@@ -1,6 +1,7 @@
 import React, { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
 import { Wrap } from '../Wrap';
 import { useStyles } from './styles';
 
@@ -8,6 +9,8 @@ interface FigureProps {
   label: string;
   figure: string;
   unit?: string;
+  /** Before the label. */
+  icon?: IconName;
   aside?: ReactNode;
 }
 
@@ -16,10 +19,17 @@ export const Figure: React.FC<FigureProps> = ({
   label,
   figure,
   unit,
+  icon,
   aside,
 }) => (
   <View>
-    <AppText variant="emphasis" tone="soft" numberOfLines={2}>
+    <AppText variant="emphasis" tone="soft" numberOfLines={4}>
+      {icon && (
+        <>
+          <Icon name={icon} size={12} tone="soft" />
+          {'  '}
+        </>
+      )}
       {label}
     </AppText>
     <Wrap spread>

@@ -33,7 +33,7 @@ const firstRowsOf = (comparisons: readonly Comparison[], count: number) => {
     room -= rows.length;
     const { id, name } = isSeriesDoc(ours)
       ? ours.series
-      : { id: 'account', name: 'Groups' };
+      : { id: 'account', name: 'Groups and year settings' };
     return { id, name, rows };
   });
 };

@@ -2,6 +2,7 @@ import {
   isMonth,
   KIND_RULES,
   type RecordKind,
+  type TotalRule,
   type YearlyPattern,
 } from '@monthcast/domain';
 import { lowerCase, lowerFirst, upperFirst } from 'es-toolkit';
@@ -14,8 +15,10 @@ import {
   type Preference,
 } from '../../records/differences';
 import { patternName } from '../../series/patternWording';
+import { wordSoFar } from '../../series/soFar';
+import { TOTAL_RULE_NAMES } from '../../series/year/wording';
 import type { HeldRecord } from '../../types/records';
-import { formatMonth } from '../../utils/formatDate';
+import { CALENDAR, formatMonth, formatMonthName } from '../../utils/formatDate';
 import { formatExact } from '../../utils/formatNumber';
 import type { ChipProps } from '../Chip';
 
@@ -55,9 +58,20 @@ const wordPattern = (pattern: YearlyPattern | null): string => {
   return `yearly pattern ${pattern === 'none' ? 'removed' : lowerFirst(patternName(pattern))}`;
 };
 
+/** For the fields that are more than a label and a value. */
+const FIELD_WORDS: Record<string, (value: never) => string> = {
+  pattern: wordPattern,
+  soFar: wordSoFar,
+  totalRule: (rule: TotalRule | null) =>
+    `a year is ${rule ? lowerFirst(TOTAL_RULE_NAMES[rule]) : 'as its name suggests'}`,
+  pinnedId: (id: string | null) => (id ? 'a pin' : 'no pin'),
+  yearStart: (month: number) =>
+    `years start in ${formatMonthName(CALENDAR[month - 1])}`,
+};
+
 const wordField = (name: string, value: unknown): string => {
-  if (name === 'pattern') {
-    return wordPattern(value as YearlyPattern | null);
+  if (name in FIELD_WORDS) {
+    return FIELD_WORDS[name](value as never);
   }
   const label = FIELD_LABELS[name] ?? lowerCase(name);
   return isEmpty(value)
@@ -80,7 +94,7 @@ const wordRecord = (
   const fields = liveFieldsOf(record);
   const others: Fields = { month, ...liveFieldsOf(other) };
   const words = changedNames(others, fields)
-    .filter(name => !/^(id|deleted)$|Id$/.test(name))
+    .filter(name => name in FIELD_WORDS || !/^(id|deleted)$|Id$/.test(name))
     .filter(name => !(isEmpty(fields[name]) && isEmpty(others[name])))
     .map(name => wordField(name, fields[name]));
   return record.deleted ? 'deleted' : words.join(', ') || 'nothing set';
@@ -90,6 +104,7 @@ const wordRecord = (
 const RECORD_NOUNS: Partial<Record<RecordKind, string>> = {
   series: 'settings',
   planningSettings: 'planning settings',
+  accountSettings: 'pin and first month',
 };
 
 const CHIPS = {

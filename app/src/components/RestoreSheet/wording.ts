@@ -16,7 +16,8 @@ export const wordSummary = (summary: RestoreSummary): string => {
     addedNames.length > 0 && `${formatNames(addedNames)} will be added.`,
     differingCount > 0 &&
       `${countOf(differingCount, 'series differs', 'series differ')} from the backup.`,
-    differingCount < differing.length && 'Your groups differ from the backup.',
+    differingCount < differing.length &&
+      'Your groups or year settings differ from the backup.',
     sameCount > 0 &&
       `${countOf(sameCount, 'series has', 'series have')} nothing to restore.`,
     readOnlyCount > 0 &&

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import React from 'react';
 import { actualCountOf } from '../../series/forecastInput';
 import { accentOfSeries } from '../../styles';
@@ -25,8 +26,8 @@ export const PickerRow: React.FC<PickerRowProps> = ({
     name,
     values: doc.observations.values,
     accent: accentOfSeries(id),
-    chips: unit === '' ? [] : [{ label: unit }],
-    caption: objection ? `${months}, ${objection}` : months,
+    chips: [],
+    caption: compact([unit, months, objection]).join(', '),
   };
   return (
     <Touchable

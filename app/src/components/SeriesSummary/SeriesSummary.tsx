@@ -13,6 +13,8 @@ interface SeriesSummaryProps {
   values: readonly (number | null)[];
   accent: AccentName;
   chips: readonly ChipProps[];
+  /** Under the name. */
+  note?: string;
   figure?: string;
   caption: string;
   /** Undefined where there is nothing to tick. */
@@ -21,11 +23,12 @@ interface SeriesSummaryProps {
 
 export const spokenSummary = ({
   name,
+  note,
   figure,
   caption,
   chips,
 }: SeriesSummaryProps): string =>
-  [name, figure, ...chips.map(chip => chip.label), caption]
+  [name, figure, caption, note, ...chips.map(chip => chip.label)]
     .filter(Boolean)
     .join(', ');
 
@@ -35,6 +38,7 @@ export const SeriesSummary: React.FC<SeriesSummaryProps> = ({
   values,
   accent,
   chips,
+  note,
   figure,
   caption,
   ticked,
@@ -52,9 +56,11 @@ export const SeriesSummary: React.FC<SeriesSummaryProps> = ({
           {figure ? <AppText variant="value">{figure}</AppText> : null}
         </Wrap>
         <Wrap>
-          {chips.map((chip, at) => (
-            <Chip key={at} {...chip} />
-          ))}
+          {note ? (
+            <AppText variant="caption" tone="muted">
+              {note}
+            </AppText>
+          ) : null}
           <AppText
             variant="caption"
             tone="muted"
@@ -62,6 +68,13 @@ export const SeriesSummary: React.FC<SeriesSummaryProps> = ({
             {caption}
           </AppText>
         </Wrap>
+        {chips.length > 0 && (
+          <Wrap>
+            {chips.map((chip, at) => (
+              <Chip key={at} {...chip} />
+            ))}
+          </Wrap>
+        )}
       </View>
     </View>
   );

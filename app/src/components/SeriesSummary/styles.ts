@@ -6,7 +6,7 @@ export const useStyles = makeStyles(() => ({
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    paddingVertical: 10,
   },
   lines: { flex: 1, gap: space.xs },
   nameRoom: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },

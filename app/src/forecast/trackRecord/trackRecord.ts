@@ -7,10 +7,10 @@ import type { FitResult, ForecastRequest } from '../types';
 import {
   lastYearMonthsOf,
   MONTHS_AHEAD,
-  type Replay,
   replayedFitSteps,
   replaySteps,
   techniqueMonthsSteps,
+  type Replay,
 } from './replay';
 import { blendOfferOf, scoreOf } from './score';
 import type {
@@ -18,6 +18,7 @@ import type {
   TechniqueRecord,
   TrackRecord,
   TrackScore,
+  TypicalMiss,
 } from './types';
 
 function* scoreSteps(
@@ -63,6 +64,16 @@ export function* trackRecordSteps(
     lastYear: lastYear && scoreOf(lastYear),
     monthsAhead: MONTHS_AHEAD,
   };
+}
+
+/** The track record's score for the series' own settings, where it has one. */
+export function* typicalMissSteps(
+  request: ForecastRequest,
+): Steps<TypicalMiss | null> {
+  const replay = yield* replaySteps(request);
+  return replay.status === 'ready'
+    ? (yield* techniqueRecordSteps(replay, request.settings)).score
+    : null;
 }
 
 /**

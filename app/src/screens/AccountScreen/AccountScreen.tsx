@@ -23,6 +23,7 @@ import { DataSection } from './DataSection';
 import { SignOutButton } from './SignOutButton';
 import { useStyles } from './styles';
 import { SubscriptionSection } from './SubscriptionSection';
+import { YearStartRow } from './YearStartRow';
 
 const TECHNIQUE_SETTING = 'Technique for new series';
 
@@ -79,6 +80,7 @@ export const AccountScreen: React.FC = () => {
             caption={TECHNIQUE_NAMES[technique]}
             onPress={chooseTechnique}
           />
+          <YearStartRow />
         </ListCard>
       </Section>
       <DataSection />

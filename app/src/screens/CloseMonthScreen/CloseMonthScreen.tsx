@@ -13,15 +13,17 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useFieldInView } from '../../hooks/useFieldInView';
+import { setValues } from '../../series/edits';
 import { selectFreshForecast } from '../../store/selectors/forecasts';
 import {
-  selectDocsLacking,
+  selectDocsToClose,
   selectFilledCount,
 } from '../../store/selectors/seriesList';
 import { formatMonth } from '../../utils/formatDate';
 import { formatCount } from '../../utils/formatNumber';
 import type { Closing } from './closing';
 import { ClosingRow } from './ClosingRow';
+import { EarlyValues } from './EarlyValues';
 import { useStyles } from './styles';
 import { useQueries } from './useQueries';
 
@@ -33,11 +35,14 @@ export const CloseMonthScreen: React.FC = () => {
   // Fixed on opening: a row stays, with what was forecast, once it is filled.
   const [closings] = useState((): Closing[] => {
     const state = store.getState();
-    return selectDocsLacking(state, month).map(before => ({
-      before,
-      month,
-      forecast: selectFreshForecast(state, before)?.forecast,
-    }));
+    return selectDocsToClose(state, month).map(doc => {
+      const before = setValues('observations', [{ month, value: null }])(
+        doc,
+        0,
+      );
+      const forecast = selectFreshForecast(state, before)?.forecast;
+      return { before, month, forecast };
+    });
   });
   const [ids] = useState(() => closings.map(({ before }) => before.series.id));
   const filled = useAppSelector(state => selectFilledCount(state, ids, month));
@@ -91,7 +96,7 @@ export const CloseMonthScreen: React.FC = () => {
         contentContainerStyle={styles.list}
         extraData={answers}
         ListHeaderComponent={
-          held && (
+          held ? (
             <View style={styles.held}>
               <Notice message="Before you go, check what was far from its forecast.">
                 {held.length < closings.length && (
@@ -99,6 +104,8 @@ export const CloseMonthScreen: React.FC = () => {
                 )}
               </Notice>
             </View>
+          ) : (
+            <EarlyValues ids={ids} month={month} activeCell={activeCell} />
           )
         }
         ListFooterComponent={

@@ -12,11 +12,12 @@ import { Chip } from '../../components/Chip';
 import { EntryRow } from '../../components/EntryRow';
 import { EventChip } from '../../components/EventChip';
 import { Notice } from '../../components/Notice';
+import { OpenMonthNote } from '../../components/OpenMonthNote';
 import { Pill } from '../../components/Pill';
 import { Wrap } from '../../components/Wrap';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useEdit } from '../../hooks/useEdit';
-import { useSaveActual } from '../../hooks/useSaveActual';
+import { useEntry } from '../../hooks/useEntry';
 import { useSteps } from '../../hooks/useSteps';
 import { valueAt } from '../../records/column';
 import { surpriseOf } from '../../series/attention';
@@ -25,10 +26,19 @@ import {
   changeEvent,
   inTurn,
   liveEventsOf,
-  setValues,
 } from '../../series/edits';
+import {
+  confirmActual,
+  earlyActualOf,
+  makeWhole,
+  setActuals,
+  soFarOf,
+  wordSoFar,
+} from '../../series/soFar';
 import { selectDoc } from '../../store/selectors/series';
-import { formatRange, formatRounded } from '../../utils/formatNumber';
+import { formatRange } from '../../utils/formatColumn';
+import { formatDay } from '../../utils/formatDate';
+import { formatRounded } from '../../utils/formatNumber';
 import {
   answeringTagOf,
   earlierForecastSteps,
@@ -65,7 +75,7 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
     const { before, month } = closing;
     const { id, name, unit } = before.series;
     const edit = useEdit(id);
-    const saveActual = useSaveActual(id);
+    const { save: saveActual } = useEntry(id);
     const doc = useAppSelector(state => selectDoc(state, id)) ?? before;
     const computed = useSteps(
       earlierForecastSteps,
@@ -81,6 +91,8 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
     const [error, setError] = useState<string | null>(null);
 
     const tag = liveEventsOf(doc).find(event => event.month === month);
+    const soFar = soFarOf(doc, month);
+    const early = earlyActualOf(doc, month);
     const unanswered = unansweredValueOf(doc, month, answer);
     const surprise =
       unanswered !== null && expected && surpriseOf(unanswered, expected);
@@ -96,7 +108,7 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
       if (outdated) {
         edit(
           inTurn([
-            setValues('observations', [{ month, value }]),
+            setActuals([{ month, value }]),
             changeEvent(outdated.id, { deleted: true }),
           ]),
           { message: 'Value changed, and its tag removed' },
@@ -137,9 +149,24 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
             onSave={save}
             invalid={error !== null}
             onError={setError}
-            onNext={() => onNext(closing)}
+            onNext={() => {
+              edit(confirmActual(month));
+              onNext(closing);
+            }}
           />
         }>
+        {soFar && (
+          <OpenMonthNote
+            text={wordSoFar(soFar)}
+            onAccept={() => edit(makeWhole(month))}
+          />
+        )}
+        {early && (
+          <OpenMonthNote
+            text={`Entered on ${formatDay(early.enteredAt)}`}
+            onAccept={() => edit(confirmActual(month))}
+          />
+        )}
         {surprise && (
           <View onLayout={onQueryLayout}>
             <Notice

@@ -1,12 +1,12 @@
 import { LIMITS, type Month, type Steps } from '@monthcast/domain';
 import { forecastSteps, type Forecast, type PlanRow } from '../../forecast';
-import { valueAt } from '../../records/column';
 import { liveEventsOf } from '../../series/edits';
 import { requestOf } from '../../series/forecastInput';
 import { planOf } from '../../series/plan';
+import { finalValueOf } from '../../series/soFar';
 import type { SeriesDoc } from '../../types/seriesDoc';
 
-/** A month that one series lacked when the screen opened. */
+/** A month that one series had yet to close when the screen opened. */
 export interface Closing {
   /** The series before the month was entered, and its forecast if it had one. */
   before: SeriesDoc;
@@ -44,13 +44,13 @@ export const expectedRowOf = (
 export const answeringTagOf = (doc: SeriesDoc, answer: Answer | undefined) =>
   liveEventsOf(doc).find(({ id }) => id === answer?.tagId);
 
-/** The month's value, unless the user has kept or tagged it. */
+/** The month's final value, unless the user has kept or tagged it. */
 export const unansweredValueOf = (
   doc: SeriesDoc,
   month: Month,
   answer: Answer | undefined,
 ): number | null => {
-  const value = valueAt(doc.observations, month);
+  const value = finalValueOf(doc, month);
   return value === answer?.keptValue || answeringTagOf(doc, answer)
     ? null
     : value;

@@ -1,22 +1,27 @@
-import { addMonths } from '@monthcast/domain';
+import { addMonths, type Month } from '@monthcast/domain';
 import React, { useMemo, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import type { AmountCellHandle } from '../../components/AmountCell';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';
+import { OpenMonthNote } from '../../components/OpenMonthNote';
 import { Pill } from '../../components/Pill';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { Screen } from '../../components/Screen';
 import { ScrollArea } from '../../components/ScrollArea';
 import { Section } from '../../components/Section';
 import { SeriesHeader } from '../../components/SeriesHeader';
+import { useCalendar } from '../../hooks/useCalendar';
+import { useEdit } from '../../hooks/useEdit';
+import { useEntry } from '../../hooks/useEntry';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRights } from '../../hooks/useRights';
-import { useSaveActual } from '../../hooks/useSaveActual';
 import { valueAt } from '../../records/column';
 import { liveEventsOf } from '../../series/edits';
+import { makeWhole, soFarOf, wordSoFar } from '../../series/soFar';
 import type { SeriesProps } from '../../types/navigation';
+import { CurrentMonth } from './CurrentMonth';
 import { MonthRow } from './MonthRow';
 import { MoveOffer } from './MoveOffer';
 import { OtherMonthSheet } from './OtherMonthSheet';
@@ -32,12 +37,37 @@ export const MonthGrid: React.FC<SeriesProps> = ({ doc }) => {
   const opened = useRef(false);
   const activeCell = useRef<AmountCellHandle>(null);
   const grid = useMonthGrid(doc);
-  const save = useSaveActual(doc.series.id);
-  const paste = usePaste(doc.series.id);
+  const { today, thisMonth } = useCalendar();
+  const edit = useEdit(doc.series.id);
+  const { enter, save } = useEntry(doc.series.id);
+  const paste = usePaste(doc.series.id, enter);
   const events = useMemo(
     () => new Map(liveEventsOf(doc).map(event => [event.month, event])),
     [doc],
   );
+
+  const valueOf = (month: Month) =>
+    (month === thisMonth ? soFarOf(doc, month)?.value : undefined) ??
+    valueAt(doc.observations, month);
+
+  const noteOf = (month: Month) => {
+    if (month === thisMonth) {
+      return (
+        valueOf(month) !== null && (
+          <CurrentMonth doc={doc} today={today} activeCell={activeCell} />
+        )
+      );
+    }
+    const soFar = soFarOf(doc, month);
+    return (
+      soFar && (
+        <OpenMonthNote
+          text={wordSoFar(soFar)}
+          onAccept={editable ? () => edit(makeWhole(month)) : undefined}
+        />
+      )
+    );
+  };
 
   const startAtNewestMonth = () => {
     if (!opened.current) {
@@ -113,7 +143,8 @@ export const MonthGrid: React.FC<SeriesProps> = ({ doc }) => {
                   key={month}
                   seriesId={doc.series.id}
                   month={month}
-                  value={valueAt(doc.observations, month)}
+                  value={valueOf(month)}
+                  note={noteOf(month)}
                   event={events.get(month)}
                   editable={editable}
                   focusRequest={

@@ -1,5 +1,11 @@
 import type { Month, SeriesEvent } from '@monthcast/domain';
-import React, { memo, useLayoutEffect, useRef, useState } from 'react';
+import React, {
+  memo,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import {
   AmountCell,
   type ActiveCell,
@@ -21,6 +27,8 @@ interface MonthRowProps {
   seriesId: string;
   month: Month;
   value: number | null;
+  /** Under the cell, for a month that has or may have a figure so far. */
+  note: ReactNode;
   event: SeriesEvent | undefined;
   editable: boolean;
   focusRequest: FocusRequest | null;
@@ -35,6 +43,7 @@ export const MonthRow: React.FC<MonthRowProps> = memo(
     seriesId,
     month,
     value,
+    note,
     event,
     editable,
     focusRequest,
@@ -82,6 +91,7 @@ export const MonthRow: React.FC<MonthRowProps> = memo(
             onPasteMany={text => onPaste(month, text)}
           />
         }>
+        {note}
         {corrected !== undefined && (
           <AppText variant="caption" tone="muted" align="right">
             Corrected to the fitted value, {formatEstimate(corrected)}

@@ -11,6 +11,7 @@ import { useEdit } from '../../hooks/useEdit';
 import { lastActualOf } from '../../records/column';
 import { checkRoomForMonth } from '../../series/edits';
 import { historyMonthsOf } from '../../series/history';
+import { soFarsOf } from '../../series/soFar';
 import type { SeriesDoc } from '../../types/seriesDoc';
 
 /** Every month is a text field, so a long history is shown a few years at a time. */
@@ -26,7 +27,11 @@ const endsOf = (months: Month[]): [Month, Month] => {
 };
 
 const spanOf = (doc: SeriesDoc): [Month, Month] =>
-  endsOf([doc.series.startMonth, ...historyMonthsOf(doc)]);
+  endsOf([
+    doc.series.startMonth,
+    ...historyMonthsOf(doc),
+    ...soFarsOf(doc).map(({ month }) => month),
+  ]);
 
 /**
  * Which months Data Entry shows, and which of them should take the keypad. It
@@ -44,7 +49,9 @@ export const useMonthGrid = (doc: SeriesDoc) => {
     to: Infinity,
   });
   const [focusRequest, setFocusRequest] = useState<FocusRequest | null>(
-    lastActualOf(doc.observations) ? null : { month: first },
+    lastActualOf(doc.observations) || soFarsOf(doc).length > 0
+      ? null
+      : { month: first },
   );
 
   /** Adds the month if need be, with any gap before it, and moves there. */

@@ -1,10 +1,8 @@
 import { yearOf, type Month } from '@monthcast/domain';
 import React, { useCallback } from 'react';
 import { useAppStore } from '../../hooks/useAppStore';
-import { useEdit } from '../../hooks/useEdit';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { setValues } from '../../series/edits';
 import { selectDoc } from '../../store/selectors/series';
 import { readPastedValues } from '../../tables';
 import type { MonthValue } from '../../types/records';
@@ -18,9 +16,11 @@ import { PastePreviewSheet } from './PastePreviewSheet';
  * Gives the function that fills consecutive months from the one pasted into.
  * A paste that is in doubt, or would replace a value, is shown first.
  */
-export const usePaste = (seriesId: string) => {
+export const usePaste = (
+  seriesId: string,
+  enter: (entries: readonly MonthValue[], message: string) => void,
+) => {
   const store = useAppStore();
-  const edit = useEdit(seriesId);
   const open = useOverlay();
   const showSnackbar = useSnackbar();
 
@@ -37,9 +37,10 @@ export const usePaste = (seriesId: string) => {
       const changed = months.filter(isChange);
       const guessed = reading.guesses.length > 0;
       const apply = (changes: readonly MonthValue[]) =>
-        edit(setValues('observations', changes), {
-          message: `Pasted ${formatMonthSpan(changes[0].month, changes[changes.length - 1].month)}`,
-        });
+        enter(
+          changes,
+          `Pasted ${formatMonthSpan(changes[0].month, changes[changes.length - 1].month)}`,
+        );
 
       if (reading.status === 'refused' && !guessed) {
         showSnackbar(reading.message);
@@ -58,6 +59,6 @@ export const usePaste = (seriesId: string) => {
         showSnackbar('Those months have these values already.');
       }
     },
-    [edit, open, seriesId, showSnackbar, store],
+    [enter, open, seriesId, showSnackbar, store],
   );
 };

@@ -17,6 +17,7 @@ import { useSnackbar } from '../../hooks/useSnackbar';
 import { useTask } from '../../hooks/useTask';
 import { refreshForecast } from '../../store/thunks/forecasts';
 import type { SeriesProps } from '../../types/navigation';
+import { LaunchPlan } from './LaunchPlan';
 import { PlanTable } from './PlanTable';
 import { Total } from './Total';
 import { useOverrideSheets } from './useOverrideSheets';
@@ -28,7 +29,7 @@ export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
   const showSnackbar = useSnackbar();
   const { run, busy } = useTask(showSnackbar);
   const { openOverride, openStretch } = useOverrideSheets(doc);
-  const { ready, tooFewMonths, plan } = useForecast(doc);
+  const { ready, tooFewMonths, plan, timeline } = useForecast(doc);
 
   const recompute = () =>
     run(async () => {
@@ -54,9 +55,14 @@ export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
       />
       <FigureScroll
         seriesId={id}
-        figure={plan && <Total doc={doc} plan={plan} />}>
+        figure={plan && <Total doc={doc} plan={plan} timeline={timeline} />}>
         <ReadOnlyNotice doc={doc} />
-        {tooFewMonths && <NeedMoreMonths doc={doc} needed={MIN_ACTUALS} />}
+        {tooFewMonths && (
+          <>
+            <NeedMoreMonths doc={doc} needed={MIN_ACTUALS} />
+            <LaunchPlan doc={doc} />
+          </>
+        )}
         {!tooFewMonths && !plan && <Progress label="Forecasting…" />}
         {plan && (
           <>

@@ -1,79 +1,77 @@
+import { compact, mapValues } from 'es-toolkit';
 import React from 'react';
-import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { ListCard } from '../../components/ListCard';
+import { FigureTable, type FigureRow } from '../../components/FigureTable';
 import type { PlanRow } from '../../forecast';
-import { useWidth } from '../../hooks/useWidth';
+import { valueAt } from '../../records/column';
 import { liveEventsOf } from '../../series/edits';
-import { space } from '../../styles';
+import { yearBefore } from '../../series/year/totals';
 import type { SeriesProps } from '../../types/navigation';
+import {
+  briefFormatOf,
+  columnFormatOf,
+  fineDecimalsFor,
+  rangeFormatOf,
+} from '../../utils/formatColumn';
+import { formatMonth } from '../../utils/formatDate';
 import { roundingFor } from '../../utils/formatNumber';
-import { PlanTableRow } from './PlanTableRow';
-import { planTextsOf } from './planTexts';
-import { useStyles } from './styles';
+import { eventNoteOf } from './planTexts';
 
 interface PlanTableProps extends SeriesProps {
   rows: readonly PlanRow[];
   onPress?: (row: PlanRow) => void;
 }
 
-const HEADINGS = ['Generated', 'Override', 'Final'];
-
-const longestOf = (texts: string[]): string =>
-  texts.reduce((longest, text) =>
-    text.length > longest.length ? text : longest,
-  );
+const HEADINGS = ['Month', 'Generated', 'Override', 'Final'];
 
 export const PlanTable: React.FC<PlanTableProps> = ({ doc, rows, onPress }) => {
-  const styles = useStyles();
-  const [tableWidth, onTableLayout] = useWidth();
-  const [neededWidth, onSampleLayout] = useWidth();
   const events = liveEventsOf(doc);
   const round = roundingFor(doc.observations.values);
-  const texts = rows.map(row => planTextsOf(row, events, round));
-  // Where long figures or large text would overflow a column, rows stack.
-  const stacked =
-    tableWidth > 0 && neededWidth + space.xs > (tableWidth - 2 * space.lg) / 4;
+  const figures = rows.flatMap(row => [
+    round(row.generated),
+    row.override ?? round(row.final),
+  ]);
+  const format = columnFormatOf(figures, fineDecimalsFor(figures));
+  const lastYears = rows.map(row =>
+    valueAt(doc.observations, yearBefore(row.month)),
+  );
+  const formatLastYear = briefFormatOf(lastYears);
+  const formatLikely = rangeFormatOf(
+    rows.map(({ range }) => range && mapValues(range, round)),
+  );
+
+  const rowOf = (row: PlanRow, at: number): FigureRow => {
+    const overridden = row.override !== null;
+    const final = format(row.override ?? round(row.final));
+    const event = eventNoteOf(row, events);
+    const lastYear = lastYears[at];
+    return {
+      title: formatMonth(row.month),
+      cells: [
+        { text: format(round(row.generated)), struck: overridden },
+        overridden
+          ? { text: final, strong: true, tone: 'green' }
+          : (onPress && 'add') || null,
+        { text: final, strong: true },
+      ],
+      notes: compact([
+        lastYear !== null && { text: `Last year ${formatLastYear(lastYear)}` },
+        event && { text: event, tone: 'amber' as const },
+      ]),
+      lastNote:
+        row.range && `Likely ${formatLikely(mapValues(row.range, round))}`,
+      tint: overridden ? 'green' : event ? 'amber' : undefined,
+      action: onPress && {
+        hint: 'Overrides this month',
+        onPress: () => onPress(row),
+      },
+    };
+  };
 
   return (
-    <View onLayout={onTableLayout}>
-      <View aria-hidden onLayout={onSampleLayout} style={styles.sample}>
-        <AppText variant="strong">
-          {longestOf(
-            texts.flatMap(text => [text.generated, text.final]),
-          ).replace(/\d/g, '0')}
-        </AppText>
-        <AppText variant="emphasis">
-          {'0'.repeat(texts[0].month.length - 2)}
-        </AppText>
-      </View>
-      <ListCard>
-        {!stacked && (
-          <View aria-hidden style={[styles.columns, styles.headings]}>
-            <AppText variant="caption" tone="muted" style={styles.monthColumn}>
-              Month
-            </AppText>
-            {HEADINGS.map(heading => (
-              <AppText
-                key={heading}
-                variant="caption"
-                tone="muted"
-                align="right"
-                style={styles.column}>
-                {heading}
-              </AppText>
-            ))}
-          </View>
-        )}
-        {rows.map((row, at) => (
-          <PlanTableRow
-            key={row.month}
-            texts={texts[at]}
-            stacked={stacked}
-            onPress={onPress && (() => onPress(row))}
-          />
-        ))}
-      </ListCard>
-    </View>
+    <FigureTable
+      headings={HEADINGS}
+      figures={figures.map(format)}
+      rows={rows.map(rowOf)}
+    />
   );
 };

@@ -1,20 +1,10 @@
-import {
-  isPromotion,
-  type ForecastEvent,
-  type PlanRow,
-  type Range,
-} from '../../forecast';
-import { formatMonth } from '../../utils/formatDate';
+import { isPromotion, type ForecastEvent, type PlanRow } from '../../forecast';
 import {
   countOf,
   formatChange,
   formatEstimate,
-  formatRange,
-  formatValue,
-  type Rounding,
+  withUnit,
 } from '../../utils/formatNumber';
-
-export type PlanTexts = ReturnType<typeof planTextsOf>;
 
 const nameOf = (events: readonly ForecastEvent[]) => {
   if (events.length > 1) {
@@ -26,7 +16,7 @@ const nameOf = (events: readonly ForecastEvent[]) => {
   return isPromotion(events[0]) ? 'Promo' : 'Event';
 };
 
-const eventNote = (
+export const eventNoteOf = (
   { month, generated, upliftPct, override }: PlanRow,
   allEvents: readonly ForecastEvent[],
 ) => {
@@ -44,21 +34,11 @@ const eventNote = (
   return `${name} ${formatChange(upliftPct)}${generated === 0 ? ' of 0' : ''}`;
 };
 
-export const likelyText = ({ low, high }: Range, round: Rounding): string =>
-  `Likely ${formatRange({ low: round(low), high: round(high) })}`;
-
-export const planTextsOf = (
-  row: PlanRow,
-  events: readonly ForecastEvent[],
-  round: Rounding,
-) => {
-  const override = row.override === null ? null : formatValue(row.override);
-  return {
-    month: formatMonth(row.month),
-    generated: formatEstimate(round(row.generated)),
-    override,
-    final: override ?? formatEstimate(round(row.final)),
-    event: eventNote(row, events),
-    range: row.range && likelyText(row.range, round),
-  };
+export const overrideHintOf = (
+  { generated, upliftPct }: PlanRow,
+  unit: string,
+): string => {
+  const uplift =
+    upliftPct === null ? '' : ` and its uplift of ${formatChange(upliftPct)}`;
+  return `Replaces the generated ${withUnit(formatEstimate(generated), unit)}${uplift}, and stays when the forecast is recomputed.`;
 };

@@ -1,11 +1,11 @@
 import { LIMITS } from '@monthcast/domain';
 import React from 'react';
+import { ValueSheet } from '../../components/ValueSheet';
 import type { Plan, PlanRow } from '../../forecast';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useEdit } from '../../hooks/useEdit';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { valueAt } from '../../records/column';
 import { setValues } from '../../series/edits';
 import { planOf } from '../../series/plan';
 import { selectForecast } from '../../store/selectors/forecasts';
@@ -14,7 +14,7 @@ import type { MonthValue } from '../../types/records';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { formatMonth } from '../../utils/formatDate';
 import { roundingFor } from '../../utils/formatNumber';
-import { OverrideSheet } from './OverrideSheet';
+import { overrideHintOf } from './planTexts';
 import { outcomeOf, overridesOf, type Stretch } from './stretch';
 import { StretchSheet } from './StretchSheet';
 
@@ -27,17 +27,7 @@ export const useOverrideSheets = ({ series, observations }: SeriesDoc) => {
   const edit = useEdit(seriesId);
 
   const overrideWithUndo = (entries: MonthValue[], message: string) =>
-    edit(setValues('overrides', entries), {
-      message,
-      undo: ({ overrides }) =>
-        setValues(
-          'overrides',
-          entries.map(({ month }) => ({
-            month,
-            value: valueAt(overrides, month),
-          })),
-        ),
-    });
+    edit(setValues('overrides', entries), { message });
 
   const openOverride = (row: PlanRow) => {
     const save = (value: number | null) => {
@@ -53,7 +43,13 @@ export const useOverrideSheets = ({ series, observations }: SeriesDoc) => {
     };
     const generated = roundingFor(observations.values)(row.generated);
     open(
-      <OverrideSheet row={{ ...row, generated }} unit={unit} onSave={save} />,
+      <ValueSheet
+        title={formatMonth(row.month)}
+        label="Override"
+        hint={overrideHintOf({ ...row, generated }, unit)}
+        value={row.override}
+        onSave={save}
+      />,
     );
   };
 

@@ -8,6 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { Wrap } from '../../components/Wrap';
 import type { PlannedRow, RowChoice } from '../../series/import/plan';
 import type { Query } from '../../series/import/query';
+import type { NumberFormat } from '../../utils/formatNumber';
 import {
   chipsOf,
   destinationOf,
@@ -20,16 +21,17 @@ import { useStyles } from './styles';
 interface FoundRowProps {
   row: PlannedRow;
   query: Query | null;
+  format: NumberFormat;
   onChoose: (row: PlannedRow, choice: RowChoice) => void;
   onShow: (row: PlannedRow) => void;
 }
 
 export const FoundRow: React.FC<FoundRowProps> = memo(
-  ({ row, query, onChoose, onShow }) => {
+  ({ row, query, format, onChoose, onShow }) => {
     const styles = useStyles();
     const { ticked, hasMonths } = row;
     const [title, destination] = [titleOf(row), destinationOf(row)];
-    const { figure, caption } = latestOf(row);
+    const { figure, caption } = latestOf(row, format);
     const chips = chipsOf(row);
     const warning = warningOf(row, query);
     return (

@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { valueAt } from '../../records/column';
 import { entriesOf } from '../../series/import/months';
 import type { PlannedRow } from '../../series/import/plan';
-import { formatMonth } from '../../utils/formatDate';
+import { formatMonth, formatOrdinal } from '../../utils/formatDate';
 import { countOf, formatExact } from '../../utils/formatNumber';
 import { useStyles } from './styles';
 
@@ -49,6 +49,17 @@ export const MonthList: React.FC<{ row: PlannedRow }> = ({ row }) => {
           .slice(0, MOST_ROWS)
           .map(({ month, value, before, after }) => {
             const stored = before === null ? null : formatExact(before);
+            if (month === row.soFar?.month) {
+              return (
+                <FactRow
+                  key={month}
+                  title={formatMonth(month)}
+                  chip={{ label: 'So far', accent: 'violet' }}
+                  value={formatExact(row.soFar.value)}
+                  caption={`By the ${formatOrdinal(row.soFar.day)}`}
+                />
+              );
+            }
             return after === null ? (
               <FactRow
                 key={month}

@@ -1,16 +1,17 @@
+import { addMonths } from '@monthcast/domain';
 import React from 'react';
 import { Card } from '../../components/Card';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Pill } from '../../components/Pill';
 import { Segments } from '../../components/Segments';
-import { useCalendar } from '../../hooks/useCalendar';
 import { openMonthsOf } from '../../series/import/openMonths';
-import type { Choices } from '../../series/import/plan';
+import { partActionOf, type Choices } from '../../series/import/plan';
 import type { Preview } from '../../series/import/remember';
 import { formatMonth } from '../../utils/formatDate';
 import { formatNames } from '../../utils/formatNames';
 import {
+  currentOptions,
   differingHintOf,
   differingOptions,
   partHintOf,
@@ -23,24 +24,21 @@ interface MonthsCardProps {
   onChange: (choices: Choices) => void;
 }
 
-/** The choices about months: no stored one changes, and no part of one comes in, without them. */
+/** The choices about months: no stored one changes, and no part of one becomes an actual, without them. */
 export const MonthsCard: React.FC<MonthsCardProps> = ({
   preview,
   onChange,
 }) => {
   const styles = useStyles();
-  const { thisMonth } = useCalendar();
-  const { choices } = preview;
-  const { parts, unfinished, differing, doubted, mayAdd } = openMonthsOf(
-    preview,
-    thisMonth,
-  );
+  const { offers, choices } = preview;
+  const thisMonth = offers.today.month;
+  const { parts, later, differing, doubted, mayAdd } = openMonthsOf(preview);
   const answer = (chosen: Choices['differing']) =>
     onChange({ ...choices, differing: chosen });
   const isApart = choices.differing === 'apart';
   const showsDiffering =
     doubted.length === 0 && (differing.length > 0 || isApart);
-  const unfinishedLabel = `${formatMonth(thisMonth)} and later`;
+  const laterLabel = `${formatMonth(addMonths(thisMonth, 1))} and later`;
 
   return (
     <>
@@ -56,7 +54,7 @@ export const MonthsCard: React.FC<MonthsCardProps> = ({
           <Pill label="Yes, keep mine" onPress={() => answer('skip')} />
         </Notice>
       )}
-      {(showsDiffering || parts.length > 0 || unfinished) && (
+      {(showsDiffering || parts.length > 0 || later) && (
         <Card style={styles.fields}>
           {showsDiffering && (
             <Field
@@ -75,35 +73,38 @@ export const MonthsCard: React.FC<MonthsCardProps> = ({
               />
             </Field>
           )}
-          {parts.map(part => (
+          {parts.map(part => {
+            const isCurrent = part.month === thisMonth;
+            const label = `${isCurrent ? '' : 'Part of '}${formatMonth(part.month)}`;
+            const optionsOf = isCurrent ? currentOptions : partOptions;
+            return (
+              <Field
+                key={part.month}
+                label={label}
+                hint={partHintOf(part, isCurrent)}>
+                <Segments
+                  label={label}
+                  options={optionsOf(part.isStored, mayAdd)}
+                  value={partActionOf(offers, choices, part.month)}
+                  onChange={action =>
+                    onChange({
+                      ...choices,
+                      parts: new Map(choices.parts).set(part.month, action),
+                    })
+                  }
+                />
+              </Field>
+            );
+          })}
+          {later && (
             <Field
-              key={part.month}
-              label={`Part of ${formatMonth(part.month)}`}
-              hint={partHintOf(part)}>
+              label={laterLabel}
+              hint="These months haven’t begun, so their figures can’t be actuals yet.">
               <Segments
-                label={`Part of ${formatMonth(part.month)}`}
-                options={partOptions(part.isStored, mayAdd)}
-                value={choices.parts.get(part.month) ?? 'skip'}
-                onChange={action =>
-                  onChange({
-                    ...choices,
-                    parts: new Map(choices.parts).set(part.month, action),
-                  })
-                }
-              />
-            </Field>
-          ))}
-          {unfinished && (
-            <Field
-              label={unfinishedLabel}
-              hint="This month isn’t over, and part of a month would look like a slump.">
-              <Segments
-                label={unfinishedLabel}
-                options={partOptions(unfinished.isStored, false)}
-                value={choices.unfinished}
-                onChange={action =>
-                  onChange({ ...choices, unfinished: action })
-                }
+                label={laterLabel}
+                options={partOptions(later.isStored, false)}
+                value={choices.later}
+                onChange={action => onChange({ ...choices, later: action })}
               />
             </Field>
           )}

@@ -1,4 +1,4 @@
-import React, { useCallback, useRef, type ReactNode } from 'react';
+import React, { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardSlice } from '../../components/CardSlice';
@@ -23,6 +23,7 @@ import { FoundRow } from './FoundRow';
 import { FoundSheet } from './FoundSheet';
 import { MappingCard } from './mapping/MappingCard';
 import { MonthsCard } from './MonthsCard';
+import { latestFormatOf } from './rowWording';
 import { useStyles } from './styles';
 import { usePreview } from './usePreview';
 import type { ChangeMapping } from './useReading';
@@ -58,6 +59,7 @@ export const Preview: React.FC<PreviewProps> = ({
   const { offers, rows, choices, setChoices, isCurrent, plan, query } =
     usePreview(reading, !busy);
   const tickedCount = rows.filter(({ ticked }) => ticked).length;
+  const format = useMemo(() => latestFormatOf(rows), [rows]);
   const count = `${formatCount(tickedCount)} series`;
 
   const choose = useCallback(
@@ -153,6 +155,7 @@ export const Preview: React.FC<PreviewProps> = ({
             <FoundRow
               row={item}
               query={query(item)}
+              format={format}
               onChoose={choose}
               onShow={showRow}
             />

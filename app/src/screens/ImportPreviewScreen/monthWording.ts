@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import type { MonthAction } from '../../series/import/months';
-import type { OpenPart } from '../../series/import/openMonths';
+import type { OpenMonth } from '../../series/import/openMonths';
 import type { PlannedRow } from '../../series/import/plan';
 import type { ListMonth } from '../../tables';
 import { formatList, formatNames } from '../../utils/formatNames';
@@ -9,8 +9,10 @@ import { joinSentences } from '../../utils/joinSentences';
 
 type Options = { value: MonthAction; label: string }[];
 
+const ADDING = { value: 'add', label: 'Add to mine' } as const;
+
 const changing = (mayAdd: boolean): Options => [
-  ...(mayAdd ? [{ value: 'add' as const, label: 'Add to mine' }] : []),
+  ...(mayAdd ? [ADDING] : []),
   { value: 'replace', label: 'Replace mine' },
 ];
 
@@ -24,6 +26,13 @@ export const partOptions = (isStored: boolean, mayAdd: boolean): Options => [
   ...(isStored
     ? changing(mayAdd)
     : [{ value: 'replace' as const, label: 'Include' }]),
+];
+
+export const currentOptions = (isStored: boolean, mayAdd: boolean): Options => [
+  { value: 'skip', label: 'Skip' },
+  { value: 'soFar', label: 'So far' },
+  ...(isStored && mayAdd ? [ADDING] : []),
+  { value: 'replace', label: 'Whole month' },
 ];
 
 export const differingHintOf = (
@@ -41,9 +50,11 @@ const daysOf = ({ firstDay, lastDay }: ListMonth): string =>
     ? `day ${formatCount(firstDay)}`
     : `days ${formatCount(firstDay)} to ${formatCount(lastDay)}`;
 
-export const partHintOf = (part: OpenPart): string =>
+export const partHintOf = (part: OpenMonth, isCurrent: boolean): string =>
   joinSentences(
-    `The file has rows only for ${daysOf(part)}.`,
+    isCurrent &&
+      'This month isn’t over. As the month so far, it changes no forecast.',
+    part.days && `The file has rows only for ${daysOf(part.days)}.`,
     part.before.length > 0 &&
       `You have imported ${formatList([...new Set(part.before.map(daysOf))].reverse())} before.`,
   );

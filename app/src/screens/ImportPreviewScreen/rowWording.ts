@@ -4,6 +4,7 @@ import { valueAt } from '../../records/column';
 import type { PlannedRow } from '../../series/import/plan';
 import type { Query } from '../../series/import/query';
 import { addsUp } from '../../tables';
+import { formatRange, listFormatOf } from '../../utils/formatColumn';
 import {
   formatMonth,
   formatMonthSpan,
@@ -11,9 +12,8 @@ import {
 } from '../../utils/formatDate';
 import {
   countOf,
-  formatRange,
   formatRounded,
-  formatValue,
+  type NumberFormat,
 } from '../../utils/formatNumber';
 import { METHOD_NAMES } from './mapping/wording';
 
@@ -37,10 +37,27 @@ export const destinationOf = (row: PlannedRow): string => {
     : `New series, ${formatMonthSpan(start, last)}`;
 };
 
+/** The format of the column of newest values. */
+export const latestFormatOf = (rows: readonly PlannedRow[]): NumberFormat =>
+  listFormatOf(
+    rows.map(
+      ({ incoming, soFar, offered }) =>
+        incoming.values.at(-1) ?? soFar?.value ?? offered.values.at(-1),
+    ),
+  );
+
 /** The newest value, beside the stored one of that month or the month before. */
 export const latestOf = (
   row: PlannedRow,
+  format: NumberFormat,
 ): { figure: string; caption: string } => {
+  if (row.soFar && row.incoming.values.length === 0) {
+    const { value, month } = row.soFar;
+    return {
+      figure: format(value),
+      caption: `so far in ${formatShortMonthName(month)}`,
+    };
+  }
   const { last, value } = shownMonthsOf(row);
   const [before] = [last, addMonths(last, -1)].flatMap(month => {
     const stored =
@@ -49,10 +66,10 @@ export const latestOf = (
         : null;
     return stored === null
       ? []
-      : `was ${formatValue(stored)} in ${formatShortMonthName(month)}`;
+      : `was ${format(stored)} in ${formatShortMonthName(month)}`;
   });
   return {
-    figure: formatValue(value),
+    figure: format(value),
     caption: before ?? `in ${formatMonth(last)}`,
   };
 };
@@ -65,6 +82,7 @@ const effectChipsOf = (row: PlannedRow): (ChipProps | false)[] => {
     differingCount,
     differing,
     hasMonths,
+    soFar,
   } = row;
   const unreadCount = row.offer.leftOut.length;
   const keptCount = differing === 'skip' ? differingCount : 0;
@@ -72,6 +90,10 @@ const effectChipsOf = (row: PlannedRow): (ChipProps | false)[] => {
     newCount > 0 && {
       label: `${target ? 'Adds ' : ''}${countOf(newCount, 'month')}`,
       accent: target ? 'green' : 'violet',
+    },
+    soFar !== null && {
+      label: `${formatShortMonthName(soFar.month)} so far`,
+      accent: 'violet',
     },
     changedCount > 0 && {
       label: `Changes ${countOf(changedCount, 'month')}`,
@@ -87,6 +109,7 @@ const effectChipsOf = (row: PlannedRow): (ChipProps | false)[] => {
     },
     !hasMonths && { label: 'No whole month' },
     hasMonths &&
+      !soFar &&
       newCount + changedCount + keptCount + unreadCount === 0 && {
         label: row.skippedCount > 0 ? 'No whole month is new' : 'Up to date',
       },

@@ -22,17 +22,17 @@ import type { Read } from '../../tables';
  */
 export const usePreview = (reading: Read, live: boolean) => {
   const store = useAppStore();
-  const { thisMonth } = useCalendar();
+  const { today } = useCalendar();
   const docs = useSelectorWhile(live, selectEditableDocs);
   const [choices, setChoices] = useState(NO_CHOICES);
   const input = useMemo(
-    () => ({ reading, docs, known: store.getState().importMemories }),
-    [docs, reading, store],
+    () => ({ reading, docs, known: store.getState().importMemories, today }),
+    [docs, reading, store, today],
   );
   const offers = useSteps(offersOf, input);
 
   const planning = useMemo(() => {
-    const plan = offers ? importPlanner(offers, thisMonth) : () => [];
+    const plan = offers ? importPlanner(offers) : () => [];
     const query = weakMapMemoize((row: PlannedRow) =>
       queryOf(
         row,
@@ -51,7 +51,7 @@ export const usePreview = (reading: Read, live: boolean) => {
       ]),
     );
     return { plan, query, ranks };
-  }, [offers, store, thisMonth]);
+  }, [offers, store]);
 
   const rows = useMemo(
     () =>

@@ -10,24 +10,16 @@ import type { ChartSpan } from './useChartSpan';
 
 interface ChartCardProps {
   span: ChartSpan;
-  /** A card of one row follows, and needs some of the height. */
-  aboveRow: boolean;
 }
 
 /** The chart takes the rest, so that the actions show without scrolling. */
-const AROUND_THE_CHART = 622;
-const ROW_CARD = 72;
+const AROUND_THE_CHART = 600;
 
-export const ChartCard: React.FC<ChartCardProps> = ({ span, aboveRow }) => {
+export const ChartCard: React.FC<ChartCardProps> = ({ span }) => {
   const styles = useStyles();
   const hasChoice = span.options.length > 1;
   const { top, bottom } = useSafeAreaInsets();
-  const spare =
-    useWindowDimensions().height -
-    top -
-    bottom -
-    AROUND_THE_CHART -
-    (aboveRow ? ROW_CARD : 0);
+  const spare = useWindowDimensions().height - top - bottom - AROUND_THE_CHART;
   const height = clamp(Math.round(spare), 140, 220);
   return (
     <Card style={[styles.chartCard, hasChoice && styles.underTabs]}>

@@ -1,8 +1,6 @@
 import React from 'react';
 import { Button } from '../../components/Button';
-import { ChangeLine } from '../../components/ChangeLine';
 import { EmptyState } from '../../components/EmptyState';
-import { Figure } from '../../components/Figure';
 import { FigureScroll } from '../../components/FigureScroll';
 import { IconButton } from '../../components/IconButton';
 import { IconDisc } from '../../components/IconDisc';
@@ -12,27 +10,26 @@ import { PatternRow } from '../../components/PatternRow';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
+import { SoFarCard } from '../../components/SoFarCard';
 import { SyncStoppedNotice } from '../../components/SyncStoppedNotice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForecast } from '../../hooks/useForecast';
 import { lastActualOf } from '../../records/column';
-import { changeOnLastYear } from '../../series/lastYear';
 import { hasPattern } from '../../series/pattern';
 import { accentOfSeries } from '../../styles';
 import type { SeriesProps, SeriesRoute } from '../../types/navigation';
-import { formatMonth } from '../../utils/formatDate';
-import { formatBrief } from '../../utils/formatNumber';
 import { Actions } from './Actions';
 import { ChartCard } from './ChartCard';
+import { NextFigure } from './NextFigure';
 import { Offers } from './Offers';
 import { StatsCard } from './StatsCard';
 import { useChartSpan } from './useChartSpan';
 import { useSeriesMenu } from './useSeriesMenu';
 
 export const SeriesDetailScreen: React.FC<SeriesProps> = ({ doc }) => {
-  const { id, name, unit } = doc.series;
+  const { id, name } = doc.series;
   const navigation = useAppNavigation();
-  const { ready, tooFewMonths, plan } = useForecast(doc);
+  const { ready, tooFewMonths, pending, plan, timeline } = useForecast(doc);
   const span = useChartSpan(doc, ready, plan);
   const openMenu = useSeriesMenu(doc, span.months);
   const last = lastActualOf(doc.observations);
@@ -56,27 +53,14 @@ export const SeriesDetailScreen: React.FC<SeriesProps> = ({ doc }) => {
       <FigureScroll
         seriesId={id}
         figure={
-          last && (
-            <Figure
-              label={`Last actual · ${formatMonth(last.month)}`}
-              figure={formatBrief(last.value)}
-              unit={unit}
-              aside={
-                <ChangeLine
-                  change={changeOnLastYear(doc, [last.month], last.value)}
-                />
-              }
-            />
+          (last || timeline.figureAt(timeline.nextMonth)) && (
+            <NextFigure doc={doc} timeline={timeline} pending={pending} />
           )
         }>
         <ReadOnlyNotice doc={doc} />
         <SyncStoppedNotice doc={doc} />
         {last ? (
-          <>
-            <ChartCard span={span} aboveRow={hasPattern(doc)} />
-            {hasPattern(doc) && <PatternRow doc={doc} />}
-            <StatsCard doc={doc} forecast={ready} tooFewMonths={tooFewMonths} />
-          </>
+          <ChartCard span={span} />
         ) : (
           <EmptyState
             icon="chart-line"
@@ -86,6 +70,11 @@ export const SeriesDetailScreen: React.FC<SeriesProps> = ({ doc }) => {
           </EmptyState>
         )}
         <Actions onPress={goTo} />
+        <SoFarCard doc={doc} />
+        {last && (
+          <StatsCard doc={doc} forecast={ready} tooFewMonths={tooFewMonths} />
+        )}
+        {last && hasPattern(doc) && <PatternRow doc={doc} />}
         {ready && (
           <>
             <Offers doc={doc} />

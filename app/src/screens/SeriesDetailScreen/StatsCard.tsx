@@ -14,6 +14,7 @@ import {
   formatRounded,
   roundingFor,
 } from '../../utils/formatNumber';
+import { Closeness } from './Closeness';
 import { useStyles } from './styles';
 
 interface StatsCardProps extends SeriesProps {
@@ -40,6 +41,12 @@ export const StatsCard: React.FC<StatsCardProps> = ({
   const round = roundingFor(doc.observations.values);
   return (
     <Card style={styles.statsCard}>
+      {forecast && (
+        <>
+          <Closeness doc={doc} />
+          <Divider />
+        </>
+      )}
       <Wrap spread>
         <AppText tone="muted">Technique</AppText>
         {forecast ? (

@@ -11,10 +11,18 @@ export const useStyles = makeStyles(({ colors }) => ({
     marginVertical: space.sm,
     marginHorizontal: -space.sm,
   },
-  action: { flexGrow: 1, minWidth: '20%', alignItems: 'center', gap: space.sm },
+  // A narrow screen wraps the actions three by three, and large text further.
+  actionHalf: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexGrow: 1,
+    maxWidth: '100%',
+    rowGap: space.md,
+  },
+  action: { flexGrow: 1, minWidth: 56, alignItems: 'center', gap: space.sm },
   actionDisc: {
-    width: 54,
-    height: 54,
+    width: 50,
+    height: 50,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
@@ -22,12 +30,4 @@ export const useStyles = makeStyles(({ colors }) => ({
     boxShadow: shadows.card,
   },
   mainDisc: { backgroundColor: colors.ink },
-  pictureFrame: {
-    borderWidth: 1,
-    borderColor: colors.divider,
-    borderRadius: radius.md,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
-  picture: { gap: space.md, padding: space.lg, backgroundColor: colors.card },
 }));

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { chartMonthsOf } from '../../components/Chart';
+import { chartMonthsOf, YEARS_CHARTED } from '../../components/Chart';
 import type { Plan, ReadyForecast } from '../../forecast';
 import { historyLengthOf } from '../../records/column';
 import type { SeriesDoc } from '../../types/seriesDoc';
@@ -7,7 +7,6 @@ import { countOf } from '../../utils/formatNumber';
 
 const ALL = Infinity;
 const YEAR_CHOICES = [1, 3, 5];
-const DEFAULT_YEARS = 3;
 
 export type ChartSpan = ReturnType<typeof useChartSpan>;
 
@@ -17,7 +16,7 @@ export const useChartSpan = (
   forecast: ReadyForecast | null,
   plan: Plan | null,
 ) => {
-  const [wanted, setYears] = useState(DEFAULT_YEARS);
+  const [wanted, setYears] = useState(YEARS_CHARTED);
   const historyLength = historyLengthOf(doc.observations);
   const shorter = YEAR_CHOICES.filter(count => count * 12 < historyLength);
   const years = shorter.includes(wanted) ? wanted : ALL;

@@ -1,18 +1,18 @@
 import React from 'react';
 import type { ChartMonth } from '../../components/Chart';
+import { useSendItems } from '../../components/ChartImageSheet';
 import { EditSeriesSheet } from '../../components/EditSeriesSheet';
-import { ExportSheet } from '../../components/ExportSheet';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';
-import { RemoveDialog, removalVerbOf } from '../../components/RemoveDialog';
+import { removalVerbOf, RemoveDialog } from '../../components/RemoveDialog';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOverlay } from '../../hooks/useOverlay';
+import { usePin } from '../../hooks/usePin';
 import { useRights } from '../../hooks/useRights';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useTask } from '../../hooks/useTask';
 import { copySeries } from '../../store/thunks/series';
 import type { SeriesDoc } from '../../types/seriesDoc';
-import { ChartImageSheet } from './ChartImageSheet';
 
 /** Gives the function that opens the header's menu. */
 export const useSeriesMenu = (
@@ -26,6 +26,8 @@ export const useSeriesMenu = (
   const showSnackbar = useSnackbar();
   const { run } = useTask(showSnackbar);
   const { id, name } = doc.series;
+  const pin = usePin(id);
+  const sendOut = useSendItems(doc, months);
 
   const rename: MenuItem = {
     icon: 'pen',
@@ -33,18 +35,11 @@ export const useSeriesMenu = (
     caption: 'Name, unit and start month',
     onPress: () => open(<EditSeriesSheet doc={doc} />),
   };
-  const sendOut: MenuItem[] = [
-    {
-      icon: 'image',
-      title: 'Share chart',
-      onPress: () => open(<ChartImageSheet doc={doc} months={months} />),
-    },
-    {
-      icon: 'file-export',
-      title: 'Export CSV',
-      onPress: () => open(<ExportSheet ids={[id]} />),
-    },
-  ];
+  const pinning: MenuItem = {
+    icon: 'thumbtack',
+    title: pin.label,
+    onPress: pin.toggle,
+  };
   const duplicate: MenuItem = {
     icon: 'clone',
     title: 'Duplicate',
@@ -63,7 +58,8 @@ export const useSeriesMenu = (
   };
   const items = [
     ...(isOwner ? [rename] : []),
-    ...(months.length > 0 ? sendOut : []),
+    pinning,
+    ...sendOut,
     duplicate,
     remove,
   ];

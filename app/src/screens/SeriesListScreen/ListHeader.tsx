@@ -1,90 +1,47 @@
-import { yearOf, type Month } from '@monthcast/domain';
 import React from 'react';
-import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { ChangeLine } from '../../components/ChangeLine';
-import { Figure } from '../../components/Figure';
+import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
 import { TabHeader } from '../../components/TabHeader';
 import { Wrap } from '../../components/Wrap';
-import { useForecast } from '../../hooks/useForecast';
-import { useScreenSelector } from '../../hooks/useScreenSelector';
-import { changeOnLastYear } from '../../series/lastYear';
-import { selectCurrentDoc } from '../../store/selectors/series';
-import type { SeriesProps } from '../../types/navigation';
-import {
-  formatMonth,
-  formatMonthName,
-  formatShortMonthName,
-} from '../../utils/formatDate';
-import { formatRounded } from '../../utils/formatNumber';
-import { useStyles } from './styles';
-
-interface NextForecastProps extends SeriesProps {
-  thisMonth: Month;
-}
-
-const NextForecast: React.FC<NextForecastProps> = ({ doc, thisMonth }) => {
-  const { plan, tooFewMonths } = useForecast(doc);
-  const { name, unit } = doc.series;
-  if (!plan) {
-    return tooFewMonths ? null : (
-      <Figure label={`${name} · Forecasting`} figure="…" />
-    );
-  }
-  const [{ month, final }] = plan.rows;
-  const when =
-    yearOf(month) === yearOf(thisMonth)
-      ? formatMonthName(month)
-      : formatMonth(month);
-  return (
-    <View>
-      <Figure
-        label={`${name} · ${when} forecast`}
-        figure={formatRounded(final)}
-        unit={unit}
-      />
-      <ChangeLine change={changeOnLastYear(doc, [month], final)} />
-    </View>
-  );
-};
+import type { SeriesDoc } from '../../types/seriesDoc';
+import { Headline } from './Headline';
 
 interface ListHeaderProps {
-  thisMonth: Month;
+  /** The series to lead with. */
+  doc: SeriesDoc | undefined;
   importing: boolean;
   onImport: () => void;
+  /** Absent where there is no search to open. */
+  onSearch?: () => void;
 }
 
-/** Shows one series' forecast, since a total across units would mean nothing. */
+/** Shows one series' year, since a total across units would mean nothing. */
 export const ListHeader: React.FC<ListHeaderProps> = ({
-  thisMonth,
+  doc,
   importing,
   onImport,
-}) => {
-  const styles = useStyles();
-  const doc = useScreenSelector(selectCurrentDoc);
-  return (
-    <TabHeader
-      title="Series"
-      aside={
-        <Wrap spread>
-          <Pill
-            label="Import"
-            icon="file-import"
-            disabled={importing}
-            onPress={onImport}
+  onSearch,
+}) => (
+  <TabHeader
+    title="Series"
+    aside={
+      <Wrap>
+        <Pill
+          label="Import"
+          icon="file-import"
+          disabled={importing}
+          onPress={onImport}
+        />
+        {onSearch && (
+          <IconButton
+            icon="magnifying-glass"
+            label="Search and sort"
+            on="header"
+            onPress={onSearch}
           />
-          <View accessible style={styles.monthTile}>
-            <AppText variant="emphasis" tone="onPlum">
-              {formatShortMonthName(thisMonth)}
-            </AppText>
-            <AppText variant="barTitle" tone="onPlum">
-              {yearOf(thisMonth)}
-            </AppText>
-          </View>
-        </Wrap>
-      }>
-      {doc && <NextForecast doc={doc} thisMonth={thisMonth} />}
-    </TabHeader>
-  );
-};
+        )}
+      </Wrap>
+    }>
+    {doc && <Headline doc={doc} />}
+  </TabHeader>
+);

@@ -16,7 +16,11 @@ import { useStyles } from './styles';
 
 export type Filter = Pick<ListQuery, 'search' | 'onlyNeedingAttention'>;
 
+/** Search and sort stay folded away until they are asked for. */
+export type SearchState = 'folded' | 'shown' | 'asked';
+
 interface ListToolsProps {
+  search: SearchState;
   query: ListQuery;
   count: number;
   onFilter: (change: (filter: Filter) => Filter) => void;
@@ -32,6 +36,7 @@ const SORT_OPTIONS = [
 export const ListTools: React.FC<ListToolsProps> = ({
   query,
   count,
+  search,
   onFilter,
   onSearchFocus,
 }) => {
@@ -48,27 +53,30 @@ export const ListTools: React.FC<ListToolsProps> = ({
 
   return (
     <View style={styles.tools}>
-      <Wrap style={styles.searchLine}>
-        <Input
-          label="Search"
-          placeholder="Search"
-          defaultValue={initialSearch}
-          returnKeyType="search"
-          onFocus={onSearchFocus}
-          clearButtonMode="while-editing"
-          autoCapitalize="none"
-          autoCorrect={false}
-          onChangeText={search => change({ search })}
-          style={styles.search}
-        />
-        <Select
-          label="Sort by"
-          icon="arrow-down-wide-short"
-          options={SORT_OPTIONS}
-          value={query.sortOrder}
-          onChange={sortOrder => dispatch(preferencesChanged({ sortOrder }))}
-        />
-      </Wrap>
+      {search !== 'folded' && (
+        <Wrap style={styles.searchLine}>
+          <Input
+            label="Search"
+            placeholder="Search"
+            defaultValue={initialSearch}
+            autoFocus={search === 'asked'}
+            returnKeyType="search"
+            onFocus={onSearchFocus}
+            clearButtonMode="while-editing"
+            autoCapitalize="none"
+            autoCorrect={false}
+            onChangeText={text => change({ search: text })}
+            style={styles.search}
+          />
+          <Select
+            label="Sort by"
+            icon="arrow-down-wide-short"
+            options={SORT_OPTIONS}
+            value={query.sortOrder}
+            onChange={sortOrder => dispatch(preferencesChanged({ sortOrder }))}
+          />
+        </Wrap>
+      )}
       <Segments
         label="Show"
         options={[

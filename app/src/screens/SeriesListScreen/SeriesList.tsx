@@ -9,6 +9,7 @@ import { CardSlice } from '../../components/CardSlice';
 import { Fab } from '../../components/Fab';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { SoFarCard } from '../../components/SoFarCard';
 import { StatusBarCover } from '../../components/StatusBarCover';
 import { SyncNotices } from '../../components/SyncNotices';
 import { Wrap } from '../../components/Wrap';
@@ -16,8 +17,10 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useScreenSelector } from '../../hooks/useScreenSelector';
+import { selectHeadline } from '../../store/selectors/planning';
 import {
   selectListedIds,
+  selectListFormat,
   type ListQuery,
 } from '../../store/selectors/seriesList';
 import { toggled } from '../../utils/toggled';
@@ -25,7 +28,7 @@ import { CloseMonthCard } from './CloseMonthCard';
 import { FilterStatus } from './FilterStatus';
 import { ImportOfferCard } from './ImportOfferCard';
 import { ListHeader } from './ListHeader';
-import { ListTools, type Filter } from './ListTools';
+import { ListTools, type Filter, type SearchState } from './ListTools';
 import { SelectionBar } from './SelectionBar';
 import { SeriesRow } from './SeriesRow';
 import { ROW_HEIGHT, useStyles } from './styles';
@@ -54,6 +57,12 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
 
   const [filter, setFilter] = useState(NO_FILTER);
   const sortOrder = useAppSelector(state => state.preferences.sortOrder);
+  const headline = useScreenSelector(selectHeadline);
+  const format = useScreenSelector(selectListFormat);
+  // An order other than by name is never left unsaid.
+  const [search, setSearch] = useState<SearchState>(
+    sortOrder === 'name' ? 'folded' : 'shown',
+  );
   const query: ListQuery = long
     ? { ...filter, sortOrder, lastMonth }
     : { ...NO_FILTER, sortOrder: 'name', lastMonth };
@@ -107,15 +116,19 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
   const header = (
     <>
       <ListHeader
-        thisMonth={thisMonth}
+        doc={headline}
         importing={openingFile}
         onImport={startImport}
+        onSearch={
+          long && search === 'folded' ? () => setSearch('asked') : undefined
+        }
       />
       <View style={styles.aboveRows}>
         <UnreadableNotice />
         <SyncNotices />
         <ImportOfferCard />
         <CloseMonthCard month={lastMonth} />
+        {headline && <SoFarCard doc={headline} />}
         <Section title="Your series" aside={titleAside} />
       </View>
       {long && (
@@ -123,6 +136,7 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
           <ListTools
             query={query}
             count={count}
+            search={search}
             onFilter={setFilter}
             onSearchFocus={raiseTools}
           />
@@ -163,7 +177,8 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
               <CardSlice first={index === 0} last={index === ids.length - 1}>
                 <SeriesRow
                   seriesId={item}
-                  lastMonth={lastMonth}
+                  thisMonth={thisMonth}
+                  format={format}
                   showReasons={query.onlyNeedingAttention}
                   showMiss={query.sortOrder === 'miss'}
                   selected={selection?.has(item)}

@@ -1,14 +1,7 @@
-import {
-  FAB_CLEARANCE,
-  GUTTER,
-  makeStyles,
-  radius,
-  shadows,
-  space,
-} from '../../styles';
+import { FAB_CLEARANCE, GUTTER, makeStyles, radius, space } from '../../styles';
 
 /** At ordinary text size. */
-export const ROW_HEIGHT = 71;
+export const ROW_HEIGHT = 65;
 
 export const useStyles = makeStyles(({ colors }) => ({
   list: { paddingBottom: FAB_CLEARANCE },
@@ -19,15 +12,24 @@ export const useStyles = makeStyles(({ colors }) => ({
     paddingTop: space.sm,
   },
   offerRow: { paddingHorizontal: GUTTER - space.lg },
-  monthTile: {
-    minWidth: 60,
-    minHeight: 60,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.sm,
-    borderRadius: radius.sm,
-    backgroundColor: colors.plum,
-    boxShadow: shadows.raised,
+  headline: { gap: 6 },
+  progress: { height: 16, justifyContent: 'center' },
+  track: {
+    flexDirection: 'row',
+    height: 8,
+    borderRadius: radius.pill,
+    backgroundColor: colors.veil,
+    overflow: 'hidden',
+  },
+  done: { backgroundColor: colors.ink },
+  expected: { backgroundColor: colors.ink, opacity: 0.3 },
+  targetMark: {
+    position: 'absolute',
+    width: 3,
+    height: 16,
+    marginLeft: -2,
+    borderRadius: 2,
+    backgroundColor: colors.ink,
   },
   tools: { gap: space.sm, paddingHorizontal: GUTTER, paddingTop: space.sm },
   searchLine: { columnGap: space.sm, rowGap: space.sm },

@@ -12,6 +12,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRights } from '../../hooks/useRights';
 import { selectAccountId, selectBadges } from '../../store/selectors/sync';
 import type { SeriesProps } from '../../types/navigation';
+import { SendCard } from './SendCard';
 import { Sharing } from './Sharing';
 
 export const ShareSeriesScreen: React.FC<SeriesProps> = ({ doc }) => {
@@ -22,6 +23,7 @@ export const ShareSeriesScreen: React.FC<SeriesProps> = ({ doc }) => {
     <Screen>
       <SeriesHeader doc={doc} title="Share Series" />
       <ScrollArea>
+        <SendCard doc={doc} />
         <ReadOnlyNotice doc={doc} />
         {unclaimed && <ClaimNotice />}
         {accountId === null && (

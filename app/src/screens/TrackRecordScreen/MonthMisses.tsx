@@ -2,8 +2,8 @@ import React from 'react';
 import { FactRow } from '../../components/FactRow';
 import { ListCard } from '../../components/ListCard';
 import type { TrackMonth } from '../../forecast';
+import { briefFormatOf } from '../../utils/formatColumn';
 import { formatMonth } from '../../utils/formatDate';
-import { formatBrief, formatRounded } from '../../utils/formatNumber';
 
 interface MonthMissesProps {
   months: readonly TrackMonth[];
@@ -14,18 +14,23 @@ const NOT_SCORED = {
   event: { label: 'Tagged', accent: 'cyan' },
 } as const;
 
-export const MonthMisses: React.FC<MonthMissesProps> = ({ months }) => (
-  <ListCard>
-    {months
-      .map(({ month, actual, forecast, setAside }) => (
-        <FactRow
-          key={month}
-          title={formatMonth(month)}
-          chip={setAside && NOT_SCORED[setAside]}
-          value={`Actual ${formatBrief(actual)}`}
-          caption={`Forecast ${formatRounded(forecast)}`}
-        />
-      ))
-      .reverse()}
-  </ListCard>
-);
+export const MonthMisses: React.FC<MonthMissesProps> = ({ months }) => {
+  const format = briefFormatOf(
+    months.flatMap(({ actual, forecast }) => [actual, forecast]),
+  );
+  return (
+    <ListCard>
+      {months
+        .map(({ month, actual, forecast, setAside }) => (
+          <FactRow
+            key={month}
+            title={formatMonth(month)}
+            chip={setAside && NOT_SCORED[setAside]}
+            value={`Actual ${format(actual)}`}
+            caption={`Forecast ${format(forecast)}`}
+          />
+        ))
+        .reverse()}
+    </ListCard>
+  );
+};

@@ -7,8 +7,8 @@ import { Section } from '../../components/Section';
 import type { Explanation } from '../../forecast';
 import { valueAt } from '../../records/column';
 import type { SeriesProps } from '../../types/navigation';
+import { briefFormatOf } from '../../utils/formatColumn';
 import { formatMonth } from '../../utils/formatDate';
-import { formatBrief, roundEstimate } from '../../utils/formatNumber';
 
 interface CorrectionsProps extends SeriesProps {
   explanation: Explanation;
@@ -28,6 +28,12 @@ export const Corrections: React.FC<CorrectionsProps> = ({
     ...explanation.outliers.map(outlier => ({ ...outlier, chip: OUTLIER })),
     ...explanation.baselines.map(baseline => ({ ...baseline, chip: TAGGED })),
   ].sort((one, other) => other.month.localeCompare(one.month));
+  const format = briefFormatOf(
+    corrections.flatMap(({ month, corrected }) => [
+      corrected,
+      valueAt(doc.observations, month),
+    ]),
+  );
 
   return (
     <Section title="Corrected months">
@@ -45,9 +51,9 @@ export const Corrections: React.FC<CorrectionsProps> = ({
                 key={month}
                 title={formatMonth(month)}
                 chip={chip}
-                value={`Fitted ${formatBrief(roundEstimate(corrected))}`}
+                value={`Fitted ${format(corrected)}`}
                 caption={
-                  actual === null ? 'No data' : `Actual ${formatBrief(actual)}`
+                  actual === null ? 'No data' : `Actual ${format(actual)}`
                 }
               />
             );

@@ -1,5 +1,5 @@
-import { mapInSteps, type Steps } from '@monthcast/domain';
-import { once } from 'es-toolkit';
+import { mapInSteps, type Day, type Steps } from '@monthcast/domain';
+import { compact, once } from 'es-toolkit';
 import {
   startsTicked,
   withoutMonths,
@@ -9,9 +9,11 @@ import {
 } from '../../tables';
 import type { ImportMemory, Link } from '../../types/importMemory';
 import type { SeriesDoc } from '../../types/seriesDoc';
+import { lacksFirstDays } from './currentMonth';
 import { withKnownParts } from './knownParts';
 import { caveatOf, keyOf, linkFinder } from './links';
 import { matchSeries, type Match } from './matching';
+import type { MonthAction } from './months';
 import { renamedFinder } from './renamed';
 import { absentOffer } from './zeros';
 
@@ -32,6 +34,7 @@ interface Sources {
   /** The series that can be edited. */
   docs: readonly SeriesDoc[];
   known: readonly ImportMemory[];
+  today: Day;
 }
 
 export interface Offers extends Omit<Sources, 'known'> {
@@ -40,6 +43,8 @@ export interface Offers extends Omit<Sources, 'known'> {
   offers: Offer[];
   /** Series that came with these last time, and that the file no longer has. */
   missing: SeriesDoc[];
+  /** What becomes of the current month until the user chooses. */
+  currentAction: MonthAction;
   /** For each table, the memory that it was recognised by. */
   memories: (ImportMemory | undefined)[];
 }
@@ -71,7 +76,12 @@ const isKeyedBySource = ({ mapping, outline }: TableReading): boolean =>
   );
 
 /** Works out where each series of a reading would go. */
-export function* offersOf({ reading, docs, known }: Sources): Steps<Offers> {
+export function* offersOf({
+  reading,
+  docs,
+  known,
+  today,
+}: Sources): Steps<Offers> {
   const { series } = reading;
   const docsById = new Map(docs.map(doc => [doc.series.id, doc]));
   const memories = reading.tables.map(table =>
@@ -158,5 +168,20 @@ export function* offersOf({ reading, docs, known }: Sources): Steps<Offers> {
       }
     }
   }
-  return { reading, docs, tables, offers, missing, memories };
+  const targets = compact([...matched]);
+  const currentAction = tables.some((table, at) =>
+    lacksFirstDays(table, today.month, targets, memories[at]),
+  )
+    ? 'skip'
+    : 'soFar';
+  return {
+    reading,
+    docs,
+    today,
+    tables,
+    offers,
+    missing,
+    currentAction,
+    memories,
+  };
 }

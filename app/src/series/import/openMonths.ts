@@ -4,52 +4,66 @@ import {
   monthsFrom,
   type Month,
 } from '@monthcast/domain';
-import { uniqBy } from 'es-toolkit';
-import { lastActualOf, valueAt } from '../../records/column';
+import { uniq, uniqBy } from 'es-toolkit';
+import { valueAt } from '../../records/column';
 import { addsUp, type ListMonth } from '../../tables';
+import { soFarOf } from '../soFar';
+import type { PlannedRow } from './plan';
 import type { Preview } from './remember';
 
-export interface OpenPart extends ListMonth {
-  /** A series that the file would write to has a value for it. */
+export interface OpenMonth {
+  month: Month;
+  /** Its days in the file; null for the current month of a table of months. */
+  days: ListMonth | null;
+  /** A series that the file would write to has a value for it, whole or so far. */
   isStored: boolean;
   /** The days of it that earlier files of the layout brought. */
   before: ListMonth[];
 }
 
+const offersMonth = ({ offer }: PlannedRow, month: Month): boolean =>
+  (offer.values[monthsBetween(offer.start, month)] ?? null) !== null;
+
 /** The months of an import that the user has a say in. */
-export const openMonthsOf = ({ offers, rows }: Preview, thisMonth: Month) => {
+export const openMonthsOf = ({ offers, rows }: Preview) => {
+  const thisMonth = offers.today.month;
   const wanted = rows.filter(({ ticked, offer }) => ticked || offer.isWanted);
-  const parts = offers.tables.flatMap(({ partMonths }, tableAt) =>
-    partMonths.map((part): OpenPart => {
-      const isStored = wanted.some(
-        ({ offer, target }) =>
-          target &&
-          (offer.values[monthsBetween(offer.start, part.month)] ?? null) !==
-            null &&
-          valueAt(target.observations, part.month) !== null,
-      );
-      const before = offers.memories[tableAt]?.partMonths.filter(
-        ({ month, imported }) => imported && isStored && month === part.month,
-      );
-      return { ...part, isStored, before: before ?? [] };
-    }),
-  );
-  const unfinished = rows.filter(({ offer }) => {
-    const last = addMonths(offer.start, offer.values.length - 1);
-    return monthsFrom(thisMonth, monthsBetween(thisMonth, last) + 1).some(
-      month =>
-        !parts.some(part => part.month === month) &&
-        (offer.values[monthsBetween(offer.start, month)] ?? null) !== null,
+  const isStored = (month: Month) =>
+    wanted.some(
+      row =>
+        row.target &&
+        offersMonth(row, month) &&
+        (valueAt(row.target.observations, month) !== null ||
+          soFarOf(row.target, month)),
     );
-  });
-  const hasUnfinished = unfinished.some(
-    ({ target }) =>
-      target && (lastActualOf(target.observations)?.month ?? '') >= thisMonth,
+  const hasCurrent = rows.some(row => offersMonth(row, thisMonth));
+  const parts = offers.tables.flatMap(({ partMonths, listMonths }, tableAt) =>
+    [
+      ...partMonths.map(({ month }) => month),
+      ...(hasCurrent ? [thisMonth] : []),
+    ].map((month): OpenMonth => ({
+      month,
+      days: listMonths.find(days => days.month === month) ?? null,
+      isStored: isStored(month),
+      before: (offers.memories[tableAt]?.partMonths ?? []).filter(
+        part => part.imported && part.month === month && isStored(month),
+      ),
+    })),
   );
+  const laterMonths = uniq(
+    rows.flatMap(row => {
+      const last = addMonths(row.offer.start, row.offer.values.length - 1);
+      return monthsFrom(
+        addMonths(thisMonth, 1),
+        monthsBetween(thisMonth, last),
+      ).filter(month => offersMonth(row, month));
+    }),
+  ).filter(month => !parts.some(part => part.month === month));
   return {
     parts: uniqBy(parts, ({ month }) => month),
-    /** Null if the file has nothing else for this month or later. */
-    unfinished: unfinished.length > 0 ? { isStored: hasUnfinished } : null,
+    /** Null if the file has nothing else after this month. */
+    later:
+      laterMonths.length > 0 ? { isStored: laterMonths.some(isStored) } : null,
     differing: wanted.filter(({ differingCount }) => differingCount > 0),
     doubted: rows.filter(
       ({ doubt, offer }) => doubt === 'months' && offer.isWanted,

@@ -27,10 +27,11 @@ import { editSeries } from '../../store/thunks/series';
 import { saveNow } from '../../store/thunks/storage';
 import { readTable } from '../../tables';
 import { changeSeries } from '../edits';
+import { setSoFar, soFarsOf, wordSoFar } from '../soFar';
 import { offersOf } from './offers';
 import { importPlanner, NO_CHOICES, withRowChoice } from './plan';
 
-const THIS_MONTH = '2027-01';
+const TODAY = { month: '2027-01', day: 20 };
 
 /** `remaps` change the mapping, and `rows` holds the choices by series name. */
 const previewChosen = (device, { remaps = [], rows = {}, ...general } = {}) => {
@@ -45,6 +46,7 @@ const previewChosen = (device, { remaps = [], rows = {}, ...general } = {}) => {
       reading,
       docs: selectEditableDocs(state),
       known: state.importMemories,
+      today: TODAY,
     }),
   );
   const choices = offers.offers
@@ -53,7 +55,7 @@ const previewChosen = (device, { remaps = [], rows = {}, ...general } = {}) => {
       ...NO_CHOICES,
       ...general,
     });
-  return { offers, choices, rows: importPlanner(offers, THIS_MONTH)(choices) };
+  return { offers, choices, rows: importPlanner(offers)(choices) };
 };
 
 const preview = async (device, content, choices = {}, name = 'table.csv') => {
@@ -506,4 +508,75 @@ test('adds a second shop’s months, also one that equals the first shop’s', a
   await importFile(device, list([4, 3, 4]), { differing: 'add' });
 
   expect(stored(device)).toEqual({ Amount: '9,6,12' });
+});
+
+describe('the current month', () => {
+  /** A sale of 10 on each of these days. */
+  const salesOn = (month, from, to) =>
+    range(from, to + 1).map(
+      day => `${month}-${String(day).padStart(2, '0')},10`,
+    );
+  const list = (...rows) => ['Date,Sales', ...rows.flat()].join('\n');
+  const DECEMBER = salesOn('2026-12', 1, 31);
+  const choosing = (month, action) => ({ parts: new Map([[month, action]]) });
+  const held = device => {
+    const [doc] = docsOf(device);
+    return [doc.observations.values.join(), ...soFarsOf(doc).map(wordSoFar)];
+  };
+
+  test('comes in as so far, to the file’s last day, and no older file turns it back', async () => {
+    const device = await launch();
+    await importFile(device, list(DECEMBER, salesOn('2027-01', 1, 9)));
+    expect(held(device)).toEqual(['310', '90 by the 9th']);
+
+    const undo = await importFile(
+      device,
+      list(DECEMBER, salesOn('2027-01', 1, 16)),
+    );
+    await importFile(device, list(DECEMBER, salesOn('2027-01', 1, 9)));
+    expect(held(device)).toEqual(['310', '160 by the 16th']);
+    await device.dispatch(undo);
+    expect(held(device)).toEqual(['310', '90 by the 9th']);
+  });
+
+  test('a table of months runs to today, and its later months stay out', async () => {
+    const device = await launch();
+    await importFile(device, 'Month,Sales\n2026-12,5\n2027-01,2\n2027-02,9');
+    expect(held(device)).toEqual(['5', '2 by the 20th']);
+  });
+
+  test('a file of its later days is added only on request', async () => {
+    const device = await launch();
+    await importFile(device, list(DECEMBER, salesOn('2027-01', 1, 2)));
+    const week = list(salesOn('2027-01', 3, 9));
+    await importFile(device, week);
+    expect(held(device)).toEqual(['310', '20 by the 2nd']);
+    await importFile(device, week, choosing('2027-01', 'add'));
+    await importFile(device, week);
+    expect(held(device)).toEqual(['310', '90 by the 9th']);
+  });
+
+  test('as a whole month it replaces the figure so far, and then stays an actual', async () => {
+    const device = await launch();
+    const file = to => list(DECEMBER, salesOn('2027-01', 1, to));
+    await importFile(device, file(9));
+    await importFile(device, file(12), choosing('2027-01', 'replace'));
+    await importFile(device, file(16));
+    expect(held(device)).toEqual(['310,120']);
+  });
+
+  test('last month’s figure so far gives way to its whole, or is completed by its last days', async () => {
+    const november = salesOn('2026-11', 1, 30);
+    for (const [rest, choices] of [
+      [DECEMBER, {}],
+      [salesOn('2026-12', 21, 31), choosing('2026-12', 'add')],
+    ]) {
+      const device = await launch();
+      await importFile(device, list(november));
+      const soFar = setSoFar({ month: '2026-12', day: 20, value: 200 });
+      device.dispatch(editSeries(docsOf(device)[0].series.id, soFar));
+      await importFile(device, list(rest), choices);
+      expect(held(device)).toEqual(['300,310']);
+    }
+  });
 });

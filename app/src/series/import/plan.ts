@@ -1,7 +1,13 @@
-import { LIMITS, type Month } from '@monthcast/domain';
+import {
+  LIMITS,
+  TOTAL_RULES,
+  type Month,
+  type TotalRule,
+} from '@monthcast/domain';
 import { sumBy } from 'es-toolkit';
 import { addsUp, shorten, trimmed, type MonthlyValues } from '../../tables';
 import type { SeriesDoc } from '../../types/seriesDoc';
+import { runsToOf } from './currentMonth';
 import { doubtOf, type Doubt } from './doubts';
 import type { Incoming } from './matching';
 import { effectOf, type MonthAction, type MonthEffect } from './months';
@@ -22,16 +28,24 @@ export interface Choices {
   /** With `apart`, the file is about other things than the series it resembles. */
   differing: MonthAction | 'apart' | null;
   parts: ReadonlyMap<Month, MonthAction>;
-  unfinished: MonthAction;
+  later: MonthAction;
 }
 
-/** Nothing that is stored changes, and no part of a month comes in. */
+/** Nothing that is stored changes, and no part of a month comes in as a whole one. */
 export const NO_CHOICES: Choices = {
   rows: new Map(),
   differing: null,
   parts: new Map(),
-  unfinished: 'skip',
+  later: 'skip',
 };
+
+/** For the current month, or one that the file holds only in part. */
+export const partActionOf = (
+  { today, currentAction }: Offers,
+  { parts }: Choices,
+  month: Month,
+): MonthAction =>
+  parts.get(month) ?? (month === today.month ? currentAction : 'skip');
 
 /** A series can be the target of one row, so choosing it frees any other. */
 export const withRowChoice = (
@@ -49,8 +63,10 @@ export const withRowChoice = (
 };
 
 /** What to write to one series. */
-export interface PlannedImport extends Pick<MonthEffect, 'newCount'> {
+export interface PlannedImport extends Pick<MonthEffect, 'newCount' | 'soFar'> {
   incoming: Incoming;
+  /** For a new series whose months are not sums. */
+  totalRule?: TotalRule;
   /** Null for a new series. */
   target: SeriesDoc | null;
 }
@@ -105,10 +121,8 @@ const unusedName = (
  * Gives the function that plans an import under the user's choices. A row that
  * they leave as it was stays the same object, so a tick compares no months.
  */
-export const importPlanner = (
-  { offers, tables, docs }: Offers,
-  thisMonth: Month,
-) => {
+export const importPlanner = (found: Offers) => {
+  const { offers, tables, docs, today } = found;
   const docsById = new Map(docs.map(doc => [doc.series.id, doc]));
   const storedNames = new Set(docs.map(doc => doc.series.name));
   const offeredNames = new Set(offers.map(({ name }) => name));
@@ -131,17 +145,19 @@ export const importPlanner = (
         : offer;
     const general = choices.differing === 'apart' ? null : choices.differing;
     const differing = choice.differing ?? general ?? 'skip';
-    const { values, ...counts } = effectOf(offered, target?.observations, {
+    const { values, ...counts } = effectOf(offered, target, {
       differing,
       // Another shop's figure may equal the stored one by chance.
       same: fileAgrees ? 'skip' : differing,
       parts: new Map(
-        [...table.gaps, ...table.partMonths.map(({ month }) => month)].map(
-          month => [month, choices.parts.get(month) ?? 'skip'],
-        ),
+        [
+          today.month,
+          ...table.gaps,
+          ...table.partMonths.map(({ month }) => month),
+        ].map(month => [month, partActionOf(found, choices, month)]),
       ),
-      unfinished: choices.unfinished,
-      thisMonth,
+      later: choices.later,
+      runsTo: runsToOf(table, today),
     });
     const guess =
       target && choice.targetId === undefined
@@ -150,11 +166,12 @@ export const importPlanner = (
     const doubt =
       choice.ticked || (guess === 'months' && choices.differing) ? null : guess;
     const hasMonths =
+      counts.soFar !== null ||
       counts.newCount +
         counts.changedCount +
         counts.differingCount +
         counts.sameCount >
-      0;
+        0;
     const name =
       target?.series.name ??
       choice.name ??
@@ -173,6 +190,9 @@ export const importPlanner = (
       offered,
       target,
       incoming: { ...months, name, unit: offer.unit },
+      totalRule: TOTAL_RULES.find(
+        rule => rule !== 'sum' && rule === offer.method,
+      ),
       differing,
       doubt,
       hasMonths,
@@ -196,13 +216,13 @@ export const importPlanner = (
     };
     const rows = offers.flatMap(offer => {
       const target = targetOf(offer);
-      const { differing, parts, unfinished } = choices;
+      const { differing, parts, later } = choices;
       const inputs = [
         target,
         choices.rows.get(offer.id),
         differing,
         parts,
-        unfinished,
+        later,
       ];
       const last = planned.get(offer);
       const row = last?.inputs.every((input, at) => input === inputs[at])

@@ -5,7 +5,7 @@ import { knownLayoutOf } from '../../tables';
 import type { ImportMemory, Link } from '../../types/importMemory';
 import { caveatOf, keyOf } from './links';
 import type { Offers } from './offers';
-import type { Choices, PlannedRow } from './plan';
+import { partActionOf, type Choices, type PlannedRow } from './plan';
 
 /** An import as the user has left its preview. */
 export interface Preview {
@@ -79,7 +79,7 @@ export const memoriesOf = (
     const before = isApart ? undefined : recalled;
     const parts = partMonths.map(part => ({
       ...part,
-      imported: (choices.parts.get(part.month) ?? 'skip') !== 'skip',
+      imported: partActionOf(offers, choices, part.month) !== 'skip',
     }));
     return {
       ...layout,

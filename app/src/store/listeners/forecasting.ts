@@ -3,8 +3,10 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { reviewSteps } from '../../forecast';
 import { requestOf } from '../../series/forecastInput';
 import type { CachedForecast } from '../../types/cachedForecast';
+import type { SeriesDoc } from '../../types/seriesDoc';
 import { runInSlices } from '../../utils/runInSlices';
 import { selectFreshForecast } from '../selectors/forecasts';
+import { selectHeadline } from '../selectors/planning';
 import { selectCurrentDoc } from '../selectors/series';
 import { selectDocsByName } from '../selectors/seriesList';
 import { candidatesAdded, candidatesRemoved } from '../slices/importOfferSlice';
@@ -26,20 +28,28 @@ const QUIET_MS = 250;
 /** Results are shown in batches, so that long lists are not redone for each. */
 const BATCH_SIZE = 50;
 
-/** The series in view is forecast at once; a newer edit cancels the run. */
-export const forecastCurrentSeries = (startListening: StartListening) =>
-  startListening({
-    predicate: (action, state, before) =>
-      storageOpened.match(action) ||
-      selectCurrentDoc(state) !== selectCurrentDoc(before),
-    effect: async (_action, api) => {
-      api.cancelActiveListeners();
-      const doc = selectCurrentDoc(api.getState());
-      if (doc) {
-        await api.dispatch(refreshForecast(doc, { signal: api.signal }));
-      }
-    },
-  });
+/** A series in view is forecast at once; a newer edit cancels the run. */
+const forecastAtOnce =
+  (select: (state: RootState) => SeriesDoc | undefined) =>
+  (startListening: StartListening) =>
+    startListening({
+      predicate: (action, state, before) =>
+        storageOpened.match(action) || select(state) !== select(before),
+      effect: async (_action, api) => {
+        api.cancelActiveListeners();
+        const doc = select(api.getState());
+        if (doc) {
+          await api.dispatch(refreshForecast(doc, { signal: api.signal }));
+        }
+      },
+    });
+
+export const forecastCurrentSeries = forecastAtOnce(selectCurrentDoc);
+
+export const forecastHeadline = forecastAtOnce(state => {
+  const doc = selectHeadline(state);
+  return doc === selectCurrentDoc(state) ? undefined : doc;
+});
 
 function* reviewAll(
   results: CachedForecast[],

@@ -25,7 +25,6 @@ export const selectDocs = createSelector(
 export const selectSeriesCount = (state: RootState): number =>
   selectDocs(state).length;
 
-/** The series that was opened last, or else any. */
+/** The series that was opened last. */
 export const selectCurrentDoc = (state: RootState): SeriesDoc | undefined =>
-  selectDoc(state, state.preferences.lastOpenedId ?? '') ??
-  state.series.rows.find(doc => !doc.series.deleted);
+  selectDoc(state, state.preferences.lastOpenedId ?? '');

@@ -1,14 +1,16 @@
 import type { Month } from '@monthcast/domain';
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { partition } from 'es-toolkit';
-import { valueAt } from '../../records/column';
+import { lastActualOf } from '../../records/column';
 import { tallyOf } from '../../records/marks';
-import { lacksMonth, missShareOf, reasonsOf } from '../../series/attention';
+import { missShareOf, needsClosing, reasonsOf } from '../../series/attention';
 import { canLend } from '../../series/lending';
 import { matchesSearch, sortedByName } from '../../series/names';
 import { isOfOtherAccount } from '../../series/rights';
+import { finalValueOf } from '../../series/soFar';
 import type { CachedForecast } from '../../types/cachedForecast';
 import type { SeriesDoc } from '../../types/seriesDoc';
+import { listFormatOf } from '../../utils/formatColumn';
 import { sortedBy } from '../../utils/sortedBy';
 import type { SortOrder } from '../slices/preferencesSlice';
 import { rowOf } from '../table';
@@ -35,16 +37,21 @@ export const selectDocsLendersFirst = createSelector(
     ).flat(),
 );
 
+/** The format of the list's column of last actuals. */
+export const selectListFormat = createSelector([selectDocs], docs =>
+  listFormatOf(docs.map(doc => lastActualOf(doc.observations)?.value)),
+);
+
 const selectMonth = (_state: RootState, month: Month) => month;
 const selectForecasts = (state: RootState) => state.forecasts;
 
-export const selectDocsLacking = createSelector(
+export const selectDocsToClose = createSelector(
   [selectDocsByName, selectMonth, selectActingId],
   (docs, month, accountId) =>
-    docs.filter(doc => lacksMonth(doc, month, accountId)),
+    docs.filter(doc => needsClosing(doc, month, accountId)),
 );
 
-/** How many of these series have a value for the month. */
+/** How many of these series have the month's final value. */
 export const selectFilledCount = createSelector(
   [
     (state: RootState) => state.series,
@@ -54,7 +61,7 @@ export const selectFilledCount = createSelector(
   (series, ids, month) =>
     ids.filter(id => {
       const doc = rowOf(series, id);
-      return doc && valueAt(doc.observations, month) !== null;
+      return doc && finalValueOf(doc, month) !== null;
     }).length,
 );
 

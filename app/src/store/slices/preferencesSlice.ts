@@ -6,6 +6,7 @@ export type SortOrder = Preferences['sortOrder'];
 
 const initialState: Preferences = {
   lastOpenedId: null,
+  headlineIds: [],
   newSeriesTechnique: 'auto',
   sortOrder: 'name',
   localHorizons: {},

@@ -11,7 +11,7 @@ import {
   restoreFrom,
   setValue,
 } from '../../../../test/standIns/device';
-import { recordsOf, kindsOf } from '../../records/access';
+import { kindsOf, recordsOf } from '../../records/access';
 import {
   addEvent,
   changeSeries,
@@ -21,6 +21,7 @@ import {
 import { putAccountRecords } from '../../series/groups';
 import { setPattern } from '../../series/pattern';
 import { summarizeRestore } from '../../series/restoreSummary';
+import { setSoFar } from '../../series/soFar';
 import { selectAccountDoc } from '../selectors/ownership';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import { seriesPut } from '../slices/seriesSlice';
@@ -91,6 +92,7 @@ const addGroupOf = (device, memberId) => {
   put('groups', { id: groupId, name: 'Profit', unit: '€' });
   put('groupMembers', { groupId, memberId, factor: -1 });
   put('groupTargets', { groupId, month: '2024-06', value: -50 });
+  put('accountSettings', { pinnedId: memberId, yearStart: 4 });
 };
 
 test('holds every kind of record, and Undo takes them all away again', async () => {
@@ -101,6 +103,7 @@ test('holds every kind of record, and Undo takes them all away again', async () 
     setValues('overrides', [{ month: '2024-05', value: 5 }]),
     setValues('targets', [{ month: '2024-06', value: 6 }]),
     setPattern(aBorrowedPattern()),
+    setSoFar({ month: '2024-02', day: 14, value: 7 }),
   ]) {
     device.dispatch(editSeries(id, edit));
   }

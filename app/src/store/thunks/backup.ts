@@ -40,6 +40,7 @@ export const backUp =
   (dispatch, getState) => {
     const state = getState();
     const series = selectOwnDocs(state);
+    const { month, day } = dispatch(currentDay());
     const backup = {
       newSeriesTechnique: state.preferences.newSeriesTechnique,
       account: toPortableAccount(selectAccountDoc(state)),
@@ -48,7 +49,7 @@ export const backUp =
     };
     return dispatch(
       shareTextFile(
-        `${BACKUP_KIND} ${dispatch(currentDay())}`,
+        `${BACKUP_KIND} ${month}-${String(day).padStart(2, '0')}`,
         'json',
         append => writeBackup(backup, toPortable, append),
         options,

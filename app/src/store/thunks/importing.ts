@@ -1,12 +1,15 @@
-import { sumBy } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
-import { setValues } from '../../series/edits';
+import { valueAt } from '../../records/column';
+import { inTurn } from '../../series/edits';
 import { withMemories } from '../../series/import/memories';
 import { entriesOf } from '../../series/import/months';
 import type { PlannedImport } from '../../series/import/plan';
 import { memoriesOf, type Preview } from '../../series/import/remember';
+import { changePlanning } from '../../series/planning';
 import type { Revision } from '../../series/revision';
 import { canEdit } from '../../series/rights';
+import { setActuals, setSoFar } from '../../series/soFar';
 import type { PickedFile } from '../../services/types';
 import {
   checkFileSize,
@@ -90,28 +93,39 @@ export const importSeries =
   ): AppThunk<Promise<Imported>> =>
   async (dispatch, getState) => {
     const series = plans.filter(plan => !plan.target).length;
-    const records = series + sumBy(plans, plan => plan.newCount);
+    const records =
+      series +
+      sumBy(plans, plan => plan.newCount + Number(plan.soFar !== null));
     dispatch(checkRoomFor({ series, records }));
     const makeSeries = dispatch(seriesMaker());
     const now = dispatch(stampTime());
 
-    const revisions = plans.map(({ incoming, target }): Revision => {
-      const { name, unit, start: startMonth } = incoming;
-      const id = target?.series.id ?? uuid();
-      const revise: Revision['revise'] = held => {
-        const doc = target ? held : makeSeries({ id, name, unit, startMonth });
-        const accountId = selectActingId(getState());
-        if (!doc || doc.series.deleted || !canEdit(doc, accountId)) {
-          throw new Refusal(
-            `“${name}” can no longer be edited, so nothing was imported.`,
-          );
-        }
-        return {
-          doc: setValues('observations', entriesOf(incoming))(doc, now),
+    const revisions = plans.map(
+      ({ incoming, target, soFar, totalRule }): Revision => {
+        const { name, unit, start: startMonth } = incoming;
+        const id = target?.series.id ?? uuid();
+        const revise: Revision['revise'] = held => {
+          const doc = target
+            ? held
+            : makeSeries({ id, name, unit, startMonth });
+          const accountId = selectActingId(getState());
+          if (!doc || doc.series.deleted || !canEdit(doc, accountId)) {
+            throw new Refusal(
+              `“${name}” can no longer be edited, so nothing was imported.`,
+            );
+          }
+          const edits = compact([
+            setActuals(entriesOf(incoming)),
+            soFar &&
+              valueAt(doc.observations, soFar.month) === null &&
+              setSoFar(soFar),
+            !target && totalRule && changePlanning({ totalRule }),
+          ]);
+          return { doc: inTurn(edits)(doc, now) };
         };
-      };
-      return { seriesId: id, revise };
-    });
+        return { seriesId: id, revise };
+      },
+    );
     const unsavedMessage =
       'This device couldn’t save the import, so nothing was imported. Free some space and try again.';
     const { changes, undo } = await dispatch(

@@ -1,4 +1,4 @@
-import { localMonthOf, type Month } from '@monthcast/domain';
+import { localDayOf, type Day, type Month } from '@monthcast/domain';
 import type { AppThunk } from '../types';
 
 export const deviceTime =
@@ -10,11 +10,8 @@ export const deviceTime =
 export const stampTime = (): AppThunk<number> => (dispatch, getState) =>
   Math.round(dispatch(deviceTime()) + getState().sync.saved.clockOffsetMs);
 
-export const currentMonth = (): AppThunk<Month> => dispatch =>
-  localMonthOf(new Date(dispatch(deviceTime())));
+export const currentDay = (): AppThunk<Day> => dispatch =>
+  localDayOf(new Date(dispatch(deviceTime())));
 
-/** Today as YYYY-MM-DD. */
-export const currentDay = (): AppThunk<string> => dispatch => {
-  const today = new Date(dispatch(deviceTime()));
-  return `${localMonthOf(today)}-${String(today.getDate()).padStart(2, '0')}`;
-};
+export const currentMonth = (): AppThunk<Month> => dispatch =>
+  dispatch(currentDay()).month;

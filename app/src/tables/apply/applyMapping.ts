@@ -133,6 +133,7 @@ export function* applyMapping(
     },
     listMonths: coverage.listMonths,
     partMonths: coverage.partMonths,
+    startsLate: coverage.startsLate,
     gaps: coverage.gaps.map(indexToMonth),
     leftOut: rows.leftOut,
     notes: [...coverage.notes, ...noteOtherColumns(table)],

@@ -19,6 +19,7 @@ export interface Coverage {
   gaps: number[];
   listMonths: ListMonth[];
   partMonths: ListMonth[];
+  startsLate: boolean;
   notes: string[];
 }
 
@@ -85,6 +86,7 @@ const coverageOfDays = (months: PackedDate[][]): Omit<Coverage, 'gaps'> => {
     last: monthOf(last),
     listMonths,
     partMonths: listMonths.filter((_, at) => at < wholeFrom || at >= wholeTo),
+    startsLate: wholeFrom > from,
     notes: goesBy(7, gaps)
       ? [
           'Each week counts in the month of its date, so some months hold five weeks and others four.',
@@ -111,6 +113,7 @@ export const coverageOf = (
           last: months[months.length - 1],
           listMonths: [],
           partMonths: [],
+          startsLate: false,
           notes: [],
         };
   // A mistyped year shows as a long stretch of nothing.

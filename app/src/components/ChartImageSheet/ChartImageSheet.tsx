@@ -1,11 +1,6 @@
 import { useCanvasRef } from '@shopify/react-native-skia';
 import React, { useRef } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
-import { Chart, type ChartMonth } from '../../components/Chart';
-import { Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useLayer } from '../../hooks/useLayer';
 import { usePlatformUi } from '../../hooks/usePlatformUi';
@@ -13,6 +8,11 @@ import { useTask } from '../../hooks/useTask';
 import { shareChartImage } from '../../store/thunks/shareOut';
 import type { SeriesProps } from '../../types/navigation';
 import { formatMonthSpan } from '../../utils/formatDate';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Chart, type ChartMonth } from '../Chart';
+import { Notice } from '../Notice';
+import { Sheet } from '../Sheet';
 import { useStyles } from './styles';
 
 interface ChartImageSheetProps extends SeriesProps {

@@ -1,0 +1,40 @@
+import React, { memo, useCallback } from 'react';
+import type { Timeline } from '../../series/year/timeline';
+import { yearBefore } from '../../series/year/totals';
+import type { Year } from '../../series/year/year';
+import type { Theme } from '../../styles';
+import { formatYear } from '../../utils/formatDate';
+import { drawBars } from './bars';
+import { ChartFrame } from './ChartFrame';
+
+interface YearChartProps {
+  timeline: Timeline;
+  year: Year;
+}
+
+const HEIGHT = 160;
+
+export const YearChart: React.FC<YearChartProps> = memo(
+  ({ timeline, year }) => {
+    const draw = useCallback(
+      (width: number, theme: Theme) =>
+        drawBars(
+          year.months.map(month => ({
+            month,
+            figure: timeline.figureAt(month),
+            lastYear: timeline.figureAt(yearBefore(month))?.value,
+            target: timeline.targetAt(month),
+          })),
+          { width, height: HEIGHT },
+          theme,
+        ),
+      [timeline, year],
+    );
+    return (
+      <ChartFrame
+        summary={`Chart of ${formatYear(year.first)}, a bar for each month. The table below has its figures.`}
+        draw={draw}
+      />
+    );
+  },
+);

@@ -1,0 +1,2 @@
+export * from './ChartImageSheet';
+export * from './useSendItems';

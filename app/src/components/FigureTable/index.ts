@@ -1,0 +1,2 @@
+export * from './FigureTable';
+export type * from './FigureTableRow';
