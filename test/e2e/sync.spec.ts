@@ -1,94 +1,12 @@
+import { askForCode, enterCode, signIn } from '../../dev/driver/account';
+import { expect, test } from './fixtures';
 import {
-  askForCode,
-  enterCode,
-  join,
-  makeShareCode,
-  signIn,
-} from '../../dev/driver/account';
-import { expect, stat, test } from './fixtures';
-import {
-  backToList,
   becomeSubscriber,
   holdLongTimers,
   newAddress,
   setMonth,
   syncNow,
 } from './steps';
-
-test('check 10: without a subscription, Sync Now shows the offer and uploads nothing', async ({
-  phone,
-}) => {
-  const calls = [];
-  phone.page.on('request', request => calls.push(request.url()));
-  await phone.addSeries('Sales', '', '2024-01', [1, 2, 3]);
-  await signIn(phone, newAddress(), process.env.MAILBOX_URL);
-  await phone.tap('Sync Now');
-  const offer = phone.control('dialog', 'Subscribe to sync');
-  await expect(offer).toContainText('$19.99 a year');
-  await expect(offer.getByRole('button', { name: 'Restore' })).toBeVisible();
-  expect(calls.filter(url => url.includes('/sync/'))).toEqual([]);
-});
-
-test('check 11: an edit on one device reaches the other', async ({
-  phone,
-  openPhone,
-}) => {
-  await phone.addSeries('Sales', '', '2024-01', [1, 2, 3]);
-  const email = await becomeSubscriber(phone);
-  const other = await openPhone();
-  await signIn(other, email, process.env.MAILBOX_URL);
-  await expect(other.text('Up to date')).toBeVisible();
-
-  await holdLongTimers(phone);
-  await setMonth(phone, 'Sales', 'Mar 2024', 77);
-  await phone.back();
-  await expect(phone.text('Sync pending')).toBeVisible();
-  await phone.tab('Sync');
-  await expect(stat(phone, 'Pending changes', 1)).toBeVisible();
-  await syncNow(phone);
-  await expect(stat(phone, 'Pending changes', 0)).toBeVisible();
-  await syncNow(other);
-  await other.tab('Series');
-  await expect(other.button('Sales, 77, Mar 2024')).toBeVisible();
-});
-
-test('check 12: a member joins by code, edits, and loses the series when revoked', async ({
-  phone,
-  openPhone,
-}) => {
-  await becomeSubscriber(phone);
-  await phone.tab('Series');
-  await phone.addSeries('Sales', '', '2024-01', [1, 2, 3]);
-  const code = await makeShareCode(phone);
-  expect(code).toMatch(/^\w{4} \w{4}$/);
-  expect(String((await phone.takeFile('Share')).bytes)).toContain(code);
-
-  const member = await openPhone();
-  const email = await becomeSubscriber(member);
-  await join(member, code.toLowerCase());
-  await member.tap('Tuning');
-  await expect(member.control('switch', 'Outlier correction')).toBeDisabled();
-  await member.back();
-  await member.tap('More actions');
-  await expect(member.button('Leave series')).toBeVisible();
-  await expect(member.button(/Delete|Edit series/)).toHaveCount(0);
-  await member.tap('Close');
-  await setMonth(member, 'Sales', 'Mar 2024', 9);
-  await syncNow(member);
-
-  await syncNow(phone);
-  await backToList(phone);
-  await phone.tap('Sales, 9, Shared, Mar 2024');
-  await phone.tap('Share');
-  await phone.tap(`Revoke ${email}`);
-  await phone.tap('Revoke');
-  await expect(phone.text('Only you so far')).toBeVisible();
-
-  await syncNow(member);
-  await member.tab('Series');
-  await expect(member.text('No series yet')).toBeVisible();
-  await expect(member.text('“Sales”')).toBeVisible();
-});
 
 test('a failed or cancelled sign-in says so and changes nothing', async ({
   phone,

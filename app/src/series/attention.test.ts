@@ -1,7 +1,8 @@
 import { needsClosing, reasonsOf, surpriseOf } from './attention';
 
 const docOf = (values, link = null) => ({
-  observations: { start: '2024-01', values },
+  observations: { start: '2024-01', values, stamps: [] },
+  monthsSoFar: [],
   link,
 });
 
