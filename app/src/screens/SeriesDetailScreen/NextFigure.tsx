@@ -7,12 +7,9 @@ import { lastActualOf } from '../../records/column';
 import type { Timeline } from '../../series/year/timeline';
 import { changeOnActuals, totalOf } from '../../series/year/totals';
 import type { SeriesProps } from '../../types/navigation';
+import { briefFormatOf } from '../../utils/formatColumn';
 import { formatMonth } from '../../utils/formatDate';
-import {
-  formatBrief,
-  formatRounded,
-  roundingFor,
-} from '../../utils/formatNumber';
+import { formatBrief, roundingFor } from '../../utils/formatNumber';
 
 interface NextFigureProps extends SeriesProps {
   timeline: Timeline;
@@ -44,11 +41,12 @@ export const NextFigure: React.FC<NextFigureProps> = ({
     );
   }
   const source = next?.figures[0].source ?? 'forecast';
+  const format = briefFormatOf([next && round(next.value), last?.value]);
   return (
     <>
       <Figure
         label={`${formatMonth(timeline.nextMonth)} ${source}`}
-        figure={next ? formatRounded(round(next.value)) : '…'}
+        figure={next ? format(round(next.value)) : '…'}
         unit={unit}
       />
       <TotalLines
@@ -57,7 +55,7 @@ export const NextFigure: React.FC<NextFigureProps> = ({
       />
       {last && (
         <AppText variant="emphasis" tone="soft">
-          {lastLabel} · {formatBrief(last.value)}
+          {lastLabel} · {format(last.value)}
         </AppText>
       )}
     </>

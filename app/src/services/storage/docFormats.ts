@@ -7,6 +7,7 @@ import {
   stampSchema,
   type RecordKind,
 } from '@monthcast/domain';
+import { isEqual, omit } from 'es-toolkit';
 import { z } from 'zod';
 import { emptyAccountDoc, emptySeriesDoc } from '../../records/access';
 import type { AccountDoc } from '../../types/accountDoc';
@@ -30,7 +31,7 @@ const recordSchemaOf = (kind: RecordKind) =>
     unknown: z.record(z.string(), z.unknown()).optional(),
   });
 
-/** A kind that is newer than the entry is absent from it. */
+/** A kind is absent from an entry that is older than it, or has none of it. */
 const listsOf = <Kind extends RecordKind>(kinds: Kind[]) =>
   byKind(kinds, kind =>
     z.optional<z.ZodType>(
@@ -63,7 +64,10 @@ const seriesDocSchema: z.ZodType<SeriesDoc> = z
   );
 
 const seriesDocToData = (doc: SeriesDoc): unknown => ({
-  ...doc,
+  ...omit(
+    doc,
+    CHILD_KINDS.filter(kind => isEqual(doc[kind], [])),
+  ),
   ...byKind(CHILD_KINDS.filter(isColumn), kind =>
     columnToData(doc[kind] as MonthColumn),
   ),

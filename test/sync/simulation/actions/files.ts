@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { soFarId } from '@monthcast/domain';
 import { isEqual, uniq } from 'es-toolkit';
 import { restoreBackup } from '../../../../app/src/store/thunks/backup';
 import { Refusal } from '../../../../app/src/utils/refusal';
@@ -90,9 +91,14 @@ const noteImported = (device, { name, values }, targetIds) => {
     assert(isNew, 'An import changed a series that is not its user’s.');
     noteNewSeries(device, id, name);
   }
-  values.forEach((value, at) =>
-    ledger.write(id, keyOf('observations', { month: MONTHS[at] }), { value }),
-  );
+  values.forEach((value, at) => {
+    const month = MONTHS[at];
+    ledger.write(id, keyOf('observations', { month }), { value });
+    const soFar = keyOf('monthsSoFar', { id: soFarId(month) });
+    if (ledger.own(id).records[soFar]) {
+      ledger.write(id, soFar, { deleted: true });
+    }
+  });
 };
 
 const importNames = (run, device, names) => {
