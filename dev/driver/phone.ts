@@ -88,6 +88,14 @@ export const phoneOf = (page: Page) => {
       await page.clock.setSystemTime(new Date(time));
       await page.reload();
     },
+    /** Opens the list's search if it is folded away, and types into it. */
+    search: async (words: string) => {
+      await field('Search').or(button('Search and sort')).waitFor();
+      if (await button('Search and sort').isVisible()) {
+        await tap('Search and sort');
+      }
+      await field('Search').fill(words);
+    },
     back: () => tap('Back'),
     tab: (name: Name) => control('tab', name).click(),
 

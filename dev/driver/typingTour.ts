@@ -51,7 +51,7 @@ export const typing = async (tour: Tour) => {
   await phone.back();
 
   await phone.control('radio', /^Needs attention/).click();
-  await phone.field('Search').fill('USD');
+  await phone.search('USD');
   await phone.button('Undo').waitFor({ state: 'hidden' });
   await see(tour, 'list-hidden-match', 'filter hides');
   await phone.tap(/^Close /);

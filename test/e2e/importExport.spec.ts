@@ -76,7 +76,7 @@ test('300 items reach a forecast in five taps, take next month’s sheet, and ex
   await expect(phone.text('300 found')).toBeVisible();
 });
 
-test('pasted cells leave out totals and the unfinished month, and can be undone', async ({
+test('pasted cells leave out totals, can take this month as whole, and can be undone', async ({
   phone,
 }) => {
   const rows = [-3, -2, -1, 0].map((offset, at) =>
@@ -90,7 +90,7 @@ test('pasted cells leave out totals and the unfinished month, and can be undone'
   await phone.tap('Preview');
   await expect(phone.control('checkbox', /^Total/)).not.toBeChecked();
   await expect(phone.control('checkbox', /^Tea.*3 months/)).toBeChecked();
-  await phone.control('radio', 'Include').click();
+  await phone.control('radio', 'Whole month').click();
   await phone.control('checkbox', /^Cake/).click();
   await phone.tap('Import 1 series');
   await expect(
@@ -139,7 +139,9 @@ test('a workbook is read offline, and an oversized file is refused', async ({
     write(workbook, { type: 'buffer' }),
   );
   await phone.tap('Import 1 series');
-  await expect(phone.button('Rent, 902, Sync pending, Mar 2024')).toBeVisible();
+  await expect(
+    phone.button(/^Rent, 902, Mar 2024, .*Sync pending$/),
+  ).toBeVisible();
 });
 
 test('a backup restores on another device, and a wrong file changes nothing', async ({

@@ -241,7 +241,7 @@ test('an import offers patterns once, and next month’s file does not ask again
 
   await phone.page.reload();
   await phone.previewFile('items.csv', youngSeriesSheet(monthAt(0)));
-  await phone.control('radio', 'Include').click();
+  await phone.control('radio', 'Whole month').click();
   await phone.tap('Import 5 series');
   await expect(phone.text('Imported 5 series')).toBeVisible();
   await expectNoOffer(phone, 'Review');

@@ -17,8 +17,8 @@ const cloudOf = async (openPhone, email) => {
   await expect(phone.text('Up to date')).toBeVisible();
   await phone.tab('Series');
   return phone
-    .button(/, \w+ 2024$/)
-    .evaluateAll(rows => rows.map(row => row.ariaLabel));
+    .button(/, \w+ 2024(,|$)/)
+    .evaluateAll(rows => rows.map(row => row.ariaLabel.split(',', 3).join()));
 };
 
 test('what one person made stays theirs when another signs in and imports', async ({
@@ -41,7 +41,9 @@ test('what one person made stays theirs when another signs in and imports', asyn
   await expect(phone.field('Mar 2024')).not.toBeEditable();
   await backToList(phone);
   await importSheet(phone, 'Month,Sales\nFeb 2024,80\nMar 2024,90');
-  await expect(phone.button('Sales, 3, Other account, Mar 2024')).toBeVisible();
+  await expect(
+    phone.button(/^Sales, 3, Mar 2024, .*Other account$/),
+  ).toBeVisible();
   await signOut(phone);
   await expect(phone.text('Not signed in')).toBeVisible();
   await signInAs(phone, ann);

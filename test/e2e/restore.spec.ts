@@ -66,7 +66,7 @@ test('a backup picked under Import leads to Restore, which merges namesakes', as
 
   await fresh.page.reload();
   await expect(fresh.button('Tea, 4, Apr 2024')).toBeVisible();
-  await expect(fresh.button(/, \w+ 2024$/)).toHaveCount(2);
+  await expect(fresh.button(/, \w+ 2024(,|$)/)).toHaveCount(2);
 });
 
 test('with storage full, Restore says that nothing was restored', async ({

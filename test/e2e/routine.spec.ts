@@ -21,7 +21,9 @@ test('closing a month for 20 series takes one tap, then digits and Next', async 
 }) => {
   const names = itemNames(20);
   await importSheet(phone, plannerSheet(names, 36, monthAt(-2)));
-  await expect(phone.text('20 series have no value for it yet')).toBeVisible();
+  await expect(
+    phone.text('20 series have no final value for it yet'),
+  ).toBeVisible();
 
   await phone.tap(/^Close /);
   await expect(phone.field('Item 1')).toBeFocused();
@@ -125,7 +127,7 @@ test.describe('closing a month for 30 series of 100', () => {
     await phone.tap('Show all series');
     await expect(phone.field('Item 2')).toBeVisible();
     await phone.back();
-    await expect(phone.text('29 series have no value')).toBeVisible();
+    await expect(phone.text('29 series have no final value')).toBeVisible();
   });
 
   test('a tag goes with the value that it explained', async ({ phone }) => {
@@ -171,7 +173,7 @@ test('Needs attention says when it is still counting, and what it hides from a s
     .control('radio', /^Needs attention · \d+$/)
     .waitFor({ timeout: 120_000 });
 
-  await phone.field('Search').fill('777');
+  await phone.search('777');
   await expect(phone.text('filter hides 1 match.')).toBeVisible();
   await expect(phone.text('No series found')).toBeHidden();
   await phone.tap('Show all matches');
@@ -188,7 +190,7 @@ test('selections under several searches add up, and Delete names them', async ({
     ['tea', 2],
     ['cake', 1],
   ]) {
-    await phone.field('Search').fill(search);
+    await phone.search(search);
     await expect(phone.page.getByRole('checkbox')).toHaveCount(count);
     await phone.tap('Select all');
   }
@@ -239,11 +241,11 @@ test('a long list is searched, sorted and triaged', async ({ phone }) => {
     .poll(async () => (await namesListed(phone)).slice(0, 3))
     .toEqual(['Crème brûlée', 'Item 1', 'Item 2']);
 
-  await phone.field('Search').fill('BRULEE');
+  await phone.search('BRULEE');
   await expect.poll(() => namesListed(phone)).toEqual(['Crème brûlée']);
-  await phone.field('Search').fill('nothing');
+  await phone.search('nothing');
   await expect(phone.text('No series found')).toBeVisible();
-  await phone.field('Search').fill('');
+  await phone.search('');
 
   await phone.control('radio', 'Needs attention · 4').click();
   await expect(phone.row('Item 3')).toHaveAccessibleName(/missing/);

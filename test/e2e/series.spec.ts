@@ -59,7 +59,7 @@ test('a series is renamed, and deleted by a swipe after a confirmation', async (
   await phone.field('Unit').fill('kg');
   await phone.tap('Save');
   await phone.back();
-  const row = phone.button('<b>Beans</b>, 1,234.5, kg, Mar 2024');
+  const row = phone.button('<b>Beans</b>, 1,235, Mar 2024');
   await expect(row.locator('img')).toHaveAttribute('src', /^data:image\/png/);
 
   await swipe(phone, row);

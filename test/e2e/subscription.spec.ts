@@ -97,7 +97,9 @@ test('a lapsed member sees that their edit waits, until they subscribe again', a
   await expect(stat(member, 'Pending changes', 1)).toBeVisible();
 
   await restartWith(member, 'subscription=renewing');
-  await expect(member.button('Sales, 9, Shared, Mar 2024')).toBeVisible();
+  await expect(
+    member.button(/^Sales, 9, Mar 2024, [^,]*, Shared$/),
+  ).toBeVisible();
 });
 
 test('an own code adds nothing, and a revoked member is not told that they can edit', async ({

@@ -313,6 +313,7 @@ test('a target and the month so far reach a backup, another device and an editor
   const editor = await openPhone();
   await becomeSubscriber(editor);
   await join(editor, code);
+  await expect(editor.button('Year')).toBeVisible();
   await expectBoth(editor);
   await expect(editor.button(/^Target /)).toHaveCount(0);
   await editor.back();

@@ -55,18 +55,15 @@ export const SeriesSummary: React.FC<SeriesSummaryProps> = ({
           </View>
           {figure ? <AppText variant="value">{figure}</AppText> : null}
         </Wrap>
-        <Wrap>
+        <Wrap style={figure !== undefined && styles.fromTheRight}>
+          <AppText variant="caption" tone="muted">
+            {caption}
+          </AppText>
           {note ? (
-            <AppText variant="caption" tone="muted">
+            <AppText variant="caption" tone="muted" style={styles.note}>
               {note}
             </AppText>
           ) : null}
-          <AppText
-            variant="caption"
-            tone="muted"
-            style={figure !== undefined && styles.underFigure}>
-            {caption}
-          </AppText>
         </Wrap>
         {chips.length > 0 && (
           <Wrap>

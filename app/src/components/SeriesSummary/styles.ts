@@ -10,5 +10,7 @@ export const useStyles = makeStyles(() => ({
   },
   lines: { flex: 1, gap: space.xs },
   nameRoom: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
-  underFigure: { marginLeft: 'auto' },
+  // The caption is read after its figure, and stays under it when the line wraps.
+  fromTheRight: { flexDirection: 'row-reverse' },
+  note: { flexGrow: 1 },
 }));

@@ -340,7 +340,7 @@ test.each([
   ['damaged or incomplete', text => text.slice(0, -3)],
   ['damaged or incomplete', text => text.replace('[1]', '[-1]')],
   ['newer Monthcast', text => text.replace('"version":2', '"version":3')],
-  ['newer Monthcast', text => text.replace('"events"', '"notes":[],"events"')],
+  ['newer Monthcast', text => text.replace('"link"', '"notes":[],"link"')],
 ])('refuses a bad file whole: %s', async (message, spoil) => {
   const device = await launch();
   addSeries(device, 'Tea', [1]);

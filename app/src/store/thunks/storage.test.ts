@@ -77,7 +77,7 @@ test.each([
   ['damaged', text => text.replace('[1,null', '[-1,null')],
   ['damaged', () => ''],
   ['newerVersion', text => text.replace('"version":2', '"version":3')],
-  ['newerVersion', text => text.replace('"events"', '"notes":[],"events"')],
+  ['newerVersion', text => text.replace('"link"', '"notes":[],"link"')],
 ])(
   'a %s entry is reported and never overwritten, and the others open',
   async (reason, spoil) => {
