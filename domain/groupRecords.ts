@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits';
+import { planningSettingsSchema } from './planningRecords';
 import { idSchema, monthSchema, seriesSchema, stampSchema } from './records';
 
 const accountRecordSchema = z.object({
@@ -15,6 +16,7 @@ const signedValueSchema = z.number().min(-LIMITS.value).max(LIMITS.value);
 export const groupSchema = accountRecordSchema.extend({
   name: seriesSchema.shape.name,
   unit: seriesSchema.shape.unit,
+  totalRule: planningSettingsSchema.shape.totalRule,
 });
 
 /** A record of its own, so that members added on two devices both stay. */

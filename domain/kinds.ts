@@ -154,6 +154,7 @@ const KINDS = {
     writer: 'owner',
     limit: LIMITS.groups,
     noun: 'group',
+    fallbacks: { totalRule: null },
   }),
   groupMembers: kind({
     schema: groupMemberSchema,

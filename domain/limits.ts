@@ -19,6 +19,8 @@ export const LIMITS = {
   monthsSoFarPerSeries: 1200,
   membersPerSeries: 20,
   groups: 500,
+  /** A group of series is one level deep. */
+  groupDepth: 3,
   /** Over all of an account's groups, as `groupTargets` is. */
   groupMembers: 20_000,
   groupTargets: 12_000,

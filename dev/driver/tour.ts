@@ -1,4 +1,5 @@
 import { cloud, restoring, subscription, twoPeople } from './accountTours';
+import { groups } from './groupTour';
 import { importing } from './importTour';
 import { patterns } from './patternTour';
 import { monthLabel } from './phone';
@@ -163,6 +164,7 @@ export const TOURS = {
   extremes,
   routine,
   years,
+  groups,
   importing,
   typing,
   patterns,

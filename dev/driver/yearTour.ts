@@ -82,7 +82,7 @@ export const years = async (tour: Tour) => {
   await see(tour, 'launch-plan', 'These are overrides');
   await phone.back();
   await phone.tap('Year');
-  await see(tour, 'year-plan', 'has no values for');
+  await see(tour, 'year-plan', 'are no values for');
 
   await phone.travelTo('2027-11-02T09:00');
   await phone.tap('Close October');

@@ -2,20 +2,27 @@ import {
   DEFAULT_HORIZON,
   DEFAULT_SETTINGS,
   eventSchema,
+  groupMemberSchema,
+  indexToMonth,
   LIMITS,
   monthSchema,
+  runToEnd,
   seriesSchema,
   valueSchema,
-  runToEnd,
 } from '@monthcast/domain';
 import { z } from 'zod';
 import {
   forecastSteps,
+  groupMemberOf,
+  groupRangeOf,
+  groupSumSteps,
   lentFactorSteps,
   MIN_ACTUALS,
   MIN_LENDER_ACTUALS,
   planForecast,
 } from '../../app/src/forecast';
+import type { GroupPart } from '../../app/src/forecast/group/types';
+import { trimmed } from '../../app/src/tables';
 
 const historySchema = z.object({
   start: monthSchema,
@@ -50,6 +57,19 @@ const requestSchema = seriesSchema
       )
       .max(LIMITS.eventsPerSeries)
       .default([]),
+  });
+
+const groupRequestSchema = requestSchema
+  .pick({ horizon: true, technique: true })
+  .extend({
+    members: z
+      .array(
+        historySchema.extend({
+          factor: groupMemberSchema.shape.factor.default(1),
+        }),
+      )
+      .min(1)
+      .max(LIMITS.series),
   });
 
 const identifiedSchema = z.object({ id: z.unknown() });
@@ -93,6 +113,52 @@ const forecastFor = (request: z.infer<typeof requestSchema>) => {
   };
 };
 
+const groupForecastFor = ({
+  members,
+  horizon,
+  ...chosen
+}: z.infer<typeof groupRequestSchema>) => {
+  const settings = { ...DEFAULT_SETTINGS, ...chosen };
+  const parts: GroupPart[] = [];
+  for (const [at, { factor, ...history }] of members.entries()) {
+    const forecast = runToEnd(
+      forecastSteps({ ...history, settings, events: [] }),
+    );
+    const actuals = trimmed(history);
+    if (forecast.status === 'tooFewMonths' || !actuals) {
+      return { error: `members.${at}: Need at least ${MIN_ACTUALS} months` };
+    }
+    const { rows } = planForecast(forecast, {
+      horizon: LIMITS.horizon,
+      events: [],
+      overrideFor: () => null,
+    });
+    const coming = rows.map(({ final, range }) => ({ value: final, range }));
+    const member = groupMemberOf(
+      { first: actuals.start, actuals: actuals.values, coming },
+      forecast,
+    );
+    parts.push({ member, factor });
+  }
+  const sum = runToEnd(groupSumSteps(parts));
+  const months = sum.months.slice(sum.next - sum.first).slice(0, horizon);
+  const lacking = months.findIndex(({ unknownCount }) => unknownCount > 0);
+  if (lacking >= 0) {
+    return {
+      error: `members: One has no value or forecast for ${indexToMonth(sum.next + lacking)}`,
+    };
+  }
+  const total = groupRangeOf(sum, months);
+  const ranges = months.map(month => groupRangeOf(sum, [month]));
+  return {
+    firstMonth: indexToMonth(sum.next),
+    forecast: months.map(({ value }) => value),
+    lo80: total && ranges.map(range => range?.low ?? null),
+    hi80: total && ranges.map(range => range?.high ?? null),
+    total80: total && [total.low, total.high],
+  };
+};
+
 const describeIssue = ({ path, message }: z.core.$ZodIssue) =>
   path.length > 0 ? `${path.join('.')}: ${message}` : message;
 
@@ -105,8 +171,16 @@ export const answerTo = (line: string) => {
     return { id: null, error: `Not JSON: ${(error as Error).message}` };
   }
   const id = identifiedSchema.safeParse(json).data?.id ?? null;
-  const request = requestSchema.safeParse(json);
-  return request.success
-    ? { id, ...forecastFor(request.data) }
-    : { id, error: request.error.issues.map(describeIssue).join('; ') };
+  const answer = <Request>(
+    schema: z.ZodType<Request>,
+    answerOf: (request: Request) => object,
+  ) => {
+    const request = schema.safeParse(json);
+    return request.success
+      ? { id, ...answerOf(request.data) }
+      : { id, error: request.error.issues.map(describeIssue).join('; ') };
+  };
+  return 'members' in Object(json)
+    ? answer(groupRequestSchema, groupForecastFor)
+    : answer(requestSchema, forecastFor);
 };

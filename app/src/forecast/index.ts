@@ -3,6 +3,10 @@ export { MIN_ACTUALS, MIN_SEASONAL_ACTUALS } from './constants';
 export { isPromotion, monthUpliftOf, upliftsOf } from './events';
 export { explainSteps } from './explanation/explain';
 export type * from './explanation/types';
+export { groupMemberOf, memberValueAt } from './group/member';
+export { groupRangeOf } from './group/range';
+export { groupSumSteps, nextIndexOf } from './group/sum';
+export type * from './group/types';
 export { isIntermittent, noSeasonReasonOf } from './history';
 export {
   lentFactorSteps,

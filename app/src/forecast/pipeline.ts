@@ -13,6 +13,7 @@ import type { CleanHistory, Model } from './model';
 import { meanOf } from './numbers';
 import { withoutPattern, withPattern } from './pattern/apply';
 import { ownPatternSteps } from './pattern/own';
+import { scaledMissesOf } from './range/misses';
 import { spreadOf } from './range/spread';
 import { fitHoltWinters } from './techniques/holtWinters';
 import { fitSma } from './techniques/sma';
@@ -92,17 +93,21 @@ export function* modelSteps(
 export const readyForecastOf = (
   history: CleanHistory,
   model: Model,
-): ReadyForecast => ({
-  status: 'ready',
-  firstMonth: addMonths(history.start, history.values.length),
-  generated: model.generated,
-  fit: fitResultOf(history, model),
-  outliers: history.outliers,
-  baselines: history.baselines,
-  liftPct: history.liftPct,
-  factors: history.factors,
-  spread: spreadOf(history, model),
-});
+): ReadyForecast => {
+  const spread = spreadOf(history, model);
+  return {
+    status: 'ready',
+    firstMonth: addMonths(history.start, history.values.length),
+    generated: model.generated,
+    fit: fitResultOf(history, model),
+    outliers: history.outliers,
+    baselines: history.baselines,
+    liftPct: history.liftPct,
+    factors: history.factors,
+    spread,
+    misses: spread?.noise ? scaledMissesOf(history, model) : [],
+  };
+};
 
 export function* forecastSteps(request: ForecastRequest): Steps<Forecast> {
   const modelled = yield* modelSteps(request);

@@ -94,6 +94,8 @@ export interface ReadyForecast {
   factors: Factors | null;
   /** What ranges are made from; null with too little history. */
   spread: Spread | null;
+  /** The shape of the latest one-month misses, newest first, for groups' ranges. */
+  misses: number[];
 }
 
 /** Plain JSON, since the app caches it. */

@@ -4,6 +4,8 @@ import { CloseMonthScreen } from '../screens/CloseMonthScreen';
 import { DataEntryScreen } from '../screens/DataEntryScreen';
 import { EventsScreen } from '../screens/EventsScreen';
 import { ForecastScreen } from '../screens/ForecastScreen';
+import { GroupDetailScreen } from '../screens/GroupDetailScreen';
+import { GroupForecastScreen } from '../screens/GroupForecastScreen';
 import { ImportPreviewScreen } from '../screens/ImportPreviewScreen';
 import { SeriesDetailScreen } from '../screens/SeriesDetailScreen';
 import { SeriesListScreen } from '../screens/SeriesListScreen';
@@ -11,8 +13,9 @@ import { ShareSeriesScreen } from '../screens/ShareSeriesScreen';
 import { TrackRecordScreen } from '../screens/TrackRecordScreen';
 import { TuningScreen } from '../screens/TuningScreen';
 import { WhyForecastScreen } from '../screens/WhyForecastScreen';
-import { YearScreen } from '../screens/YearScreen';
+import { GroupYearScreen, YearScreen } from '../screens/YearScreen';
 import type { SeriesStackParams } from '../types/navigation';
+import { groupRoute } from './groupRoute';
 import { seriesRoute } from './seriesRoute';
 
 const Stack = createNativeStackNavigator<SeriesStackParams>();
@@ -29,6 +32,12 @@ const SERIES_ROUTES = [
   ['ShareSeries', seriesRoute(ShareSeriesScreen)],
 ] as const;
 
+const GROUP_ROUTES = [
+  ['GroupDetail', groupRoute(GroupDetailScreen)],
+  ['GroupYear', groupRoute(GroupYearScreen)],
+  ['GroupForecast', groupRoute(GroupForecastScreen)],
+] as const;
+
 // Swiping back from anywhere would fight the chart and the sliders.
 const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
@@ -38,6 +47,9 @@ export const SeriesStack: React.FC = () => (
     <Stack.Screen name="CloseMonth" component={CloseMonthScreen} />
     <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
     {SERIES_ROUTES.map(([name, component]) => (
+      <Stack.Screen key={name} name={name} component={component} />
+    ))}
+    {GROUP_ROUTES.map(([name, component]) => (
       <Stack.Screen key={name} name={name} component={component} />
     ))}
   </Stack.Navigator>

@@ -4,7 +4,14 @@ import {
   monthsFrom,
   type Month,
 } from '@monthcast/domain';
-import { addEvent, setValues } from './edits';
+import { sumBy } from 'es-toolkit';
+import { v4 as uuid } from 'uuid';
+import type { AccountDoc } from '../types/accountDoc';
+import type { MonthValue } from '../types/records';
+import { addEvent, inTurn, setValues, type Edit } from './edits';
+import { setGroupTargets } from './group/records';
+import { saveGroup } from './group/save';
+import type { Term } from './group/tree';
 
 const MONTHS = 36;
 const SEASON = [
@@ -12,22 +19,99 @@ const SEASON = [
 ];
 const PROMOTION_AT = 21;
 const OUTLIER_AT = 15;
+const TARGET_GROWTH = 1.08;
 
-/** An invented café, with a season, growth, a promotion and a month shut. */
-export const exampleSeries = (lastMonth: Month) => {
+const seasonOf = (month: Month): number => SEASON[monthNumberOf(month) - 1];
+
+const salesIn = (month: Month, at: number): number => {
+  const wobble = 1 + 0.025 * Math.sin(at * 2.4);
+  const shock = at === PROMOTION_AT ? 1.28 : at === OUTLIER_AT ? 0.55 : 1;
+  return (12_000 + 85 * at) * seasonOf(month) * wobble * shock;
+};
+
+type Amount = (month: Month, at: number) => number;
+
+const SALES = 'Example: Café sales';
+const COSTS = 'Example: Costs';
+const PROFIT = 'Example: Profit';
+
+const COST_AMOUNTS: Record<string, Amount> = {
+  'Example: Food and coffee': (month, at) =>
+    salesIn(month, at) * (0.31 + 0.008 * Math.sin(at * 1.7)),
+  'Example: Wages': (month, at) =>
+    (4200 + 22 * at) *
+    (0.6 + 0.4 * seasonOf(month)) *
+    (1 + 0.012 * Math.sin(at * 3.1)),
+  'Example: Rent': (_month, at) => (at < 24 ? 1800 : 1900),
+  'Example: Insurance and tax': month =>
+    monthNumberOf(month) % 3 === 1 ? 2700 : 90,
+};
+
+/** Whatever is renamed becomes the user's own. */
+export const isExampleName = (name: string): boolean =>
+  [SALES, COSTS, PROFIT, ...Object.keys(COST_AMOUNTS)].includes(name);
+
+const inTens = (value: number): number => Math.round(value / 10) * 10;
+
+/** An invented café, with a season, a promotion, a month shut, a quarterly bill and targets. */
+export const exampleBusiness = (lastMonth: Month, thisYear: Month) => {
   const startMonth = addMonths(lastMonth, 1 - MONTHS);
   const months = monthsFrom(startMonth, MONTHS);
-  const values = months.map((month, at) => {
-    const usual = (12_000 + 85 * at) * SEASON[monthNumberOf(month) - 1];
-    const wobble = 1 + 0.025 * Math.sin(at * 2.4);
-    const shock = at === PROMOTION_AT ? 1.28 : at === OUTLIER_AT ? 0.55 : 1;
-    return { month, value: Math.round((usual * wobble * shock) / 10) * 10 };
-  });
-  return {
-    fields: { name: 'Example: Café sales', unit: 'USD', startMonth },
+  const unit = 'USD';
+  const seriesOf = (name: string, amount: Amount, ...edits: Edit[]) => ({
+    fields: { name, unit, startMonth },
     edits: [
-      setValues('observations', values),
-      addEvent(months[PROMOTION_AT], 'pastPromo', 'Two-for-one week'),
+      setValues(
+        'observations',
+        months.map((month, at) => ({
+          month,
+          value: inTens(amount(month, at)),
+        })),
+      ),
+      ...edits,
     ],
+  });
+  const targetsFrom = (amount: Amount): MonthValue[] =>
+    monthsFrom(thisYear, 12).map(month => {
+      const before = addMonths(month, -12);
+      return {
+        month,
+        value: inTens(TARGET_GROWTH * amount(before, months.indexOf(before))),
+      };
+    });
+  const profitIn: Amount = (month, at) =>
+    salesIn(month, at) -
+    sumBy(Object.values(COST_AMOUNTS), amount => amount(month, at));
+
+  return {
+    sales: seriesOf(
+      SALES,
+      salesIn,
+      addEvent(months[PROMOTION_AT], 'pastPromo', 'Two-for-one week'),
+      setValues('targets', targetsFrom(salesIn)),
+    ),
+    costs: Object.entries(COST_AMOUNTS).map(([name, amount]) =>
+      seriesOf(name, amount),
+    ),
+    makeGroups: (
+      salesId: string,
+      costIds: readonly string[],
+    ): Edit<AccountDoc> => {
+      const [costsId, profitId] = [uuid(), uuid()];
+      const group = (id: string, name: string, members: Term[]) =>
+        saveGroup({ id, fields: { name, unit }, isNew: true, members });
+      return inTurn([
+        group(
+          costsId,
+          COSTS,
+          costIds.map(memberId => ({ memberId, factor: 1 })),
+        ),
+        group(profitId, PROFIT, [
+          { memberId: salesId, factor: 1 },
+          { memberId: costsId, factor: -1 },
+        ]),
+        setGroupTargets(profitId, targetsFrom(profitIn)),
+      ]);
+    },
   };
 };

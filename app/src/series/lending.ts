@@ -2,6 +2,7 @@ import type { BorrowedPattern, Steps } from '@monthcast/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { clamp, memoize, round, union } from 'es-toolkit';
 import { lentFactorSteps, MIN_LENDER_ACTUALS } from '../forecast';
+import type { ForecastRequest } from '../forecast';
 import type { SeriesDoc } from '../types/seriesDoc';
 import { actualCountOf, requestOf } from './forecastInput';
 import { sortedByName, sortKeyOf } from './names';
@@ -12,6 +13,19 @@ const MOST_LENDERS_TRIED = 20;
 export const canLend = (doc: SeriesDoc): boolean =>
   actualCountOf(doc) >= MIN_LENDER_ACTUALS;
 
+export function* borrowSteps(
+  sourceName: string,
+  request: ForecastRequest,
+): Steps<BorrowedPattern | null> {
+  const factors = yield* lentFactorSteps(request);
+  return (
+    factors && {
+      sourceName,
+      factors: factors.map(factor => round(factor, FACTOR_DECIMALS)),
+    }
+  );
+}
+
 const lentPatterns = new WeakMap<SeriesDoc, BorrowedPattern | null>();
 
 /** What another series would borrow from this one; null if it cannot lend. */
@@ -20,11 +34,7 @@ export function* lentPatternSteps(
 ): Steps<BorrowedPattern | null> {
   let pattern = lentPatterns.get(doc);
   if (pattern === undefined) {
-    const factors = yield* lentFactorSteps(requestOf(doc));
-    pattern = factors && {
-      sourceName: doc.series.name,
-      factors: factors.map(factor => round(factor, FACTOR_DECIMALS)),
-    };
+    pattern = yield* borrowSteps(doc.series.name, requestOf(doc));
     lentPatterns.set(doc, pattern);
   }
   return pattern;

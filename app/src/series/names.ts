@@ -1,11 +1,14 @@
 import { LIMITS, toPlainText, type Series } from '@monthcast/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { shorten } from '../tables';
 import type { SeriesDoc } from '../types/seriesDoc';
 import { foldText } from '../utils/foldText';
 import { sortedBy } from '../utils/sortedBy';
 
+type Named = Pick<Series, 'name' | 'unit'>;
+
 /** Numbers are padded, so that "Item 9" comes before "Item 10". */
-export const sortKeyOf = weakMapMemoize(({ name }: Series) =>
+export const sortKeyOf = weakMapMemoize(({ name }: Named) =>
   foldText(name).replace(/\d+/g, digits => digits.padStart(12, '0')),
 );
 
@@ -35,13 +38,31 @@ export const nameForCopy = (
   }
 };
 
-const searchTextOf = weakMapMemoize(({ name, unit }: Series) =>
+const searchTextOf = weakMapMemoize(({ name, unit }: Named) =>
   foldText(`${name} ${unit}`),
 );
 
-/** A series is found when its name or unit holds every word of the search. */
-export const matchesSearch = (search: string) => {
+/** A series or a group is found when its name or unit holds every word of the search. */
+export const finderFor = (search: string) => {
   const words = foldText(search).split(' ').filter(Boolean);
-  return (doc: SeriesDoc): boolean =>
-    words.every(word => searchTextOf(doc.series).includes(word));
+  return (named: Named): boolean =>
+    words.every(word => searchTextOf(named).includes(word));
+};
+
+export const matchesSearch = (search: string) => {
+  const isFound = finderFor(search);
+  return (doc: SeriesDoc): boolean => isFound(doc.series);
+};
+
+/** The name itself or, where that is taken, "Tea (2)". */
+export const unusedName = (
+  name: string,
+  isUsed: (name: string) => boolean,
+): string => {
+  let unused = name;
+  for (let count = 2; isUsed(unused); count++) {
+    const suffix = ` (${count})`;
+    unused = shorten(name, LIMITS.nameLength - suffix.length) + suffix;
+  }
+  return unused;
 };

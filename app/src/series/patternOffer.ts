@@ -2,6 +2,7 @@ import type { Steps, YearlyPattern } from '@monthcast/domain';
 import { MIN_SEASONAL_ACTUALS, patternOfferSteps } from '../forecast';
 import type { SeriesDoc } from '../types/seriesDoc';
 import { actualCountOf, requestOf } from './forecastInput';
+import { groupPatternSteps, type GroupLender } from './group/lending';
 import { lentPatternSteps, likelyLendersOf } from './lending';
 import { neverHadPattern } from './pattern';
 
@@ -24,8 +25,20 @@ export const isOpenToPattern = (doc: SeriesDoc): boolean =>
 function* searchSteps(
   doc: SeriesDoc,
   lenderDocs: readonly SeriesDoc[],
+  groups: readonly GroupLender[],
 ): Steps<YearlyPattern | null> {
   const lenders = [];
+  for (const group of groups) {
+    const pattern = yield* groupPatternSteps(group);
+    if (pattern) {
+      lenders.push({
+        id: group.id,
+        factors: pattern.factors,
+        isGroup: true,
+        pattern,
+      });
+    }
+  }
   for (const lender of lenderDocs) {
     const pattern = yield* lentPatternSteps(lender);
     if (pattern) {
@@ -39,21 +52,27 @@ function* searchSteps(
 
 const lastSearches = new WeakMap<
   SeriesDoc,
-  { lenders: SeriesDoc[]; pattern: YearlyPattern | null }
+  { lenders: unknown[]; pattern: YearlyPattern | null }
 >();
 
+interface Search {
+  doc: SeriesDoc;
+  seasonalDocs: readonly SeriesDoc[];
+  /** The groups that it is in, the nearest first. */
+  groups: readonly GroupLender[];
+}
+
 /**
- * The pattern that a series' months give good evidence for: its own, or that of
- * one of the `seasonalDocs`. Null if there is none.
+ * The pattern that a series' months give good evidence for: its own, its group's,
+ * or that of one of the `seasonalDocs`. Null if there is none.
  */
 export function* offeredPatternSteps({
   doc,
   seasonalDocs,
-}: {
-  doc: SeriesDoc;
-  seasonalDocs: readonly SeriesDoc[];
-}): Steps<YearlyPattern | null> {
-  const lenders = likelyLendersOf(doc, seasonalDocs);
+  groups,
+}: Search): Steps<YearlyPattern | null> {
+  const lenderDocs = likelyLendersOf(doc, seasonalDocs);
+  const lenders = [...groups, ...lenderDocs];
   const last = lastSearches.get(doc);
   if (
     last?.lenders.length === lenders.length &&
@@ -61,7 +80,7 @@ export function* offeredPatternSteps({
   ) {
     return last.pattern;
   }
-  const pattern = yield* searchSteps(doc, lenders);
+  const pattern = yield* searchSteps(doc, lenderDocs, groups);
   lastSearches.set(doc, { lenders, pattern });
   return pattern;
 }

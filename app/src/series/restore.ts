@@ -6,7 +6,7 @@ import type { AccountDoc } from '../types/accountDoc';
 import type { SeriesDoc } from '../types/seriesDoc';
 import { withFields } from '../utils/withFields';
 import { changeSeries, type Edit } from './edits';
-import { followNewIds } from './groups';
+import { followNewIds } from './group/records';
 import { bindTo, withSeriesId } from './link';
 import {
   pairNamesakes,

@@ -2,6 +2,7 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { accountDocsSlice } from './slices/accountDocsSlice';
 import { declinedOffersSlice } from './slices/declinedOffersSlice';
 import { forecastsSlice } from './slices/forecastsSlice';
+import { groupTotalsSlice } from './slices/groupTotalsSlice';
 import { importMemoriesSlice } from './slices/importMemoriesSlice';
 import { importOfferSlice } from './slices/importOfferSlice';
 import { importSlice } from './slices/importSlice';
@@ -15,6 +16,7 @@ export const rootReducer = combineSlices(
   seriesSlice,
   accountDocsSlice,
   forecastsSlice,
+  groupTotalsSlice,
   reviewingSlice,
   importSlice,
   importMemoriesSlice,

@@ -24,6 +24,8 @@ export interface TableReading extends MappedTable, Account {
   outline: Outline;
   /** What keeps it from giving any series that can be stored whole. */
   problem: Problem | null;
+  /** Its lines add up to a profit line. */
+  isReport?: boolean;
 }
 
 export type Applied = TableReading & { lines: Line[] };
@@ -137,6 +139,9 @@ export function* assemble(applied: readonly Applied[]): Steps<Read> {
   const tables = used.map(({ lines: _lines, ...one }, at) => ({
     ...one,
     problem: one.problem ?? faultOf(one, seriesOf(at)),
+    isReport: series.some(
+      ({ tableAt, profitName }) => tableAt === at && profitName,
+    ),
   }));
   const mainAt =
     bestOf([...tables.keys()], at => {

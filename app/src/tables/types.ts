@@ -38,7 +38,12 @@ export interface FoundSeries extends MonthlyValues {
   /** Unique within the reading. */
   name: string;
   unit: string;
+  /** Its category, or its section of a report. */
   group: string;
+  /** The profit line that it is a part of, where the arithmetic bears that out. */
+  profitName: string | null;
+  /** 1 or −1: how its values, as they are stored, count in that profit or else in its group. */
+  factor: number;
   /** Only a main series without a warning starts out ticked. */
   kind: 'main' | 'offered' | 'total';
   warning: Warning | null;

@@ -1,10 +1,22 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { AccountDoc } from './accountDoc';
 import type { SeriesDoc } from './seriesDoc';
 
 /** What every screen about one series is given. */
 export interface SeriesProps {
   doc: SeriesDoc;
 }
+
+/** What every screen about one group is given. */
+export interface GroupProps {
+  group: AccountDoc['groups'][number];
+}
+
+interface GroupParams {
+  groupId: string;
+}
+
+export type GroupRoute = 'GroupDetail' | 'GroupYear' | 'GroupForecast';
 
 interface SeriesParams {
   seriesId: string;
@@ -21,11 +33,13 @@ export type SeriesRoute =
   | 'WhyForecast'
   | 'ShareSeries';
 
-export type SeriesStackParams = Record<SeriesRoute, SeriesParams> & {
-  SeriesList: undefined;
-  CloseMonth: undefined;
-  ImportPreview: undefined;
-};
+export type SeriesStackParams = Record<SeriesRoute, SeriesParams> &
+  Record<GroupRoute, GroupParams> & {
+    /** With a group, these two show only its series. */
+    SeriesList: Partial<GroupParams> | undefined;
+    CloseMonth: Partial<GroupParams> | undefined;
+    ImportPreview: undefined;
+  };
 
 export type SyncStackParams = {
   Sync: undefined;

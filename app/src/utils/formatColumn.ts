@@ -52,7 +52,7 @@ export const rangeFormatOf = (
   return ({ low, high }: Bounds): string =>
     uniq(
       [low, high].map(end => (end === 0 ? formatCount(0) : format(end))),
-    ).join('–');
+    ).join(low < 0 ? ' to ' : '–');
 };
 
 /** Both ends have the same decimals. */

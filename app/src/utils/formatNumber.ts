@@ -20,8 +20,11 @@ const withDeviceSeparators = (text: string): string =>
 // Making a formatter is slow on Hermes, so each is kept.
 const formatterOf = (options: Intl.NumberFormatOptions) => {
   const formatter = perLocale(() => new Intl.NumberFormat(intlTag(), options));
-  return (value: number): string =>
-    isolateNumber(withDeviceSeparators(formatter().format(value)));
+  return (value: number): string => {
+    const size = formatter().format(Math.abs(value));
+    const sign = value < 0 && size !== formatter().format(0) ? MINUS : '';
+    return isolateNumber(sign + withDeviceSeparators(size));
+  };
 };
 
 const whole = formatterOf({ maximumFractionDigits: 0 });

@@ -86,6 +86,17 @@ export const typedValueSchema = typedNumber(
     .max(LIMITS.value, 'That number is too large.'),
 );
 
+const typedSignedSchema = typedNumber(
+  z
+    .number('Enter a number, such as 1250 or -300.')
+    .min(-LIMITS.value, 'That number is too large.')
+    .max(LIMITS.value, 'That number is too large.'),
+);
+
+/** A group that subtracts takes negative amounts, and nothing else does. */
+export const typedAmountSchema = (signed = false) =>
+  signed ? typedSignedSchema : typedValueSchema;
+
 export const typedPercentSchema = z
   .string()
   .transform(text => text.replace('%', ''))

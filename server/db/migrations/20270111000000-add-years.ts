@@ -4,6 +4,7 @@ import { listTable } from './listTable';
 
 const UP = [
   'ALTER TABLE planning_settings ADD total_rule text;',
+  'ALTER TABLE groups ADD total_rule text;',
   listTable(
     'months_so_far',
     'series',
@@ -22,6 +23,7 @@ const UP = [
 const DOWN = `
 DROP TABLE months_so_far, account_settings;
 ALTER TABLE planning_settings DROP total_rule;
+ALTER TABLE groups DROP total_rule;
 `;
 
 export const addYears: RunnableMigration<Sql> = {

@@ -6,7 +6,7 @@ import {
   putEvent,
   setValues,
 } from '../../../app/src/series/edits';
-import { putAccountRecords } from '../../../app/src/series/groups';
+import { putAccountRecords } from '../../../app/src/series/group/records';
 import { patternOf, setPattern } from '../../../app/src/series/pattern';
 import { selectAccountDoc } from '../../../app/src/store/selectors/ownership';
 import { selectDoc, selectDocs } from '../../../app/src/store/selectors/series';

@@ -32,7 +32,7 @@ export const YearChart: React.FC<YearChartProps> = memo(
     );
     return (
       <ChartFrame
-        summary={`Chart of ${formatYear(year.first)}, a bar for each month. The table below has its figures.`}
+        summary={`Chart of ${formatYear(year.first)}, a bar for each month. The table under Year has its figures.`}
         draw={draw}
       />
     );

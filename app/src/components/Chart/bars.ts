@@ -1,8 +1,8 @@
 import type { Month } from '@monthcast/domain';
-import { compact, upperFirst } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { MonthFigure } from '../../series/year/timeline';
-import { isActual, yearBefore } from '../../series/year/totals';
-import { wordLikely } from '../../series/year/wording';
+import { isActual, isPartlyActual, yearBefore } from '../../series/year/totals';
+import { wordLikely, wordSource } from '../../series/year/wording';
 import type { Theme } from '../../styles';
 import { formatMonthInitial, formatYear } from '../../utils/formatDate';
 import { formatRounded } from '../../utils/formatNumber';
@@ -43,10 +43,12 @@ const barMarksIn = ({ colors, accents }: Theme) => {
     color,
     strokeWidth,
   });
-  const { violet, green } = accents;
+  const { violet, green, red } = accents;
   return {
     lastYear: filled(colors.shadowBar),
     actual: filled(colors.ink),
+    loss: filled(red.text),
+    partly: filled(violet.text),
     forecast: (boxes: Box[]): Shape[] => [
       ...filled(violet.tint)(boxes),
       {
@@ -77,14 +79,19 @@ const barMarksIn = ({ colors, accents }: Theme) => {
 
 type MarkName = keyof ReturnType<typeof barMarksIn>;
 
+const barWhere =
+  (isMeant: (figure: MonthFigure) => boolean) =>
+  ({ figure }: BarMonth) =>
+    figure && isMeant(figure) ? [0, figure.value] : null;
+
 /** The two values between which each mark runs, for a month that has it. */
 const ENDS: Record<MarkName, (month: BarMonth) => number[] | null | undefined> =
   {
     lastYear: ({ lastYear }) => (lastYear === undefined ? null : [0, lastYear]),
-    actual: ({ figure }) =>
-      figure?.source === 'actual' ? [0, figure.value] : null,
-    forecast: ({ figure }) =>
-      figure && !isActual(figure) ? [0, figure.value] : null,
+    actual: barWhere(figure => isActual(figure) && figure.value >= 0),
+    loss: barWhere(figure => isActual(figure) && figure.value < 0),
+    partly: barWhere(isPartlyActual),
+    forecast: barWhere(figure => !isActual(figure) && !isPartlyActual(figure)),
     range: ({ figure }) =>
       figure?.range && [figure.range.low, figure.range.high],
     target: ({ target }) => (target === null ? null : [target]),
@@ -98,9 +105,8 @@ const wordsOf = (
   lastYearName: string,
 ): string[] =>
   compact([
-    figure
-      ? `${upperFirst(figure.source)} ${formatRounded(figure.value)}`
-      : 'No data',
+    figure ? `${wordSource(figure)} ${formatRounded(figure.value)}` : 'No data',
+    figure?.incomplete && 'Incomplete',
     figure?.range && wordLikely(figure.range),
     lastYear !== undefined && `${lastYearName}: ${formatRounded(lastYear)}`,
     target !== null && `Target ${formatRounded(target)}`,
@@ -134,6 +140,8 @@ export const drawBars = (
   const isPlan = months.every(({ figure }) => figure?.source !== 'forecast');
   const names: [MarkName, string][] = [
     ['actual', 'Actual'],
+    ['loss', 'Loss'],
+    ['partly', 'Partly forecast'],
     ['forecast', isPlan ? 'Plan' : 'Forecast'],
     ['range', 'Range'],
     ['lastYear', lastYearName],

@@ -5,7 +5,8 @@ import { ScrollArea } from '../ScrollArea';
 import { useStyles } from './styles';
 
 interface FigureScrollProps extends ScrollViewProps {
-  seriesId: string;
+  /** Of the series or group, which gives the colour. */
+  id: string;
   figure: ReactNode;
 }
 
@@ -14,13 +15,13 @@ interface FigureScrollProps extends ScrollViewProps {
  * header but scrolls away, as at large text it could fill a small screen.
  */
 export const FigureScroll: React.FC<FigureScrollProps> = ({
-  seriesId,
+  id,
   figure,
   children,
   ...scrollProps
 }) => {
   const styles = useStyles();
-  const backgroundColor = useTheme().accents[accentOfSeries(seriesId)].header;
+  const backgroundColor = useTheme().accents[accentOfSeries(id)].header;
   return (
     <ScrollArea style={figure ? styles.underHeader : null} {...scrollProps}>
       {figure ? (

@@ -13,14 +13,13 @@ import { useStyles } from './styles';
 interface PatternOptionsProps {
   /** Null while nothing is chosen. */
   value: PatternChoice | null;
-  /** Is not listed among the series to borrow from. */
-  borrowerId?: string;
+  borrowerIds: readonly string[];
   onChange: (choice: PatternChoice) => void;
 }
 
 export const PatternOptions: React.FC<PatternOptionsProps> = ({
   value,
-  borrowerId,
+  borrowerIds,
   onChange,
 }) => {
   const styles = useStyles();
@@ -30,7 +29,7 @@ export const PatternOptions: React.FC<PatternOptionsProps> = ({
   const [lastBorrowed, setLastBorrowed] = useState<PatternChoice | null>(null);
   const borrowed = borrowing ? value : lastBorrowed;
   const pickLender = () =>
-    open(<LenderSheet borrowerId={borrowerId} onPick={onChange} />);
+    open(<LenderSheet borrowerIds={borrowerIds} onPick={onChange} />);
 
   return (
     <View>
@@ -50,7 +49,7 @@ export const PatternOptions: React.FC<PatternOptionsProps> = ({
           title="Borrow from another series"
           caption={
             borrowed && isBorrowed(borrowed.pattern)
-              ? `Copied from “${borrowed.pattern.sourceName}”. It stays as it is if that series changes or is deleted.`
+              ? `Copied from “${borrowed.pattern.sourceName}”. It stays as it is if that changes or is deleted.`
               : undefined
           }
           ticked={borrowing}

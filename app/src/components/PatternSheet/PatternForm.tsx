@@ -50,7 +50,7 @@ export const PatternForm: React.FC<SeriesProps> = ({ doc }) => {
         <>
           <PatternOptions
             value={choice}
-            borrowerId={seriesId}
+            borrowerIds={[seriesId]}
             onChange={setPicked}
           />
           <Notice message={wordCautions({ doc, pattern })} />

@@ -1,14 +1,18 @@
+import { compact, uniq } from 'es-toolkit';
 import React from 'react';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useRights } from '../../hooks/useRights';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { isOfOtherAccount } from '../../series/rights';
+import { selectGroupTree } from '../../store/selectors/groups';
 import { selectAccountId } from '../../store/selectors/sync';
 import { deleteSeries } from '../../store/thunks/series';
 import { leaveSeries } from '../../store/thunks/sharing';
 import type { SeriesDoc } from '../../types/seriesDoc';
+import { formatNames } from '../../utils/formatNames';
 import { formatCount } from '../../utils/formatNumber';
+import { joinSentences } from '../../utils/joinSentences';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { removalOf } from './wording';
 
@@ -28,6 +32,11 @@ export const RemoveDialog: React.FC<RemoveDialogProps> = ({
   const { accountId, isOwner } = useRights(first);
   const signedIn = useAppSelector(selectAccountId) !== null;
   const { verb, done, loss } = removalOf(docs, { accountId, signedIn });
+  const tree = useAppSelector(selectGroupTree);
+  const holderIds = uniq(
+    docs.flatMap(doc => [...tree.holdersOf(doc.series.id)]),
+  );
+  const holders = compact(holderIds.map(id => tree.groups.get(id)?.name));
   const subject =
     docs.length === 1
       ? `“${first.series.name}”`
@@ -47,7 +56,11 @@ export const RemoveDialog: React.FC<RemoveDialogProps> = ({
   return (
     <ConfirmDialog
       title={`${verb} ${subject}?`}
-      message={loss}
+      message={joinSentences(
+        loss,
+        holders.length > 0 &&
+          `${docs.length === 1 ? 'It' : 'They'} will no longer count in ${formatNames(holders)}.`,
+      )}
       confirmLabel={verb}
       onConfirm={remove}
     />

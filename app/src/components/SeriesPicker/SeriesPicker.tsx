@@ -8,8 +8,8 @@ import { FlatList, Keyboard, useWindowDimensions, View } from 'react-native';
 import { matchesSearch } from '../../series/names';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { AppText } from '../AppText';
-import { Input } from '../Input';
 import { Notice } from '../Notice';
+import { SearchInput } from '../SearchInput';
 import { Sheet } from '../Sheet';
 import { PickerRow } from './PickerRow';
 import { useStyles } from './styles';
@@ -51,15 +51,7 @@ export const SeriesPicker: React.FC<SeriesPickerProps> = ({
   return (
     <Sheet title={title} scrolls={false}>
       <View style={styles.inGutters}>
-        <Input
-          label="Search series"
-          placeholder="Search"
-          returnKeyType="search"
-          clearButtonMode="while-editing"
-          autoCapitalize="none"
-          autoCorrect={false}
-          onChangeText={setTyped}
-        />
+        <SearchInput label="Search series" onChangeText={setTyped} />
         <Notice kind="error" message={error} />
       </View>
       <FlatList

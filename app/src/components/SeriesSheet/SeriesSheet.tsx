@@ -4,6 +4,7 @@ import React, { useState, type ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useAppSelector } from '../../hooks/useAppSelector';
+import { useLayer } from '../../hooks/useLayer';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import { namesakesIn } from '../../series/names';
 import { selectDocs } from '../../store/selectors/series';
@@ -23,6 +24,8 @@ interface SeriesSheetProps {
   initial: SeriesFields;
   /** Asks what a new start month means. It stays in view, by the button. */
   renderStartChoice?: (startMonth: Month) => ReactNode;
+  /** Offers a group in place of a new series. */
+  onMakeGroup?: () => void;
   onSave: (fields: SeriesFields, changes: Partial<SeriesFields>) => void;
 }
 
@@ -37,8 +40,10 @@ export const SeriesSheet: React.FC<SeriesSheetProps> = ({
   seriesId,
   initial,
   renderStartChoice,
+  onMakeGroup,
   onSave,
 }) => {
+  const { close } = useLayer();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: initial,
@@ -101,6 +106,17 @@ export const SeriesSheet: React.FC<SeriesSheetProps> = ({
         )}
       />
       <Notice kind="error" message={error} />
+      {onMakeGroup && (
+        <Button
+          variant="quiet"
+          icon="layer-group"
+          label="Make a group instead"
+          onPress={() => {
+            close();
+            onMakeGroup();
+          }}
+        />
+      )}
     </Sheet>
   );
 };

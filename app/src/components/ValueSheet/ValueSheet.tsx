@@ -2,8 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import React from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { amountKeypad } from '../../config/keypads';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
-import { toTyped, typedValueSchema } from '../../utils/parseTyped';
+import { toTyped, typedAmountSchema } from '../../utils/parseTyped';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
@@ -12,23 +13,23 @@ interface ValueSheetProps {
   title: string;
   label: string;
   hint: string;
+  signed?: boolean;
   value: number | null;
   /** Null clears it. Called only when the user has changed it. */
   onSave: (value: number | null) => void;
 }
-
-const formSchema = z.object({ value: typedValueSchema });
 
 /** Sets or clears one figure. */
 export const ValueSheet: React.FC<ValueSheetProps> = ({
   title,
   label,
   hint,
+  signed,
   value,
   onSave,
 }) => {
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(z.object({ value: typedAmountSchema(signed) })),
     defaultValues: { value: toTyped(value) },
   });
   const { submit } = useSheetSubmit(
@@ -49,7 +50,7 @@ export const ValueSheet: React.FC<ValueSheetProps> = ({
         name="value"
         label={label}
         hint={hint}
-        keyboardType="decimal-pad"
+        keyboardType={amountKeypad(signed)}
         returnKeyType="done"
         autoFocus
         selectAllOnFocus

@@ -16,6 +16,9 @@ import type { Factors, Lender, PatternOffer } from './types';
 /** A pattern is offered at these odds or better. */
 const GOOD_ODDS = 10;
 
+/** Being in a group is evidence in itself, so its pattern need only not fit badly. */
+const GROUP_ODDS = 1 / 2;
+
 /** Under a year, or with few or scattered sales, chance makes shapes too. */
 const THIN = { sales: 5, odds: 1000 };
 
@@ -73,12 +76,15 @@ function* bestLenderSteps(
     ({ factors }) =>
       scatterOf(values, factorsFrom(start, values.length, factors)) / plain,
   );
+  const oddsOf = (shareLeft: number) => shareLeft ** (1 - values.length / 2);
+  const group = lenders.find(
+    ({ isGroup }, at) => isGroup && oddsOf(sharesLeft[at]) > GROUP_ODDS,
+  );
   const least = Math.min(...sharesLeft);
   // The likelihood ratio, less the chance that one of many fits by luck.
-  const odds = least ** (1 - values.length / 2) / lenders.length;
-  return least < SCATTER_LEFT && odds > GOOD_ODDS
-    ? lenders[sharesLeft.indexOf(least)]
-    : null;
+  const isClear =
+    least < SCATTER_LEFT && oddsOf(least) / lenders.length > GOOD_ODDS;
+  return group ?? (isClear ? lenders[sharesLeft.indexOf(least)] : null);
 }
 
 /** The pattern to offer a young series that has none; null if none is clear. */

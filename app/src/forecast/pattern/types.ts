@@ -8,6 +8,8 @@ export type Pattern = 'own' | Factors;
 export interface Lender {
   id: string;
   factors: Factors;
+  /** It is a group that the series is in. */
+  isGroup?: boolean;
 }
 
 /** A pattern that the series' months give good evidence for. */

@@ -1,5 +1,6 @@
 import { monthsBetween } from '@monthcast/domain';
 import type { CleanHistory, Model } from '../model';
+import { meanOf } from '../numbers';
 
 /**
  * A miss is measured between square roots. Busy months miss by more units than
@@ -49,4 +50,29 @@ export const withoutEvents = ({
     baselines.map(({ month }) => monthsBetween(start, month)),
   );
   return month => (tagged.has(month) ? null : actuals[month]) ?? values[month];
+};
+
+/** The root mean square of a forecast's `misses`, which are whole numbers. */
+export const TYPICAL_MISS = 10;
+
+const MONTHS_KEPT = 36;
+
+/** What a group needs of the latest misses: their shape, a month each, newest first. */
+export const scaledMissesOf = (
+  history: CleanHistory,
+  model: Model,
+): number[] => {
+  const last = history.values.length - 1;
+  const misses = recentMissesOf(history, model).filter(
+    ({ month }) => last - month < MONTHS_KEPT,
+  );
+  const typical = Math.sqrt(meanOf(misses.map(({ size }) => size * size)));
+  const scaled: number[] = [];
+  for (const { month, size } of typical > 0 ? misses : []) {
+    while (scaled.length < last - month) {
+      scaled.push(0);
+    }
+    scaled.push(Math.round((TYPICAL_MISS * size) / typical) + 0);
+  }
+  return scaled;
 };

@@ -13,8 +13,10 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useFieldInView } from '../../hooks/useFieldInView';
+import { useGroupFilter } from '../../hooks/useGroupFilter';
 import { setValues } from '../../series/edits';
 import { selectFreshForecast } from '../../store/selectors/forecasts';
+import { selectWithin } from '../../store/selectors/groups';
 import {
   selectDocsToClose,
   selectFilledCount,
@@ -31,18 +33,21 @@ export const CloseMonthScreen: React.FC = () => {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const store = useAppStore();
+  const group = useGroupFilter();
   const [month] = useState(useCalendar().lastMonth);
   // Fixed on opening: a row stays, with what was forecast, once it is filled.
   const [closings] = useState((): Closing[] => {
     const state = store.getState();
-    return selectDocsToClose(state, month).map(doc => {
-      const before = setValues('observations', [{ month, value: null }])(
-        doc,
-        0,
-      );
-      const forecast = selectFreshForecast(state, before)?.forecast;
-      return { before, month, forecast };
-    });
+    return selectWithin(state, selectDocsToClose(state, month), group?.id).map(
+      doc => {
+        const before = setValues('observations', [{ month, value: null }])(
+          doc,
+          0,
+        );
+        const forecast = selectFreshForecast(state, before)?.forecast;
+        return { before, month, forecast };
+      },
+    );
   });
   const [ids] = useState(() => closings.map(({ before }) => before.series.id));
   const filled = useAppSelector(state => selectFilledCount(state, ids, month));
@@ -83,7 +88,7 @@ export const CloseMonthScreen: React.FC = () => {
       }>
       <InnerHeader
         title={`Close ${formatMonth(month)}`}
-        subtitle={`${formatCount(filled)} of ${formatCount(closings.length)} entered`}
+        subtitle={`${formatCount(filled)} of ${formatCount(closings.length)} entered${group ? ` · ${group.name}` : ''}`}
         accent="violet"
       />
       <FlatList

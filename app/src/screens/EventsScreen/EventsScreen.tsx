@@ -2,6 +2,7 @@ import React, { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { EventSheet, type EventChanges } from '../../components/EventSheet';
 import { Fab } from '../../components/Fab';
 import { Figure } from '../../components/Figure';
 import { FigureScroll } from '../../components/FigureScroll';
@@ -24,9 +25,8 @@ import { editSeries } from '../../store/thunks/series';
 import type { SeriesProps } from '../../types/navigation';
 import { formatChange } from '../../utils/formatNumber';
 import { effectOf } from './effect';
-import { restoreEvent, saveEvent, type EventChanges } from './eventEdits';
+import { restoreEvent, saveEvent } from './eventEdits';
 import { EventRow } from './EventRow';
-import { EventSheet } from './EventSheet';
 import { useStyles } from './styles';
 
 type Time = 'past' | 'future';
@@ -85,7 +85,7 @@ export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
     <Screen>
       <SeriesHeader doc={doc} title="Events" />
       <FigureScroll
-        seriesId={doc.series.id}
+        id={doc.series.id}
         figure={
           typeof ready?.liftPct === 'number' && (
             <Figure

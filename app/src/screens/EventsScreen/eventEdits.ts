@@ -1,3 +1,4 @@
+import type { EventChanges } from '../../components/EventSheet';
 import {
   changeEvent,
   liveEventsOf,
@@ -7,8 +8,6 @@ import {
 } from '../../series/edits';
 import { firstFutureMonthOf, kindToday } from '../../series/eventTiming';
 import type { SeriesDoc } from '../../types/seriesDoc';
-
-export type EventChanges = Partial<Omit<EventFields, 'id' | 'deleted'>>;
 
 const liveEventOf = (doc: SeriesDoc, id: string) =>
   liveEventsOf(doc).find(event => event.id === id);

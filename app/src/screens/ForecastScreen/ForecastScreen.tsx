@@ -3,6 +3,7 @@ import { AppText } from '../../components/AppText';
 import { BlendOffer } from '../../components/BlendOffer';
 import { Button } from '../../components/Button';
 import { FigureScroll } from '../../components/FigureScroll';
+import { ForecastTotal } from '../../components/ForecastTotal';
 import { NeedMoreMonths } from '../../components/NeedMoreMonths';
 import { Pill } from '../../components/Pill';
 import { Progress } from '../../components/Progress';
@@ -16,10 +17,11 @@ import { useRights } from '../../hooks/useRights';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useTask } from '../../hooks/useTask';
 import { refreshForecast } from '../../store/thunks/forecasts';
+import { setHorizon } from '../../store/thunks/series';
 import type { SeriesProps } from '../../types/navigation';
+import { roundingFor } from '../../utils/formatNumber';
 import { LaunchPlan } from './LaunchPlan';
 import { PlanTable } from './PlanTable';
-import { Total } from './Total';
 import { useOverrideSheets } from './useOverrideSheets';
 
 export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
@@ -54,8 +56,18 @@ export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
         }
       />
       <FigureScroll
-        seriesId={id}
-        figure={plan && <Total doc={doc} plan={plan} timeline={timeline} />}>
+        id={id}
+        figure={
+          plan && (
+            <ForecastTotal
+              timeline={timeline}
+              months={plan.rows.map(row => row.month)}
+              unit={doc.series.unit}
+              round={roundingFor(doc.observations.values)}
+              onHorizon={horizon => dispatch(setHorizon(doc, horizon))}
+            />
+          )
+        }>
         <ReadOnlyNotice doc={doc} />
         {tooFewMonths && (
           <>

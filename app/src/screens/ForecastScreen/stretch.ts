@@ -1,31 +1,8 @@
-import { LIMITS, monthSchema } from '@monthcast/domain';
-import { z } from 'zod';
+import { LIMITS } from '@monthcast/domain';
 import type { PlanRow } from '../../forecast';
+import { monthsOfStretch, type Stretch } from '../../series/stretch';
 import type { MonthValue } from '../../types/records';
 import { countOf, roundEstimate } from '../../utils/formatNumber';
-import { typedPercentSchema, typedValueSchema } from '../../utils/parseTyped';
-
-/** Each mode has a field of its own, and checks only that one. */
-const fields = z.object({
-  from: monthSchema,
-  to: monthSchema,
-  percent: z.string(),
-  value: z.string(),
-});
-
-export const stretchSchema = z.discriminatedUnion('mode', [
-  fields.extend({
-    mode: z.literal('percent'),
-    percent: typedPercentSchema.pipe(z.number('Enter a percentage.')),
-  }),
-  fields.extend({
-    mode: z.literal('value'),
-    value: typedValueSchema.pipe(z.number('Enter a value.')),
-  }),
-  fields.extend({ mode: z.literal('clear') }),
-]);
-
-export type Stretch = z.output<typeof stretchSchema>;
 
 const overrideFor = (row: PlanRow, stretch: Stretch): number | null => {
   switch (stretch.mode) {
@@ -46,9 +23,9 @@ export const overridesOf = (
   rows: readonly PlanRow[],
   stretch: Stretch,
 ): MonthValue[] => {
-  const [from, to] = [stretch.from, stretch.to].sort();
+  const months = monthsOfStretch(stretch);
   return rows
-    .filter(({ month }) => month >= from && month <= to)
+    .filter(({ month }) => months.includes(month))
     .filter(row => overrideFor(row, stretch) !== row.override)
     .map(row => ({ month: row.month, value: overrideFor(row, stretch) }));
 };

@@ -1,5 +1,6 @@
 import { LIMITS } from '@monthcast/domain';
 import React from 'react';
+import { StretchSheet } from '../../components/StretchSheet';
 import { ValueSheet } from '../../components/ValueSheet';
 import type { Plan, PlanRow } from '../../forecast';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -8,6 +9,7 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { setValues } from '../../series/edits';
 import { planOf } from '../../series/plan';
+import type { Stretch } from '../../series/stretch';
 import { selectForecast } from '../../store/selectors/forecasts';
 import { selectDoc } from '../../store/selectors/series';
 import type { MonthValue } from '../../types/records';
@@ -15,8 +17,7 @@ import type { SeriesDoc } from '../../types/seriesDoc';
 import { formatMonth } from '../../utils/formatDate';
 import { roundingFor } from '../../utils/formatNumber';
 import { overrideHintOf } from './planTexts';
-import { outcomeOf, overridesOf, type Stretch } from './stretch';
-import { StretchSheet } from './StretchSheet';
+import { outcomeOf, overridesOf } from './stretch';
 
 /** Gives the functions that open the sheets for one month and for several. */
 export const useOverrideSheets = ({ series, observations }: SeriesDoc) => {
@@ -69,7 +70,17 @@ export const useOverrideSheets = ({ series, observations }: SeriesDoc) => {
   };
 
   const openStretch = ({ rows }: Plan) =>
-    open(<StretchSheet rows={rows} onSave={adjust} />);
+    open(
+      <StretchSheet
+        months={rows.map(({ month }) => month)}
+        valueMode={{
+          name: 'To a value',
+          label: 'Value',
+          hint: 'The override for each month.',
+        }}
+        onSave={adjust}
+      />,
+    );
 
   return { openOverride, openStretch };
 };

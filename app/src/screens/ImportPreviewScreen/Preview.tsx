@@ -21,6 +21,7 @@ import { formatCount } from '../../utils/formatNumber';
 import { FoundHeading } from './FoundHeading';
 import { FoundRow } from './FoundRow';
 import { FoundSheet } from './FoundSheet';
+import { GroupsCard } from './GroupsCard';
 import { MappingCard } from './mapping/MappingCard';
 import { MonthsCard } from './MonthsCard';
 import { latestFormatOf } from './rowWording';
@@ -138,6 +139,12 @@ export const Preview: React.FC<PreviewProps> = ({
               disabled={busy || rereadFraction !== null}
               onChange={onChange}
             />
+            {offers && (
+              <GroupsCard
+                preview={{ offers, choices, rows }}
+                onChange={setChoices}
+              />
+            )}
             <Notice
               message={notesOf(reading, skipped, offers?.missing ?? [])}
             />

@@ -8,6 +8,7 @@ import { InnerHeader } from '../../components/InnerHeader';
 import { ListCard } from '../../components/ListCard';
 import { PatternRow } from '../../components/PatternRow';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
+import { RoundActions } from '../../components/RoundActions';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SoFarCard } from '../../components/SoFarCard';
@@ -18,13 +19,21 @@ import { lastActualOf } from '../../records/column';
 import { hasPattern } from '../../series/pattern';
 import { accentOfSeries } from '../../styles';
 import type { SeriesProps, SeriesRoute } from '../../types/navigation';
-import { Actions } from './Actions';
 import { ChartCard } from './ChartCard';
 import { NextFigure } from './NextFigure';
 import { Offers } from './Offers';
 import { StatsCard } from './StatsCard';
 import { useChartSpan } from './useChartSpan';
 import { useSeriesMenu } from './useSeriesMenu';
+
+const ACTIONS = [
+  { route: 'DataEntry', label: 'Data Entry', icon: 'pen' },
+  { route: 'Year', label: 'Year', icon: 'calendar-days' },
+  { route: 'Events', label: 'Events', icon: 'tag' },
+  { route: 'Forecast', label: 'Forecast', icon: 'chart-line' },
+  { route: 'Tuning', label: 'Tuning', icon: 'sliders' },
+  { route: 'ShareSeries', label: 'Share', icon: 'share-nodes' },
+] as const;
 
 export const SeriesDetailScreen: React.FC<SeriesProps> = ({ doc }) => {
   const { id, name } = doc.series;
@@ -51,7 +60,7 @@ export const SeriesDetailScreen: React.FC<SeriesProps> = ({ doc }) => {
         }
       />
       <FigureScroll
-        seriesId={id}
+        id={id}
         figure={
           (last || timeline.figureAt(timeline.nextMonth)) && (
             <NextFigure doc={doc} timeline={timeline} pending={pending} />
@@ -69,7 +78,12 @@ export const SeriesDetailScreen: React.FC<SeriesProps> = ({ doc }) => {
             <Button label="Enter values" onPress={() => goTo('DataEntry')} />
           </EmptyState>
         )}
-        <Actions onPress={goTo} />
+        <RoundActions
+          actions={ACTIONS.map(({ route, ...action }) => ({
+            ...action,
+            onPress: () => goTo(route),
+          }))}
+        />
         <SoFarCard doc={doc} />
         {last && (
           <StatsCard doc={doc} forecast={ready} tooFewMonths={tooFewMonths} />

@@ -1,33 +1,7 @@
-import { makeStyles, radius, shadows, space } from '../../styles';
+import { makeStyles, space } from '../../styles';
 
-export const useStyles = makeStyles(({ colors }) => ({
+export const useStyles = makeStyles(() => ({
   chartCard: { paddingBottom: space.md },
   underTabs: { paddingTop: 0 },
   statsCard: { paddingVertical: space.md },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: space.md,
-    marginVertical: space.sm,
-    marginHorizontal: -space.sm,
-  },
-  // A narrow screen wraps the actions three by three, and large text further.
-  actionHalf: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    flexGrow: 1,
-    maxWidth: '100%',
-    rowGap: space.md,
-  },
-  action: { flexGrow: 1, minWidth: 56, alignItems: 'center', gap: space.sm },
-  actionDisc: {
-    width: 50,
-    height: 50,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-    backgroundColor: colors.card,
-    boxShadow: shadows.card,
-  },
-  mainDisc: { backgroundColor: colors.ink },
 }));

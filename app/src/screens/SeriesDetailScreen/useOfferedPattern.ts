@@ -1,5 +1,6 @@
 import type { YearlyPattern } from '@monthcast/domain';
 import { useMemo } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useOffer } from '../../hooks/useOffer';
 import { useScreenSelector } from '../../hooks/useScreenSelector';
 import { useSteps } from '../../hooks/useSteps';
@@ -7,7 +8,10 @@ import {
   isOpenToPattern,
   offeredPatternSteps,
 } from '../../series/patternOffer';
-import { selectSeasonalDocs } from '../../store/selectors/offers';
+import {
+  selectGroupLenders,
+  selectSeasonalDocs,
+} from '../../store/selectors/offers';
 import type { SeriesDoc } from '../../types/seriesDoc';
 
 /** Null if there is none to offer, and undefined while that is worked out. */
@@ -18,9 +22,13 @@ export const useOfferedPattern = (
   const seasonalDocs = useScreenSelector(state =>
     wanted ? selectSeasonalDocs(state) : null,
   );
+  const groups = useScreenSelector(
+    state => selectGroupLenders(state, wanted ? [doc.series.id] : []),
+    shallowEqual,
+  );
   const search = useMemo(
-    () => seasonalDocs && { doc, seasonalDocs },
-    [doc, seasonalDocs],
+    () => seasonalDocs && { doc, seasonalDocs, groups },
+    [doc, groups, seasonalDocs],
   );
   const pattern = useSteps(offeredPatternSteps, search);
   return wanted ? pattern : null;

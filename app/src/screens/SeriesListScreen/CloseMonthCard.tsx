@@ -5,26 +5,36 @@ import { ListCard } from '../../components/ListCard';
 import { Row } from '../../components/Row';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useScreenSelector } from '../../hooks/useScreenSelector';
+import type { Group } from '../../series/group/tree';
+import { selectWithin } from '../../store/selectors/groups';
 import { selectDocsToClose } from '../../store/selectors/seriesList';
 import { formatMonthName } from '../../utils/formatDate';
-import { countOf } from '../../utils/formatNumber';
+import { formatCount } from '../../utils/formatNumber';
 
 interface CloseMonthCardProps {
   month: Month;
+  /** Only its series are counted and closed. */
+  group: Group | undefined;
 }
 
-export const CloseMonthCard: React.FC<CloseMonthCardProps> = ({ month }) => {
+export const CloseMonthCard: React.FC<CloseMonthCardProps> = ({
+  month,
+  group,
+}) => {
   const navigation = useAppNavigation();
   const count = useScreenSelector(
-    state => selectDocsToClose(state, month).length,
+    state =>
+      selectWithin(state, selectDocsToClose(state, month), group?.id).length,
   );
   return count === 0 ? null : (
     <ListCard>
       <Row
         leading={<IconDisc icon="calendar-check" accent="green" />}
         title={`Close ${formatMonthName(month)}`}
-        caption={`${countOf(count, 'series has', 'series have')} no final value for it yet`}
-        onPress={() => navigation.navigate('CloseMonth')}
+        caption={`${formatCount(count)} series${group ? ` in ${group.name}` : ''} ${count === 1 ? 'has' : 'have'} no final value for it yet`}
+        onPress={() =>
+          navigation.navigate('CloseMonth', { groupId: group?.id })
+        }
       />
     </ListCard>
   );

@@ -23,6 +23,17 @@ const NOT_FOUND = {
   hint: 'Try another part of its name or unit.',
 } as const;
 
+const NOT_IN_GROUP = {
+  ...NOT_FOUND,
+  hint: 'Only one group is being searched. Choose All series to search the rest.',
+} as const;
+
+const EMPTY_GROUP = {
+  icon: 'layer-group',
+  title: 'This group has no series',
+  hint: 'Choose All series to see the rest.',
+} as const;
+
 const CHECKING = {
   icon: 'clock',
   title: 'Still checking',
@@ -32,7 +43,7 @@ const CHECKING = {
 const ALL_CLEAR = {
   icon: 'check',
   title: 'Nothing needs attention',
-  hint: 'Every series is up to date and on course.',
+  hint: 'Every series here is up to date and on course.',
 } as const;
 
 /** Says what the filter hides from a search, or why the list is empty. */
@@ -49,7 +60,9 @@ export const FilterStatus: React.FC<FilterStatusProps> = ({
   if (hiddenCount === 0 && listedCount > 0) {
     return null;
   }
-  const unsearched = reviewing ? CHECKING : ALL_CLEAR;
+  const checked = reviewing ? CHECKING : ALL_CLEAR;
+  const unsearched = query.onlyNeedingAttention ? checked : EMPTY_GROUP;
+  const notFound = query.groupId ? NOT_IN_GROUP : NOT_FOUND;
   return (
     <View style={styles.aboveRows}>
       {hiddenCount > 0 ? (
@@ -58,7 +71,7 @@ export const FilterStatus: React.FC<FilterStatusProps> = ({
           <Pill label="Show all matches" onPress={onShowAll} />
         </Notice>
       ) : (
-        <EmptyState {...(query.search.trim() ? NOT_FOUND : unsearched)} />
+        <EmptyState {...(query.search.trim() ? notFound : unsearched)} />
       )}
     </View>
   );

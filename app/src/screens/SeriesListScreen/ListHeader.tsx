@@ -1,23 +1,18 @@
-import React from 'react';
+import React, { type PropsWithChildren } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { Pill } from '../../components/Pill';
 import { TabHeader } from '../../components/TabHeader';
 import { Wrap } from '../../components/Wrap';
-import type { SeriesDoc } from '../../types/seriesDoc';
-import { Headline } from './Headline';
 
-interface ListHeaderProps {
-  /** The series to lead with. */
-  doc: SeriesDoc | undefined;
+interface ListHeaderProps extends PropsWithChildren {
   importing: boolean;
   onImport: () => void;
   /** Absent where there is no search to open. */
   onSearch?: () => void;
 }
 
-/** Shows one series' year, since a total across units would mean nothing. */
 export const ListHeader: React.FC<ListHeaderProps> = ({
-  doc,
+  children,
   importing,
   onImport,
   onSearch,
@@ -42,6 +37,6 @@ export const ListHeader: React.FC<ListHeaderProps> = ({
         )}
       </Wrap>
     }>
-    {doc && <Headline doc={doc} />}
+    {children}
   </TabHeader>
 );

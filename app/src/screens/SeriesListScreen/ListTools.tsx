@@ -1,13 +1,14 @@
 import React, { startTransition, useState } from 'react';
 import { View } from 'react-native';
-import { Input } from '../../components/Input';
+import { shallowEqual } from 'react-redux';
+import { SearchInput } from '../../components/SearchInput';
 import { Segments } from '../../components/Segments';
 import { Select } from '../../components/Select';
 import { Wrap } from '../../components/Wrap';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useScreenSelector } from '../../hooks/useScreenSelector';
 import {
-  selectNeedingAttention,
+  selectListCounts,
   type ListQuery,
 } from '../../store/selectors/seriesList';
 import { preferencesChanged } from '../../store/slices/preferencesSlice';
@@ -22,7 +23,7 @@ export type SearchState = 'folded' | 'shown' | 'asked';
 interface ListToolsProps {
   search: SearchState;
   query: ListQuery;
-  count: number;
+
   onFilter: (change: (filter: Filter) => Filter) => void;
   onSearchFocus: () => void;
 }
@@ -35,7 +36,6 @@ const SORT_OPTIONS = [
 
 export const ListTools: React.FC<ListToolsProps> = ({
   query,
-  count,
   search,
   onFilter,
   onSearchFocus,
@@ -43,8 +43,9 @@ export const ListTools: React.FC<ListToolsProps> = ({
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const [initialSearch] = useState(query.search);
-  const needing = useScreenSelector(
-    state => selectNeedingAttention(state, query.lastMonth).size,
+  const [count, needing] = useScreenSelector(
+    state => selectListCounts(state, query),
+    shallowEqual,
   );
   const reviewing = useScreenSelector(state => state.reviewing);
   // As a transition, so that drawing the new rows never holds up a keystroke.
@@ -55,16 +56,11 @@ export const ListTools: React.FC<ListToolsProps> = ({
     <View style={styles.tools}>
       {search !== 'folded' && (
         <Wrap style={styles.searchLine}>
-          <Input
+          <SearchInput
             label="Search"
-            placeholder="Search"
             defaultValue={initialSearch}
             autoFocus={search === 'asked'}
-            returnKeyType="search"
             onFocus={onSearchFocus}
-            clearButtonMode="while-editing"
-            autoCapitalize="none"
-            autoCorrect={false}
             onChangeText={text => change({ search: text })}
             style={styles.search}
           />

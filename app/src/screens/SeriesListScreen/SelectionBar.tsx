@@ -3,7 +3,9 @@ import React from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText';
+import { useChangeMany } from '../../components/ChangeMany';
 import { ExportSheet } from '../../components/ExportSheet';
+import { MenuSheet } from '../../components/MenuSheet/MenuSheet';
 import { RemoveDialog } from '../../components/RemoveDialog';
 import { TechniqueSheet } from '../../components/TechniqueSheet';
 import { Wrap } from '../../components/Wrap';
@@ -16,6 +18,7 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { changeSeries, type Edit } from '../../series/edits';
 import { requestOf } from '../../series/forecastInput';
+import { batchOfSelection } from '../../series/many/batch';
 import { isOwner } from '../../series/rights';
 import { selectForecast } from '../../store/selectors/forecasts';
 import { selectActingId } from '../../store/selectors/ownership';
@@ -26,6 +29,7 @@ import { formatCount } from '../../utils/formatNumber';
 import { SelectionAction } from './SelectionAction';
 import { SelectionPatternSheet } from './SelectionPatternSheet';
 import { useStyles } from './styles';
+import { useMakeGroup } from './useMakeGroup';
 
 interface SelectionBarProps {
   ids: ReadonlySet<string>;
@@ -44,6 +48,8 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({
   const store = useAppStore();
   const open = useOverlay();
   const showSnackbar = useSnackbar();
+  const makeGroup = useMakeGroup(onDone);
+  const { openAdjust, openEvent } = useChangeMany(onDone);
   const docs = useAppSelector(state => selectDocsOf(state, ids), shallowEqual);
   const accountId = useAppSelector(selectActingId);
   const owned = docs.filter(doc => isOwner(doc, accountId));
@@ -78,16 +84,50 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({
     onDone();
   };
 
+  const openTogether = () =>
+    open(
+      <MenuSheet
+        title={`${formatCount(docs.length)} series`}
+        items={[
+          {
+            icon: 'layer-group',
+            title: 'Make a group',
+            caption: 'A total, or a profit',
+            onPress: () => makeGroup(docs.map(doc => doc.series.id)),
+          },
+          {
+            icon: 'sliders',
+            title: 'Adjust months',
+            caption: 'By a percentage, or to a total',
+            onPress: () => openAdjust(batchOfSelection(docs)),
+          },
+          {
+            icon: 'tag',
+            title: 'Add event',
+            caption: 'A promotion or a special event',
+            onPress: () => openEvent(batchOfSelection(docs)),
+          },
+        ]}
+      />,
+    );
+
   return (
     <>
+      {' '}
       <AppText variant="emphasis" aria-live="polite">
         {formatCount(docs.length)} selected
         {unlistedCount > 0 && ` · ${formatCount(unlistedCount)} not shown`}
         {othersCount > 0 &&
-          ` · ${formatCount(othersCount)} that you don’t own can only be exported`}
+          ` · ${formatCount(othersCount)} that you don’t own can’t be tuned or deleted`}
       </AppText>
       <Wrap>
         <View style={styles.actionPair}>
+          <SelectionAction
+            label="Together"
+            icon="layer-group"
+            disabled={docs.length === 0}
+            onPress={openTogether}
+          />
           <SelectionAction
             label="Export"
             icon="file-export"

@@ -65,7 +65,11 @@ export const SelectionPatternSheet: React.FC<SelectionPatternSheetProps> = ({
           />
         </>
       }>
-      <PatternOptions value={choice} onChange={setChoice} />
+      <PatternOptions
+        value={choice}
+        borrowerIds={[...ids]}
+        onChange={setChoice}
+      />
       {choice && <Notice message={wordPatternChange(change, pattern)} />}
       {isBorrowed(pattern) && <PatternFactors factors={pattern.factors} />}
     </Sheet>

@@ -16,20 +16,33 @@ import { Wrap } from '../../components/Wrap';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useCalendar } from '../../hooks/useCalendar';
+import { useGroupFilter } from '../../hooks/useGroupFilter';
 import { useScreenSelector } from '../../hooks/useScreenSelector';
-import { selectHeadline } from '../../store/selectors/planning';
+import { useThisYear } from '../../hooks/useThisYear';
+import { finderFor } from '../../series/names';
+import { selectGroups } from '../../store/selectors/groups';
+import {
+  selectHeadline,
+  selectPinnedGroup,
+} from '../../store/selectors/planning';
 import {
   selectListedIds,
   selectListFormat,
   type ListQuery,
 } from '../../store/selectors/seriesList';
+import { formatYear } from '../../utils/formatDate';
 import { toggled } from '../../utils/toggled';
 import { CloseMonthCard } from './CloseMonthCard';
+import { ExampleCard } from './ExampleCard';
 import { FilterStatus } from './FilterStatus';
+import { GroupHeadline } from './GroupHeadline';
+import { GroupRows } from './GroupRows';
+import { GroupSelect } from './GroupSelect';
 import { ImportOfferCard } from './ImportOfferCard';
 import { ListHeader } from './ListHeader';
 import { ListTools, type Filter, type SearchState } from './ListTools';
 import { SelectionBar } from './SelectionBar';
+import { SeriesHeadline } from './SeriesHeadline';
 import { SeriesRow } from './SeriesRow';
 import { ROW_HEIGHT, useStyles } from './styles';
 import { UnreadableNotice } from './UnreadableNotice';
@@ -58,14 +71,18 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
   const [filter, setFilter] = useState(NO_FILTER);
   const sortOrder = useAppSelector(state => state.preferences.sortOrder);
   const headline = useScreenSelector(selectHeadline);
+  const pinnedGroup = useScreenSelector(selectPinnedGroup);
+  const groups = useScreenSelector(selectGroups);
+  const within = useGroupFilter();
+  const thisYear = useThisYear();
   const format = useScreenSelector(selectListFormat);
   // An order other than by name is never left unsaid.
   const [search, setSearch] = useState<SearchState>(
     sortOrder === 'name' ? 'folded' : 'shown',
   );
   const query: ListQuery = long
-    ? { ...filter, sortOrder, lastMonth }
-    : { ...NO_FILTER, sortOrder: 'name', lastMonth };
+    ? { ...filter, sortOrder, lastMonth, groupId: within?.id }
+    : { ...NO_FILTER, sortOrder: 'name', lastMonth, groupId: within?.id };
   const ids = useScreenSelector(
     state => selectListedIds(state, query),
     shallowEqual,
@@ -116,30 +133,53 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
   const header = (
     <>
       <ListHeader
-        doc={headline}
         importing={openingFile}
         onImport={startImport}
         onSearch={
           long && search === 'folded' ? () => setSearch('asked') : undefined
-        }
-      />
+        }>
+        {pinnedGroup ? (
+          <GroupHeadline group={pinnedGroup} />
+        ) : (
+          headline && <SeriesHeadline doc={headline} />
+        )}
+      </ListHeader>
       <View style={styles.aboveRows}>
         <UnreadableNotice />
         <SyncNotices />
         <ImportOfferCard />
-        <CloseMonthCard month={lastMonth} />
+        <ExampleCard />
+        <CloseMonthCard month={lastMonth} group={within} />
         {headline && <SoFarCard doc={headline} />}
+        {groups.length > 0 && (
+          <Section
+            title="Groups"
+            aside={
+              <AppText variant="caption" tone="muted">
+                {formatYear(thisYear)}
+              </AppText>
+            }>
+            <GroupRows groups={within ? [within] : groups} />
+          </Section>
+        )}
         <Section title="Your series" aside={titleAside} />
+        {groups.length > 0 && (long || within) && (
+          <GroupSelect groups={groups} value={within?.id} />
+        )}
       </View>
       {long && (
         <View onLayout={({ nativeEvent }) => setToolsTop(nativeEvent.layout.y)}>
           <ListTools
             query={query}
-            count={count}
             search={search}
             onFilter={setFilter}
             onSearchFocus={raiseTools}
           />
+        </View>
+      )}
+      {query.search.trim() !== '' && groups.some(finderFor(query.search)) && (
+        <View style={styles.aboveRows}>
+          <GroupRows groups={groups.filter(finderFor(query.search))} />
         </View>
       )}
       <FilterStatus

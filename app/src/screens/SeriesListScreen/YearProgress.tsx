@@ -20,7 +20,11 @@ export const YearProgress: React.FC<YearProgressProps> = ({ year, total }) => {
   const whole = Math.max(total.value, target ?? 0);
   const done = year.toDate?.value ?? 0;
   const shareOf = (value: number) => `${(100 * value) / whole}%` as const;
-  return whole > 0 ? (
+  // A loss, or a year that gives back what it has made, has no bar to fill.
+  const fills =
+    whole > 0 && done >= 0 && total.value >= done && (target ?? 0) >= 0;
+
+  return fills ? (
     <View aria-hidden style={styles.progress}>
       <View style={styles.track}>
         <View style={[styles.done, { width: shareOf(done) }]} />

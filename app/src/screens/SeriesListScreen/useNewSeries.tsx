@@ -4,12 +4,16 @@ import { useImportFile } from '../../components/RestoreSheet';
 import { SeriesSheet } from '../../components/SeriesSheet';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppStore } from '../../hooks/useAppStore';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useOverlay } from '../../hooks/useOverlay';
-import { exampleSeries } from '../../series/example';
+import { useThisYear } from '../../hooks/useThisYear';
+import { selectSeriesCount } from '../../store/selectors/series';
+import { addExample } from '../../store/thunks/example';
 import { pasteTable } from '../../store/thunks/importing';
 import { createSeries } from '../../store/thunks/series';
 import { PasteSheet } from './PasteSheet';
+import { useMakeGroup } from './useMakeGroup';
 
 /** The three ways to a new series. */
 export const useNewSeries = () => {
@@ -17,12 +21,16 @@ export const useNewSeries = () => {
   const navigation = useAppNavigation();
   const open = useOverlay();
   const { lastMonth } = useCalendar();
+  const thisYear = useThisYear();
+  const { getState } = useAppStore();
+  const makeGroup = useMakeGroup();
   const { importFile, busy } = useImportFile();
 
   const create = () =>
     open(
       <SeriesSheet
         mode="create"
+        onMakeGroup={selectSeriesCount(getState()) > 1 ? makeGroup : undefined}
         initial={{ name: '', unit: '', startMonth: lastMonth }}
         onSave={fields => {
           const seriesId = dispatch(createSeries(fields));
@@ -32,12 +40,10 @@ export const useNewSeries = () => {
       />,
     );
 
-  const tryExample = () => {
-    const { fields, edits } = exampleSeries(lastMonth);
+  const tryExample = () =>
     navigation.navigate('SeriesDetail', {
-      seriesId: dispatch(createSeries(fields, edits)),
+      seriesId: dispatch(addExample(lastMonth, thisYear)),
     });
-  };
 
   const importCells = (text: string) => {
     dispatch(pasteTable(text));

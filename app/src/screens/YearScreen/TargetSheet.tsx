@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Segments } from '../../components/Segments';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
-import { SIGNED_KEYPAD } from '../../config/keypads';
+import { amountKeypad, SIGNED_KEYPAD } from '../../config/keypads';
 import { useLayer } from '../../hooks/useLayer';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import type { TargetChoice } from '../../series/year/targets';
@@ -17,7 +17,7 @@ import { withoutFloatError } from '../../tables';
 import { formatYear } from '../../utils/formatDate';
 import { formatRounded } from '../../utils/formatNumber';
 import { toTyped } from '../../utils/parseTyped';
-import { FIGURE_HINTS, targetFormSchema } from './targetForm';
+import { FIGURE_HINTS, targetSchemaOf } from './targetForm';
 
 interface TargetSheetProps {
   timeline: Timeline;
@@ -33,7 +33,7 @@ export const TargetSheet: React.FC<TargetSheetProps> = ({
 }) => {
   const { close } = useLayer();
   const form = useForm({
-    resolver: zodResolver(targetFormSchema),
+    resolver: zodResolver(targetSchemaOf(timeline.signed)),
     defaultValues: {
       mode: 'figure' as const,
       figure: toTyped(target && withoutFloatError(target.value)),
@@ -91,7 +91,7 @@ export const TargetSheet: React.FC<TargetSheetProps> = ({
           name="figure"
           label="Target"
           hint={FIGURE_HINTS[timeline.totalRule]}
-          keyboardType="decimal-pad"
+          keyboardType={amountKeypad(timeline.signed)}
           {...fieldProps}
         />
       )}

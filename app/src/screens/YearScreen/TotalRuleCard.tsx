@@ -7,14 +7,9 @@ import { ListCard } from '../../components/ListCard';
 import { RadioRow } from '../../components/RadioRow';
 import { Row } from '../../components/Row';
 import { Sheet } from '../../components/Sheet';
-import { useEdit } from '../../hooks/useEdit';
 import { useLayer } from '../../hooks/useLayer';
 import { useOverlay } from '../../hooks/useOverlay';
-import { useRights } from '../../hooks/useRights';
-import { changePlanning, planningOf } from '../../series/planning';
-import { totalRuleOf } from '../../series/year/totalRule';
 import { TOTAL_RULE_NAMES } from '../../series/year/wording';
-import type { SeriesProps } from '../../types/navigation';
 
 const EXAMPLES: Record<TotalRule, string> = {
   sum: 'For sales, costs and anything else that adds up',
@@ -51,29 +46,36 @@ const TotalRuleSheet: React.FC<TotalRuleSheetProps> = ({ value, onChoose }) => {
   );
 };
 
-/** Says how the series' year adds up, and lets its owner change that. */
-export const TotalRuleCard: React.FC<SeriesProps> = ({ doc }) => {
+interface TotalRuleCardProps {
+  rule: TotalRule;
+  /** What the rule goes by, while nobody has chosen it. */
+  guessedFrom: string | null;
+  /** Absent for whoever may not change it. */
+  onChoose?: (rule: TotalRule, message: string) => void;
+}
+
+/** Says how a year adds up, and lets that be changed. */
+export const TotalRuleCard: React.FC<TotalRuleCardProps> = ({
+  rule,
+  guessedFrom,
+  onChoose,
+}) => {
   const open = useOverlay();
-  const edit = useEdit(doc.series.id);
-  const { isOwner } = useRights(doc);
-  const rule = totalRuleOf(doc);
-  const isGuess = rule !== 'sum' && planningOf(doc).totalRule === null;
-  const choose = (totalRule: TotalRule) =>
-    edit(changePlanning({ totalRule }), {
-      message: `A year is now ${lowerFirst(TOTAL_RULE_NAMES[totalRule])}`,
-    });
+  const choose = (chosen: TotalRule) =>
+    onChoose?.(chosen, `A year is now ${lowerFirst(TOTAL_RULE_NAMES[chosen])}`);
+
   return (
     <ListCard>
       <Row
         leading={<IconDisc icon="calculator" accent="cyan" />}
         title={TITLE}
         caption={
-          TOTAL_RULE_NAMES[rule] + (isGuess ? ', going by its name' : '')
+          TOTAL_RULE_NAMES[rule] +
+          (guessedFrom ? `, going by ${guessedFrom}` : '')
         }
         onPress={
-          isOwner
-            ? () => open(<TotalRuleSheet value={rule} onChoose={choose} />)
-            : undefined
+          onChoose &&
+          (() => open(<TotalRuleSheet value={rule} onChoose={choose} />))
         }
       />
     </ListCard>

@@ -21,7 +21,7 @@ const wordParts = (total: number, toDate: number): string => {
   const decimals = decimalsFor([total]);
   const [whole, done] = [total, toDate].map(one => round(one, decimals));
   const format = briefFormatOf([done, whole - done], decimals);
-  return `${format(done)} so far + ${format(whole - done)} expected`;
+  return `${format(done)} so far ${whole < done ? '−' : '+'} ${format(Math.abs(whole - done))} expected`;
 };
 
 export const YearFigure: React.FC<YearFigureProps> = ({

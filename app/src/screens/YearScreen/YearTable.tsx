@@ -5,7 +5,13 @@ import { FigureTable, type FigureRow } from '../../components/FigureTable';
 import { Segments } from '../../components/Segments';
 import { periodFiguresOf, type PeriodFigures } from '../../series/year/periods';
 import type { Timeline } from '../../series/year/timeline';
-import { isActual, monthsIn, yearBefore } from '../../series/year/totals';
+import {
+  isActual,
+  isIncomplete,
+  isPartlyActual,
+  monthsIn,
+  yearBefore,
+} from '../../series/year/totals';
 import { nameMonths } from '../../series/year/wording';
 import type { Year } from '../../series/year/year';
 import { briefFormatOf, rangeFormatOf } from '../../utils/formatColumn';
@@ -31,11 +37,13 @@ const notesOf = ({ months, total }: PeriodFigures): FigureRow['notes'] => {
   return compact([
     source && {
       text:
-        open.length === total?.figures.length
+        open.length === total?.figures.length && !open.some(isPartlyActual)
           ? upperFirst(source)
           : `Partly ${source}`,
       tone: 'violet' as const,
     },
+    total &&
+      isIncomplete(total) && { text: 'Incomplete', tone: 'amber' as const },
     unknown.length > 0 && {
       text: `Without ${formatList(unknown.map(formatShortMonthName))}`,
       tone: 'amber' as const,

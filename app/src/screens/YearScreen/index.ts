@@ -1,1 +1,2 @@
 export * from './YearScreen';
+export { GroupYearScreen } from './GroupYearScreen';

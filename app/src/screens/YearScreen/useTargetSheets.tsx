@@ -1,29 +1,29 @@
 import type { Month } from '@monthcast/domain';
 import React from 'react';
 import { ValueSheet } from '../../components/ValueSheet';
-import { useEdit } from '../../hooks/useEdit';
 import { useOverlay } from '../../hooks/useOverlay';
-import { setValues } from '../../series/edits';
 import { monthlyTargetsOf } from '../../series/year/targets';
 import type { Timeline } from '../../series/year/timeline';
 import type { Year } from '../../series/year/year';
 import type { MonthValue } from '../../types/records';
-import type { SeriesDoc } from '../../types/seriesDoc';
 import { formatMonth, formatYear } from '../../utils/formatDate';
 import { TargetSheet } from './TargetSheet';
 
+export type SaveTargets = (
+  entries: readonly MonthValue[],
+  message: string,
+) => void;
+
 /** Gives the functions that open the sheets for a year's target and a month's. */
-export const useTargetSheets = (doc: SeriesDoc, timeline: Timeline) => {
+export const useTargetSheets = (onSave: SaveTargets | undefined) => {
   const open = useOverlay();
-  const edit = useEdit(doc.series.id);
+
   const save = (entries: readonly MonthValue[], period: string) => {
     const isSet = entries.some(({ value }) => value !== null);
-    edit(setValues('targets', entries), {
-      message: `Target for ${period} ${isSet ? 'set' : 'removed'}`,
-    });
+    onSave?.(entries, `Target for ${period} ${isSet ? 'set' : 'removed'}`);
   };
 
-  const openYearTarget = (year: Year) =>
+  const openYearTarget = (timeline: Timeline, year: Year) =>
     open(
       <TargetSheet
         timeline={timeline}
@@ -39,12 +39,13 @@ export const useTargetSheets = (doc: SeriesDoc, timeline: Timeline) => {
       />,
     );
 
-  const openMonthTarget = (month: Month) =>
+  const openMonthTarget = (timeline: Timeline, month: Month) =>
     open(
       <ValueSheet
         title={formatMonth(month)}
         label="Target"
         hint="The year’s target follows from its months."
+        signed={timeline.signed}
         value={timeline.targetAt(month)}
         onSave={value => save([{ month, value }], formatMonth(month))}
       />,

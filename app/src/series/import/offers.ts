@@ -18,7 +18,7 @@ import { renamedFinder } from './renamed';
 import { absentOffer } from './zeros';
 
 /** A series that a file has for the device, with where it would go. */
-export interface Offer extends Omit<FoundSeries, 'columnId'> {
+export interface Offer extends FoundSeries {
   /** The same after a change of mapping that keeps the series. */
   id: string;
   match: Match | null;
@@ -60,12 +60,17 @@ const isWanted = (
     known?.mapping.columns.some(
       ({ id, taken }) => id === found.columnId && taken,
     );
+  // A report's profit needs each of its lines, and says what their signs mean.
+  const isNeeded =
+    found.profitName !== null &&
+    (found.warning?.code === 'allNegative' ||
+      found.warning?.code === 'negativeMonth');
   if (!link || wasLetGo) {
-    return startsTicked(found);
+    return startsTicked(found) || isNeeded;
   }
   return (
     link.ticked &&
-    (link.caveat === caveatOf(found) || !found.values.some(Boolean))
+    (isNeeded || link.caveat === caveatOf(found) || !found.values.some(Boolean))
   );
 };
 

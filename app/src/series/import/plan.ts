@@ -1,18 +1,19 @@
-import {
-  LIMITS,
-  TOTAL_RULES,
-  type Month,
-  type TotalRule,
-} from '@monthcast/domain';
+import { TOTAL_RULES, type Month, type TotalRule } from '@monthcast/domain';
 import { sumBy } from 'es-toolkit';
-import { addsUp, shorten, trimmed, type MonthlyValues } from '../../tables';
+import { addsUp, trimmed, type MonthlyValues } from '../../tables';
 import type { SeriesDoc } from '../../types/seriesDoc';
+import { unusedName } from '../names';
 import { runsToOf } from './currentMonth';
 import { doubtOf, type Doubt } from './doubts';
 import type { Incoming } from './matching';
 import { effectOf, type MonthAction, type MonthEffect } from './months';
 import type { Offer, Offers } from './offers';
-import { withKnownZeros } from './zeros';
+import {
+  emptyIsZeroIn,
+  emptyMonthsOf,
+  withKnownZeros,
+  withZerosIn,
+} from './zeros';
 
 /** What the user has said about one series. */
 export interface RowChoice {
@@ -29,6 +30,10 @@ export interface Choices {
   differing: MonthAction | 'apart' | null;
   parts: ReadonlyMap<Month, MonthAction>;
   later: MonthAction;
+  /** Null leaves each of these three to its guess. */
+  emptyIsZero: boolean | null;
+  makesGroups: boolean | null;
+  addsToGroups: boolean | null;
 }
 
 /** Nothing that is stored changes, and no part of a month comes in as a whole one. */
@@ -37,6 +42,9 @@ export const NO_CHOICES: Choices = {
   differing: null,
   parts: new Map(),
   later: 'skip',
+  emptyIsZero: null,
+  makesGroups: null,
+  addsToGroups: null,
 };
 
 /** For the current month, or one that the file holds only in part. */
@@ -105,18 +113,6 @@ export const withAllTicked = (
   };
 };
 
-const unusedName = (
-  name: string,
-  isUsed: (name: string) => boolean,
-): string => {
-  let unused = name;
-  for (let count = 2; isUsed(unused); count++) {
-    const suffix = ` (${count})`;
-    unused = shorten(name, LIMITS.nameLength - suffix.length) + suffix;
-  }
-  return unused;
-};
-
 /**
  * Gives the function that plans an import under the user's choices. A row that
  * they leave as it was stays the same object, so a tick compares no months.
@@ -130,6 +126,7 @@ export const importPlanner = (found: Offers) => {
     sumBy(offers, ({ match }) =>
       match ? match.sameCount - match.differingCount : 0,
     ) > 0;
+  const emptyIsZero = emptyIsZeroIn(found);
   const planned = new Map<Offer, { inputs: unknown[]; row: PlannedRow }>();
 
   const planRow = (
@@ -139,10 +136,16 @@ export const importPlanner = (found: Offers) => {
   ): PlannedRow => {
     const choice = choices.rows.get(offer.id) ?? {};
     const table = tables[offer.tableAt];
-    const offered =
-      target && addsUp(offer.method)
+    const takesZeros =
+      !offer.profitName || (choices.emptyIsZero ?? emptyIsZero);
+    const known =
+      target && takesZeros && addsUp(offer.method)
         ? withKnownZeros(offer, table, target)
         : offer;
+    const offered =
+      takesZeros && offer.profitName
+        ? withZerosIn(known, emptyMonthsOf(offer, found), target)
+        : known;
     const general = choices.differing === 'apart' ? null : choices.differing;
     const differing = choice.differing ?? general ?? 'skip';
     const { values, ...counts } = effectOf(offered, target, {
@@ -223,6 +226,7 @@ export const importPlanner = (found: Offers) => {
         differing,
         parts,
         later,
+        choices.emptyIsZero,
       ];
       const last = planned.get(offer);
       const row = last?.inputs.every((input, at) => input === inputs[at])

@@ -1,6 +1,11 @@
-import { addMonths, LIMITS, type Month } from '@monthcast/domain';
+import {
+  addMonths,
+  LIMITS,
+  type Month,
+  type TotalRule,
+} from '@monthcast/domain';
 import { max } from 'd3-array';
-import { mean, sum } from 'es-toolkit';
+import { clamp, mean, sum } from 'es-toolkit';
 import type { MonthValue } from '../../types/records';
 import { decimalsFor, fineDecimalsFor } from '../../utils/formatColumn';
 import type { Timeline } from './timeline';
@@ -82,7 +87,7 @@ export type TargetChoice =
   | { mode: 'forecast' };
 
 const roundedTo = (decimals: number) => (value: number) =>
-  Number(value.toFixed(decimals));
+  Number(value.toFixed(decimals)) + 0;
 
 /**
  * Each month's share of the year. Months before the series began get
@@ -95,8 +100,20 @@ const shapeOf = (timeline: Timeline, months: readonly Month[]) => {
     0,
     months.findIndex(month => month >= timeline.firstMonth),
   );
-  const shape = values.slice(from).map(value => value ?? mean(known));
-  return combine(timeline.totalRule, shape) > 0 ? shape : shape.map(() => 1);
+  return values.slice(from).map(value => value ?? (mean(known) || 0));
+};
+
+/** In proportion where the shape allows, and through losses by an equal amount. */
+const fitted = (rule: TotalRule, shape: number[], figure: number): number[] => {
+  const whole = combine(rule, shape);
+  if (whole > 0 && figure >= 0 && shape.every(value => value >= 0)) {
+    return shape.map(share => (share * figure) / whole);
+  }
+  const base =
+    shape.some(value => value < 0) || figure < 0 ? shape : shape.map(() => 0);
+  const rise =
+    (figure - combine(rule, base)) / (rule === 'sum' ? base.length : 1);
+  return base.map(value => value + rise);
 };
 
 /** Round figures, of which the largest takes what rounding leaves over. */
@@ -106,8 +123,7 @@ const spread = (
   figure: number,
 ): number[] => {
   const rule = timeline.totalRule;
-  const shape = shapeOf(timeline, months);
-  const exact = shape.map(share => (share * figure) / combine(rule, shape));
+  const exact = fitted(rule, shapeOf(timeline, months), figure);
   const values = exact.map(roundedTo(decimalsFor(exact)));
   if (rule === 'last') {
     return [...values.slice(0, -1), figure];
@@ -115,7 +131,7 @@ const spread = (
   const largestAt = values.indexOf(max(values) ?? 0);
   const wanted = rule === 'sum' ? figure : figure * values.length;
   const rest = sum(values.filter((_, at) => at !== largestAt));
-  values[largestAt] = Math.max(0, Number((wanted - rest).toPrecision(15)));
+  values[largestAt] = Number((wanted - rest).toPrecision(15));
   return values;
 };
 
@@ -125,19 +141,21 @@ export const monthlyTargetsOf = (
   months: readonly Month[],
   choice: TargetChoice,
 ): MonthValue[] => {
+  const storable = (value: number) =>
+    clamp(value, timeline.signed ? -LIMITS.value : 0, LIMITS.value);
   if (choice.mode === 'figure') {
     const values = spread(timeline, months, choice.figure);
     const from = months.length - values.length;
     return months.map((month, at) => ({
       month,
-      value: at < from ? null : Math.min(LIMITS.value, values[at - from]),
+      value: at < from ? null : storable(values[at - from]),
     }));
   }
   const [lag, factor] =
     choice.mode === 'lastYear' ? [12, 1 + choice.percent / 100] : [0, 1];
   const values = months.map(month => {
     const figure = timeline.figureAt(addMonths(month, -lag));
-    return figure ? Math.min(LIMITS.value, figure.value * factor) : null;
+    return figure ? storable(figure.value * factor) : null;
   });
   const round = roundedTo(fineDecimalsFor(values));
   return months.map((month, at) => {

@@ -19,11 +19,17 @@ export interface MonthFigure {
   /** A `plan` is an override where there is no forecast. */
   source: 'actual' | 'forecast' | 'plan';
   range: Range | null;
+  /** In a group's month that only some members have closed: what those come to. */
+  actualPart?: number;
+  /** A member of its group has no figure, so it is the sum of the rest. */
+  incomplete?: boolean;
 }
 
 /** Actuals and final values end to end, from which every total is made. */
 export interface Timeline {
   totalRule: TotalRule;
+  /** Its figures and targets may be negative. */
+  signed: boolean;
   /** That of the first actual, or else the start month. */
   firstMonth: Month;
   /** The month after the last actual. */
@@ -75,6 +81,7 @@ export const timelineOf = (
 
   return {
     totalRule: totalRuleOf(doc),
+    signed: false,
     firstMonth: addMonths(nextMonth, -historyLengthOf(doc.observations)),
     nextMonth,
     figureAt,

@@ -23,6 +23,12 @@ export const monthsIn = ({ figures }: Total): Month[] =>
 export const isActual = ({ source }: MonthFigure): boolean =>
   source === 'actual';
 
+export const isPartlyActual = ({ actualPart }: MonthFigure): boolean =>
+  actualPart !== undefined;
+
+export const isIncomplete = ({ figures }: Total): boolean =>
+  figures.some(figure => figure.incomplete);
+
 /** No forecast or plan is part of it. */
 export const isSettled = ({ figures }: Total): boolean =>
   figures.every(isActual);

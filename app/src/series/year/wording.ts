@@ -16,10 +16,11 @@ import {
 import { countOf, formatChange, formatRounded } from '../../utils/formatNumber';
 import { joinSentences } from '../../utils/joinSentences';
 import type { Comparison, Target, TargetStanding, Verdict } from './targets';
-import type { Timeline } from './timeline';
+import type { MonthFigure, Timeline } from './timeline';
 import {
   comparableMonthsOf,
   isActual,
+  isPartlyActual,
   isSettled,
   monthsIn,
   yearBefore,
@@ -96,6 +97,12 @@ export const wordToDate = (
   return `${formatRounded(toDate.value)} ${when[totalRule]}`;
 };
 
+/** "Actual", "Forecast", "Partly forecast" */
+export const wordSource = (figure: MonthFigure): string =>
+  isPartlyActual(figure)
+    ? `Partly ${figure.source}`
+    : upperFirst(figure.source);
+
 export const wordLikely = (range: Range): string =>
   `Likely ${formatRange(range)}`;
 
@@ -111,10 +118,15 @@ export const wordCaveats = (
 ): string => {
   const { before, missing, after } = unknown;
   const overdue = (total?.figures ?? [])
-    .filter(figure => !isActual(figure) && figure.month < thisMonth)
+    .filter(
+      figure =>
+        !isActual(figure) &&
+        !isPartlyActual(figure) &&
+        figure.month < thisMonth,
+    )
     .map(({ month }) => month);
   return joinSentences(
-    before.length > 0 && `The series has no values for ${spanOf(before)}.`,
+    before.length > 0 && `There are no values for ${spanOf(before)}.`,
     missing.length > 0 &&
       `${formatMonths(missing)} ${missing.length === 1 ? 'is' : 'are'} missing, and not counted.`,
     overdue.length > 0 &&

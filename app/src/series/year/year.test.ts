@@ -105,7 +105,7 @@ test('months before the series, unclosed months and those past the engine are na
     outlook: 'May–Dec 2027 is heading for',
     total: { value: 40 },
     caveats:
-      'The series has no values for Jan–Apr 2027. There is no actual yet for Aug–Sep 2027, so what was expected counts.',
+      'There are no values for Jan–Apr 2027. There is no actual yet for Aug–Sep 2027, so what was expected counts.',
   });
   const late = yearOfSeries('2029-01', '2026-01', VALUES);
   expect(late.outlook).toBe('Jan–Sep 2029 is heading for');

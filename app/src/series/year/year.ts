@@ -5,12 +5,15 @@ import {
   monthsFrom,
   type Month,
 } from '@monthcast/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { partition } from 'es-toolkit';
 import { targetStandingOf, type TargetStanding } from './targets';
 import type { Timeline } from './timeline';
 import {
   changeOnLastYear,
+  combine,
   isActual,
+  isPartlyActual,
   totalOf,
   type Total,
   type YearChange,
@@ -35,10 +38,21 @@ export interface Year {
   unknown: Record<'before' | 'missing' | 'after', Month[]>;
 }
 
+const toDateOf = ({ totalRule }: Timeline, total: Total): Total | null => {
+  const figures = total.figures.filter(
+    figure =>
+      isActual(figure) || (totalRule === 'sum' && isPartlyActual(figure)),
+  );
+  const values = figures.map(({ value, actualPart }) => actualPart ?? value);
+  return figures.length > 0
+    ? { value: combine(totalRule, values), range: null, figures }
+    : null;
+};
+
 export const yearIn = (timeline: Timeline, first: Month): Year => {
   const months = monthsFrom(first, 12);
   const total = totalOf(timeline, months);
-  const actualMonths = total?.figures.filter(isActual).map(one => one.month);
+
   const unknown = months.filter(month => !timeline.figureAt(month));
   const [before, later] = partition(
     unknown,
@@ -52,7 +66,7 @@ export const yearIn = (timeline: Timeline, first: Month): Year => {
     first,
     months,
     total,
-    toDate: totalOf(timeline, actualMonths ?? []),
+    toDate: total && toDateOf(timeline, total),
     change: total && changeOnLastYear(timeline, total),
     target: targetStandingOf(timeline, months),
     unknown: { before, missing, after },
@@ -82,7 +96,7 @@ export const yearsOffered = (
 /** This year or, if nothing is known of it, the latest year of which anything is. */
 export const leadingYearOf = (timeline: Timeline, thisYear: Month): Month => {
   const isKnown = (first: Month) =>
-    monthsFrom(first, 12).some(timeline.figureAt);
+    monthsFrom(first, 12).some(month => timeline.figureAt(month));
   const candidates = [
     thisYear,
     addMonths(thisYear, 12),
@@ -90,3 +104,8 @@ export const leadingYearOf = (timeline: Timeline, thisYear: Month): Month => {
   ];
   return candidates.find(isKnown) ?? thisYear;
 };
+
+export const leadingYearIn = weakMapMemoize(
+  (timeline: Timeline, thisYear: Month): Year =>
+    yearIn(timeline, leadingYearOf(timeline, thisYear)),
+);

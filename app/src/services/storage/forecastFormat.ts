@@ -40,6 +40,7 @@ const forecastSchema = z.discriminatedUnion('status', [
         quietFactor: z.number(),
       })
       .nullable(),
+    misses: z.array(z.number()),
   }),
 ]);
 

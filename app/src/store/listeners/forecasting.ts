@@ -6,6 +6,7 @@ import type { CachedForecast } from '../../types/cachedForecast';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { runInSlices } from '../../utils/runInSlices';
 import { selectFreshForecast } from '../selectors/forecasts';
+import { selectGroupTree } from '../selectors/groups';
 import { selectHeadline } from '../selectors/planning';
 import { selectCurrentDoc } from '../selectors/series';
 import { selectDocsByName } from '../selectors/seriesList';
@@ -20,6 +21,7 @@ import {
   loadStoredForecasts,
   refreshForecast,
 } from '../thunks/forecasts';
+import { groupTotalsSteps } from '../thunks/groupTotals';
 import { importOfferSteps } from '../thunks/importOffer';
 import type { AppDispatch, RootState, StartListening } from '../types';
 
@@ -78,7 +80,8 @@ function* reviewAll(
 const startsPass = isAnyOf(storageOpened, candidatesAdded, candidatesRemoved);
 
 /**
- * Every series whose inputs have changed is forecast and reviewed in turn. Once
+ * Every series whose inputs have changed is forecast and reviewed in turn.
+ * Groups are added up before that if they can be, and otherwise after it. Once
  * it is known which have a season to lend, imported series are searched for
  * yearly patterns.
  */
@@ -87,12 +90,19 @@ export const forecastInBackground = (startListening: StartListening) => {
   return startListening({
     predicate: (action, state, before) =>
       startsPass(action) ||
-      (state.storage.status === 'ready' && state.series !== before.series),
+      (state.storage.status === 'ready' &&
+        (state.series !== before.series ||
+          selectGroupTree(state) !== selectGroupTree(before))),
     effect: async (_action, api) => {
       api.cancelActiveListeners();
-      await api.delay(QUIET_MS);
+      await api.delay(
+        api.getOriginalState().series === api.getState().series ? 0 : QUIET_MS,
+      );
       storedForecasts ??= api.dispatch(loadStoredForecasts());
       await storedForecasts;
+      const addUpGroups = () =>
+        runInSlices(api.dispatch(groupTotalsSteps()), api);
+      await addUpGroups();
       const results: CachedForecast[] = [];
       try {
         await runInSlices(reviewAll(results, api), api);
@@ -100,6 +110,7 @@ export const forecastInBackground = (startListening: StartListening) => {
         api.dispatch(keepForecasts(results));
       }
       api.dispatch(reviewingChanged(false));
+      await addUpGroups();
       await runInSlices(api.dispatch(importOfferSteps()), api);
     },
   });

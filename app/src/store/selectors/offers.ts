@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { mapValues } from 'es-toolkit';
+import { compact, mapValues, uniq } from 'es-toolkit';
 import { shallowEqual } from 'react-redux';
+import { groupLenderOf, type GroupLender } from '../../series/group/lending';
 import { patternOf } from '../../series/pattern';
 import type { PatternTrial } from '../../series/patternEffect';
 import { hasMonthsForSeason, isOpenToPattern } from '../../series/patternOffer';
@@ -9,6 +10,7 @@ import type { SeriesDoc } from '../../types/seriesDoc';
 import type { OfferName } from '../slices/declinedOffersSlice';
 import { rowOf } from '../table';
 import type { RootState } from '../types';
+import { selectGroup, selectGroupTree, selectMemberFinder } from './groups';
 import { selectActingId, selectOwnDocs } from './ownership';
 
 const selectDeclinedIds = createSelector(
@@ -56,3 +58,19 @@ export const selectImportOffers = createSelector(
         : [];
     }),
 );
+
+const selectGroupLender = createSelector(
+  [selectGroup, selectGroupTree, selectMemberFinder],
+  (group, tree, docOf) =>
+    group && groupLenderOf(group, tree.leavesOf(group.id), docOf),
+);
+
+/** The groups of these series that have a pattern to lend, the nearest first. */
+export const selectGroupLenders = (
+  state: RootState,
+  seriesIds: Iterable<string>,
+): GroupLender[] => {
+  const { holdersOf } = selectGroupTree(state);
+  const groupIds = uniq([...seriesIds].flatMap(id => [...holdersOf(id)]));
+  return compact(groupIds.map(id => selectGroupLender(state, id)));
+};

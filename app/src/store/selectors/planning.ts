@@ -1,8 +1,10 @@
 import type { AccountSettings } from '@monthcast/domain';
+import type { Group } from '../../series/group/tree';
 import { accountSettingsOf } from '../../series/planning';
 import { isOfOtherAccount } from '../../series/rights';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import type { RootState } from '../types';
+import { selectGroup } from './groups';
 import { selectAccountDoc, selectActingId } from './ownership';
 import { selectDoc, selectDocsOf } from './series';
 
@@ -21,6 +23,9 @@ export const selectChosenHeadline = (state: RootState): SeriesDoc | undefined =>
     doc => !isOfOtherAccount(doc, selectActingId(state)),
   );
 
-/** The series whose year the home screen leads with. */
+export const selectPinnedGroup = (state: RootState): Group | undefined =>
+  selectGroup(state, selectPinnedId(state));
+
+/** The series whose year the home screen leads with, unless a group is pinned. */
 export const selectHeadline = (state: RootState): SeriesDoc | undefined =>
   selectDoc(state, selectPinnedId(state) ?? '') ?? selectChosenHeadline(state);

@@ -15,6 +15,7 @@ import { sortedBy } from '../../utils/sortedBy';
 import type { SortOrder } from '../slices/preferencesSlice';
 import { rowOf } from '../table';
 import type { RootState } from '../types';
+import { selectWithin } from './groups';
 import { selectActingId } from './ownership';
 import { selectDocs } from './series';
 
@@ -23,6 +24,8 @@ export interface ListQuery {
   onlyNeedingAttention: boolean;
   sortOrder: SortOrder;
   lastMonth: Month;
+  /** Only this group's series are listed. */
+  groupId?: string;
 }
 
 export const selectDocsByName = createSelector([selectDocs], sortedByName);
@@ -103,16 +106,29 @@ const SELECT_SORTED: Record<SortOrder, (state: RootState) => SeriesDoc[]> = {
   ),
 };
 
+/** How many series there are to list, and how many of them need attention. */
+export const selectListCounts = (
+  state: RootState,
+  { lastMonth, groupId }: ListQuery,
+): [number, number] => {
+  const needing = selectNeedingAttention(state, lastMonth);
+  const docs = selectWithin(state, selectDocs(state), groupId);
+  return [
+    docs.length,
+    groupId ? docs.filter(doc => needing.has(doc)).length : needing.size,
+  ];
+};
+
 /** How many series a search finds that Needs attention keeps off the list. */
 export const selectHiddenMatchCount = (
   state: RootState,
-  { search, onlyNeedingAttention, lastMonth }: ListQuery,
+  { search, onlyNeedingAttention, lastMonth, groupId }: ListQuery,
 ): number => {
   if (!onlyNeedingAttention || search.trim() === '') {
     return 0;
   }
   const wanted = selectNeedingAttention(state, lastMonth);
-  return selectDocs(state)
+  return selectWithin(state, selectDocs(state), groupId)
     .filter(doc => !wanted.has(doc))
     .filter(matchesSearch(search)).length;
 };
@@ -125,7 +141,11 @@ export const selectListedIds = (
   const wanted = query.onlyNeedingAttention
     ? selectNeedingAttention(state, query.lastMonth)
     : null;
-  return SELECT_SORTED[query.sortOrder](state)
+  return selectWithin(
+    state,
+    SELECT_SORTED[query.sortOrder](state),
+    query.groupId,
+  )
     .filter(doc => (!wanted || wanted.has(doc)) && isFound(doc))
     .map(doc => doc.series.id);
 };

@@ -1,9 +1,14 @@
 import { emptyAccountDoc } from '../../records/access';
 import { queueAll } from '../../records/marks';
 import { mergeDocs } from '../../records/merge';
+import { undoChange } from '../../records/undo';
 import type { Edit } from '../../series/edits';
 import type { AccountDoc } from '../../types/accountDoc';
-import { selectAccountDoc, selectAccountDocOf } from '../selectors/ownership';
+import {
+  selectAccountDoc,
+  selectAccountDocOf,
+  selectActingId,
+} from '../selectors/ownership';
 import { selectAccountId } from '../selectors/sync';
 import { accountDocPut, accountDocRemoved } from '../slices/accountDocsSlice';
 import { recordsEdited } from '../slices/syncSlice';
@@ -52,4 +57,35 @@ export const editAccount =
     dispatch(accountDocPut(after));
     dispatch(bindAccountDoc());
     dispatch(recordsEdited());
+  };
+
+/** Gives the thunk that takes back what has changed since `before`, where it still stands. */
+export const undoerSince =
+  (before: AccountDoc): AppThunk<AppThunk> =>
+  (dispatch, getState, { traffic }) => {
+    const after = selectAccountDoc(getState());
+    const handled = traffic.watch();
+    return () => {
+      const now = dispatch(stampTime());
+      const accountId = selectActingId(getState());
+      const synced =
+        accountId !== null &&
+        (handled('pulled', accountId) || handled('pushed', accountId));
+      const held = selectAccountDoc(getState());
+      dispatch(putAccountDoc(undoChange(held, { before, after, synced, now })));
+    };
+  };
+
+/** As `editAccount`, but returns the thunk that undoes it. */
+export const editAccountWithUndo =
+  (edit: Edit<AccountDoc>): AppThunk<AppThunk> =>
+  (dispatch, getState) => {
+    dispatch(bindAccountDoc());
+    const before = selectAccountDoc(getState());
+    dispatch(editAccount(edit));
+    const undo = dispatch(undoerSince(before));
+    return () => {
+      dispatch(undo);
+      dispatch(recordsEdited());
+    };
   };

@@ -18,7 +18,7 @@ import {
   putEvent,
   setValues,
 } from '../../series/edits';
-import { putAccountRecords } from '../../series/groups';
+import { putAccountRecords } from '../../series/group/records';
 import { setPattern } from '../../series/pattern';
 import { summarizeRestore } from '../../series/restoreSummary';
 import { setSoFar } from '../../series/soFar';

@@ -1,4 +1,3 @@
-import { undoChange } from '../../records/undo';
 import type { Edit } from '../../series/edits';
 import type { Revised, Revision } from '../../series/revision';
 import { revisionsOfUndo } from '../../series/undo';
@@ -8,7 +7,7 @@ import type { SliceOptions } from '../../utils/runInSlices';
 import { selectAccountDoc, selectActingId } from '../selectors/ownership';
 import { recordsEdited } from '../slices/syncSlice';
 import type { AppThunk } from '../types';
-import { bindAccountDoc, putAccountDoc } from './accountDoc';
+import { bindAccountDoc, putAccountDoc, undoerSince } from './accountDoc';
 import { checkRoomFor, growthOf, type Size } from './limits';
 import { commitChanges, revise } from './revisions';
 import { saveNow } from './storage';
@@ -20,7 +19,7 @@ interface BulkChange {
   /** The device may grow to this, even past its limits. */
   roomFor?: Size;
   /** What the user is told if the device cannot store it. */
-  unsavedMessage: string;
+  unsavedMessage?: string;
 }
 
 export interface BulkResult {
@@ -28,10 +27,13 @@ export interface BulkResult {
   undo: AppThunk<Promise<void>>;
 }
 
+const UNSAVED =
+  'This device couldn’t save that, so nothing was changed. Free some space and try again.';
+
 const commitAndSave =
   (
     changes: readonly Revised[],
-    { editAccount, roomFor, unsavedMessage }: BulkChange,
+    { editAccount, roomFor, unsavedMessage = UNSAVED }: BulkChange,
   ): AppThunk<Promise<BulkResult>> =>
   async (dispatch, getState, { traffic }) => {
     if (editAccount) {
@@ -47,7 +49,7 @@ const commitAndSave =
     dispatch(checkRoomFor(growth, roomFor));
     dispatch(putAccountDoc(edited));
     dispatch(commitChanges(changes));
-    const after = selectAccountDoc(getState());
+    const undoAccount = dispatch(undoerSince(before));
     const handled = traffic.watch();
 
     // Groups that are as they were do not follow a series back to its old id:
@@ -65,11 +67,7 @@ const commitAndSave =
     const undo = async () => {
       const now = dispatch(stampTime());
       const accountId = selectActingId(getState());
-      const synced =
-        accountId !== null &&
-        (handled('pulled', accountId) || handled('pushed', accountId));
-      const held = selectAccountDoc(getState());
-      dispatch(putAccountDoc(undoChange(held, { before, after, synced, now })));
+      dispatch(undoAccount);
       const revisions = revisionsOfUndo(changes, { handled, accountId, now });
       await dispatch(revise(revisions, commitUndo));
       dispatch(recordsEdited());

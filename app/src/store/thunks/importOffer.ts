@@ -4,7 +4,11 @@ import {
   offeredPatternSteps,
 } from '../../series/patternOffer';
 import type { SliceOptions } from '../../utils/runInSlices';
-import { selectMayOffer, selectSeasonalDocs } from '../selectors/offers';
+import {
+  selectGroupLenders,
+  selectMayOffer,
+  selectSeasonalDocs,
+} from '../selectors/offers';
 import { selectDoc } from '../selectors/series';
 import {
   candidatesAdded,
@@ -32,7 +36,12 @@ export const importOfferSteps = (): AppThunk<Steps<void>> =>
       const doc = selectDoc(state, seriesId);
       if (doc && isOpenToPattern(doc) && mayOffer('pattern', doc)) {
         try {
-          const pattern = yield* offeredPatternSteps({ doc, seasonalDocs });
+          const groups = selectGroupLenders(state, [seriesId]);
+          const pattern = yield* offeredPatternSteps({
+            doc,
+            seasonalDocs,
+            groups,
+          });
           if (pattern) {
             found.push({ seriesId, pattern });
           }

@@ -1,10 +1,11 @@
 import { compact, sumBy } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 import { valueAt } from '../../records/column';
-import { inTurn } from '../../series/edits';
+import { inTurn, type Edit } from '../../series/edits';
+import { groupEditOf, groupPlanOf } from '../../series/import/groupPlan';
 import { withMemories } from '../../series/import/memories';
 import { entriesOf } from '../../series/import/months';
-import type { PlannedImport } from '../../series/import/plan';
+import type { PlannedImport, PlannedRow } from '../../series/import/plan';
 import { memoriesOf, type Preview } from '../../series/import/remember';
 import { changePlanning } from '../../series/planning';
 import type { Revision } from '../../series/revision';
@@ -17,8 +18,10 @@ import {
   openFiles,
   openText,
 } from '../../tables';
+import type { AccountDoc } from '../../types/accountDoc';
 import { Refusal } from '../../utils/refusal';
 import type { SliceOptions } from '../../utils/runInSlices';
+import { selectGroupTree } from '../selectors/groups';
 import { selectMayRemember } from '../selectors/importing';
 import { selectActingId } from '../selectors/ownership';
 import { selectDocs } from '../selectors/series';
@@ -90,6 +93,7 @@ export const importSeries =
   (
     plans: readonly PlannedImport[],
     options?: SliceOptions,
+    editGroups?: (ids: readonly string[]) => Edit<AccountDoc>,
   ): AppThunk<Promise<Imported>> =>
   async (dispatch, getState) => {
     const series = plans.filter(plan => !plan.target).length;
@@ -126,16 +130,18 @@ export const importSeries =
         return { seriesId: id, revise };
       },
     );
+    const ids = revisions.map(({ seriesId }) => seriesId);
+    const editAccount = editGroups && (() => editGroups(ids));
     const unsavedMessage =
       'This device couldn’t save the import, so nothing was imported. Free some space and try again.';
     const { changes, undo } = await dispatch(
-      changeInBulk({ revisions, unsavedMessage }, options),
+      changeInBulk({ revisions, editAccount, unsavedMessage }, options),
     );
     const firstAdded = changes.find(change => !change.before);
     if (firstAdded) {
       dispatch(preferencesChanged({ lastOpenedId: firstAdded.seriesId }));
     }
-    const ids = revisions.map(({ seriesId }) => seriesId);
+
     dispatch(candidatesAdded(ids));
     return {
       ids,
@@ -146,7 +152,7 @@ export const importSeries =
     };
   };
 
-/** Imports what is ticked, and remembers how. Resolves to the thunk that undoes both. */
+/** Imports and groups what is ticked, and remembers how. Resolves to the thunk that undoes it all. */
 export const confirmImport =
   (
     preview: Preview,
@@ -155,13 +161,20 @@ export const confirmImport =
   async (dispatch, getState) => {
     const mayRemember = selectMayRemember(getState());
     const rows = preview.rows.filter(({ ticked }) => ticked);
-    const { ids, undo } = await dispatch(importSeries(rows, options));
-    const idsByRow = new Map(rows.map((row, at) => [row, ids[at]]));
-    const learned = memoriesOf(
-      preview,
-      row => idsByRow.get(row),
-      dispatch(stampTime()),
+    const places = new Map(rows.map((row, at) => [row, at]));
+    const finderIn = (ids: readonly string[]) => (row: PlannedRow) =>
+      ids[places.get(row) ?? -1];
+    const editGroups = groupEditOf(
+      groupPlanOf(preview, selectGroupTree(getState())),
     );
+    const { ids, undo } = await dispatch(
+      importSeries(
+        rows,
+        options,
+        editGroups ? made => editGroups(finderIn(made)) : undefined,
+      ),
+    );
+    const learned = memoriesOf(preview, finderIn(ids), dispatch(stampTime()));
     const before = getState().importMemories;
     dispatch(memoriesSet(withMemories(before, learned.filter(mayRemember))));
     return () => {

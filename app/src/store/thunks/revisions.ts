@@ -1,5 +1,5 @@
 import { combineCopies } from '../../records/copies';
-import { followNewIds } from '../../series/groups';
+import { followNewIds } from '../../series/group/records';
 import { withNewIds } from '../../series/import/memories';
 import {
   reviseInSteps,

@@ -10,7 +10,7 @@ import {
   setValue,
 } from '../../../../test/standIns/device';
 import { newDoc, setValues } from '../../series/edits';
-import { putAccountRecords } from '../../series/groups';
+import { putAccountRecords } from '../../series/group/records';
 import { selectAccountDoc } from '../selectors/ownership';
 import { seriesPut } from '../slices/seriesSlice';
 import { editAccount } from './accountDoc';

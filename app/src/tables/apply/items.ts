@@ -18,6 +18,8 @@ export interface Item {
   key: string;
   name: string;
   group: string;
+  /** Its group or, where sections nest, the widest of them. */
+  category: string;
   /** The texts of its row, in a table that has one for each month. */
   labels: string[];
   total: TotalSign;
@@ -125,12 +127,17 @@ export function* readItems(
         .map(textOf);
       const name = keys.length > 0 ? joinParts(textsOf(naming)) : '';
       const words = table.across && labels.length > 0 ? labels : textsOf(keys);
+      const group = keys.length > 0 ? textsOf(groups).join('') : '';
       items.push({
         rows,
         key: sameName(textsOf(keys).join('\n')),
         name:
           name || (eachRow && joinParts(labels)) || (isKeyed ? BLANK_NAME : ''),
-        group: keys.length > 0 ? textsOf(groups).join('') : '',
+        group,
+        category:
+          group && groups[0].id === sections.id
+            ? table.widestSectionAt(last)
+            : group,
         labels,
         total:
           isKeyed && !mapping.literal

@@ -168,6 +168,7 @@ function* linesOfMeasure(
               isSplit ? unit : '',
             ]),
             group: item.group,
+            category: item.category,
             block: table.blocks[table.blockOf[rows[0]]],
             unit: unit || column.unit || unitInBrackets(item.name),
             total: item.total === 'none' ? total : item.total,

@@ -1,7 +1,6 @@
 import { inBatches, type Steps } from '@monthcast/domain';
 import { bisectRight } from 'd3-array';
 import { memoize } from 'es-toolkit';
-import { isText } from '../cells/amount';
 import {
   filledTexts,
   sameName,
@@ -16,6 +15,7 @@ import type { Placement } from '../mapping';
 import type { Place } from '../types';
 import { blocksOf, type Block, type FileSheet } from './blocks';
 import type { Heading, Slot } from './header';
+import { sectionFinder } from './sections';
 
 /** What a row has from where it stands. Each can be used as a column. */
 export const CONTEXT_IDS = {
@@ -59,6 +59,7 @@ export interface Table extends Placement {
   layout: string[];
   /** As many rows as hold the cells of one step of work. */
   rowsPerBatch: number;
+  widestSectionAt(row: number): string;
 }
 
 export const contextOf = (
@@ -126,17 +127,6 @@ const layoutOf = (block: Block): string[] => {
   );
 };
 
-/** The last row of its block, up to each row, that holds one text alone. */
-const sectionsOf = (blocks: readonly Block[]): string[] =>
-  blocks.flatMap(({ rows }) => {
-    let section = '';
-    return rows.map(({ cells }) => {
-      const filled = cells[0] && cells[1] ? [] : cells.filter(Boolean);
-      const isSection = filled.length === 1 && isText(filled[0]);
-      return (section = isSection ? textOf(filled[0]) : section);
-    });
-  });
-
 const CELLS_PER_BATCH = 10_000;
 
 export function* joinBlocks(blocks: Block[]): Steps<Table> {
@@ -188,8 +178,7 @@ export function* joinBlocks(blocks: Block[]): Steps<Table> {
     const texts = blocks.map(textOfBlock);
     return (at: number) => texts[blockOf[at]];
   };
-  let sections: string[] | undefined;
-  const sectionAt = (at: number) => (sections ??= sectionsOf(blocks))[at];
+  const { nearestAt: sectionAt, widestAt } = sectionFinder(blocks);
   const [undated, periodOf] = [memoize(withoutDates), memoize(readPeriod)];
   const namedMonthAt = ofBlock(
     ({ titles, sheet }) =>
@@ -227,6 +216,7 @@ export function* joinBlocks(blocks: Block[]): Steps<Table> {
     columns: [...contextColumns, ...columns],
     layout: [...new Set(blocks.flatMap(layoutOf))],
     rowsPerBatch,
+    widestSectionAt: at => undated(widestAt(at)),
   };
 }
 

@@ -1,4 +1,5 @@
 import { inBatches, LIMITS, type Steps } from '@monthcast/domain';
+import { memoize } from 'es-toolkit';
 import { sameName } from '../cells/cell';
 import { withoutDates } from '../cells/titles';
 import { spellUnit } from '../cells/units';
@@ -8,6 +9,7 @@ import { shorten } from '../wording';
 import { judge } from './judge';
 import type { Line } from './line';
 import { uniqueNames } from './names';
+import { profitSharesOf, type ProfitShare } from './profit';
 
 export const startsTicked = ({ kind, warning }: FoundSeries): boolean =>
   kind === 'main' && !warning;
@@ -29,6 +31,13 @@ export function* buildSeries(linesByTable: readonly Line[][]): Steps<Built> {
   );
   yield 0;
   const names = uniqueNames(lines.map(({ line }) => line));
+  const shares: Map<Line, ProfitShare>[] = [];
+  for (const own of linesByTable) {
+    shares.push(yield* profitSharesOf(own));
+  }
+  const nameOf = memoize(
+    (line: Line) => names[lines.findIndex(one => one.line === line)],
+  );
   // With nothing under them, the totals are what the user came for.
   const onlyTotals = lines.every(({ line }) => line.total === 'certain');
   const origins = new Map<Block, string>();
@@ -39,7 +48,8 @@ export function* buildSeries(linesByTable: readonly Line[][]): Steps<Built> {
     at => {
       const { line, tableAt } = lines[at];
       const { mapped, block } = line;
-      const { warning, kept, leftOut } = judge(line);
+      const { warning, kept, leftOut, sign } = judge(line);
+      const share = shares[tableAt].get(line);
       if (!kept) {
         built.lost.push(
           ...(warning
@@ -61,7 +71,9 @@ export function* buildSeries(linesByTable: readonly Line[][]): Steps<Built> {
           line.unit || spellUnit(line.cellUnits[0] ?? ''),
           LIMITS.unitLength,
         ),
-        group: shorten(line.group, LIMITS.nameLength),
+        group: shorten(line.category, LIMITS.nameLength),
+        factor: sign * (share?.sign ?? 1),
+        profitName: share ? nameOf(share.of) : null,
         start: kept.start,
         values: kept.values,
         kind: line.total === 'certain' && !onlyTotals ? 'total' : kind,

@@ -39,6 +39,8 @@ interface Verdict {
   /** Null when no value can be stored. */
   kept: MonthlyValues | null;
   leftOut: Month[];
+  /** −1 if its minus signs are dropped. */
+  sign: 1 | -1;
 }
 
 export const judge = (line: Line): Verdict => {
@@ -72,5 +74,6 @@ export const judge = (line: Line): Verdict => {
       (faulty.length > 0 ? faultAt(line, faulty[0]) : null),
     kept: trimmed({ start: indexToMonth(start), values }),
     leftOut: faulty.map(at => indexToMonth(start + at)),
+    sign,
   };
 };

@@ -7,7 +7,9 @@ import type { TotalSign } from './totals';
 export interface Line {
   item: string;
   measure: string;
+  /** Goes in front of names that are alike. */
   group: string;
+  category: string;
   /** Where its first row stands. */
   block: Block;
   /** From a heading or a column of units. The cells may carry their own. */

@@ -26,7 +26,7 @@ const LOOKS: Record<
   },
   group: {
     title: 'Grouped by',
-    hint: 'The group is shown beside each series, and goes in front of names that are alike.',
+    hint: 'Series with the same text in this column can be made a group.',
     from: ['group', 'name', 'ignored'],
   },
 };

@@ -5,6 +5,7 @@ import {
   type Month,
 } from '@monthcast/domain';
 import { z } from 'zod';
+import type { EventFields } from '../../series/edits';
 import { kindToday } from '../../series/eventTiming';
 import { typedPercentSchema, typedTextSchema } from '../../utils/parseTyped';
 
@@ -28,3 +29,5 @@ export const monthSuiting = (
     ? firstFutureMonth
     : addMonths(firstFutureMonth, -1);
 };
+
+export type EventChanges = Partial<Omit<EventFields, 'id' | 'deleted'>>;

@@ -1,43 +1,51 @@
-import { LIMITS } from '@monthcast/domain';
-import { mapValues } from 'es-toolkit';
+import { LIMITS, type Month } from '@monthcast/domain';
+import { identity, mapValues } from 'es-toolkit';
 import React from 'react';
-import { Figure } from '../../components/Figure';
-import { Select } from '../../components/Select';
-import { TotalLines } from '../../components/TotalLines';
-import type { Plan } from '../../forecast';
-import { useAppDispatch } from '../../hooks/useAppDispatch';
 import type { Timeline } from '../../series/year/timeline';
 import { changeOnActuals, totalOf } from '../../series/year/totals';
 import { nameMonths } from '../../series/year/wording';
-import { setHorizon } from '../../store/thunks/series';
-import type { SeriesProps } from '../../types/navigation';
 import { formatMonth } from '../../utils/formatDate';
-import { countOf, formatRounded, roundingFor } from '../../utils/formatNumber';
+import {
+  countOf,
+  formatRounded,
+  type Rounding,
+} from '../../utils/formatNumber';
+import { Figure } from '../Figure/Figure';
+import { Select } from '../Select/Select';
+import { TotalLines } from '../TotalLines/TotalLines';
 
-interface TotalProps extends SeriesProps {
-  plan: Plan;
+interface ForecastTotalProps {
   timeline: Timeline;
+  months: readonly Month[];
+  unit: string;
+  round?: Rounding;
+  onHorizon: (horizon: number) => void;
 }
 
 const HORIZONS = Array.from({ length: LIMITS.horizon }, (_, at) => at + 1);
 
-export const Total: React.FC<TotalProps> = ({ doc, plan, timeline }) => {
-  const dispatch = useAppDispatch();
-  const months = plan.rows.map(row => row.month);
+/** What the coming months come to, for a header. */
+export const ForecastTotal: React.FC<ForecastTotalProps> = ({
+  timeline,
+  months,
+  unit,
+  round = identity,
+  onHorizon,
+}) => {
   const total = totalOf(timeline, months);
-  const round = roundingFor(doc.observations.values);
   const labels = {
     sum: `${nameMonths(months)} total`,
     last: `At the end of ${formatMonth(months[months.length - 1])}`,
     average: `${nameMonths(months)} average`,
   };
+
   return (
     total && (
       <>
         <Figure
           label={labels[timeline.totalRule]}
           figure={formatRounded(round(total.value))}
-          unit={doc.series.unit}
+          unit={unit}
           aside={
             <Select
               label="Horizon"
@@ -47,7 +55,7 @@ export const Total: React.FC<TotalProps> = ({ doc, plan, timeline }) => {
                 label: countOf(value, 'month'),
               }))}
               value={months.length}
-              onChange={horizon => dispatch(setHorizon(doc, horizon))}
+              onChange={onHorizon}
             />
           }
         />

@@ -1,33 +1,38 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { EventKind, Month } from '@monthcast/domain';
-import React from 'react';
+import React, { type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
-import { Button } from '../../components/Button';
-import { MonthField } from '../../components/MonthField';
-import { Notice } from '../../components/Notice';
-import { Segments } from '../../components/Segments';
-import { Sheet } from '../../components/Sheet';
-import { TextField } from '../../components/TextField';
 import { SIGNED_KEYPAD } from '../../config/keypads';
 import { useLayer } from '../../hooks/useLayer';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import type { EventFields } from '../../series/edits';
 import { kindToday } from '../../series/eventTiming';
+import type { SharedEvent } from '../../series/many/events';
 import { formatMonth } from '../../utils/formatDate';
 import { formatChange } from '../../utils/formatNumber';
 import { toTyped, typedPercentSchema } from '../../utils/parseTyped';
-import type { EventChanges } from './eventEdits';
-import { eventFormSchema, monthSuiting } from './eventForm';
+import { Button } from '../Button';
+import { MonthField } from '../MonthField';
+import { Notice } from '../Notice';
+import { Segments } from '../Segments';
+import { Sheet } from '../Sheet';
+import { TextField } from '../TextField';
+import { eventFormSchema, monthSuiting, type EventChanges } from './eventForm';
 
 interface EventSheetProps {
   /** Without one, the sheet adds an event of `newKind`. */
   event?: EventFields;
   newKind: EventKind;
   firstFutureMonth: Month;
-  liftPct: number | null;
-  onSave: (event: EventFields, changes: EventChanges) => void;
-  onDelete: (id: string) => void;
+  /** `own` where each of several series goes by its own. */
+  liftPct: number | null | 'own';
+  /** Goes above the kind. */
+  question?: ReactNode;
+  /** Is given null while the form has an error. */
+  renderPreview?: (event: SharedEvent | null) => ReactNode;
+  onSave: (event: EventFields, changes: EventChanges) => unknown;
+  onDelete?: (id: string) => void;
 }
 
 const KINDS = [
@@ -36,9 +41,15 @@ const KINDS = [
   { value: 'special', label: 'Special event' },
 ] as const;
 
-const upliftHint = (kind: EventKind, liftPct: number | null): string => {
+const upliftHint = (
+  kind: EventKind,
+  liftPct: EventSheetProps['liftPct'],
+): string => {
   if (kind === 'special') {
     return 'Use a minus for a drop. Left empty, the forecast stays as it is.';
+  }
+  if (liftPct === 'own') {
+    return 'Left empty, each series takes its own average past lift, if it has one.';
   }
   return liftPct === null
     ? 'There is no past lift to go by, so left empty it changes nothing.'
@@ -50,6 +61,8 @@ export const EventSheet: React.FC<EventSheetProps> = ({
   newKind,
   firstFutureMonth,
   liftPct,
+  question,
+  renderPreview,
   onSave,
   onDelete,
 }) => {
@@ -66,11 +79,12 @@ export const EventSheet: React.FC<EventSheetProps> = ({
       upliftPct: storedUplift,
     },
   });
-  const { submit, error } = useSheetSubmit(form, (fields, changes) => {
-    if (!event || Object.keys(changes).length > 0) {
-      onSave({ ...fields, id: event?.id ?? uuid(), deleted: false }, changes);
-    }
-  });
+  const { submit, busy, error } = useSheetSubmit(
+    form,
+    (fields, changes) =>
+      (!event || Object.keys(changes).length > 0) &&
+      onSave({ ...fields, id: event?.id ?? uuid(), deleted: false }, changes),
+  );
   const [chosenKind, month] = form.watch(['kind', 'month']);
   // A promotion's kind and month decide each other, so each follows the other.
   const kind = kindToday({ kind: chosenKind, month }, firstFutureMonth);
@@ -94,7 +108,13 @@ export const EventSheet: React.FC<EventSheetProps> = ({
     <Sheet
       title={event ? 'Edit event' : 'Add event'}
       dirty={form.formState.isDirty}
-      footer={<Button label="Save" onPress={submit} />}>
+      footer={
+        <>
+          <Notice kind="error" message={error} />
+          <Button label="Save" busy={busy} onPress={submit} />
+        </>
+      }>
+      {question}
       <Segments
         label="Kind"
         options={KINDS}
@@ -125,8 +145,8 @@ export const EventSheet: React.FC<EventSheetProps> = ({
           onSubmitEditing={submit}
         />
       )}
-      <Notice kind="error" message={error} />
-      {event && (
+      {renderPreview?.(eventFormSchema.safeParse(form.watch()).data ?? null)}
+      {event && onDelete && (
         <Button
           variant="secondary"
           icon="trash"

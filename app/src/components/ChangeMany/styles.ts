@@ -1,0 +1,6 @@
+import { makeStyles } from '../../styles/makeStyles';
+import { space } from '../../styles/measures';
+
+export const useStyles = makeStyles(() => ({
+  preview: { gap: space.md },
+}));

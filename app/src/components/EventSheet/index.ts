@@ -1,0 +1,2 @@
+export { EventSheet } from './EventSheet';
+export type { EventChanges } from './eventForm';

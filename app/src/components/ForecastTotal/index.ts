@@ -1,0 +1,1 @@
+export { ForecastTotal } from './ForecastTotal';

@@ -1,0 +1,1 @@
+export { GroupSheet } from './GroupSheet';

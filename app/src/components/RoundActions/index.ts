@@ -1,0 +1,1 @@
+export { RoundActions } from './RoundActions';

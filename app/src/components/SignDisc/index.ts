@@ -1,0 +1,1 @@
+export { SignDisc } from './SignDisc';

@@ -1,0 +1,1 @@
+export { GroupForecastScreen } from './GroupForecastScreen';
