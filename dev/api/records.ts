@@ -132,6 +132,7 @@ export const aGroup = (
   id: randomUUID(),
   name: 'Profit',
   unit: 'USD',
+  totalRule: null,
   ...FRESH,
   ...fields,
 });

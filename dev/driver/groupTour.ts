@@ -1,26 +1,19 @@
-import { monthsFrom } from '@monthcast/domain';
-import { range } from 'es-toolkit';
-import { salesOf } from './sheets';
+import { addMonths } from '@monthcast/domain';
+import { itemNames, plannerSheet, withCategories } from './sheets';
 import { closeSheet, see, type Tour } from './tourSteps';
 
 const CATEGORIES = ['Garden', 'Kitchen', 'Tools'];
 
-/** A planner's sheet of items in turn of each category, from January 2025. */
-export const categorySheet = (
-  itemCount: number,
-  monthCount: number,
-  categories = CATEGORIES,
-): string => {
-  const months = monthsFrom('2025-01', monthCount);
-  const rows = range(1, itemCount + 1).map(item => [
-    `Item ${item}`,
-    categories[(item - 1) % categories.length],
-    ...months.map(month => salesOf(item, month)),
-  ]);
-  return [['Item', 'Category', ...months], ...rows]
-    .map(cells => cells.join(','))
-    .join('\n');
-};
+/** A planner's sheet of items in three categories, from January 2025. */
+export const categorySheet = (itemCount: number, monthCount: number): string =>
+  withCategories(
+    plannerSheet(
+      itemNames(itemCount),
+      monthCount,
+      addMonths('2025-01', monthCount - 1),
+    ),
+    CATEGORIES,
+  );
 
 const seeExample = async (tour: Tour) => {
   const { phone } = tour;
@@ -95,6 +88,6 @@ export const groups = async (tour: Tour) => {
   await phone.tap('Select');
   await phone.tap('Select all');
   await see(tour, 'group-filter', '8 selected');
-  await phone.tap('Together');
+  await phone.tap('More');
   await see(tour, 'selection-menu', 'Adjust months');
 };

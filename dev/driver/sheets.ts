@@ -2,8 +2,8 @@ import {
   addMonths,
   localMonthOf,
   monthNumberOf,
-  monthToIndex,
   monthsFrom,
+  monthToIndex,
   type Month,
 } from '@monthcast/domain';
 
@@ -45,3 +45,20 @@ export const plannerSheet = (
     .map(cells => cells.join(','))
     .join('\n');
 };
+
+/** Adds a second column, which gives the rows each of these categories in turn. */
+export const withCategories = (
+  sheet: string,
+  categories: readonly string[],
+): string =>
+  categories.length === 0
+    ? sheet
+    : sheet
+        .split('\n')
+        .map((row, at) =>
+          row.replace(
+            ',',
+            `,${at === 0 ? 'Category' : categories[(at - 1) % categories.length]},`,
+          ),
+        )
+        .join('\n');

@@ -100,3 +100,29 @@ it.each(['America/Los_Angeles', 'Pacific/Auckland'])(
     ]);
   },
 );
+
+it('answers for a group with the sum of its members, times their factors', () => {
+  const costs = {
+    start: '2023-07',
+    values: [30, 30, 30, 30, 30, 30],
+    factor: -2,
+  };
+  const members = [{ start: '2023-01', values: VALUES }, costs];
+  const sales = answerTo(line({ horizon: 2, technique: 'sma' }));
+  const less = values => values.map(value => expect.closeTo(value - 60, 0));
+
+  expect(
+    answerTo(JSON.stringify({ members, horizon: 2, technique: 'sma' })),
+  ).toEqual({
+    id: null,
+    firstMonth: '2024-01',
+    forecast: less(sales.forecast),
+    lo80: less(sales.lo80),
+    hi80: less(sales.hi80),
+    total80: sales.total80.map(value => expect.closeTo(value - 120, 0)),
+  });
+  expect(
+    answerTo(JSON.stringify({ members: [costs, { ...costs, values: [1] }] }))
+      .error,
+  ).toBe('members.1: Need at least 3 months');
+});

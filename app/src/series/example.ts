@@ -1,6 +1,7 @@
 import {
   addMonths,
   monthNumberOf,
+  monthsBetween,
   monthsFrom,
   type Month,
 } from '@monthcast/domain';
@@ -19,15 +20,16 @@ const SEASON = [
 ];
 const PROMOTION_AT = 21;
 const OUTLIER_AT = 15;
-const TARGET_GROWTH = 1.08;
+const TARGET_RISE = 1.01;
 
 const seasonOf = (month: Month): number => SEASON[monthNumberOf(month) - 1];
 
-const salesIn = (month: Month, at: number): number => {
-  const wobble = 1 + 0.025 * Math.sin(at * 2.4);
-  const shock = at === PROMOTION_AT ? 1.28 : at === OUTLIER_AT ? 0.55 : 1;
-  return (12_000 + 85 * at) * seasonOf(month) * wobble * shock;
-};
+const usualSalesIn = (month: Month, at: number): number =>
+  (12_000 + 85 * at) * seasonOf(month) * (1 + 0.025 * Math.sin(at * 2.4));
+
+const salesIn = (month: Month, at: number): number =>
+  usualSalesIn(month, at) *
+  (at === PROMOTION_AT ? 1.28 : at === OUTLIER_AT ? 0.55 : 1);
 
 type Amount = (month: Month, at: number) => number;
 
@@ -72,15 +74,13 @@ export const exampleBusiness = (lastMonth: Month, thisYear: Month) => {
     ],
   });
   const targetsFrom = (amount: Amount): MonthValue[] =>
-    monthsFrom(thisYear, 12).map(month => {
-      const before = addMonths(month, -12);
-      return {
-        month,
-        value: inTens(TARGET_GROWTH * amount(before, months.indexOf(before))),
-      };
-    });
+    monthsFrom(thisYear, 12).map(month => ({
+      month,
+      value: inTens(amount(month, monthsBetween(startMonth, month))),
+    }));
+  const targetIn: Amount = (month, at) => TARGET_RISE * usualSalesIn(month, at);
   const profitIn: Amount = (month, at) =>
-    salesIn(month, at) -
+    targetIn(month, at) -
     sumBy(Object.values(COST_AMOUNTS), amount => amount(month, at));
 
   return {
@@ -88,7 +88,7 @@ export const exampleBusiness = (lastMonth: Month, thisYear: Month) => {
       SALES,
       salesIn,
       addEvent(months[PROMOTION_AT], 'pastPromo', 'Two-for-one week'),
-      setValues('targets', targetsFrom(salesIn)),
+      setValues('targets', targetsFrom(targetIn)),
     ),
     costs: Object.entries(COST_AMOUNTS).map(([name, amount]) =>
       seriesOf(name, amount),

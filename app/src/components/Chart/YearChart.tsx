@@ -10,25 +10,29 @@ import { ChartFrame } from './ChartFrame';
 interface YearChartProps {
   timeline: Timeline;
   year: Year;
+  /** Without last year and the target. */
+  plain?: boolean;
 }
 
 const HEIGHT = 160;
 
 export const YearChart: React.FC<YearChartProps> = memo(
-  ({ timeline, year }) => {
+  ({ timeline, year, plain }) => {
     const draw = useCallback(
       (width: number, theme: Theme) =>
         drawBars(
           year.months.map(month => ({
             month,
             figure: timeline.figureAt(month),
-            lastYear: timeline.figureAt(yearBefore(month))?.value,
-            target: timeline.targetAt(month),
+            lastYear: plain
+              ? undefined
+              : timeline.figureAt(yearBefore(month))?.value,
+            target: plain ? null : timeline.targetAt(month),
           })),
           { width, height: HEIGHT },
           theme,
         ),
-      [timeline, year],
+      [plain, timeline, year],
     );
     return (
       <ChartFrame

@@ -16,7 +16,8 @@ export const valueTicks = (low: number, high: number) => {
   const to = high + margin;
   const rough = (to - from) / INTERVALS;
   const power = 10 ** Math.floor(Math.log10(rough));
-  const step = power * (ROUND_STEPS.find(size => size * power >= rough) ?? 10);
+  const step =
+    power * (ROUND_STEPS.find(round => round * power >= rough) ?? 10);
   const first = Math.floor(from / step);
   const count = Math.ceil(to / step - 1e-9) - first + 1;
   return Array.from({ length: count }, (_, at) => {

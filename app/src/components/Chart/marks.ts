@@ -16,7 +16,7 @@ export const SAMPLE = { width: 16, height: 12 };
 
 const moveTo = ({ x, y }: Point) => `M${x.toFixed(1)} ${y.toFixed(1)}`;
 
-export const lineThrough = (points: readonly Point[]): string =>
+const lineThrough = (points: readonly Point[]): string =>
   points
     .map((point, at) =>
       at === 0 ? moveTo(point) : moveTo(point).replace('M', 'L'),

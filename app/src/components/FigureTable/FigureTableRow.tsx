@@ -13,7 +13,7 @@ interface Words {
 }
 
 /** `add` is an empty cell that a tap on its row fills. */
-export type FigureCell =
+type FigureCell =
   (Words & { strong?: boolean; struck?: boolean }) | 'add' | null;
 
 export interface FigureRow {

@@ -69,7 +69,7 @@ export const GroupDetailScreen: React.FC<GroupProps> = ({ group }) => {
         figure={<GroupFigure unit={unit} {...shown} />}>
         {shown?.year.total && (
           <Card>
-            <YearChart timeline={shown.timeline} year={shown.year} />
+            <YearChart timeline={shown.timeline} year={shown.year} plain />{' '}
             {loss ? <AppText variant="emphasis">{loss}</AppText> : null}
           </Card>
         )}

@@ -13,6 +13,7 @@ import { useStyles } from './styles';
 
 interface FilterStatusProps {
   query: ListQuery;
+  /** Series and groups. */
   listedCount: number;
   onShowAll: () => void;
 }

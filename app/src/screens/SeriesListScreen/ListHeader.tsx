@@ -4,7 +4,7 @@ import { Pill } from '../../components/Pill';
 import { TabHeader } from '../../components/TabHeader';
 import { Wrap } from '../../components/Wrap';
 
-interface ListHeaderProps extends PropsWithChildren {
+export interface ListHeaderProps extends PropsWithChildren {
   importing: boolean;
   onImport: () => void;
   /** Absent where there is no search to open. */

@@ -84,7 +84,7 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({
     onDone();
   };
 
-  const openTogether = () =>
+  const openMore = () =>
     open(
       <MenuSheet
         title={`${formatCount(docs.length)} series`}
@@ -122,12 +122,6 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({
       </AppText>
       <Wrap>
         <View style={styles.actionPair}>
-          <SelectionAction
-            label="Together"
-            icon="layer-group"
-            disabled={docs.length === 0}
-            onPress={openTogether}
-          />
           <SelectionAction
             label="Export"
             icon="file-export"
@@ -169,6 +163,12 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({
             onPress={() =>
               open(<RemoveDialog docs={owned} onRemoved={onDone} />)
             }
+          />
+          <SelectionAction
+            label="More"
+            icon="ellipsis"
+            disabled={docs.length === 0}
+            onPress={openMore}
           />
         </View>
       </Wrap>

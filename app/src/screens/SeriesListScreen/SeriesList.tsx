@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import React, { useCallback, useEffect, useRef, useState } from 'react';
+import React, { useCallback, useEffect, useState } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -9,43 +8,30 @@ import { CardSlice } from '../../components/CardSlice';
 import { Fab } from '../../components/Fab';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
-import { SoFarCard } from '../../components/SoFarCard';
 import { StatusBarCover } from '../../components/StatusBarCover';
-import { SyncNotices } from '../../components/SyncNotices';
 import { Wrap } from '../../components/Wrap';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useGroupFilter } from '../../hooks/useGroupFilter';
 import { useScreenSelector } from '../../hooks/useScreenSelector';
-import { useThisYear } from '../../hooks/useThisYear';
 import { finderFor } from '../../series/names';
 import { selectGroups } from '../../store/selectors/groups';
-import {
-  selectHeadline,
-  selectPinnedGroup,
-} from '../../store/selectors/planning';
 import {
   selectListedIds,
   selectListFormat,
   type ListQuery,
 } from '../../store/selectors/seriesList';
-import { formatYear } from '../../utils/formatDate';
 import { toggled } from '../../utils/toggled';
-import { CloseMonthCard } from './CloseMonthCard';
-import { ExampleCard } from './ExampleCard';
 import { FilterStatus } from './FilterStatus';
-import { GroupHeadline } from './GroupHeadline';
 import { GroupRows } from './GroupRows';
 import { GroupSelect } from './GroupSelect';
-import { ImportOfferCard } from './ImportOfferCard';
-import { ListHeader } from './ListHeader';
 import { ListTools, type Filter, type SearchState } from './ListTools';
+import { Overview } from './Overview';
 import { SelectionBar } from './SelectionBar';
-import { SeriesHeadline } from './SeriesHeadline';
 import { SeriesRow } from './SeriesRow';
 import { ROW_HEIGHT, useStyles } from './styles';
-import { UnreadableNotice } from './UnreadableNotice';
+import { useListScroll } from './useListScroll';
 import { useNewSeries } from './useNewSeries';
 
 interface SeriesListProps {
@@ -70,11 +56,10 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
 
   const [filter, setFilter] = useState(NO_FILTER);
   const sortOrder = useAppSelector(state => state.preferences.sortOrder);
-  const headline = useScreenSelector(selectHeadline);
-  const pinnedGroup = useScreenSelector(selectPinnedGroup);
+
   const groups = useScreenSelector(selectGroups);
   const within = useGroupFilter();
-  const thisYear = useThisYear();
+
   const format = useScreenSelector(selectListFormat);
   // An order other than by name is never left unsaid.
   const [search, setSearch] = useState<SearchState>(
@@ -100,14 +85,11 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
     [],
   );
   useBackButton(endSelection, useIsFocused() && selection !== null);
-
-  // The keypad would cover the search and its results, so they move to the top.
-  const list = useRef<FlatList<string>>(null);
-  const statusBarHeight = useSafeAreaInsets().top;
-  const [toolsTop, setToolsTop] = useState(0);
-  const searchOffset = toolsTop - statusBarHeight;
-  const raiseTools = () =>
-    list.current?.scrollToOffset({ offset: searchOffset });
+  const { list, searchOffset, raiseTools, onTitleLayout, onToolsLayout } =
+    useListScroll(within?.id);
+  const foundGroups = query.search.trim()
+    ? groups.filter(finderFor(query.search))
+    : [];
 
   const titleAside = selection ? (
     <Wrap>
@@ -132,43 +114,22 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
 
   const header = (
     <>
-      <ListHeader
+      <Overview
+        within={within}
         importing={openingFile}
         onImport={startImport}
         onSearch={
           long && search === 'folded' ? () => setSearch('asked') : undefined
-        }>
-        {pinnedGroup ? (
-          <GroupHeadline group={pinnedGroup} />
-        ) : (
-          headline && <SeriesHeadline doc={headline} />
-        )}
-      </ListHeader>
-      <View style={styles.aboveRows}>
-        <UnreadableNotice />
-        <SyncNotices />
-        <ImportOfferCard />
-        <ExampleCard />
-        <CloseMonthCard month={lastMonth} group={within} />
-        {headline && <SoFarCard doc={headline} />}
-        {groups.length > 0 && (
-          <Section
-            title="Groups"
-            aside={
-              <AppText variant="caption" tone="muted">
-                {formatYear(thisYear)}
-              </AppText>
-            }>
-            <GroupRows groups={within ? [within] : groups} />
-          </Section>
-        )}
+        }
+      />
+      <View style={styles.tools} onLayout={onTitleLayout}>
         <Section title="Your series" aside={titleAside} />
         {groups.length > 0 && (long || within) && (
           <GroupSelect groups={groups} value={within?.id} />
         )}
       </View>
       {long && (
-        <View onLayout={({ nativeEvent }) => setToolsTop(nativeEvent.layout.y)}>
+        <View onLayout={onToolsLayout}>
           <ListTools
             query={query}
             search={search}
@@ -177,14 +138,14 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
           />
         </View>
       )}
-      {query.search.trim() !== '' && groups.some(finderFor(query.search)) && (
+      {foundGroups.length > 0 && (
         <View style={styles.aboveRows}>
-          <GroupRows groups={groups.filter(finderFor(query.search))} />
+          <GroupRows groups={foundGroups} />
         </View>
       )}
       <FilterStatus
         query={query}
-        listedCount={ids.length}
+        listedCount={ids.length + foundGroups.length}
         onShowAll={() => setFilter({ ...filter, onlyNeedingAttention: false })}
       />
     </>

@@ -6,6 +6,7 @@ export const ROW_HEIGHT = 65;
 export const useStyles = makeStyles(({ colors }) => ({
   list: { paddingBottom: FAB_CLEARANCE },
   aboveRows: { gap: space.sm, paddingHorizontal: GUTTER, paddingTop: space.lg },
+
   aboveOffers: {
     gap: space.xs,
     paddingHorizontal: GUTTER,
@@ -33,7 +34,7 @@ export const useStyles = makeStyles(({ colors }) => ({
   },
   tools: { gap: space.sm, paddingHorizontal: GUTTER, paddingTop: space.sm },
   searchLine: { columnGap: space.sm, rowGap: space.sm },
-  // Large text wraps the actions two by two.
+  // Large text wraps the actions onto two lines.
   actionPair: { flexDirection: 'row', flexGrow: 1, gap: 6, maxWidth: '100%' },
   action: {
     flexGrow: 1,

@@ -1,5 +1,5 @@
 import { monthsFrom, monthToIndex, type Month } from '@monthcast/domain';
-import { compact, meanBy, minBy, without } from 'es-toolkit';
+import { compact, meanBy, minBy } from 'es-toolkit';
 import { memberValueAt } from '../../forecast';
 import { formatMonth, formatMonths } from '../../utils/formatDate';
 import { formatRounded } from '../../utils/formatNumber';
@@ -48,7 +48,7 @@ const wordCause = (
     : '';
 };
 
-/** The coming months that may be below zero, and why the first expected one is. Null if there is none. */
+/** The coming months that may be below zero, and why the first may. Null if there is none. */
 export const wordLoss = (
   { parts }: GroupTotal,
   timeline: Timeline,
@@ -58,14 +58,13 @@ export const wordLoss = (
   const figures = compact(
     monthsFrom(from, MONTHS_AHEAD).map(month => timeline.figureAt(month)),
   );
-  const risky = figures.filter(
-    figure => !isActual(figure) && mayBeLoss(figure),
+  const [figure, ...later] = figures.filter(
+    one => !isActual(one) && mayBeLoss(one),
   );
-  const figure = risky.find(({ value }) => value < 0) ?? risky[0];
   if (!figure) {
     return null;
   }
-  const others = without(risky, figure).map(({ month }) => month);
+  const others = later.map(({ month }) => month);
   return joinSentences(
     figure.value < 0
       ? `${formatMonth(figure.month)} is heading for a loss of ${formatRounded(-figure.value)}.`

@@ -14,6 +14,8 @@ export interface Category {
   sign: number;
 }
 
+const CURRENCY_SIGN = /[$€£¥₹]/;
+
 const unitOf = ({ target, offer }: PlannedRow): string =>
   target?.series.unit ?? offer.unit;
 
@@ -60,9 +62,12 @@ export const categoriesOf = (
         ({ id }) => id === offer.columnId,
       );
       const measure = measures.length > 1 && column ? ` - ${column.name}` : '';
+      const [first = '', ...others] = unitsIn(measured);
       // A report may print its currency on some rows only.
-      const parts =
-        unitsIn(measured).length > 1 ? splitBy(measured, unitOf) : [measured];
+      const isAlike =
+        others.length === 0 &&
+        (offer.profitName !== null || CURRENCY_SIGN.test(first));
+      const parts = isAlike ? [measured] : splitBy(measured, unitOf);
       return parts.map(part => {
         const [unit = ''] = unitsIn(part);
         const suffix = measure + (parts.length > 1 && unit ? ` (${unit})` : '');

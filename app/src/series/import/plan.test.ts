@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { runToEnd } from '@monthcast/domain';
 import { range } from 'es-toolkit';
 import {
   addSeries,
@@ -11,13 +10,15 @@ import {
 } from '../../../../test/standIns/device';
 import { pickedFile } from '../../../../test/standIns/files';
 import {
-  changed,
+  importFile,
+  preview,
+  previewChosen,
+} from '../../../../test/support/importing';
+import {
   MISREAD_SAMPLES,
   SAMPLES,
   splitBy,
 } from '../../../../test/support/tables';
-import { selectKnownLayouts } from '../../store/selectors/importing';
-import { selectEditableDocs } from '../../store/selectors/ownership';
 import {
   chooseTables,
   confirmImport,
@@ -25,46 +26,8 @@ import {
 } from '../../store/thunks/importing';
 import { editSeries } from '../../store/thunks/series';
 import { saveNow } from '../../store/thunks/storage';
-import { readTable } from '../../tables';
 import { changeSeries } from '../edits';
 import { setSoFar, soFarsOf, wordSoFar } from '../soFar';
-import { offersOf } from './offers';
-import { importPlanner, NO_CHOICES, withRowChoice } from './plan';
-
-const TODAY = { month: '2027-01', day: 20 };
-
-/** `remaps` change the mapping, and `rows` holds the choices by series name. */
-const previewChosen = (device, { remaps = [], rows = {}, ...general } = {}) => {
-  const state = device.getState();
-  const known = selectKnownLayouts(state);
-  const reading = remaps.reduce(
-    changed,
-    runToEnd(readTable(state.import.source, known)),
-  );
-  const offers = runToEnd(
-    offersOf({
-      reading,
-      docs: selectEditableDocs(state),
-      known: state.importMemories,
-      today: TODAY,
-    }),
-  );
-  const choices = offers.offers
-    .filter(({ name }) => rows[name])
-    .reduce((others, { id, name }) => withRowChoice(others, id, rows[name]), {
-      ...NO_CHOICES,
-      ...general,
-    });
-  return { offers, choices, rows: importPlanner(offers)(choices) };
-};
-
-const preview = async (device, content, choices = {}, name = 'table.csv') => {
-  await device.dispatch(chooseTables([pickedFile(name, content)]));
-  return previewChosen(device, choices);
-};
-
-const importFile = async (device, ...file) =>
-  device.dispatch(confirmImport(await preview(device, ...file)));
 
 const stored = device =>
   Object.fromEntries(

@@ -95,7 +95,7 @@ const hasGoneMembers = weakMapMemoize(
 );
 
 /** Undefined while it is being worked out, or a first download may yet bring members. */
-export const selectGroupTotal = (
+const selectGroupTotal = (
   state: RootState,
   id: string,
 ): GroupTotal | undefined => {

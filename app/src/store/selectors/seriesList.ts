@@ -79,7 +79,7 @@ const needsAttention = weakMapMemoize((doc: SeriesDoc) =>
   ),
 );
 
-export const selectNeedingAttention = createSelector(
+const selectNeedingAttention = createSelector(
   [selectDocs, selectForecasts, selectMonth, selectActingId],
   (docs, forecasts, lastMonth, accountId) =>
     new Set(

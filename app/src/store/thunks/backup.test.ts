@@ -89,7 +89,7 @@ const addGroupOf = (device, memberId) => {
   const groupId = crypto.randomUUID();
   const put = (kind, record) =>
     device.dispatch(editAccount(putAccountRecords(kind, [record])));
-  put('groups', { id: groupId, name: 'Profit', unit: '€' });
+  put('groups', { id: groupId, name: 'Profit', unit: '€', totalRule: null });
   put('groupMembers', { groupId, memberId, factor: -1 });
   put('groupTargets', { groupId, month: '2024-06', value: -50 });
   put('accountSettings', { pinnedId: memberId, yearStart: 4 });
