@@ -90,7 +90,7 @@ export const twoPeople = async (tour: Tour) => {
   await phone.tap('Sign out');
 
   await signIn(phone, addressOf('ben'), mailboxUrl);
-  await see(tour, 'claim', 'belongs to no account');
+  await see(tour, 'claim', 'belong to no account');
   await phone.tap('Keep on this device only');
   await phone.settle();
   await see(tour, 'sync-unclaimed', 'won’t sync');

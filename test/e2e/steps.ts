@@ -22,6 +22,8 @@ export const syncNow = async phone => {
 export const backToList = async phone => {
   await phone.tab('Series');
   await phone.tab('Series');
+  // The stack pops at the next frame.
+  await phone.page.evaluate(() => new Promise(requestAnimationFrame));
 };
 
 export const setMonth = async (phone, name, month, value) => {

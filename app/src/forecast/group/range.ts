@@ -27,7 +27,7 @@ export const groupRangeOf = (
   );
   const value = total('value');
   const middle =
-    value + clamp(together.noise ** 2 * total('skew'), -half, half);
+    value + clamp(together.lasting ** 2 * total('skew'), -half, half);
   const low = Math.min(value, middle - half);
   return {
     low: signed ? low : Math.max(0, low),

@@ -1,4 +1,4 @@
-import React, { useMemo } from 'react';
+import React, { useMemo, useState } from 'react';
 import { AppText } from '../../components/AppText/AppText';
 import { Card } from '../../components/Card/Card';
 import { useChangeMany } from '../../components/ChangeMany';
@@ -7,6 +7,7 @@ import { FigureScroll } from '../../components/FigureScroll/FigureScroll';
 import { GroupSheet } from '../../components/GroupSheet';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { InnerHeader } from '../../components/InnerHeader/InnerHeader';
+import { Progress } from '../../components/Progress/Progress';
 import { RoundActions } from '../../components/RoundActions';
 import { Screen } from '../../components/Screen/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -22,10 +23,12 @@ import type { GroupProps } from '../../types/navigation';
 import { GroupFigure } from './GroupFigure';
 import { GroupNotices } from './GroupNotices';
 import { Members } from './Members';
+import { useStyles } from './styles';
 import { useGroupMenu } from './useGroupMenu';
 
 export const GroupDetailScreen: React.FC<GroupProps> = ({ group }) => {
   const { id: groupId, name, unit } = group;
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const open = useOverlay();
   const { thisMonth } = useCalendar();
@@ -42,6 +45,11 @@ export const GroupDetailScreen: React.FC<GroupProps> = ({ group }) => {
       },
     [figures, thisYear],
   );
+  // The members stay while the total is worked out again, so that the list keeps its place.
+  const [listed, setListed] = useState(shown);
+  if (shown && shown !== listed) {
+    setListed(shown);
+  }
   const loss = useMemo(
     () =>
       figures?.timeline.signed &&
@@ -67,9 +75,14 @@ export const GroupDetailScreen: React.FC<GroupProps> = ({ group }) => {
       <FigureScroll
         id={groupId}
         figure={<GroupFigure unit={unit} {...shown} />}>
+        {!shown && (
+          <Card style={styles.chartRoom}>
+            <Progress label="Adding up its members…" />
+          </Card>
+        )}
         {shown?.year.total && (
           <Card>
-            <YearChart timeline={shown.timeline} year={shown.year} plain />{' '}
+            <YearChart timeline={shown.timeline} year={shown.year} plain />
             {loss ? <AppText variant="emphasis">{loss}</AppText> : null}
           </Card>
         )}
@@ -99,11 +112,9 @@ export const GroupDetailScreen: React.FC<GroupProps> = ({ group }) => {
           ]}
         />
         {shown && (
-          <>
-            <GroupNotices group={group} total={shown.total} year={shown.year} />
-            <Members group={group} {...shown} />
-          </>
+          <GroupNotices group={group} total={shown.total} year={shown.year} />
         )}
+        {listed && <Members group={group} {...listed} />}
       </FigureScroll>
     </Screen>
   );

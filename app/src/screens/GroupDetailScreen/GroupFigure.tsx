@@ -1,8 +1,10 @@
+import { compact } from 'es-toolkit';
 import React from 'react';
 import { AppText } from '../../components/AppText/AppText';
 import { Figure } from '../../components/Figure/Figure';
 import { TotalLines } from '../../components/TotalLines/TotalLines';
-import { WORKING_OUT } from '../../series/group/wording';
+import type { GroupTotal } from '../../series/group/total';
+import { flagsOf, WORKING_OUT } from '../../series/group/wording';
 import type { Timeline } from '../../series/year/timeline';
 import { wordAgainstTarget, wordOutlook } from '../../series/year/wording';
 import type { Year } from '../../series/year/year';
@@ -10,17 +12,19 @@ import { formatRounded } from '../../utils/formatNumber';
 
 interface GroupFigureProps {
   unit: string;
-  /** These two are absent while the total is being worked out. */
+  /** These three are absent while the total is being worked out. */
+  total?: GroupTotal;
   timeline?: Timeline;
   year?: Year;
 }
 
 export const GroupFigure: React.FC<GroupFigureProps> = ({
   unit,
+  total,
   timeline,
   year,
 }) => {
-  if (!timeline || !year?.total) {
+  if (!total || !timeline || !year?.total) {
     return (
       <Figure
         label={year ? 'No values yet' : WORKING_OUT}
@@ -28,7 +32,10 @@ export const GroupFigure: React.FC<GroupFigureProps> = ({
       />
     );
   }
-  const againstTarget = wordAgainstTarget(timeline, year);
+  const notes = compact([
+    wordAgainstTarget(timeline, year),
+    ...flagsOf(total, year),
+  ]);
 
   return (
     <>
@@ -37,9 +44,9 @@ export const GroupFigure: React.FC<GroupFigureProps> = ({
         figure={formatRounded(year.total.value)}
         unit={unit}
         aside={
-          againstTarget && (
+          notes.length > 0 && (
             <AppText variant="emphasis" tone="soft">
-              {againstTarget}
+              {notes.join(' · ')}
             </AppText>
           )
         }

@@ -56,7 +56,7 @@ export const Overview: React.FC<OverviewProps> = ({
         <ImportOfferCard />
         <ExampleCard />
         <CloseMonthCard month={lastMonth} group={within} />
-        {headline && <SoFarCard doc={headline} />}
+        {headline && !pinnedGroup && <SoFarCard doc={headline} />}
         {groups.length > 0 && (
           <Section
             title="Groups"

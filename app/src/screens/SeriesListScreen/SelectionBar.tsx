@@ -113,7 +113,6 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({
 
   return (
     <>
-      {' '}
       <AppText variant="emphasis" aria-live="polite">
         {formatCount(docs.length)} selected
         {unlistedCount > 0 && ` · ${formatCount(unlistedCount)} not shown`}

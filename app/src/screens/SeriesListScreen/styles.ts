@@ -41,10 +41,11 @@ export const useStyles = makeStyles(({ colors }) => ({
     flexShrink: 1,
     alignItems: 'center',
     gap: space.xs,
-    padding: 6,
+    paddingHorizontal: space.xs,
+    paddingVertical: 6,
     borderRadius: radius.md,
     backgroundColor: colors.fill,
   },
-  actionLabel: { minWidth: 52 },
+  actionLabel: { minWidth: 36 },
   search: { flexGrow: 1, flexBasis: 100, minWidth: 0 },
 }));
