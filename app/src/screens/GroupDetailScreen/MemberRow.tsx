@@ -10,7 +10,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useScreenSelector } from '../../hooks/useScreenSelector';
 import type { RankedMember } from '../../series/group/ranking';
 import { removeMembers } from '../../series/group/records';
-import { changeOnLastYear } from '../../series/year/totals';
+import { changeOnLastYear, type Total } from '../../series/year/totals';
 import { wordChange } from '../../series/year/wording';
 import {
   selectGroupTree,
@@ -26,7 +26,7 @@ import {
 } from '../../utils/formatNumber';
 
 interface MemberRowProps extends GroupProps {
-  member: RankedMember;
+  member: RankedMember & { total: Total | null };
   year: Month;
   format: NumberFormat;
 }

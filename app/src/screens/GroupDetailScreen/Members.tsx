@@ -10,6 +10,7 @@ import { useCalendar } from '../../hooks/useCalendar';
 import { useScreenSelector } from '../../hooks/useScreenSelector';
 import { useSteps } from '../../hooks/useSteps';
 import { rankingSteps } from '../../series/group/ranking';
+import { totalOf } from '../../series/year/totals';
 import type { Year } from '../../series/year/year';
 import {
   selectGroupFigures,
@@ -58,7 +59,10 @@ export const Members: React.FC<MembersProps> = ({
   }, [innerIds, members, timeline, timelines, total, year]);
   const ranked = useSteps(rankingSteps, input);
   const [count, setCount] = useState(SHOWN_AT_FIRST);
-  const shown = ranked?.slice(0, count) ?? [];
+  const shown = (ranked ?? []).slice(0, count).map(member => ({
+    ...member,
+    total: totalOf(member.timeline, year.months),
+  }));
   const restCount = (ranked?.length ?? 0) - shown.length;
   const format = briefFormatOf(
     shown.map(one => one.total && Math.abs(one.factor) * one.total.value),

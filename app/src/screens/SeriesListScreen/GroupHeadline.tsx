@@ -1,11 +1,11 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useGroupFigures } from '../../hooks/useGroupFigures';
 import { flagsOf, WORKING_OUT } from '../../series/group/wording';
 import type { GroupProps } from '../../types/navigation';
 import { Headline } from './Headline';
 
-export const GroupHeadline: React.FC<GroupProps> = ({ group }) => {
+export const GroupHeadline: React.FC<GroupProps> = memo(({ group }) => {
   const navigation = useAppNavigation();
   const { total, timeline } = useGroupFigures(group.id) ?? {};
 
@@ -18,4 +18,4 @@ export const GroupHeadline: React.FC<GroupProps> = ({ group }) => {
       onPress={() => navigation.navigate('GroupYear', { groupId: group.id })}
     />
   );
-};
+});

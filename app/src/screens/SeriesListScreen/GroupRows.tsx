@@ -1,4 +1,4 @@
-import React, { useState } from 'react';
+import React, { memo, useState } from 'react';
 import { Button } from '../../components/Button/Button';
 import { ListCard } from '../../components/ListCard/ListCard';
 import { useCalendar } from '../../hooks/useCalendar';
@@ -19,7 +19,7 @@ const SHOWN_AT_FIRST = 4;
 const SHOWN_NEXT = 30;
 
 /** Some groups with their year, the first few at first. */
-export const GroupRows: React.FC<GroupRowsProps> = ({ groups }) => {
+export const GroupRows: React.FC<GroupRowsProps> = memo(({ groups }) => {
   const { thisMonth } = useCalendar();
   const thisYear = useThisYear();
   const [count, setCount] = useState(SHOWN_AT_FIRST);
@@ -50,4 +50,4 @@ export const GroupRows: React.FC<GroupRowsProps> = ({ groups }) => {
       )}
     </>
   );
-};
+});

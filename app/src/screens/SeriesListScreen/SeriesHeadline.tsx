@@ -1,10 +1,10 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForecast } from '../../hooks/useForecast';
 import type { SeriesProps } from '../../types/navigation';
 import { Headline } from './Headline';
 
-export const SeriesHeadline: React.FC<SeriesProps> = ({ doc }) => {
+export const SeriesHeadline: React.FC<SeriesProps> = memo(({ doc }) => {
   const navigation = useAppNavigation();
   const { timeline, pending } = useForecast(doc);
 
@@ -16,4 +16,4 @@ export const SeriesHeadline: React.FC<SeriesProps> = ({ doc }) => {
       onPress={() => navigation.navigate('Year', { seriesId: doc.series.id })}
     />
   );
-};
+});

@@ -1,17 +1,23 @@
-import { mapInSteps, type Month, type Steps } from '@monthcast/domain';
-import { compact, partition } from 'es-toolkit';
-import { sortedBy } from '../../utils/sortedBy';
+import {
+  inBatches,
+  monthToIndex,
+  type Month,
+  type Steps,
+} from '@monthcast/domain';
+import { partition } from 'es-toolkit';
+import { memberValueAt } from '../../forecast';
 import type { Timeline } from '../year/timeline';
-import { totalOf, type Total } from '../year/totals';
+import { combine } from '../year/totals';
 import { partTimelineOf } from './timeline';
 import type { GroupTotal } from './total';
 import type { Term } from './tree';
 
-/** A direct member of a group, with what it comes to in a year. */
+const MEMBERS_PER_BATCH = 100;
+
+/** A direct member of a group. */
 export interface RankedMember extends Term {
   /** In its own unit, and under the group's rule. */
   timeline: Timeline;
-  total: Total | null;
 }
 
 interface Ranking {
@@ -31,19 +37,31 @@ export function* rankingSteps({
   inner,
   months,
 }: Ranking): Steps<RankedMember[]> {
+  const { totalRule } = timeline;
   const parts = new Map(total.parts.map(part => [part.id, part]));
-  const ranked = yield* mapInSteps(members, ({ memberId, factor }) => {
-    const [part, group] = [parts.get(memberId), inner.get(memberId)];
-    const own = part
-      ? partTimelineOf(part, timeline)
-      : group && { ...group, totalRule: timeline.totalRule };
-    return (
-      own && { memberId, factor, timeline: own, total: totalOf(own, months) }
-    );
-  });
-  const bySize = sortedBy(
-    compact(ranked),
-    one => -Math.abs(one.factor * (one.total?.value ?? 0)),
+  const indexes = months.map(monthToIndex);
+  const sized: (RankedMember & { size: number })[] = [];
+  yield* inBatches(
+    members.length,
+    at => {
+      const { memberId, factor } = members[at];
+      const [part, group] = [parts.get(memberId), inner.get(memberId)];
+      const values = (
+        part
+          ? indexes.map(index => memberValueAt(part.member, index))
+          : months.map(month => group?.figureAt(month)?.value)
+      ).filter(value => typeof value === 'number');
+      const own = part
+        ? partTimelineOf(part, timeline)
+        : group && { ...group, totalRule };
+      const size =
+        values.length > 0 ? Math.abs(factor * combine(totalRule, values)) : 0;
+      return own && sized.push({ memberId, factor, timeline: own, size });
+    },
+    MEMBERS_PER_BATCH,
   );
-  return partition(bySize, ({ factor }) => factor >= 0).flat();
+  return partition(
+    sized.sort((one, other) => other.size - one.size),
+    ({ factor }) => factor >= 0,
+  ).flat();
 }

@@ -7,7 +7,12 @@ import {
   RECORD_KINDS,
   SERIES_KINDS,
 } from '@monthcast/domain';
+import { omit } from 'es-toolkit';
 import { writeRecords } from '../../../../app/src/records/write';
+import {
+  changeAccountSettings,
+  changePlanning,
+} from '../../../../app/src/series/planning';
 import { editAccount } from '../../../../app/src/store/thunks/accountDoc';
 import { Refusal } from '../../../../app/src/utils/refusal';
 import { JAN } from '../../support/phone';
@@ -69,10 +74,18 @@ const drawEdit = (run, { phone, ledger }, docId, kind) => {
   return { id: dice.pick(liveIds), values };
 };
 
+/** The app writes these kinds only so, which notes a first edit's fields too. */
+const SETTINGS_EDITS = {
+  planningSettings: changePlanning,
+  accountSettings: changeAccountSettings,
+};
+
 const enter = (phone, docId, kind, { values, ...place }) => {
   const isChild = !isAccountKind(kind) && kind !== SERIES && 'id' in place;
   const content = { ...place, ...values, ...(isChild && { seriesId: docId }) };
-  const change = (doc, now) => writeRecords(doc, kind, [content], now);
+  const change =
+    (!values.deleted && SETTINGS_EDITS[kind]?.(omit(values, ['deleted']))) ||
+    ((doc, now) => writeRecords(doc, kind, [content], now));
   return isAccountKind(kind)
     ? phone.dispatch(editAccount(change))
     : phone.edit(docId, change);
