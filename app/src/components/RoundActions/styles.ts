@@ -16,7 +16,13 @@ export const useStyles = makeStyles(({ colors }) => ({
     maxWidth: '100%',
     rowGap: space.md,
   },
-  action: { flexGrow: 1, minWidth: 56, alignItems: 'center', gap: space.sm },
+  action: {
+    flexGrow: 1,
+    minWidth: 56,
+    paddingHorizontal: 3,
+    alignItems: 'center',
+    gap: space.sm,
+  },
   actionDisc: {
     width: 50,
     height: 50,

@@ -224,6 +224,20 @@ describe('a profit with a quarterly bill', () => {
     );
   });
 
+  test.each([
+    [20, /^Mar 2027 may be a loss/],
+    [9000, /^none$/],
+  ])('allows for a new income of %d that has no forecast', (value, words) => {
+    addGroup(
+      device,
+      'Profit',
+      { [addSeries(device, 'New', [...flat(null, 35), value])]: 1 },
+      id,
+    );
+    const { total, timeline } = addedUp(device, id);
+    expect(wordLoss(total, timeline, '2027-01') ?? 'none').toMatch(words);
+  });
+
   test.each([2400, 0, -1200])(
     'spreads a target of %d by an equal amount a month',
     figure => {

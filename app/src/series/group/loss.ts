@@ -1,5 +1,5 @@
 import { monthsFrom, monthToIndex, type Month } from '@monthcast/domain';
-import { compact, meanBy, minBy } from 'es-toolkit';
+import { compact, meanBy, minBy, sumBy } from 'es-toolkit';
 import { memberValueAt } from '../../forecast';
 import { formatMonth, formatMonths } from '../../utils/formatDate';
 import { formatRounded } from '../../utils/formatNumber';
@@ -13,8 +13,20 @@ const MONTHS_AHEAD = 12;
 /** A member that takes this share of a month's drop is what causes it. */
 const TELLING_SHARE = 0.25;
 
-const mayBeLoss = ({ value, range, incomplete }: MonthFigure): boolean =>
-  !incomplete && Math.min(value, range?.low ?? value) < 0;
+/** What the added members that have no figure for a month last came to. */
+const leftOutOf = (parts: readonly Part[], month: Month): number =>
+  sumBy(parts, ({ member, factor }) =>
+    factor > 0 && memberValueAt(member, monthToIndex(month)) === null
+      ? factor * (member.values.filter(value => value !== null).pop() ?? 0)
+      : 0,
+  );
+
+/** A month is not called a loss only because some of its income is not known. */
+const mayBeLoss = (
+  parts: readonly Part[],
+  { month, value, range, incomplete }: MonthFigure,
+): boolean =>
+  (range?.low ?? value) + (incomplete ? leftOutOf(parts, month) : 0) < 0;
 
 /** The member that is furthest from its usual, or else the largest that is subtracted. */
 const wordCause = (
@@ -59,14 +71,14 @@ export const wordLoss = (
     monthsFrom(from, MONTHS_AHEAD).map(month => timeline.figureAt(month)),
   );
   const [figure, ...later] = figures.filter(
-    one => !isActual(one) && mayBeLoss(one),
+    one => !isActual(one) && mayBeLoss(parts, one),
   );
   if (!figure) {
     return null;
   }
   const others = later.map(({ month }) => month);
   return joinSentences(
-    figure.value < 0
+    figure.value < 0 && !figure.incomplete
       ? `${formatMonth(figure.month)} is heading for a loss of ${formatRounded(-figure.value)}.`
       : `${formatMonth(figure.month)} may be a loss.`,
     wordCause(parts, figure, figures),

@@ -113,6 +113,11 @@ test.each([
     { Profit: ['-Rent', 'Online', 'Shop'] },
   ],
   [
+    'a column of remarks',
+    'Account,Oct 2026,Nov 2026,Remarks\nShop,100,120,ok\nRent,30,30,ok\nNet Income,70,90,ok',
+    { Profit: ['-Rent', 'Shop'] },
+  ],
+  [
     'a profit that does not add up',
     'Month,Shop,Rent,Profit\nOct 2026,100,30,11\nNov 2026,120,30,12',
     {},

@@ -68,7 +68,11 @@ export function* profitSharesOf(
   const shares = new Map<Line, ProfitShare>();
   for (const peers of groupBy(lines, line => line.peers)) {
     const profits = peers
-      .filter(line => line.total === 'certain' && isProfitLine(labelOf(line)))
+      .filter(
+        line =>
+          line.total === 'certain' &&
+          [labelOf(line), ...line.labels].some(isProfitLine),
+      )
       .reverse();
     const parts = peers
       .slice(0, Math.max(0, peers.indexOf(profits[0])))
