@@ -16,8 +16,8 @@ import type { Factors, Lender, PatternOffer } from './types';
 /** A pattern is offered at these odds or better. */
 const GOOD_ODDS = 10;
 
-/** Being in a group is evidence in itself, so its pattern need only fit better than none. */
-const GROUP_ODDS = 1;
+/** Being in a group is evidence in itself, so its pattern need only fit about as well as a line. */
+const GROUP_ODDS = 1 / 2;
 
 /** Under a year, or with few or scattered sales, chance makes shapes too. */
 const THIN = { sales: 5, odds: 1000 };

@@ -93,11 +93,12 @@ export const forecastInBackground = (startListening: StartListening) => {
       (state.storage.status === 'ready' &&
         (state.series !== before.series ||
           selectGroupTree(state) !== selectGroupTree(before))),
-    effect: async (_action, api) => {
+    effect: async (action, api) => {
       api.cancelActiveListeners();
-      await api.delay(
-        api.getOriginalState().series === api.getState().series ? 0 : QUIET_MS,
-      );
+      const isOfGroups =
+        !startsPass(action) &&
+        api.getOriginalState().series === api.getState().series;
+      await api.delay(isOfGroups ? 0 : QUIET_MS);
       storedForecasts ??= api.dispatch(loadStoredForecasts());
       await storedForecasts;
       const addUpGroups = () =>
