@@ -17,7 +17,7 @@ const forecastOf = values => {
     events: [],
     overrideFor: () => null,
   });
-  const coming = rows.map(({ final, range }) => ({ value: final, range }));
+  const coming = rows.map(row => ({ value: row.final, range: row.range }));
   const first = addMonths('2027-01', -values.length);
   return {
     rows,
