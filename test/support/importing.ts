@@ -15,7 +15,7 @@ import { readTable } from '../../app/src/tables';
 import { pickedFile } from '../standIns/files';
 import { changed } from './tables';
 
-export const TODAY = { month: '2027-01', day: 20 };
+const TODAY = { month: '2027-01', day: 20 };
 
 /** `remaps` change the mapping, and `rows` holds the choices by series name. */
 export const previewChosen = (
