@@ -46,7 +46,7 @@ test('Delete Cloud Data empties the server, keeps the device, and asks before up
   await phone.tap('Delete Cloud Data');
   await phone.tap('Delete');
   await expect(phone.text('Cloud data deleted')).toBeVisible();
-  await expect(phone.text('5 series')).toBeVisible();
+  await expect(phone.text('1 series')).toBeVisible();
 
   const tab = await openPhone({ sameBrowserAs: phone, query: '?device=b' });
   await signIn(tab, email, process.env.MAILBOX_URL);

@@ -24,7 +24,10 @@ interface MonthsCardProps {
   onChange: (choices: Choices) => void;
 }
 
-/** The choices about months: no stored one changes, and no part of one becomes an actual, without them. */
+/**
+ * The choices about months: no stored one changes, and no part of one becomes
+ * an actual, without them.
+ */
 export const MonthsCard: React.FC<MonthsCardProps> = ({
   preview,
   onChange,

@@ -29,7 +29,10 @@ interface Ranking {
   months: readonly Month[];
 }
 
-/** What is added and then what is subtracted, each the largest first. One that is gone is left out. */
+/**
+ * What is added and then what is subtracted, each the largest first. One that
+ * is gone is left out.
+ */
 export function* rankingSteps({
   members,
   total,

@@ -152,7 +152,10 @@ export const importSeries =
     };
   };
 
-/** Imports and groups what is ticked, and remembers how. Resolves to the thunk that undoes it all. */
+/**
+ * Imports and groups what is ticked, and remembers how. Resolves to the thunk
+ * that undoes it all.
+ */
 export const confirmImport =
   (
     preview: Preview,
