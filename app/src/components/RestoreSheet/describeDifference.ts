@@ -63,7 +63,7 @@ const FIELD_WORDS: Record<string, (value: never) => string> = {
   pattern: wordPattern,
   soFar: wordSoFar,
   totalRule: (rule: TotalRule | null) =>
-    `a year is ${rule ? lowerFirst(TOTAL_RULE_NAMES[rule]) : 'as its name suggests'}`,
+    `a year is ${rule ? lowerFirst(TOTAL_RULE_NAMES[rule]) : 'added up as the app guesses'}`,
   pinnedId: (id: string | null) => (id ? 'a pin' : 'no pin'),
   yearStart: (month: number) =>
     `years start in ${formatMonthName(CALENDAR[month - 1])}`,

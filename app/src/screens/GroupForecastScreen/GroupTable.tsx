@@ -4,6 +4,7 @@ import { FigureTable } from '../../components/FigureTable/FigureTable';
 import type { FigureRow } from '../../components/FigureTable/FigureTableRow';
 import type { MonthFigure, Timeline } from '../../series/year/timeline';
 import { isActual, isPartlyActual, yearBefore } from '../../series/year/totals';
+import { wordSource } from '../../series/year/wording';
 import { briefFormatOf, rangeFormatOf } from '../../utils/formatColumn';
 import { formatMonth } from '../../utils/formatDate';
 
@@ -42,7 +43,7 @@ export const GroupTable: React.FC<GroupTableProps> = ({
       ],
       notes: compact([
         isPartlyActual(figure) && {
-          text: 'Partly actual',
+          text: wordSource(figure),
           tone: 'violet' as const,
         },
         incomplete && { text: 'Incomplete', tone: 'amber' as const },
