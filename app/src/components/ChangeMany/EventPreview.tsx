@@ -1,10 +1,10 @@
 import React from 'react';
 import { View } from 'react-native';
 import { useSteps } from '../../hooks/useSteps';
-import { signOf, type BatchPart, type Sign } from '../../series/many/batch';
+import type { BatchPart, Sign } from '../../series/many/batch';
 import {
   eventEffectSteps,
-  hasEvent,
+  isAffected,
   type EventChange,
   type SharedEvent,
 } from '../../series/many/events';
@@ -25,11 +25,7 @@ interface EventPreviewProps {
 
 function* previewSteps({ parts, sign, change }: EventPreviewProps) {
   const chosen = parts.filter(
-    part =>
-      part.editable &&
-      (change.replaces
-        ? hasEvent(part.doc, change.replaces)
-        : signOf(part) === sign),
+    part => part.editable && isAffected(part, sign, change),
   );
   return {
     month: change.event.month,

@@ -32,7 +32,7 @@ interface EventSheetProps {
   /** Is given null while the form has an error. */
   renderPreview?: (event: SharedEvent | null) => ReactNode;
   onSave: (event: EventFields, changes: EventChanges) => unknown;
-  onDelete?: (id: string) => void;
+  onDelete: (id: string) => void;
 }
 
 const KINDS = [
@@ -146,7 +146,7 @@ export const EventSheet: React.FC<EventSheetProps> = ({
         />
       )}
       {renderPreview?.(eventFormSchema.safeParse(form.watch()).data ?? null)}
-      {event && onDelete && (
+      {event && (
         <Button
           variant="secondary"
           icon="trash"

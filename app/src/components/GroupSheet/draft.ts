@@ -1,5 +1,6 @@
 import { LIMITS } from '@monthcast/domain';
-import { compact, groupBy, maxBy } from 'es-toolkit';
+import { group } from 'd3-array';
+import { compact, maxBy } from 'es-toolkit';
 import type { Term } from '../../series/group/tree';
 import { signOf, type Sign } from '../../series/many/batch';
 import { foldText } from '../../utils/foldText';
@@ -21,13 +22,13 @@ const isSameUnit = (one: string, other: string): boolean =>
   foldText(one) === foldText(other);
 
 export const commonestUnitOf = (members: readonly DraftMember[]): string => {
-  const units = Object.values(
-    groupBy(
-      compact(members.map(({ unit }) => unit)),
-      unit => `:${foldText(unit)}`,
-    ),
+  const units = compact(members.map(({ unit }) => unit));
+  return (
+    maxBy(
+      [...group(units, unit => foldText(unit)).values()],
+      alike => alike.length,
+    )?.[0] ?? ''
   );
-  return maxBy(units, alike => alike.length)?.[0] ?? '';
 };
 
 /** A member with no unit may be in the group's, or may not. */

@@ -1,5 +1,5 @@
 import { LIMITS } from '@monthcast/domain';
-import { compact, partition, sumBy } from 'es-toolkit';
+import { compact, partition } from 'es-toolkit';
 import { wordTerms } from '../../series/group/wording';
 import { isRow, type FileGroup } from '../../series/import/fileGroups';
 import type { GroupPlan } from '../../series/import/groupPlan';
@@ -40,9 +40,8 @@ export const wordFresh = ({ fresh, hasRoom }: GroupPlan): string => {
 };
 
 export const wordAdditions = ({ additions }: GroupPlan): string => {
-  const count = sumBy(additions, ({ members }) => members.length);
   const names = additions.flatMap(({ members }) => members.map(nameOf));
-  return `${formatNames(names)} ${count === 1 ? 'joins' : 'join'} ${namesOf(additions)}.`;
+  return `${formatNames(names)} ${names.length === 1 ? 'joins' : 'join'} ${namesOf(additions)}.`;
 };
 
 /** Why a report's profit will not be the file's. Null if it will. */

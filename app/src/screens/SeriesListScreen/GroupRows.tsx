@@ -34,7 +34,7 @@ export const GroupRows: React.FC<GroupRowsProps> = memo(({ groups }) => {
     ),
   );
 
-  return groups.length === 0 ? null : (
+  return (
     <>
       <ListCard>
         {shown.map(group => (

@@ -1,4 +1,4 @@
-import { groupBy, memoize, once, partition } from 'es-toolkit';
+import { compact, groupBy, memoize, once, partition, uniq } from 'es-toolkit';
 import { isLive } from '../../records/access';
 import type { AccountDoc } from '../../types/accountDoc';
 
@@ -87,6 +87,11 @@ export const groupTreeOf = (
   return {
     groups,
     holdersOf,
+    /** The groups that hold any of these, at any depth. */
+    groupsHolding: (ids: readonly string[]): Group[] =>
+      compact(
+        uniq(ids.flatMap(id => [...holdersOf(id)])).map(id => groups.get(id)),
+      ),
     membersOf,
     /** The members that are left out because they hold the group itself. */
     circularOf: (id: string): Term[] => splitMembersOf(id)[0],

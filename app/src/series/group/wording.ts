@@ -134,3 +134,14 @@ export const wordCountedTwice = (
     ? null
     : `${formatNames(names)} ${names.length === 1 ? 'is' : 'are'} counted more than once, through a group that is a member.`;
 };
+
+/** For whoever is about to delete these series or groups. Null if no group holds them. */
+export const wordLeaving = (
+  tree: GroupTree,
+  ids: readonly string[],
+): string | null => {
+  const names = tree.groupsHolding(ids).map(({ name }) => name);
+  return names.length === 0
+    ? null
+    : `${ids.length === 1 ? 'It' : 'They'} will no longer count in ${formatNames(names)}.`;
+};

@@ -1,5 +1,6 @@
 import { LIMITS } from '@monthcast/domain';
-import { compact, groupBy, sumBy, uniq } from 'es-toolkit';
+import { group } from 'd3-array';
+import { compact, sumBy, uniq } from 'es-toolkit';
 import { shorten } from '../../tables';
 import { foldText } from '../../utils/foldText';
 import type { Offers } from './offers';
@@ -32,7 +33,7 @@ export const canBeMember = ({ offer, ticked }: PlannedRow): boolean =>
 const splitBy = (
   rows: readonly PlannedRow[],
   keyOf: (row: PlannedRow) => string,
-): PlannedRow[][] => Object.values(groupBy(rows, row => `:${keyOf(row)}`));
+): PlannedRow[][] => [...group(rows, keyOf).values()];
 
 const signOf = (rows: readonly PlannedRow[]): number =>
   sumBy(

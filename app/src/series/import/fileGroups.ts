@@ -38,16 +38,14 @@ const groupFinder = (
   { missing }: Offers,
 ) => {
   const known = [...rows.flatMap(({ target }) => target ?? []), ...missing];
-  const open = new Set(
-    known.flatMap(doc => [...tree.holdersOf(doc.series.id)]),
-  );
+  const open = new Set(tree.groupsHolding(known.map(doc => doc.series.id)));
   const placed = new Set(
     rows.filter(({ offer }) => !offer.isAbsent).map(storedIdOf),
   );
 
   return (name: string, members: FileGroup['members']): Group | undefined => {
     const ids = new Set(compact(members.map(({ of }) => storedIdOf(of))));
-    const groups = compact([...open].map(id => tree.groups.get(id)));
+    const groups = [...open];
     const found =
       groups.find(group => foldText(group.name) === foldText(name)) ??
       groups.find(({ id }) => {
@@ -59,8 +57,10 @@ const groupFinder = (
           held.every(({ memberId }) => ids.has(memberId))
         );
       });
-    open.delete(found?.id ?? '');
-    placed.add(found?.id);
+    if (found) {
+      open.delete(found);
+      placed.add(found.id);
+    }
     return found;
   };
 };

@@ -20,7 +20,7 @@ import {
   type EventFields,
 } from '../edits';
 import { firstFutureMonthOf, kindToday } from '../eventTiming';
-import { sumOver, type BatchPart } from './batch';
+import { signOf, sumOver, type BatchPart, type Sign } from './batch';
 
 /** What makes events of different series one and the same. */
 export type SharedEvent = Pick<
@@ -39,7 +39,7 @@ const keyOf = (event: SharedEvent): string =>
 const eventsLike = (doc: SeriesDoc, event: SharedEvent | undefined) =>
   liveEventsOf(doc).filter(one => event && keyOf(one) === keyOf(event));
 
-export const hasEvent = (doc: SeriesDoc, event: SharedEvent): boolean =>
+const hasEvent = (doc: SeriesDoc, event: SharedEvent): boolean =>
   eventsLike(doc, event).length > 0;
 
 /** The events of these series from a month on, each with the series that have it. */
@@ -64,6 +64,14 @@ export interface EventChange {
   event: SharedEvent | null;
   replaces?: SharedEvent;
 }
+
+/** A new event goes to one side, and a change to whichever series has the old one. */
+export const isAffected = (
+  { doc, factor }: Pick<BatchPart, 'doc' | 'factor'>,
+  sign: Sign | null,
+  { replaces }: EventChange,
+): boolean =>
+  replaces ? hasEvent(doc, replaces) : signOf({ factor }) === sign;
 
 /** Adds the event unless the series has it already, or changes the one that it replaces. */
 export const shareEvent =

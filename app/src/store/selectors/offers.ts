@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { compact, mapValues, uniq } from 'es-toolkit';
+import { compact, mapValues } from 'es-toolkit';
 import { shallowEqual } from 'react-redux';
 import { groupLenderOf, type GroupLender } from '../../series/group/lending';
 import { patternOf } from '../../series/pattern';
@@ -68,9 +68,10 @@ const selectGroupLender = createSelector(
 /** The groups of these series that have a pattern to lend, the nearest first. */
 export const selectGroupLenders = (
   state: RootState,
-  seriesIds: Iterable<string>,
-): GroupLender[] => {
-  const { holdersOf } = selectGroupTree(state);
-  const groupIds = uniq([...seriesIds].flatMap(id => [...holdersOf(id)]));
-  return compact(groupIds.map(id => selectGroupLender(state, id)));
-};
+  seriesIds: readonly string[],
+): GroupLender[] =>
+  compact(
+    selectGroupTree(state)
+      .groupsHolding(seriesIds)
+      .map(({ id }) => selectGroupLender(state, id)),
+  );

@@ -2,13 +2,12 @@ import type { Steps } from '@monthcast/domain';
 import { setValues, type Edit } from '../../series/edits';
 import { partOf } from '../../series/group/total';
 import { adjustmentSteps, type Adjustment } from '../../series/many/adjust';
+import type { Batch, BatchPart, Sign } from '../../series/many/batch';
 import {
-  signOf,
-  type Batch,
-  type BatchPart,
-  type Sign,
-} from '../../series/many/batch';
-import { shareEvent, type EventChange } from '../../series/many/events';
+  isAffected,
+  shareEvent,
+  type EventChange,
+} from '../../series/many/events';
 import type { Revision } from '../../series/revision';
 import { canEdit } from '../../series/rights';
 import type { CachedForecast } from '../../types/cachedForecast';
@@ -114,10 +113,16 @@ export const changeSharedEvent =
   ): AppThunk<Promise<BulkResult>> =>
   (dispatch, getState) => {
     const docOf = selectMemberFinder(getState());
+    const accountId = selectActingId(getState());
     const ids = members
-      .filter(member => change.replaces || signOf(member) === sign)
-      .flatMap(({ memberId }) => docOf(memberId) ?? [])
-      .filter(doc => canEdit(doc, selectActingId(getState())))
-      .map(doc => doc.series.id);
+      .filter(({ memberId, factor }) => {
+        const doc = docOf(memberId);
+        return (
+          doc &&
+          canEdit(doc, accountId) &&
+          isAffected({ doc, factor }, sign, change)
+        );
+      })
+      .map(({ memberId }) => memberId);
     return dispatch(editEach(ids.map(id => [id, shareEvent(change)])));
   };
