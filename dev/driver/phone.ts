@@ -14,6 +14,33 @@ export const monthLabel = (month: Month): string =>
 const titled = (title: string, after: string) =>
   new RegExp(`^${title.replace(/[^\w\s]/g, '\\$&')}${after}`);
 
+/**
+ * Runs in the page. A transaction on every store waits for those before it, so
+ * storage is at rest once one ends with no other begun meanwhile.
+ */
+const UNTIL_STORED = `(async () => {
+  const { transaction } = IDBDatabase.prototype;
+  let busy = true;
+  IDBDatabase.prototype.transaction = function (...args) {
+    busy = true;
+    return transaction.apply(this, args);
+  };
+  const opened = await Promise.all(
+    (await indexedDB.databases()).map(({ name }) => new Promise(resolve => {
+      indexedDB.open(name).onsuccess = ({ target }) => resolve(target.result);
+    })),
+  );
+  while (busy) {
+    busy = false;
+    for (const database of opened) {
+      await new Promise(resolve => {
+        transaction.call(database, database.objectStoreNames, 'readwrite').oncomplete = resolve;
+      });
+    }
+    await new Promise(resolve => setTimeout(resolve, 20));
+  }
+})()`;
+
 export type Phone = ReturnType<typeof phoneOf>;
 
 /** The preview as a person uses it: by what its controls are called. */
@@ -30,6 +57,12 @@ export const phoneOf = (page: Page) => {
 
   /** Waits until every sheet and dialog has slid away. */
   const settle = () => expect(page.locator('[aria-modal]')).toHaveCount(0);
+
+  /** A reload alone can cut off the write of the last tap, as no thumb could. */
+  const restart = async () => {
+    await page.evaluate(UNTIL_STORED);
+    await page.reload();
+  };
 
   const pickMonth = async (label: string, month: Month) => {
     await row(label).click();
@@ -79,6 +112,7 @@ export const phoneOf = (page: Page) => {
     row,
     choose,
     settle,
+    restart,
     pickMonth,
     typeValues,
     create,
@@ -86,7 +120,7 @@ export const phoneOf = (page: Page) => {
     /** Moves the device's clock to a local time, from which it runs on, and restarts. */
     travelTo: async (time: string) => {
       await page.clock.setSystemTime(new Date(time));
-      await page.reload();
+      await restart();
     },
     /** Opens the list's search if it is folded away, and types into it. */
     search: async (words: string) => {

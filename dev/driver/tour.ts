@@ -129,7 +129,7 @@ const routine = async (tour: Tour) => {
   await closeSheet(tour);
   await phone.tap('Import 5 series');
   await phone.button('Undo').waitFor();
-  await phone.page.reload();
+  await phone.restart();
   await see(tour, 'list', /is heading for$/);
 
   await phone.previewFile(
@@ -145,7 +145,7 @@ const routine = async (tour: Tour) => {
   await phone.tap('Import 12 series');
   await phone.control('radio', /^Needs attention/).click();
   await see(tour, 'list-attention', 'is an outlier');
-  await phone.page.reload();
+  await phone.restart();
   await phone.tap('Select');
   await phone.control('checkbox', /^Catering/).click();
   await see(tour, 'list-selecting', '1 selected');

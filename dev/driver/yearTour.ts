@@ -46,7 +46,7 @@ export const years = async (tour: Tour) => {
   await phone.settle();
   await phone.tap('Pin to the home screen');
   await phone.button('Unpin from the home screen').waitFor();
-  await phone.page.reload();
+  await phone.restart();
   await see(tour, 'home', 'vs target');
   await phone.tap(/is heading for/);
   await see(tour, 'year', 'Target 464,000');

@@ -160,7 +160,7 @@ test('an adjustment lands on its total exactly, holds an override, and is undone
   await phone.row('Garden').click();
   await phone.tap('Forecast');
   await adjust();
-  await phone.page.reload();
+  await phone.restart();
   const overrides = (await item()).map(row => row.override);
   expect([overrides[1], overrides.includes(null)]).toEqual([5000, false]);
 });
@@ -211,7 +211,7 @@ test('two stores add up at an exchange rate, and a missing rate, a circle or a f
   await phone.settle();
   await makeGroup('Fourth', 'Third');
   await expect(phone.text('at most 3 levels deep')).toBeVisible();
-  await phone.page.reload();
+  await phone.restart();
   await phone.row('Stores').click();
   await phone.tap('Members');
   await expect(phone.field('Price or rate of Play (EUR)')).toHaveValue('1.1');
@@ -231,7 +231,7 @@ test('a group is pinned, searched for, given a target, and limits the list and C
   await phone.settle();
   await phone.tap('Pin to the home screen');
   await phone.button('Unpin from the home screen').waitFor();
-  await phone.page.reload();
+  await phone.restart();
   await expect(phone.button(/Kitchen · 2027 is heading for/)).toContainText(
     'vs target',
   );

@@ -55,7 +55,7 @@ test('a history kept in the future is not asked about again', async ({
   await phone.create('Orders', '', monthAt(0));
   await phone.typeValues([1, 2]);
   await phone.tap('Keep');
-  await phone.page.reload();
+  await phone.restart();
   await phone.row('Orders').click();
   await phone.tap('Data Entry');
   await phone.tap('Add next month');

@@ -123,7 +123,7 @@ test('an offer stays away once declined or removed, and is never made without ev
   await backToList(phone);
   await expect(phone.text(/^1 imported series is/)).toBeVisible();
 
-  await phone.page.reload();
+  await phone.restart();
   for (const name of ['Hose reels', 'Insurance', 'Rent', 'Garden centre']) {
     await openSeries(phone, name);
     await expectNoOffer(phone, 'Use pattern');
@@ -169,7 +169,7 @@ test('Tuning borrows a pattern that outlives its source, and Reset can be undone
   await phone.tap('Delete series');
   await phone.tap('Delete');
   await phone.settle();
-  await phone.page.reload();
+  await phone.restart();
   await openSeries(phone, 'Hose reels');
   await openSheet(phone);
   await option(phone, 'None').click();
@@ -239,7 +239,7 @@ test('an import offers patterns once, and next month’s file does not ask again
   await expect(phone.text(/^3 imported series/)).toBeVisible();
   await acceptTwo();
 
-  await phone.page.reload();
+  await phone.restart();
   await phone.previewFile('items.csv', youngSeriesSheet(monthAt(0)));
   await phone.control('radio', 'Whole month').click();
   await phone.tap('Import 5 series');
@@ -279,7 +279,7 @@ test('at 24 months a pattern can be dropped, in words that suit the settings', a
   ).toBeVisible();
   await press(phone.button('Keep it'));
   await expect(phone.text('Offer hidden')).toBeVisible();
-  await phone.page.reload();
+  await phone.restart();
   await openSeries(phone, 'Firewood');
   await expectNoOffer(phone, 'Remove it');
   await expect(patternRow(phone, 'From its own months')).toBeVisible();
@@ -317,7 +317,7 @@ test('a member sees the pattern and its forecast, of which the owner is told', a
   await openSeries(phone, 'Hose reels');
   await press(phone.button('Use pattern'));
   await expect(patternRow(phone, BORROWED)).toBeVisible();
-  await phone.page.reload();
+  await phone.restart();
   await becomeSubscriber(phone);
   await openSeries(phone, 'Hose reels');
   const code = await makeShareCode(phone);
@@ -348,7 +348,7 @@ test('an open sheet follows another device’s change, and closes with its serie
   phone,
   openPhone,
 }) => {
-  await phone.page.reload();
+  await phone.restart();
   const email = await becomeSubscriber(phone);
   const other = await openPhone();
   await signIn(other, email, process.env.MAILBOX_URL);

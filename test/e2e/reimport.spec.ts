@@ -102,7 +102,7 @@ test('items keep their series when a variant appears, or the file or a series is
   await phone.field('Name').fill('Chocolate coffee');
   await phone.tap('Save');
   await phone.settle();
-  await phone.page.reload();
+  await phone.restart();
   await importFile(
     phone,
     'export (7).csv',

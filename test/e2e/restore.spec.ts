@@ -42,7 +42,7 @@ test('Restore shows what differs, undoes a mistake, and can be undone', async ({
 
   await takeBackups();
   await expectMonths(phone, '20', '30');
-  await phone.page.reload();
+  await phone.restart();
   await openBackup();
   await expect(phone.text('already has everything')).toBeVisible();
 });
@@ -64,7 +64,7 @@ test('a backup picked under Import leads to Restore, which merges namesakes', as
   await fresh.tap('Restore');
   await expect(fresh.text('Restored: 2 series updated')).toBeVisible();
 
-  await fresh.page.reload();
+  await fresh.restart();
   await expect(fresh.button('Tea, 4, Apr 2024')).toBeVisible();
   await expect(fresh.button(/, \w+ 2024(,|$)/)).toHaveCount(2);
 });
@@ -89,6 +89,6 @@ test('with storage full, Restore says that nothing was restored', async ({
   expect(full.takeErrors()).toEqual([expect.stringMatching(/^Crash report/)]);
   await full.tap('Close');
   await expect(full.text('No series yet')).toBeVisible();
-  await full.page.reload();
+  await full.restart();
   await expect(full.text('No series yet')).toBeVisible();
 });

@@ -7,7 +7,7 @@ test('values, overrides and settings survive a reload', async ({ phone }) => {
   await override(phone, '2024-06', 99);
   const before = await readForecast(phone);
 
-  await phone.page.reload();
+  await phone.restart();
   await phone.row('Sales').click();
   await phone.tap('Forecast');
   expect(await readForecast(phone)).toEqual(before);
@@ -46,7 +46,7 @@ test('a failed write is shown, reported without data, and retried', async ({
 
   await phone.page.evaluate(() => window.freeSpace());
   await expect(phone.text('aren’t saved yet')).toBeHidden();
-  await phone.page.reload();
+  await phone.restart();
   await expect(phone.row('Secret product, 987.7M')).toBeVisible();
 });
 

@@ -35,7 +35,7 @@ const finalsOf = async (phone, name = SALES) => {
 /** Each forecast in the table is rounded, so their sum may be off by a few. */
 const expectYear = async (phone, year, { from, closedTo }) => {
   const finals = (await finalsOf(phone)).slice(0, from + 12 - closedTo);
-  await phone.page.reload();
+  await phone.restart();
   const { label, total } = await readHeadline(phone);
   expect(label).toBe(`${SALES} · ${year} is heading for`);
   expect(
@@ -110,7 +110,7 @@ test('a café lives from October to March, over New Year and a financial year’
   expect(await finalsOf(phone)).toEqual(finals);
   await typeThisMonth(phone, 'Rent (USD)', 4600);
   await expect(phone.control('radio', 'Whole month')).toBeChecked();
-  await phone.page.reload();
+  await phone.restart();
   expect(await readHeadline(phone)).toEqual({
     label: `${SALES} · 2027 is heading for`,
     total: inOctober,
@@ -235,7 +235,7 @@ test('subscribers show their closing figure, and a pin outlasts a restart', asyn
   await phone.back();
   await phone.tap('Year');
   await phone.tap('Pin to the home screen');
-  await phone.page.reload();
+  await phone.restart();
   expect(await readHeadline(phone)).toEqual({
     label: `${SUBSCRIBERS} · 2027 is heading to close at`,
     total: Math.round(rows[2].final),
