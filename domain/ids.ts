@@ -44,5 +44,6 @@ export const pairId = (firstId: string, secondId: string): string =>
 /** Of a series' planning settings, and of an account's settings. */
 export const SETTINGS_ID = '00000000-0000-8000-8000-000000000001';
 
-export const soFarId = (month: Month): string =>
+/** Of a month's record in a list. */
+export const monthKeyId = (month: Month): string =>
   observationId(SETTINGS_ID, month);

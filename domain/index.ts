@@ -9,6 +9,7 @@ export * from './monthRecords';
 export * from './planningRecords';
 export * from './readRecord';
 export * from './records';
+export * from './reviewRecords';
 export * from './settings';
 export * from './shareApi';
 export * from './stamps';

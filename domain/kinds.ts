@@ -5,11 +5,11 @@ import {
   groupTargetSchema,
 } from './groupRecords';
 import {
+  monthKeyId,
   observationId,
   overrideId,
   pairId,
   SETTINGS_ID,
-  soFarId,
   targetId,
 } from './ids';
 import { LIMITS } from './limits';
@@ -24,6 +24,12 @@ import {
   planningSettingsSchema,
 } from './planningRecords';
 import { eventSchema, seriesSchema, type Role } from './records';
+import {
+  eventRepeatSchema,
+  overrideNoteSchema,
+  reviewSchema,
+  savedForecastSchema,
+} from './reviewRecords';
 import { DEFAULT_HORIZON, DEFAULT_SETTINGS } from './settings';
 
 /** What every synced record has. */
@@ -57,6 +63,8 @@ interface KindRules<Fields, In extends Scope, As extends Layout> {
   valueField?: string;
   /** Fields whose change alone does not bring a deleted record back. */
   minorFields?: string[];
+  /** The first copy stays, whatever the stamps. It can only be deleted. */
+  writeOnce?: true;
   /** Read in place of a value that only a newer version knows. */
   fallbacks?: NoInfer<Partial<Fields>>;
 }
@@ -136,7 +144,43 @@ const KINDS = {
     writer: 'editor',
     limit: LIMITS.monthsSoFarPerSeries,
     noun: 'so-far figure',
-    idOf: ({ month }) => soFarId(month),
+    idOf: ({ month }) => monthKeyId(month),
+  }),
+  savedForecasts: kind({
+    schema: savedForecastSchema,
+    belongsTo: 'series',
+    layout: 'list',
+    writer: 'editor',
+    limit: LIMITS.monthsPerSeries,
+    noun: 'saved forecast',
+    idOf: ({ month }) => monthKeyId(month),
+    writeOnce: true,
+  }),
+  reviews: kind({
+    schema: reviewSchema,
+    belongsTo: 'series',
+    layout: 'list',
+    writer: 'editor',
+    limit: LIMITS.monthsPerSeries,
+    noun: 'review',
+    idOf: ({ month }) => monthKeyId(month),
+  }),
+  eventRepeats: kind({
+    schema: eventRepeatSchema,
+    belongsTo: 'series',
+    layout: 'list',
+    writer: 'editor',
+    limit: LIMITS.eventsPerSeries,
+    noun: 'yearly repeat',
+  }),
+  overrideNotes: kind({
+    schema: overrideNoteSchema,
+    belongsTo: 'series',
+    layout: 'list',
+    writer: 'editor',
+    limit: LIMITS.overridesPerSeries,
+    noun: 'note',
+    idOf: ({ month }) => monthKeyId(month),
   }),
   accountSettings: kind({
     schema: accountSettingsSchema,
@@ -214,6 +258,11 @@ export const CHILD_KINDS = SERIES_KINDS.filter(name => name !== 'series');
 
 export const mayWrite = (role: Role | undefined, name: RecordKind): boolean =>
   role === 'owner' || role === KINDS[name].writer;
+
+/** Whether the first of two copies of a record stays, whatever their stamps. */
+export const firstStays = (name: RecordKind, ...copies: object[]): boolean =>
+  KIND_RULES[name].writeOnce === true &&
+  copies.every(copy => !Reflect.get(copy, 'deleted'));
 
 /** An object with an entry for each of the kinds. */
 export const byKind = <Kind extends RecordKind, Value>(

@@ -17,6 +17,7 @@ export const LIMITS = {
   eventsPerSeries: 500,
   targetsPerSeries: 1200,
   monthsSoFarPerSeries: 1200,
+  newNormalsPerSeries: 20,
   membersPerSeries: 20,
   groups: 500,
   /** A group of series is one level deep. */

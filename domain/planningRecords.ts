@@ -1,5 +1,6 @@
 import { mean } from 'es-toolkit';
 import { z } from 'zod';
+import { LIMITS } from './limits';
 import {
   idSchema,
   monthSchema,
@@ -48,6 +49,10 @@ export const planningSettingsSchema = z.object({
   pattern: yearlyPatternSchema.nullable(),
   /** Null until one is chosen. */
   totalRule: z.enum(TOTAL_RULES).nullable().default(null),
+  /** The first month of each new level. */
+  newNormals: z.array(monthSchema).max(LIMITS.newNormalsPerSeries).default([]),
+  /** Null unless it is discontinued. */
+  lastMonthOnSale: monthSchema.nullable().default(null),
   updatedAt: stampSchema,
   deleted: z.boolean(),
 });
@@ -61,6 +66,8 @@ export type PlanningSettings = Omit<
 export const DEFAULT_PLANNING: PlanningSettings = {
   pattern: null,
   totalRule: null,
+  newNormals: [],
+  lastMonthOnSale: null,
 };
 
 /** What a month had come to by one of its days. It is not an actual. */

@@ -4,7 +4,7 @@ import { isMonth, type Month } from './month';
 import { EVENT_KINDS, TECHNIQUES } from './settings';
 import { isPlainText } from './text';
 
-const plainText = (maxLength: number) =>
+export const plainText = (maxLength: number) =>
   z
     .string()
     .max(maxLength, `Use at most ${maxLength} characters.`)

@@ -140,6 +140,20 @@ const pulledListsSchema = z.object({
   purgedThrough: stampSchema,
 });
 
+/** `member` is one whose address the reader may not see, or who has left. */
+export const authorSchema = z.union([
+  z.object({ email: z.string() }),
+  z.enum(['member', 'unknown']),
+]);
+export type Author = z.infer<typeof authorSchema>;
+
+const authorshipSchema = z.object({
+  author: authorSchema.catch('unknown'),
+  /** The ids of the records, by kind. */
+  wrote: z.record(z.string(), z.array(z.string())),
+});
+export type Authorship = z.infer<typeof authorshipSchema>;
+
 const pulledSeriesSchema = pulledListsSchema.extend({
   /**
    * Always sent. Its `ownerId` and `shareCode`, like the next three fields,
@@ -152,6 +166,8 @@ const pulledSeriesSchema = pulledListsSchema.extend({
   shareCodeExpiresAt: stampSchema.nullable(),
   /** It came back from deletion after a `since` other than 0. */
   revived: z.boolean(),
+  /** Who wrote those of these records that the reader did not. */
+  authors: z.array(authorshipSchema).default([]),
   ...listsOf(CHILD_KINDS),
 });
 export type PulledSeries = z.infer<typeof pulledSeriesSchema>;

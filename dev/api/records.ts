@@ -3,17 +3,18 @@ import {
   addMonths,
   DEFAULT_HORIZON,
   DEFAULT_SETTINGS,
+  monthKeyId,
   observationId,
   overrideId,
   pairId,
   SETTINGS_ID,
-  soFarId,
   targetId,
   type BorrowedPattern,
   type Month,
   type Observation,
   type Override,
   type RecordsByKind,
+  type SavedForecast,
   type Series,
   type SeriesEvent,
 } from '@monthcast/domain';
@@ -102,6 +103,8 @@ export const somePlanningSettings = (
   seriesId,
   pattern: aBorrowedPattern(),
   totalRule: 'last',
+  newNormals: ['2021-03'],
+  lastMonthOnSale: '2024-06',
   ...FRESH,
   ...fields,
 });
@@ -111,8 +114,44 @@ export const aMonthSoFar = (
   step: number,
   fields: Partial<RecordsByKind['monthsSoFar']> = {},
 ): RecordsByKind['monthsSoFar'] => ({
-  ...monthOf(seriesId, step, (_, month) => soFarId(month)),
+  ...monthOf(seriesId, step, (_, month) => monthKeyId(month)),
   soFar: { value: 0.1 + 0.2, day: 14 },
+  ...fields,
+});
+
+export const aSavedForecast = (
+  seriesId: string,
+  step: number,
+  fields: Partial<SavedForecast> = {},
+): SavedForecast => ({
+  ...monthOf(seriesId, step, (_, month) => monthKeyId(month)),
+  generated: 110.25,
+  upliftPct: null,
+  overridden: true,
+  final: 140,
+  range: { low: 99.5, high: 121 },
+  outlook: { first: START_MONTH, rule: 'sum', value: 1400 },
+  ...fields,
+});
+
+export const aReview = (
+  seriesId: string,
+  step: number,
+  fields: Partial<RecordsByKind['reviews']> = {},
+): RecordsByKind['reviews'] => ({
+  ...monthOf(seriesId, step, (_, month) => monthKeyId(month)),
+  value: 100 + step,
+  asEntered: false,
+  ...fields,
+});
+
+export const anOverrideNote = (
+  seriesId: string,
+  step: number,
+  fields: Partial<RecordsByKind['overrideNotes']> = {},
+): RecordsByKind['overrideNotes'] => ({
+  ...monthOf(seriesId, step, (_, month) => monthKeyId(month)),
+  text: 'Hotel order',
   ...fields,
 });
 

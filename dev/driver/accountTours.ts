@@ -50,7 +50,20 @@ export const cloud = async (tour: Tour) => {
 
   await phone.tap('Refresh');
   await see(tour, 'share', editor);
+  await other.back();
+  await other.tap('Data Entry');
+  await other.field(monthLabel(monthAt(-1))).fill('31900');
+  await other.back();
+  await other.tab('Sync');
+  await other.tab('Sync');
+  await other.tap('Sync Now');
+  await other.text('Up to date').waitFor();
   await phone.tab('Sync');
+  await phone.tap('Sync Now');
+  await see(tour, 'sync-changes', 'Changes from others');
+  await phone.tap('Changes from others');
+  await see(tour, 'changes', `By ${editor}`);
+  await phone.back();
   await phone.page.context().setOffline(true);
   await phone.tap('Sync Now');
   await see(tour, 'sync-offline', 'Can’t reach the server');

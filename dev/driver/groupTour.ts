@@ -45,6 +45,9 @@ const seeExample = async (tour: Tour) => {
   await phone.button('Undo').waitFor({ state: 'hidden' });
   await see(tour, 'group-forecast', 'Coming events');
   await phone.back();
+  await phone.tap('Track record');
+  await see(tour, 'group-track-record', 'Nothing yet');
+  await phone.back();
   await phone.tap('More actions');
   await see(tour, 'group-menu', 'Delete group');
   await closeSheet(tour);

@@ -3,6 +3,7 @@ import { groups } from './groupTour';
 import { importing } from './importTour';
 import { patterns } from './patternTour';
 import { monthLabel } from './phone';
+import { reviews } from './reviewTour';
 import { itemNames, monthAt, plannerSheet, salesOf } from './sheets';
 import { closeSheet, see, type Tour } from './tourSteps';
 import { typing } from './typingTour';
@@ -155,7 +156,7 @@ const routine = async (tour: Tour) => {
     salesOf(1, monthAt(-1)),
     4 * salesOf(2, monthAt(-1)),
   ]);
-  await see(tour, 'close-month', 'Is it right?');
+  await see(tour, 'close-month', 'That is well above');
 };
 
 /** Between them, from a fresh install each, these show every screen. */
@@ -165,6 +166,7 @@ export const TOURS = {
   routine,
   years,
   groups,
+  reviews,
   importing,
   typing,
   patterns,

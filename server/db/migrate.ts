@@ -6,6 +6,7 @@ import { addPlanningSettings } from './migrations/20270108030000-add-planning-se
 import { addDatabaseIdentity } from './migrations/20270108050000-add-database-identity';
 import { addRenewal } from './migrations/20270108060000-add-renewal';
 import { addYears } from './migrations/20270111000000-add-years';
+import { addReviews } from './migrations/20270112000000-add-reviews';
 import { createSql, type Sql } from './sql';
 
 /** Listed rather than found on disk, so that the bundle holds them. */
@@ -16,6 +17,7 @@ const MIGRATIONS = [
   addDatabaseIdentity,
   addRenewal,
   addYears,
+  addReviews,
 ];
 
 /** Any number that nothing else in the database locks. */

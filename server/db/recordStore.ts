@@ -14,6 +14,7 @@ import type {
   ChangeRange,
   RecordTable,
   Store,
+  Stored,
 } from '../services/repository';
 import { columnsOf, givenRows, saveRows, selectList } from './bulk';
 import type { Table } from './models/columns';
@@ -46,11 +47,11 @@ const createRecordTable = <Kind extends NestedKind>(
   kind: Kind,
   table: Table<Arrival>,
 ): RecordTable<RecordsByKind[Kind]> => {
-  type Item = Nested<RecordsByKind[Kind]>;
+  type Item = Stored<RecordsByKind[Kind]>;
   const { tableName } = table;
   const parentField = parentFieldOf(kind);
   const parentAttribute = parentAttributeOf(kind);
-  const toRow = ({ parentId, record }: Item): object => ({
+  const toRow = ({ parentId, record }: Nested<object>): object => ({
     ...record,
     [parentAttribute]: parentId,
   });
@@ -64,16 +65,17 @@ const createRecordTable = <Kind extends NestedKind>(
     const serverOnly = Object.keys(table.getAttributes()).filter(
       name => !(name in KIND_RULES[kind].schema.shape),
     );
-    const rows = await sql.select<{ parentId: string }>(
+    const rows = await sql.select<Omit<Item, 'record'>>(
       `SELECT found.* FROM ${source}, LATERAL (
-        SELECT ${parentField} AS "parentId",
-          ${selectList(columnsOf(table, serverOnly))}
+        SELECT ${parentField} AS "parentId", author_id AS "authorId",
+           ${selectList(columnsOf(table, serverOnly))}
         FROM ${tableName} stored WHERE ${condition}
       ) found`,
       bind,
     );
     return rows.map(
-      ({ parentId, ...record }) => ({ parentId, record }) as Item,
+      ({ parentId, authorId, ...record }) =>
+        ({ parentId, authorId, record }) as Item,
     );
   };
 

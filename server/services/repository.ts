@@ -14,6 +14,8 @@ import type {
 export interface Arrival {
   version: number;
   receivedAt: number;
+  /** Null for a record from before the server noted this. */
+  authorId: string | null;
 }
 
 /** The records of one parent that have a later version than `after`. */
@@ -28,11 +30,13 @@ export interface FeedPosition {
   seriesId: string;
 }
 
+export type Stored<Fields> = Nested<Fields> & Pick<Arrival, 'authorId'>;
+
 /** The records of one kind. */
 export interface RecordTable<Fields> {
   /** The stored records that have the same keys as these. */
   findMatching(records: Nested<Fields>[]): Promise<Nested<Fields>[]>;
-  findChanged(ranges: ChangeRange[]): Promise<Nested<Fields>[]>;
+  findChanged(ranges: ChangeRange[]): Promise<Stored<Fields>[]>;
   save(records: Nested<Fields>[], arrival: Arrival): Promise<void>;
   removeAll(parentId: string): Promise<void>;
   /** Ids of parents that have one which arrived no later than `cutoff`. */

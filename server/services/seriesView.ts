@@ -1,5 +1,5 @@
 import type { Role, Series } from '@monthcast/domain';
-import type { SeriesRow } from './rows';
+import type { MembershipRow, SeriesRow } from './rows';
 import { NO_SHARE_CODE } from './write';
 
 export const hasValidShareCode = (row: SeriesRow, now: number): boolean =>
@@ -34,3 +34,12 @@ export const toSeriesRecord = (
   updatedAt: row.updatedAt,
   deleted: row.deleted,
 });
+
+/** Editors need not know each other, so their addresses are not passed on. */
+export const maySeeAddress = (
+  reader: MembershipRow,
+  member: MembershipRow,
+): boolean =>
+  reader.role === 'owner' ||
+  member.role === 'owner' ||
+  member.accountId === reader.accountId;

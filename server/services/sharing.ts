@@ -1,4 +1,3 @@
-import { keyBy } from 'es-toolkit';
 import {
   isShareCode,
   LIMITS,
@@ -8,12 +7,17 @@ import {
   type Member,
   type RevokeRequest,
 } from '@monthcast/domain';
+import { keyBy } from 'es-toolkit';
 import { ApiError } from './apiError';
 import { spendAttempt } from './attempts';
 import { DAY_MS, HOUR_MS } from './durations';
 import type { MembershipRow, SeriesRow } from './rows';
 import { randomCode } from './secrets';
-import { hasValidShareCode, visibleShareCode } from './seriesView';
+import {
+  hasValidShareCode,
+  maySeeAddress,
+  visibleShareCode,
+} from './seriesView';
 import type { Context } from './types';
 import { NO_SHARE_CODE, Write } from './write';
 
@@ -179,11 +183,7 @@ export const listMembers = (
       row,
       all.find(member => member.accountId === accountId),
     );
-    // Editors need not know each other, so their addresses are not passed on.
-    const shown = all.filter(
-      member =>
-        own.role === 'owner' || member.role === 'owner' || member === own,
-    );
+    const shown = all.filter(member => maySeeAddress(own, member));
     const accounts = keyBy(
       await store.accounts.find(shown.map(member => member.accountId)),
       ({ id }) => id,

@@ -1,5 +1,5 @@
-import { compact, groupBy, invariant, keyBy, uniq } from 'es-toolkit';
 import type { RecordsByKind, Removal, Role } from '@monthcast/domain';
+import { compact, groupBy, invariant, keyBy, uniq } from 'es-toolkit';
 import { LockedAccounts } from './lockedAccounts';
 import type { Nested, NestedKind } from './nestedKinds';
 import type { Store } from './repository';
@@ -99,7 +99,11 @@ export class Write {
     kind: Kind,
     records: Nested<RecordsByKind[Kind]>[],
   ) {
-    const arrival = { version: this.version, receivedAt: this.now };
+    const arrival = {
+      version: this.version,
+      receivedAt: this.now,
+      authorId: this.caller.id,
+    };
     this.recordSaves.push(() =>
       this.store.records[kind].save(records, arrival),
     );

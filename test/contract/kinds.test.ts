@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import pg from 'pg';
 import { isAccountKind, KIND_RULES, RECORD_KINDS } from '@monthcast/domain';
+import pg from 'pg';
 import {
   aBorrowedPattern,
   aGroup,
@@ -40,7 +40,7 @@ describe.each(BACKENDS)('every kind of record on %s', backend => {
     };
   };
 
-  it.each(kindsWhere(({ limit }) => limit > 1))(
+  it.each(kindsWhere(({ limit, writeOnce }) => limit > 1 && !writeOnce))(
     'keeps the later of two %s',
     async kind => {
       const { owner, make, send } = await setUp(kind);
@@ -56,7 +56,7 @@ describe.each(BACKENDS)('every kind of record on %s', backend => {
     },
   );
 
-  it.each(kindsWhere(rules => rules.idOf))(
+  it.each(kindsWhere(({ idOf, writeOnce }) => idOf && !writeOnce))(
     'derives the ids of %s again',
     async kind => {
       const { owner, make, send } = await setUp(kind);
@@ -118,6 +118,17 @@ describe.each(BACKENDS)('every kind of record on %s', backend => {
       ]);
     },
   );
+
+  it('keeps the first saved forecast of a month, until it is deleted', async () => {
+    const { make, send } = await setUp('savedForecasts');
+    const rival = make(0, { id: randomUUID(), final: 7, updatedAt: 2000 });
+    await send([make(0)]);
+
+    expect(await send([rival])).toEqual([{ status: 'stale', record: make(0) }]);
+
+    await send([make(0, { deleted: true, updatedAt: 1500 })]);
+    expect(await send([rival])).toEqual([{ status: 'applied' }]);
+  });
 
   it('holds an account to 500 groups, and to 1,000 with their tombstones', async () => {
     const { send } = await setUp('groups');

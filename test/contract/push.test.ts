@@ -52,6 +52,7 @@ describe.each(BACKENDS)('push on %s', backend => {
       {
         series: { ...series, ownerId: user.id },
         role: 'owner',
+        authors: [],
         shared: false,
         shareCodeExpiresAt: null,
         whole: true,

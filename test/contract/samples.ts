@@ -7,6 +7,9 @@ import {
   anEvent,
   anObservation,
   anOverride,
+  anOverrideNote,
+  aReview,
+  aSavedForecast,
   aTarget,
   someAccountSettings,
   somePlanningSettings,
@@ -26,6 +29,16 @@ export const SAMPLES = {
   planningSettings: (seriesId, _step, fields = {}) =>
     somePlanningSettings(seriesId, fields),
   monthsSoFar: aMonthSoFar,
+  savedForecasts: aSavedForecast,
+  reviews: aReview,
+  eventRepeats: (seriesId, step, fields = {}) => ({
+    id: idAt(step),
+    seriesId,
+    updatedAt: 1000,
+    deleted: false,
+    ...fields,
+  }),
+  overrideNotes: anOverrideNote,
   accountSettings: (seriesId, _step, fields = {}) =>
     someAccountSettings({ pinnedId: seriesId, ...fields }),
   groups: (_seriesId, step, fields = {}) =>

@@ -1,4 +1,6 @@
+import { without } from 'es-toolkit';
 import { anObservation } from '../../dev/api/records';
+import { NESTED_KINDS } from '../../server/services/nestedKinds';
 import { BACKENDS, serverForEachTest, START_TIME } from '../standIns/server';
 import { oneOfEach } from './samples';
 import { DAY_MS, ownedSeries, sharedSeries, statusesOf } from './support';
@@ -39,7 +41,12 @@ describe.each(BACKENDS)("the server's clock on %s", backend => {
     const { owner, series, id } = await ownedSeries(server);
     const everything = (updatedAt, deleted) => ({
       series: [{ ...series, updatedAt }],
-      ...oneOfEach(id, 0, { updatedAt, deleted }),
+      ...oneOfEach(
+        id,
+        0,
+        { updatedAt, deleted },
+        without(NESTED_KINDS, 'savedForecasts'),
+      ),
     });
     await whileAhead(() => owner.push(everything(AHEAD, false)));
 

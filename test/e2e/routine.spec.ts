@@ -7,7 +7,7 @@ import {
 } from '../../dev/driver/sheets';
 import { LOOKALIKE_NAMES, paste } from '../../dev/driver/typingTour';
 import { expect, importSheet, readForecast, test } from './fixtures';
-import { tapWhileTyping } from './steps';
+import { explain, tapWhileTyping } from './steps';
 
 const LAST_MONTH = monthAt(-1);
 
@@ -33,6 +33,8 @@ test('closing a month for 20 series takes one tap, then digits and Next', async 
   await expect(phone.text('20 of 20 entered')).toBeVisible();
 
   await phone.tap('Done');
+  await expect(phone.text('20 of 20 closed')).toBeVisible();
+  await phone.back();
   await expect(phone.button(/^Close /)).toBeHidden();
   await phone.previewFile('check.csv', plannerSheet(names, 37, LAST_MONTH));
   await expect(phone.text('0 new · 0 to update')).toBeVisible();
@@ -50,21 +52,22 @@ test('a surprising value is saved and queried: fix it, tag it or keep it', async
   await expect(queries).toHaveCount(4);
   await expect(phone.text('4 of 4 entered')).toBeVisible();
 
-  await phone.button('Fix it').first().click();
-  await phone.typeValues([salesOf(1, LAST_MONTH)]);
-  for (const [left, answer] of [
-    [3, 'Promotion'],
-    [2, 'Special event'],
-    [1, 'Keep it'],
-  ]) {
-    await expect(queries).toHaveCount(left);
-    await phone.button(answer).first().click();
-  }
+  await phone.button('What happened?').first().click();
+  await phone.control('radio', /^A typing mistake/).click();
+  await phone.tap('Open the value');
+  await phone.field('Value').fill(String(salesOf(1, LAST_MONTH)));
+  await phone.field('Value').press('Enter');
+  await phone.settle();
+  await expect(queries).toHaveCount(3);
+  await explain(phone, 'A promotion');
+  await expect(queries).toHaveCount(2);
+  await explain(phone, 'Out of stock');
+  await phone.tap('It’s right');
   await expect(queries).toHaveCount(0);
   await expect(phone.field('Item 4')).toHaveValue(
     String(10 * salesOf(4, LAST_MONTH)),
   );
-  await phone.tap('Done');
+  await phone.back();
   await phone.row('Item 2').click();
   await phone.tap('Events');
   await expect(phone.row('Promotion')).toContainText(
@@ -81,7 +84,7 @@ test('the query on the last row comes into view, and long names are shown whole'
   );
   await phone.tap(/^Close /);
   await phone.typeValues([...Array(9).fill(100), 1000]);
-  await expect(phone.button('Keep it')).toBeInViewport({ ratio: 1 });
+  await expect(phone.button('It’s right')).toBeInViewport({ ratio: 1 });
   const hiddenHeight = await phone
     .text(LOOKALIKE_NAMES[9])
     .evaluate(name => name.scrollHeight - name.clientHeight);
@@ -98,54 +101,40 @@ test.describe('closing a month for 30 series of 100', () => {
     await expect(phone.field('Item 1')).toBeFocused();
   });
 
-  test('Done first shows each unanswered query, even of the cell being typed in', async ({
+  test('Done leads to each unanswered value, even of the cell being typed in', async ({
     phone,
   }) => {
-    const queries = phone.text('Is it right?');
     await phone.typeValues([1000, ...Array(29).fill(100)]);
     await phone.field('Item 29').fill('10');
     await tapWhileTyping(phone, 'Done');
-    await expect(queries).toHaveText([/well above/, /well below/]);
-    await expect(queries.first()).toBeInViewport();
-    await expect(queries.last()).toBeInViewport();
 
-    await phone.button('Fix it').first().click();
-    await phone.page.keyboard.type('2000');
-    await phone.tap('Done');
-    await expect(phone.field('Item 1')).toHaveValue('2000');
-    await phone.tap('Done');
-    await expect(phone.row('Item 1')).toHaveAccessibleName(/^Item 1, 2,000/);
+    await expect(phone.button(/^Item 1 1,000/)).toBeVisible();
+    await phone.tap('It’s right');
+    await expect(phone.button(/^Item 29 10 /)).toBeVisible();
+    await expect(phone.text(/^2 of 2$/)).toBeVisible();
   });
 
-  test('going back half way shows the query, and then the other series again', async ({
+  test('going back half way leaves an odd value to be looked at', async ({
     phone,
   }) => {
     await phone.page.keyboard.type('1000');
     await phone.back();
-    await expect(phone.page.getByRole('textbox')).toHaveCount(1);
-    await phone.tap('Keep it');
-    await phone.tap('Show all series');
-    await expect(phone.field('Item 2')).toBeVisible();
-    await phone.back();
+
     await expect(phone.text('29 series have no final value')).toBeVisible();
+    await phone.tap(/ review, 30 to look at$/);
+    await expect(phone.button(/^Item 1 1,000/)).toBeVisible();
   });
 
-  test('a tag goes with the value that it explained', async ({ phone }) => {
-    const tag = phone.text(/^Promo$/);
-    const retype = async value => {
-      await phone.field('Item 1').focus();
-      await phone.typeValues([value]);
-    };
-    await retype(1000);
-    await phone.tap('Promotion');
-    await retype(100);
-    await expect(tag).toBeHidden();
-    await phone.tap('Undo');
-    await expect(tag).toBeVisible();
-    await expect(phone.field('Item 1')).toHaveValue('1000');
-    await retype(900);
-    await expect(tag).toBeHidden();
-    await expect(phone.button('Promotion')).toBeVisible();
+  test('a tag is questioned when the value that it explained changes', async ({
+    phone,
+  }) => {
+    await phone.typeValues([1000]);
+    await explain(phone, 'A promotion');
+    await phone.field('Item 1').focus();
+    await phone.typeValues([100]);
+    await phone.tap('Remove tag');
+
+    await expect(phone.text(/^Promo$/)).toBeHidden();
   });
 
   test('several figures are not run together in one cell', async ({
@@ -222,7 +211,7 @@ test('a long list is searched, sorted and triaged', async ({ phone }) => {
     3: [''],
     5: [9000],
     7: [1055],
-    9: [1035, 1040, 1050, 1055, 1065],
+    9: [820],
   };
   const months = Array.from({ length: 22 }, (_, at) => monthAt(at - 22));
   await importSheet(
@@ -247,20 +236,22 @@ test('a long list is searched, sorted and triaged', async ({ phone }) => {
   await expect(phone.text('No series found')).toBeVisible();
   await phone.search('');
 
-  await phone.control('radio', 'Needs attention · 4').click();
-  await expect(phone.row('Item 3')).toHaveAccessibleName(/missing/);
-  await expect(phone.row('Item 5')).toHaveAccessibleName(/is an outlier/);
-  await expect(phone.row('Item 7')).toHaveAccessibleName(/Above its range/);
-  await expect(phone.row('Item 9')).toHaveAccessibleName(
-    /\d months above forecast/,
-  );
   await phone.choose('Sort by', 'Largest miss');
-  await expect.poll(async () => (await namesListed(phone))[0]).toBe('Item 5');
+  await expect
+    .poll(async () => (await namesListed(phone)).slice(0, 3))
+    .toEqual(['Item 5', 'Item 9', 'Item 7']);
+
+  await phone.control('radio', 'Needs attention · 3').click();
+  await expect
+    .poll(() => namesListed(phone))
+    .toEqual(['Item 5', 'Item 9', 'Item 3']);
+  await expect(phone.row('Item 5')).toHaveAccessibleName(/is an outlier/);
+  await expect(phone.row('Item 3')).toHaveAccessibleName(/missing/);
 
   await phone.tap(/^Close /);
   await phone.typeValues([1000]);
-  await phone.tap('Done');
-  await expect(phone.control('radio', 'Needs attention · 3')).toBeVisible();
+  await phone.back();
+  await expect(phone.control('radio', 'Needs attention · 2')).toBeVisible();
   await phone.control('radio', /^All/).click();
   await phone.choose('Sort by', 'Recently changed');
   await expect.poll(async () => (await namesListed(phone))[0]).toBe('Item 3');

@@ -52,3 +52,14 @@ export const returnToApp = phone =>
   phone.page.evaluate(() =>
     document.dispatchEvent(new Event('visibilitychange')),
   );
+
+/** Answers the first "What happened?" that is offered. */
+export const explain = async (phone, answer) => {
+  await phone
+    .button(/^What happened( in .*)?\?$/)
+    .first()
+    .click();
+  await phone.control('radio', new RegExp(`^${answer}`)).click();
+  await phone.tap('Save');
+  await phone.settle();
+};

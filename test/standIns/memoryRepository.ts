@@ -148,6 +148,7 @@ const recordTable = (kind, table) => {
   const toRow = ({ parentId, record }) => ({ ...record, [parent]: parentId });
   const fromRow = row => ({
     parentId: row[parent],
+    authorId: row.authorId,
     record: Object.fromEntries(fields.map(field => [field, row[field]])),
   });
   return {

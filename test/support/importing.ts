@@ -56,4 +56,4 @@ export const preview = async (
 };
 
 export const importFile = async (device, ...file) =>
-  device.dispatch(confirmImport(await preview(device, ...file)));
+  (await device.dispatch(confirmImport(await preview(device, ...file)))).undo;

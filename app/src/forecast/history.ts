@@ -1,4 +1,4 @@
-import { addMonths, type Month } from '@monthcast/domain';
+import { addMonths, monthsBetween, type Month } from '@monthcast/domain';
 import {
   INTERMITTENT_SHARE,
   MIN_ACTUALS,
@@ -79,3 +79,14 @@ export const interpolate = (values: readonly (number | null)[]): number[] => {
   });
   return filled;
 };
+
+/** Positions in the history of those of these months that have an actual. */
+export const pastMonthsOf = (
+  items: readonly { month: Month }[],
+  { start, actuals }: History,
+): Set<number> =>
+  new Set(
+    items
+      .map(({ month }) => monthsBetween(start, month))
+      .filter(month => typeof actuals[month] === 'number'),
+  );

@@ -22,7 +22,8 @@ export { MIN_RANGE_ACTUALS } from './range/spread';
 export { statisticsOf } from './statistics';
 export { settingsOnSwitch } from './switching';
 export { MIN_SCORED, MIN_SEASONAL_RECORD_ACTUALS } from './trackRecord/replay';
-export { reviewSteps } from './trackRecord/review';
+export { replayedRowsSteps, reviewSteps } from './trackRecord/review';
+export { leanOf } from './trackRecord/score';
 export {
   blendOfferSteps,
   trackRecordSteps,

@@ -1,7 +1,14 @@
+import type { Month } from '@monthcast/domain';
 import type { AutoChoice } from './auto/types';
 import type { History } from './history';
 import type { Factors, FoundPattern } from './pattern/types';
-import type { Correction, Exemption, FitResult } from './types';
+import type {
+  Correction,
+  Exemption,
+  FitResult,
+  LevelChange,
+  YearlyLift,
+} from './types';
 
 /** What a technique is given. */
 export interface CleanHistory extends History {
@@ -11,6 +18,10 @@ export interface CleanHistory extends History {
   baselines: Correction[];
   exemptions: Exemption[];
   liftPct: number | null;
+  yearlyLifts: YearlyLift[];
+  /** `actuals` and `values` are scaled by these. The corrections are not. */
+  levelChanges: LevelChange[];
+  lastMonthOnSale: Month | null;
   /** The yearly pattern to apply; null without one. */
   factors: Factors | null;
   /** Empty unless the pattern is the history's own. */

@@ -11,6 +11,8 @@ export interface ForecastEvent {
   month: Month;
   kind: EventKind;
   upliftPct: number | null;
+  /** From its month on, it happens in that month of every year. */
+  yearly?: boolean;
 }
 
 export interface ForecastRequest {
@@ -21,6 +23,12 @@ export interface ForecastRequest {
   events: readonly ForecastEvent[];
   /** With a yearly pattern, the technique runs without a season of its own. */
   pattern?: Pattern;
+  /** The first month of each new level, to which earlier months are scaled. */
+  newNormals?: readonly Month[];
+  /** Nothing is forecast after it. */
+  lastMonthOnSale?: Month;
+  /** Months that are never corrected as outliers. */
+  asEntered?: readonly Month[];
 }
 
 /** The 80% likely range. */
@@ -79,6 +87,21 @@ export interface Exemption {
   name: ExemptionName;
 }
 
+/** What a yearly event makes of its month's forecast: times `factor`, plus `extra`. */
+export interface YearlyLift {
+  /** 1 is January. */
+  monthNumber: number;
+  factor: number;
+  /** Used where the month would otherwise be 0. */
+  extra: number;
+}
+
+/** By what the months before a new normal were multiplied for fitting. */
+export interface LevelChange {
+  month: Month;
+  factor: number;
+}
+
 export interface ReadyForecast {
   status: 'ready';
   /** The month after the last actual. */
@@ -90,6 +113,9 @@ export interface ReadyForecast {
   /** Past promotion and special-event months. */
   baselines: Correction[];
   liftPct: number | null;
+  /** These are part of `generated`. */
+  yearlyLifts: YearlyLift[];
+  levelChanges: LevelChange[];
   /** The yearly pattern that was applied; null without one. */
   factors: Factors | null;
   /** What ranges are made from; null with too little history. */
@@ -107,8 +133,6 @@ export interface Review {
   actual: number;
   expected: number;
   range: Range | null;
-  /** Misses in a row on one side, to the newest: above is +, below is −. */
-  missRun: number;
 }
 
 export type NoSeasonReason = 'tooFewMonths' | 'turnedOff' | 'pattern';

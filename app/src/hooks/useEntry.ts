@@ -7,12 +7,12 @@ import { currentDay } from '../store/thunks/time';
 import type { MonthValue } from '../types/records';
 import { formatMonth } from '../utils/formatDate';
 import { useAppStore } from './useAppStore';
-import { useEdit } from './useEdit';
+import { useEditActuals } from './useEditActuals';
 
 /** The ways to store typed or pasted months, for one visit to a screen. */
 export const useEntry = (seriesId: string) => {
   const { dispatch, getState } = useAppStore();
-  const edit = useEdit(seriesId);
+  const edit = useEditActuals(seriesId);
   const months = useRef(new Set<Month>()).current;
 
   /** With a message, it offers Undo. */
@@ -47,5 +47,5 @@ export const useEntry = (seriesId: string) => {
     [enter],
   );
 
-  return { enter, save };
+  return { edit, enter, save };
 };

@@ -7,6 +7,8 @@ import { useAppSelector } from './useAppSelector';
 /** The group that the screen's route limits it to, while there is such a group. */
 export const useGroupFilter = (): Group | undefined => {
   const { params } =
-    useRoute<RouteProp<SeriesStackParams, 'SeriesList' | 'CloseMonth'>>();
+    useRoute<
+      RouteProp<SeriesStackParams, 'SeriesList' | 'CloseMonth' | 'Review'>
+    >();
   return useAppSelector(state => selectGroup(state, params?.groupId));
 };

@@ -15,6 +15,9 @@ export const useOffer = (offer: OfferName, doc: SeriesDoc) => {
   const hide = () => dispatch(declineOffer(offer, [doc.series.id]));
   return {
     allowed: useAppSelector(selectMayOffer)(offer, doc),
+    declined: useAppSelector(state =>
+      state.declinedOffers[offer].includes(doc.series.id),
+    ),
     /** Declines without a word. */
     hide,
     decline: () => {

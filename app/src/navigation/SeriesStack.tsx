@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import React from 'react';
+import { ChangesScreen } from '../screens/ChangesScreen/ChangesScreen';
 import { CloseMonthScreen } from '../screens/CloseMonthScreen';
 import { DataEntryScreen } from '../screens/DataEntryScreen';
 import { EventsScreen } from '../screens/EventsScreen';
@@ -7,10 +8,12 @@ import { ForecastScreen } from '../screens/ForecastScreen';
 import { GroupDetailScreen } from '../screens/GroupDetailScreen';
 import { GroupForecastScreen } from '../screens/GroupForecastScreen';
 import { ImportPreviewScreen } from '../screens/ImportPreviewScreen';
+import { ReviewScreen } from '../screens/ReviewScreen/ReviewScreen';
 import { SeriesDetailScreen } from '../screens/SeriesDetailScreen';
 import { SeriesListScreen } from '../screens/SeriesListScreen';
 import { ShareSeriesScreen } from '../screens/ShareSeriesScreen';
 import { TrackRecordScreen } from '../screens/TrackRecordScreen';
+import { GroupTrackRecordScreen } from '../screens/TrackRecordScreen/GroupTrackRecordScreen';
 import { TuningScreen } from '../screens/TuningScreen';
 import { WhyForecastScreen } from '../screens/WhyForecastScreen';
 import { GroupYearScreen, YearScreen } from '../screens/YearScreen';
@@ -36,6 +39,7 @@ const GROUP_ROUTES = [
   ['GroupDetail', groupRoute(GroupDetailScreen)],
   ['GroupYear', groupRoute(GroupYearScreen)],
   ['GroupForecast', groupRoute(GroupForecastScreen)],
+  ['GroupTrackRecord', groupRoute(GroupTrackRecordScreen)],
 ] as const;
 
 // Swiping back from anywhere would fight the chart and the sliders.
@@ -45,6 +49,8 @@ export const SeriesStack: React.FC = () => (
   <Stack.Navigator screenOptions={OPTIONS}>
     <Stack.Screen name="SeriesList" component={SeriesListScreen} />
     <Stack.Screen name="CloseMonth" component={CloseMonthScreen} />
+    <Stack.Screen name="Review" component={ReviewScreen} />
+    <Stack.Screen name="Changes" component={ChangesScreen} />
     <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
     {SERIES_ROUTES.map(([name, component]) => (
       <Stack.Screen key={name} name={name} component={component} />

@@ -1,4 +1,4 @@
-import type { RecordKind } from '@monthcast/domain';
+import { firstStays, type RecordKind } from '@monthcast/domain';
 import { partition } from 'es-toolkit';
 import type { HeldRecord } from '../types/records';
 import { finderOf, keyOf, putRecords, recordsOf, type Doc } from './access';
@@ -23,7 +23,10 @@ export const differencesOf = (
   const find = finderOf(ours, kind);
   return recordsOf(backup, kind)
     .map(saved => ({ kind, here: find(keyOf(saved)), saved }))
-    .filter(({ here, saved }) => !here || !sameContent(here, saved));
+    .filter(
+      ({ here, saved }) =>
+        !here || !(sameContent(here, saved) || firstStays(kind, here, saved)),
+    );
 };
 
 export const isNewerInBackup = ({ here, saved }: Difference): boolean =>

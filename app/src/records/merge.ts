@@ -1,4 +1,4 @@
-import type { RecordKind } from '@monthcast/domain';
+import { firstStays, type RecordKind } from '@monthcast/domain';
 import { isEqual } from 'es-toolkit';
 import type { HeldRecord } from '../types/records';
 import {
@@ -39,6 +39,8 @@ export const mergeRecords = <D extends Doc>(
 export const mergeDocs = <D extends Doc>(ours: D, theirs: D): D =>
   overKinds(ours, (merged, kind) =>
     mergeRecords(merged, kind, recordsOf(theirs, kind), (one, other) =>
-      other.updatedAt > one.updatedAt ? other : one,
+      other.updatedAt > one.updatedAt && !firstStays(kind, one, other)
+        ? other
+        : one,
     ),
   );

@@ -20,7 +20,7 @@ interface UndoOptions<D> {
   now: number;
 }
 
-const removalOf = (record: HeldRecord): Content =>
+export const removalOf = (record: HeldRecord): Content =>
   'id' in record
     ? { id: record.id, deleted: true }
     : { month: record.month, value: null };

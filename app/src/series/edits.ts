@@ -57,6 +57,22 @@ export const setValues =
   (doc, now) =>
     writeRecords(doc, kind, entries, now);
 
+/** Deletes the records that a list has for these months. */
+export const deleteOfMonths =
+  (
+    kind: 'monthsSoFar' | 'savedForecasts' | 'reviews' | 'overrideNotes',
+    months: readonly Month[],
+  ): Edit =>
+  (doc, now) =>
+    writeRecords(
+      doc,
+      kind,
+      doc[kind].flatMap(({ id, month }) =>
+        months.includes(month) ? { id, deleted: true } : [],
+      ),
+      now,
+    );
+
 /** Changes nothing, but is refused if a value for the month would be. */
 export const checkRoomForMonth =
   (month: Month): Edit =>

@@ -18,3 +18,7 @@ export const kindToday = (
   }
   return month < firstFutureMonth ? 'pastPromo' : 'futurePromo';
 };
+
+/** That of the last actual, or else the one before the start. */
+export const newestMonthOf = (doc: SeriesDoc): Month =>
+  addMonths(firstFutureMonthOf(doc), -1);

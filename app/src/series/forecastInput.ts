@@ -1,4 +1,4 @@
-import type { ForecastSettings, YearlyPattern } from '@monthcast/domain';
+import type { ForecastSettings, Month, YearlyPattern } from '@monthcast/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { APP_VERSION } from '../config/version';
 import type { ForecastEvent, ForecastRequest } from '../forecast/types';
@@ -6,6 +6,9 @@ import type { SeriesDoc } from '../types/seriesDoc';
 import { fingerprint } from '../utils/fingerprint';
 import { liveEventsOf } from './edits';
 import { isBorrowed, patternOf } from './pattern';
+import { planningOf } from './planning';
+import { reviewsOf } from './review/marks';
+import { isYearly } from './review/repeats';
 
 export const settingsOf = (series: ForecastSettings): ForecastSettings => ({
   technique: series.technique,
@@ -29,18 +32,30 @@ const forEngine = (pattern: YearlyPattern): ForecastRequest['pattern'] => {
   return pattern === 'own' ? pattern : undefined;
 };
 
+/** What a series does not use is left out, so that it is no part of the key. */
+const unlessEmpty = (months: readonly Month[]) =>
+  months.length > 0 ? months : undefined;
+
 export const requestOf = weakMapMemoize((doc: SeriesDoc): ForecastRequest => ({
   start: doc.observations.start,
   values: doc.observations.values,
   settings: settingsOf(doc.series),
   events: liveEventsOf(doc).map(
-    ({ month, kind, upliftPct }): ForecastEvent => ({
+    ({ id, month, kind, upliftPct }): ForecastEvent => ({
       month,
       kind,
       upliftPct,
+      yearly: isYearly(doc, id) || undefined,
     }),
   ),
   pattern: forEngine(patternOf(doc)),
+  newNormals: unlessEmpty(planningOf(doc).newNormals),
+  lastMonthOnSale: planningOf(doc).lastMonthOnSale ?? undefined,
+  asEntered: unlessEmpty(
+    reviewsOf(doc)
+      .filter(review => review.asEntered)
+      .map(({ month }) => month),
+  ),
 }));
 
 /** Changes when the forecast must be redone: new inputs, or a new release. */

@@ -16,6 +16,8 @@ import {
   setValues,
   type Edit,
 } from './edits';
+import { changePlanning, planningOf } from './planning';
+import { markReviewed, reviewsOf } from './review/marks';
 
 /** The months from the first actual to the last, the missing ones included. */
 export const historyMonthsOf = ({ observations }: SeriesDoc): Month[] => {
@@ -32,8 +34,8 @@ export const firstMonthOf = (doc: SeriesDoc): Month => {
 };
 
 /**
- * Moves every value and the start month by so many months. Events within the
- * history explain its values, so they go along. Other events, overrides and
+ * Moves every value and the start month by so many months. Events and answers
+ * within the history explain its values, so they go along. Other events, overrides and
  * targets are plans for a calendar month, and stay.
  */
 const moveHistory =
@@ -46,6 +48,7 @@ const moveHistory =
       value: valueAt(doc.observations, addMonths(month, -count)),
     }));
     const startMonth = moved(firstMonthOf(doc));
+    const { newNormals, lastMonthOnSale } = planningOf(doc);
     return inTurn([
       setValues('observations', values),
       changeSeries({
@@ -54,6 +57,13 @@ const moveHistory =
       ...liveEventsOf(doc)
         .filter(({ month }) => months.includes(month))
         .map(({ id, month }) => changeEvent(id, { month: moved(month) })),
+      ...reviewsOf(doc).map(({ month, asEntered }) =>
+        markReviewed([moved(month)], asEntered),
+      ),
+      changePlanning({
+        newNormals: newNormals.map(moved),
+        lastMonthOnSale: lastMonthOnSale && moved(lastMonthOnSale),
+      }),
     ])(doc, now);
   };
 

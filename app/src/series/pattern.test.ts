@@ -17,9 +17,9 @@ test('puts a quarterly bill in its months', () => {
   const { before, after } = runToEnd(
     patternEffectSteps({ doc: bill, pattern: 'own' }),
   );
-  const billsIn = plan => plan.rows.map(row => Math.round(row.final / 5500));
-  expect(billsIn(after)).toEqual([0, 0, 1, 0, 0, 1, 0, 0, 1, 0, 0, 1]);
-  expect(billsIn(before)).not.toEqual(billsIn(after));
+  const billsIn = rows => rows.map(row => Math.round(row.final / 5500));
+  expect(billsIn(after.rows)).toEqual([0, 0, 1, 0, 0, 1, 0, 0, 1, 0, 0, 1]);
+  expect(billsIn(before)).not.toEqual(billsIn(after.rows));
 });
 
 test('gives the engine the factors, and not the name of their source', () => {

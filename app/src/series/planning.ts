@@ -13,6 +13,9 @@ import type { Edit } from './edits';
 export const planningOf = (doc: SeriesDoc): PlanningSettings =>
   doc.planningSettings.find(isLive) ?? DEFAULT_PLANNING;
 
+export const isDiscontinued = (doc: SeriesDoc): boolean =>
+  planningOf(doc).lastMonthOnSale !== null;
+
 export const changePlanning =
   (changes: Partial<PlanningSettings>): Edit =>
   (doc, now) => {

@@ -1,7 +1,7 @@
 import { monthsFrom } from '@monthcast/domain';
 import { v4 as uuid } from 'uuid';
 import { lastActualOf, valueAt } from '../records/column';
-import { needsClosing } from './attention';
+import { needsClosing } from './closing';
 import { newDoc, setValues } from './edits';
 import { inputKeyOf } from './forecastInput';
 import { enterValues, headingFor } from './pace';

@@ -1,7 +1,7 @@
 import {
   localDayOf,
   localMonthOf,
-  soFarId,
+  monthKeyId,
   type Day,
   type Month,
 } from '@monthcast/domain';
@@ -11,7 +11,7 @@ import type { MonthValue } from '../types/records';
 import type { SeriesDoc } from '../types/seriesDoc';
 import { formatOrdinal } from '../utils/formatDate';
 import { formatBrief } from '../utils/formatNumber';
-import { inTurn, setValues, type Edit } from './edits';
+import { deleteOfMonths, inTurn, setValues, type Edit } from './edits';
 
 /** What a month had come to by one of its days. */
 export interface SoFar extends Day {
@@ -31,22 +31,21 @@ export const soFarOf = (doc: SeriesDoc, month: Month): SoFar | undefined =>
   soFarsOf(doc).find(soFar => soFar.month === month);
 
 /** Sets or clears whole months, in place of any figure so far. */
-export const setActuals =
-  (entries: readonly MonthValue[]): Edit =>
-  (doc, now) => {
-    const replaced = doc.monthsSoFar
-      .filter(({ month }) => entries.some(entry => entry.month === month))
-      .map(({ id }) => ({ id, deleted: true }));
-    const entered = writeRecords(doc, 'observations', entries, now);
-    return writeRecords(entered, 'monthsSoFar', replaced, now);
-  };
+export const setActuals = (entries: readonly MonthValue[]): Edit =>
+  inTurn([
+    setValues('observations', entries),
+    deleteOfMonths(
+      'monthsSoFar',
+      entries.map(({ month }) => month),
+    ),
+  ]);
 
 /** Sets a month's figure so far, in place of any actual. */
 export const setSoFar =
   ({ month, value, day }: SoFar): Edit =>
   (doc, now) => {
     const record = {
-      id: soFarId(month),
+      id: monthKeyId(month),
       seriesId: doc.series.id,
       month,
       soFar: { value, day },

@@ -22,6 +22,7 @@ import { Mark, type HeldRecord } from '../types/records';
 import type { SeriesDoc } from '../types/seriesDoc';
 import type { PushPart } from './gatherPush';
 import { removal } from './notices';
+import { noteOutsideChanges } from './outsideChanges';
 import {
   mergeSeries,
   mergeServerCopies,
@@ -157,10 +158,12 @@ export const applySeriesAnswer = (
     return { doc: held };
   }
   // Once the server has the series, what it refused before gets another try.
-  const outcome = mergeSeries(
+  const merged = mergeSeries(
     stored.series?.length ? queueRefused(held) : held,
     stored,
   );
+  // A push's reply does not say who wrote the copy that won.
+  const outcome = noteOutsideChanges(held, merged, stored, () => 'unknown');
   if (outcome.doc?.link?.accountId !== accountId) {
     return outcome;
   }

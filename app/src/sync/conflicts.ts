@@ -1,5 +1,6 @@
 import {
   beatsServerCopy,
+  firstStays,
   KIND_RULES,
   type RecordKind,
 } from '@monthcast/domain';
@@ -129,6 +130,9 @@ export const resolveConflict = (
   local: HeldRecord,
   server: HeldRecord,
 ): HeldRecord => {
+  if (firstStays(kind, server, local)) {
+    return server;
+  }
   const later = beatsServerCopy(local, server);
   if ('id' in local && 'id' in server && local.unsent) {
     const { baseStamp, replaced } = local.unsent;

@@ -30,6 +30,11 @@ import type { SeriesDoc } from '../types/seriesDoc';
 import { withFields } from '../utils/withFields';
 import { removal, revival } from './notices';
 import {
+  authorFinderOf,
+  noteOutsideChanges,
+  noteOverrideAuthors,
+} from './outsideChanges';
+import {
   mergeSeries,
   mergeServerCopies,
   type RecordLists,
@@ -89,19 +94,28 @@ const mergePulled = (
       fromWire(kind, record),
     ),
   );
+  const authorOf = authorFinderOf(pulled);
   if (!own) {
     const blank = emptySeriesDoc({ ...series, mark: Mark.synced });
-    const fresh = mergeServerCopies<SeriesDoc>({ ...blank, link }, copies);
+    const fresh = mergeServerCopies(
+      noteOverrideAuthors({ ...blank, link }, copies, authorOf),
+      copies,
+    );
     const doc = held ? combineCopies(fresh, held) : fresh;
     return revived && role === 'owner' ? revival(doc) : { doc };
   }
-  const linked = withFields(lowerStamps(own, latestStamp), {
-    link: withFields(own.link ?? link, link),
-  });
-  return mergeSeries(
+  const linked = noteOverrideAuthors(
+    withFields(lowerStamps(own, latestStamp), {
+      link: withFields(own.link ?? link, link),
+    }),
+    copies,
+    authorOf,
+  );
+  const outcome = mergeSeries(
     whole && !series.deleted ? settleAbsent(linked, copies, pulled) : linked,
     copies,
   );
+  return noteOutsideChanges(own, outcome, copies, authorOf);
 };
 
 const applyRemoval = (

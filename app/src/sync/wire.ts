@@ -13,7 +13,7 @@ export const toWire = (
   kind: RecordKind,
   record: HeldRecord,
   seriesId: string,
-): object => {
+): Pick<SyncedRecord, 'id'> & Fields => {
   if ('id' in record) {
     return {
       ...omit(record, ['mark', 'unsent', 'unknown']),
@@ -23,7 +23,7 @@ export const toWire = (
   const { idOf, valueField = 'value' } = KIND_RULES[kind as MonthKind];
   const { month, value, updatedAt } = record;
   const fields = { seriesId, month, [valueField]: value };
-  return { id: idOf?.(fields as never), ...fields, updatedAt, deleted: false };
+  return { id: idOf!(fields as never), ...fields, updatedAt, deleted: false };
 };
 
 /** The server's copy of a record, as a device holds it. */

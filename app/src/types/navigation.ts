@@ -1,3 +1,4 @@
+import type { Month } from '@monthcast/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { AccountDoc } from './accountDoc';
 import type { SeriesDoc } from './seriesDoc';
@@ -16,7 +17,8 @@ interface GroupParams {
   groupId: string;
 }
 
-export type GroupRoute = 'GroupDetail' | 'GroupYear' | 'GroupForecast';
+export type GroupRoute =
+  'GroupDetail' | 'GroupYear' | 'GroupForecast' | 'GroupTrackRecord';
 
 interface SeriesParams {
   seriesId: string;
@@ -35,15 +37,18 @@ export type SeriesRoute =
 
 export type SeriesStackParams = Record<SeriesRoute, SeriesParams> &
   Record<GroupRoute, GroupParams> & {
-    /** With a group, these two show only its series. */
+    /** With a group, these three show only its series. */
     SeriesList: Partial<GroupParams> | undefined;
     CloseMonth: Partial<GroupParams> | undefined;
+    Review: Partial<GroupParams> & { month: Month };
     ImportPreview: undefined;
+    Changes: undefined;
   };
 
 export type SyncStackParams = {
   Sync: undefined;
   JoinSeries: undefined;
+  Changes: undefined;
 };
 
 export type TabParams = {

@@ -1,4 +1,5 @@
-import type { Role, SeriesKind } from '@monthcast/domain';
+import type { Author, Role, SeriesKind } from '@monthcast/domain';
+import type { OutsideChange } from './outsideChange';
 import type { RecordsOf } from './records';
 
 /** What ties a series to the one account under which it syncs. */
@@ -11,6 +12,10 @@ export interface CloudLink {
   readOnly: boolean;
   /** The server may have it, so deleting it must leave a tombstone. */
   sent: boolean;
+  /** What sync has replaced, until it is dismissed. */
+  changes?: OutsideChange[];
+  /** By month. One holds while its override has that stamp. */
+  overrideAuthors?: Record<string, { author: Author; updatedAt: number }>;
 }
 
 /** Everything that the device holds of one series. */

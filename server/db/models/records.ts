@@ -57,6 +57,7 @@ const defineRecordModel = (sequelize: Sequelize, kind: NestedKind) => {
     [keyAttribute]: key(columns[keyAttribute]),
     receivedAt: bigint(),
     version: bigint(),
+    authorId: nullable(uuid()),
   });
 };
 

@@ -1,4 +1,3 @@
-import { groupBy } from 'es-toolkit';
 import {
   ACCOUNT_KINDS,
   byKind,
@@ -7,13 +6,15 @@ import {
   type PulledSeries,
   type RecordBatch,
 } from '@monthcast/domain';
+import { groupBy, mapValues } from 'es-toolkit';
 import { byKindInTurn, type NestedKind } from '../nestedKinds';
 import type { ChangeRange, Store } from '../repository';
 import type { AccountRow } from '../rows';
 import { toSeriesRecord, visibleShareCode } from '../seriesView';
+import { loadAuthors } from './authors';
 import type { FeedItem } from './page';
 
-/** Reads each kind's ranges, and returns a lookup of one parent's lists. */
+/** Reads each kind's ranges, and returns lookups of one parent's records. */
 const loadLists = async <Kind extends NestedKind>(
   store: Store,
   kinds: Kind[],
@@ -25,10 +26,13 @@ const loadLists = async <Kind extends NestedKind>(
       ({ parentId }) => parentId,
     ),
   );
-  return (parentId: string) =>
-    byKind(kinds, kind =>
-      (changed[kind][parentId] ?? []).map(({ record }) => record),
+  const storedOf = (parentId: string) =>
+    byKind(kinds, kind => changed[kind][parentId] ?? []);
+  const listsOf = (parentId: string) =>
+    mapValues(storedOf(parentId), stored =>
+      stored.map(({ record }) => record),
     ) as Pick<RecordBatch, Kind>;
+  return { storedOf, listsOf };
 };
 
 export const loadSeriesChanges = async (
@@ -36,12 +40,13 @@ export const loadSeriesChanges = async (
   items: FeedItem[],
   { since, now }: { since: number; now: number },
 ): Promise<PulledSeries[]> => {
-  const listsOf = await loadLists(store, CHILD_KINDS, kind =>
+  const { storedOf, listsOf } = await loadLists(store, CHILD_KINDS, kind =>
     items
       .filter(({ counts }) => counts && counts[kind] > 0)
       .map(({ range }) => range),
   );
-  return items.flatMap(({ membership, row, whole }) => {
+  const authors = await loadAuthors(store, items, storedOf);
+  return items.flatMap(({ membership, row, whole }, at) => {
     if (!row) {
       return [];
     }
@@ -54,6 +59,7 @@ export const loadSeriesChanges = async (
       whole,
       revived: since > 0 && revivedVersion > since && !row.deleted,
       purgedThrough: row.purgedThrough,
+      authors: authors[at],
       ...listsOf(row.id),
     };
   });
@@ -69,7 +75,7 @@ export const loadAccountChanges = async (
   if (!whole && recordsVersion <= since) {
     return undefined;
   }
-  const listsOf = await loadLists(store, ACCOUNT_KINDS, () => [
+  const { listsOf } = await loadLists(store, ACCOUNT_KINDS, () => [
     { parentId: id, after: whole ? 0 : since },
   ]);
   return { whole, purgedThrough, ...listsOf(id) };

@@ -98,7 +98,7 @@ export const pushNested = async <Kind extends NestedKind>(
         plus(ownerUsageOf(ownerId), ownerGains.of(ownerId)),
         gain,
       );
-    const result = verdictOn(record, stored, { latestStamp, hasRoom });
+    const result = verdictOn(kind, record, stored, { latestStamp, hasRoom });
     if (result.status === 'applied') {
       applied.set(key, nested);
       parentGains.add(parent, gain);

@@ -96,7 +96,10 @@ export const pushSeries = async (
       fitsKindLimit('series', held, seriesGain) &&
       fitsAccountLimit(usageOfAccount(write.caller), recordGain);
     const stored = before && toSeriesRecord(before, 'owner', write.now);
-    const result = verdictOn(record, stored, { latestStamp, hasRoom });
+    const result = verdictOn('series', record, stored, {
+      latestStamp,
+      hasRoom,
+    });
     if (result.status === 'applied') {
       apply(write, after);
       held = plus(held, seriesGain);

@@ -1,12 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { RECORD_KINDS } from '@monthcast/domain';
+import { contentOf } from '../../../app/src/records/content';
+import { writeRecords } from '../../../app/src/records/write';
+import { inTurn } from '../../../app/src/series/edits';
+import { setOverrideNote } from '../../../app/src/series/overrides';
 import { changeAccountSettings } from '../../../app/src/series/planning';
+import { answerWith } from '../../../app/src/series/review/answers';
+import { setYearly } from '../../../app/src/series/review/repeats';
 import { setActuals, setSoFar, soFarsOf } from '../../../app/src/series/soFar';
 import { deleteCloudData } from '../../../app/src/store/thunks/account';
 import { editAccount } from '../../../app/src/store/thunks/accountDoc';
 import { copySeries } from '../../../app/src/store/thunks/series';
 import { uploadAgain } from '../../../app/src/store/thunks/sync';
-import { aBorrowedPattern } from '../../../dev/api/records';
+import { aBorrowedPattern, aSavedForecast } from '../../../dev/api/records';
 import { DAY_MS } from '../../../server/services/durations';
 import { FEB, JAN, MAR } from '../support/phone';
 import { PULL, PUSH } from '../support/relay';
@@ -47,6 +53,21 @@ onEachBackend(world => {
     phone.tag(id, { id: randomUUID(), label: 'Fair' });
     phone.setPattern(id, aBorrowedPattern());
     phone.edit(id, setSoFar({ month: FEB, day: 14, value: 4 }));
+    phone.edit(
+      id,
+      inTurn([
+        answerWith('right', [JAN]),
+        setYearly([phone.doc(id).events[0].id], true),
+        setOverrideNote(FEB, 'Hotel order'),
+        (doc, now) =>
+          writeRecords(
+            doc,
+            'savedForecasts',
+            [contentOf(aSavedForecast(id, 0))],
+            now,
+          ),
+      ]),
+    );
     phone.put('accountSettings', { pinnedId: id, yearStart: 4 });
     phone.put('groups', PROFIT);
     phone.put('groupMembers', memberOf(id, -1.08));

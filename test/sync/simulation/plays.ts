@@ -1,4 +1,9 @@
-import { KIND_RULES, LIMITS, TOTAL_RULES } from '@monthcast/domain';
+import {
+  KIND_RULES,
+  LIMITS,
+  RECORD_KINDS,
+  TOTAL_RULES,
+} from '@monthcast/domain';
 import { aBorrowedPattern } from '../../../dev/api/records';
 import { FEB, JAN, MAR } from '../support/phone';
 import { interned, isMonthly } from './views';
@@ -37,10 +42,18 @@ const PLAYS = {
   },
   planningSettings: {
     fields: { pattern, totalRule: ({ dice }) => dice.pick(TOTAL_RULES) },
-    rest: () => ({}),
+    rest: () => ({ newNormals: interned([]), lastMonthOnSale: null }),
   },
   monthsSoFar: {
     fields: { soFar: ({ unique }) => interned({ value: unique(), day: 14 }) },
+    rest: ({ dice }) => ({ month: dice.pick(MONTHS) }),
+  },
+  reviews: {
+    fields: { value: number },
+    rest: ({ dice }) => ({ month: dice.pick(MONTHS), asEntered: false }),
+  },
+  overrideNotes: {
+    fields: { text: text('Note') },
     rest: ({ dice }) => ({ month: dice.pick(MONTHS) }),
   },
   accountSettings: {
@@ -66,6 +79,11 @@ const PLAYS = {
     }),
   },
 };
+
+/** All but those that have no field to change, and tests of their own. */
+export const PLAYED_KINDS = RECORD_KINDS.filter(
+  kind => kind !== 'savedForecasts' && kind !== 'eventRepeats',
+);
 
 const MONTHLY = {
   fields: { value: run => (run.dice.percent(15) ? null : run.unique()) },

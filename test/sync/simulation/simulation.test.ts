@@ -1,11 +1,10 @@
-import { RECORD_KINDS } from '@monthcast/domain';
 import { onEachBackend } from '../support/world';
-import { playOf } from './plays';
+import { PLAYED_KINDS, playOf } from './plays';
 import { simulate } from './simulate';
 
 const SEEDS = [1, 2, 3, 4];
 
-test.each(RECORD_KINDS)('the simulation knows how to edit %s', kind => {
+test.each(PLAYED_KINDS)('the simulation knows how to edit %s', kind => {
   expect(playOf(kind)).toBeDefined();
 });
 
@@ -18,7 +17,7 @@ onEachBackend(world => {
         cause => Promise.reject(new Error(`Seed ${seed} failed.`, { cause })),
       );
     }
-    const unplayed = RECORD_KINDS.filter(kind => !seen.has(`stored: ${kind}`));
+    const unplayed = PLAYED_KINDS.filter(kind => !seen.has(`stored: ${kind}`));
     expect(unplayed).toEqual([]);
   }, 300_000);
 });

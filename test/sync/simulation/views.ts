@@ -47,7 +47,7 @@ export const interned = memoize(object => object, {
 
 const fieldsIn = (kind, record) =>
   mapValues(pick(record, fieldNamesOf(kind)), value =>
-    isPlainObject(value) ? interned(value) : value,
+    isPlainObject(value) || Array.isArray(value) ? interned(value) : value,
   );
 
 /** A record of a push or a pull. */

@@ -1,3 +1,4 @@
+import type { Month } from '@monthcast/domain';
 import type { CanvasRef } from '@shopify/react-native-skia';
 import React, { memo, useCallback, type Ref } from 'react';
 import type { Theme } from '../../styles';
@@ -15,11 +16,12 @@ interface ChartProps {
   height: number;
   legend?: boolean;
   canvasRef?: Ref<CanvasRef>;
+  onPick?: (month: Month) => void;
 }
 
 /** A history and its forecast, as lines. */
 export const Chart: React.FC<ChartProps> = memo(
-  ({ months, height, legend = true, canvasRef }) => {
+  ({ months, height, legend = true, canvasRef, onPick }) => {
     const draw = useCallback(
       (width: number, theme: Theme): Drawing => {
         const geometry = geometryOf(months, width, height);
@@ -44,6 +46,7 @@ export const Chart: React.FC<ChartProps> = memo(
         summary={summaryOf(months)}
         draw={draw}
         canvasRef={canvasRef}
+        onPick={onPick}
       />
     );
   },

@@ -31,6 +31,8 @@ interface ChartFrameProps {
   /** The chart is drawn again whenever this is another function. */
   draw: (width: number, theme: Theme) => Drawing;
   canvasRef?: Ref<CanvasRef>;
+  /** Is told the month on which a finger lifts. */
+  onPick?: (month: Month) => void;
 }
 
 const READOUT_STAYS_MS = 3000;
@@ -40,6 +42,7 @@ export const ChartFrame: React.FC<ChartFrameProps> = ({
   summary,
   draw,
   canvasRef,
+  onPick,
 }) => {
   const styles = useStyles();
   const theme = useTheme();
@@ -51,7 +54,10 @@ export const ChartFrame: React.FC<ChartFrameProps> = ({
   );
   const gesture = useScrub(
     x => setTouch({ x, held: true }),
-    x => setTouch({ x, held: false }),
+    x => {
+      setTouch({ x, held: false });
+      onPick?.(readingAt(scale.monthAt(x)).month);
+    },
   );
 
   useEffect(() => {

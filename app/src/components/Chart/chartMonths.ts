@@ -22,6 +22,8 @@ export interface ChartMonth {
   outlier?: boolean;
   promotion?: boolean;
   event?: boolean;
+  /** It is the month in question. */
+  highlighted?: boolean;
 }
 
 /** Until the user chooses another span. */

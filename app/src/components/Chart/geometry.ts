@@ -46,7 +46,9 @@ export const geometryOf = (
     const next = months.at(at + 1);
     return (
       forecast ??
-      (next?.actual === null && next.forecast !== null ? actual : null)
+      (next && next.forecast !== null && (next.actual === null || next.range)
+        ? actual
+        : null)
     );
   });
   const befores = months.map(
@@ -69,6 +71,9 @@ export const geometryOf = (
     outliers: marked(month => (month.outlier ? month.actual : null)),
     promotions: columns(month => month.promotion),
     events: columns(month => month.event),
+    highlights: columns(
+      month => month.highlighted && !month.event && !month.promotion,
+    ),
   };
 };
 
@@ -76,6 +81,7 @@ export const shapesOf = (geometry: Geometry, theme: Theme): Shape[] => {
   const marks = marksIn(theme);
   const column = { width: geometry.columnWidth, height: geometry.floor };
   return [
+    ...marks.highlight({ ...column, centres: geometry.highlights }),
     ...marks.event({ ...column, centres: geometry.events }),
     ...marks.promotion({ ...column, centres: geometry.promotions }),
     ...marks.range(geometry.band),

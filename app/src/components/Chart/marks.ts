@@ -93,4 +93,5 @@ export const marksIn = ({ colors, accents }: Theme) => ({
   },
   promotion: (columns: Columns) => shade(columns, accents.amber, TRIANGLE_CAP),
   event: (columns: Columns) => shade(columns, accents.cyan, SQUARE_CAP),
+  highlight: (columns: Columns) => shade(columns, accents.violet, ''),
 });

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { EventKind, Month } from '@monthcast/domain';
-import React, { type ReactNode } from 'react';
+import React, { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { v4 as uuid } from 'uuid';
 import { SIGNED_KEYPAD } from '../../config/keypads';
@@ -9,7 +9,7 @@ import { useSheetSubmit } from '../../hooks/useSheetSubmit';
 import type { EventFields } from '../../series/edits';
 import { kindToday } from '../../series/eventTiming';
 import type { SharedEvent } from '../../series/many/events';
-import { formatMonth } from '../../utils/formatDate';
+import { formatMonth, formatMonthName } from '../../utils/formatDate';
 import { formatChange } from '../../utils/formatNumber';
 import { toTyped, typedPercentSchema } from '../../utils/parseTyped';
 import { Button } from '../Button';
@@ -17,6 +17,7 @@ import { MonthField } from '../MonthField';
 import { Notice } from '../Notice';
 import { Segments } from '../Segments';
 import { Sheet } from '../Sheet';
+import { SwitchRow } from '../SwitchRow/SwitchRow';
 import { TextField } from '../TextField';
 import { eventFormSchema, monthSuiting, type EventChanges } from './eventForm';
 
@@ -27,11 +28,18 @@ interface EventSheetProps {
   firstFutureMonth: Month;
   /** `own` where each of several series goes by its own. */
   liftPct: number | null | 'own';
+  /** Whether it repeats. Without this, the sheet does not ask. */
+  yearly?: boolean;
   /** Goes above the kind. */
   question?: ReactNode;
   /** Is given null while the form has an error. */
   renderPreview?: (event: SharedEvent | null) => ReactNode;
-  onSave: (event: EventFields, changes: EventChanges) => unknown;
+  /** `yearly` is given only if the user has changed it. */
+  onSave: (
+    event: EventFields,
+    changes: EventChanges,
+    yearly?: boolean,
+  ) => unknown;
   onDelete: (id: string) => void;
 }
 
@@ -61,12 +69,15 @@ export const EventSheet: React.FC<EventSheetProps> = ({
   newKind,
   firstFutureMonth,
   liftPct,
+  yearly,
   question,
   renderPreview,
   onSave,
   onDelete,
 }) => {
   const { close } = useLayer();
+  const [repeats, setRepeats] = useState(yearly);
+  const newYearly = repeats === yearly ? undefined : repeats;
   const storedUplift = toTyped(event?.upliftPct ?? null);
   const form = useForm({
     resolver: zodResolver(eventFormSchema),
@@ -82,8 +93,12 @@ export const EventSheet: React.FC<EventSheetProps> = ({
   const { submit, busy, error } = useSheetSubmit(
     form,
     (fields, changes) =>
-      (!event || Object.keys(changes).length > 0) &&
-      onSave({ ...fields, id: event?.id ?? uuid(), deleted: false }, changes),
+      (!event || Object.keys(changes).length > 0 || newYearly !== undefined) &&
+      onSave(
+        { ...fields, id: event?.id ?? uuid(), deleted: false },
+        changes,
+        newYearly,
+      ),
   );
   const [chosenKind, month] = form.watch(['kind', 'month']);
   // A promotion's kind and month decide each other, so each follows the other.
@@ -107,7 +122,7 @@ export const EventSheet: React.FC<EventSheetProps> = ({
   return (
     <Sheet
       title={event ? 'Edit event' : 'Add event'}
-      dirty={form.formState.isDirty}
+      dirty={form.formState.isDirty || newYearly !== undefined}
       footer={
         <>
           <Notice kind="error" message={error} />
@@ -143,6 +158,14 @@ export const EventSheet: React.FC<EventSheetProps> = ({
           keyboardType={SIGNED_KEYPAD}
           returnKeyType="done"
           onSubmitEditing={submit}
+        />
+      )}
+      {repeats !== undefined && (repeats || month < firstFutureMonth) && (
+        <SwitchRow
+          label="Every year"
+          caption={`Expects its average lift in every ${formatMonthName(month)} to come.`}
+          value={repeats}
+          onChange={setRepeats}
         />
       )}
       {renderPreview?.(eventFormSchema.safeParse(form.watch()).data ?? null)}

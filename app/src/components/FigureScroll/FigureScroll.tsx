@@ -1,12 +1,12 @@
 import React, { type ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
-import { accentOfSeries, useTheme } from '../../styles';
+import { useTheme } from '../../styles';
+import type { AccentName } from '../../styles/theme';
 import { ScrollArea } from '../ScrollArea';
 import { useStyles } from './styles';
 
 interface FigureScrollProps extends ScrollViewProps {
-  /** Of the series or group, which gives the colour. */
-  id: string;
+  accent: AccentName;
   figure: ReactNode;
 }
 
@@ -15,13 +15,13 @@ interface FigureScrollProps extends ScrollViewProps {
  * header but scrolls away, as at large text it could fill a small screen.
  */
 export const FigureScroll: React.FC<FigureScrollProps> = ({
-  id,
+  accent,
   figure,
   children,
   ...scrollProps
 }) => {
   const styles = useStyles();
-  const backgroundColor = useTheme().accents[accentOfSeries(id)].header;
+  const backgroundColor = useTheme().accents[accent].header;
   return (
     <ScrollArea style={figure ? styles.underHeader : null} {...scrollProps}>
       {figure ? (

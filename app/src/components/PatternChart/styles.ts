@@ -1,3 +1,4 @@
-import { makeStyles, space } from '../../styles';
+import { makeStyles } from '../../styles/makeStyles';
+import { space } from '../../styles/measures';
 
 export const useStyles = makeStyles(() => ({ frame: { gap: space.sm } }));

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import React, { type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../AppText';
@@ -7,11 +8,13 @@ import { Wrap } from '../Wrap';
 import { useStyles } from './styles';
 
 interface RowProps {
-  leading: ReactNode;
+  leading?: ReactNode;
   title: string;
   caption?: ReactNode;
   /** Text, or anything else, at the right. A row to tap has a chevron. */
   trailing?: ReactNode;
+  /** At the right, in bold. */
+  figure?: string;
   destructive?: boolean;
   onPress?: () => void;
 }
@@ -21,6 +24,7 @@ export const Row: React.FC<RowProps> = ({
   title,
   caption,
   trailing,
+  figure,
   destructive,
   onPress,
 }) => {
@@ -46,12 +50,17 @@ export const Row: React.FC<RowProps> = ({
         ) : (
           trailing
         )}
+        {figure ? <AppText variant="value">{figure}</AppText> : null}
       </Wrap>
     </>
   );
   return onPress ? (
     <Touchable
-      label={typeof caption === 'string' ? `${title}, ${caption}` : title}
+      label={compact([
+        title,
+        typeof caption === 'string' && caption,
+        figure,
+      ]).join(', ')}
       onPress={() => onPress()}
       style={styles.row}>
       {content}

@@ -1,10 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { overrideNoteSchema } from '@monthcast/domain';
 import React from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { amountKeypad } from '../../config/keypads';
 import { useSheetSubmit } from '../../hooks/useSheetSubmit';
-import { toTyped, typedAmountSchema } from '../../utils/parseTyped';
+import {
+  toTyped,
+  typedAmountSchema,
+  typedTextSchema,
+} from '../../utils/parseTyped';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
@@ -15,8 +20,10 @@ interface ValueSheetProps {
   hint: string;
   signed?: boolean;
   value: number | null;
-  /** Null clears it. Called only when the user has changed it. */
-  onSave: (value: number | null) => void;
+  /** With one, even if empty, the sheet takes a note too. */
+  note?: string;
+  /** Is given only what the user has changed. A null value clears it. */
+  onSave: (changes: { value?: number | null; note?: string }) => void;
 }
 
 /** Sets or clears one figure. */
@@ -26,15 +33,21 @@ export const ValueSheet: React.FC<ValueSheetProps> = ({
   hint,
   signed,
   value,
+  note,
   onSave,
 }) => {
   const form = useForm({
-    resolver: zodResolver(z.object({ value: typedAmountSchema(signed) })),
-    defaultValues: { value: toTyped(value) },
+    resolver: zodResolver(
+      z.object({
+        value: typedAmountSchema(signed),
+        note: typedTextSchema.pipe(overrideNoteSchema.shape.text),
+      }),
+    ),
+    defaultValues: { value: toTyped(value), note: note ?? '' },
   });
   const { submit } = useSheetSubmit(
     form,
-    (_, changes) => changes.value !== undefined && onSave(changes.value),
+    (_, changes) => Object.keys(changes).length > 0 && onSave(changes),
   );
   const clear = () => {
     form.setValue('value', '');
@@ -56,6 +69,16 @@ export const ValueSheet: React.FC<ValueSheetProps> = ({
         selectAllOnFocus
         onSubmitEditing={submit}
       />
+      {note !== undefined && (
+        <TextField
+          control={form.control}
+          name="note"
+          label="Note"
+          placeholder="Optional"
+          returnKeyType="done"
+          onSubmitEditing={submit}
+        />
+      )}
       {value !== null && (
         <Button
           variant="secondary"

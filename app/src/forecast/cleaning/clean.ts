@@ -1,21 +1,17 @@
 import { addMonths, monthsBetween, type Steps } from '@monthcast/domain';
 import { isPromotion } from '../events';
-import { type History, interpolate } from '../history';
+import { interpolate, pastMonthsOf, type History } from '../history';
 import type { CleanHistory } from '../model';
 import { meanOf } from '../numbers';
 import { patternReplacementSteps } from '../pattern/clean';
-import type { Correction, ForecastEvent, ForecastRequest } from '../types';
-
-/** Positions in the history of the events' months that have an actual. */
-const pastMonthsOf = (
-  events: readonly ForecastEvent[],
-  { start, actuals }: History,
-): Set<number> =>
-  new Set(
-    events
-      .map(event => monthsBetween(start, event.month))
-      .filter(month => typeof actuals[month] === 'number'),
-  );
+import type {
+  Correction,
+  ForecastEvent,
+  ForecastRequest,
+  LevelChange,
+} from '../types';
+import { scaleAt } from './levels';
+import { yearlyLiftsOf, yearlyMonthsOf } from './yearly';
 
 /** A promotion whose baseline is 0 has no finite lift, and is skipped. */
 const averageLiftPct = (
@@ -33,9 +29,11 @@ const averageLiftPct = (
 /** Gaps are filled last, so that a spike cannot leak into the gap beside it. */
 export function* cleanSteps(
   history: History,
-  { events, settings, pattern }: ForecastRequest,
-): Steps<Omit<CleanHistory, 'factors' | 'selfMade'>> {
-  const tagged = pastMonthsOf(events, history);
+  { events, settings, pattern, asEntered = [] }: ForecastRequest,
+  levelChanges: LevelChange[] = [],
+): Steps<Omit<CleanHistory, 'factors' | 'selfMade' | 'lastMonthOnSale'>> {
+  const yearly = yearlyMonthsOf(events, history);
+  const tagged = new Set([...pastMonthsOf(events, history), ...yearly]);
   yield;
   const found = yield* patternReplacementSteps(
     pattern,
@@ -45,12 +43,17 @@ export function* cleanSteps(
   );
   yield;
   const replaced = history.actuals.slice();
-  const replace = (fitted: ReadonlyMap<number, number>): Correction[] =>
-    [...fitted].map(([month, corrected]) => {
-      replaced[month] = corrected;
-      return { month: addMonths(history.start, month), corrected };
+  const replace = (fitted: Iterable<[number, number]>): Correction[] =>
+    [...fitted].map(([at, value]) => {
+      replaced[at] = value;
+      const month = addMonths(history.start, at);
+      return { month, corrected: value / scaleAt(levelChanges, month) };
     });
-  const outliers = replace(found.outliers);
+  const outliers = replace(
+    [...found.outliers].filter(
+      ([at]) => !asEntered.includes(addMonths(history.start, at)),
+    ),
+  );
   const baselines = replace(found.baselines);
   yield;
   const values = interpolate(replaced);
@@ -64,6 +67,14 @@ export function* cleanSteps(
       month: addMonths(history.start, month),
       name,
     })),
-    liftPct: averageLiftPct(events, history, found.baselines),
+    liftPct: averageLiftPct(
+      events.filter(
+        ({ month }) => !yearly.includes(monthsBetween(history.start, month)),
+      ),
+      history,
+      found.baselines,
+    ),
+    yearlyLifts: yearlyLiftsOf(events, history, found.baselines),
+    levelChanges,
   };
 }

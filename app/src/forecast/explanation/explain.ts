@@ -17,12 +17,15 @@ const staysWithin = (values: readonly number[], share: number) => {
 };
 
 const flatReasonOf = (
-  { values }: CleanHistory,
+  { values, lastMonthOnSale }: CleanHistory,
   model: Model,
 ): FlatReason | null => {
   const { generated } = model;
   if (!staysWithin(generated, FLAT_SHARE)) {
     return null;
+  }
+  if (lastMonthOnSale !== null) {
+    return 'discontinued';
   }
   if (staysWithin(values, ROUNDING)) {
     return values[0] === 0 ? 'allZero' : 'constantHistory';
@@ -74,6 +77,8 @@ export function* explainSteps(
     outliers: history.outliers,
     baselines: history.baselines,
     exemptions: history.exemptions,
+    yearlyLifts: history.yearlyLifts,
+    levelChanges: history.levelChanges,
     gaps: gapsOf(history),
     activeRuns: history.intermittent ? activeRunsOf(history) : null,
     auto: model.choice ?? null,

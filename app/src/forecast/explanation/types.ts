@@ -4,10 +4,14 @@ import type {
   Correction,
   Exemption,
   FitResult,
+  LevelChange,
   NoSeasonReason,
+  YearlyLift,
 } from '../types';
 
 export type FlatReason =
+  /** Nothing is on sale any more. */
+  | 'discontinued'
   /** Every month of the corrected history is 0. */
   | 'allZero'
   /** Every month of the corrected history is the same. */
@@ -35,6 +39,8 @@ export interface Explanation {
   outliers: Correction[];
   baselines: Correction[];
   exemptions: Exemption[];
+  yearlyLifts: YearlyLift[];
+  levelChanges: LevelChange[];
   /** Months inside the history that have no value, and were interpolated. */
   gaps: Month[];
   /** How many runs of activity lie among the zeros; null unless intermittent. */

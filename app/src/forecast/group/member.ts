@@ -13,6 +13,8 @@ interface MemberMonths {
   actuals: readonly (number | null)[];
   /** The months after that. Undefined where nothing is expected. */
   coming: readonly (Expected | undefined)[];
+  /** Its last month, if it is discontinued. */
+  last?: Month;
 }
 
 const widthOf = (
@@ -32,7 +34,7 @@ const widthOf = (
 };
 
 export const groupMemberOf = (
-  { first, actuals, coming }: MemberMonths,
+  { first, actuals, coming, last }: MemberMonths,
   forecast: Forecast,
 ): GroupMember => {
   const ready = forecast.status === 'ready' ? forecast : null;
@@ -40,6 +42,7 @@ export const groupMemberOf = (
   return {
     first: monthToIndex(first),
     next: monthToIndex(first) + actuals.length,
+    end: last ? monthToIndex(last) + 1 : Infinity,
     values: [...actuals, ...coming.map(month => month?.value ?? null)],
     widths:
       spread &&
@@ -52,9 +55,9 @@ export const groupMemberOf = (
   };
 };
 
-/** Undefined before the member has begun, and null for a month that is not known. */
+/** Undefined before the member has begun or after its end, and null for a month that is not known. */
 export const memberValueAt = (
-  { first, values }: GroupMember,
+  { first, end, values }: GroupMember,
   index: number,
 ): number | null | undefined =>
-  index < first ? undefined : (values[index - first] ?? null);
+  index < first || index >= end ? undefined : (values[index - first] ?? null);

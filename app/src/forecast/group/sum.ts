@@ -26,7 +26,8 @@ const addTo = (
   { member, factor }: GroupPart,
 ): void => {
   const size = Math.abs(factor);
-  for (let index = member.first; index < first + months.length; index++) {
+  const end = Math.min(member.end, first + months.length);
+  for (let index = member.first; index < end; index++) {
     const month = months[index - first];
     const value = member.values[index - member.first] ?? null;
     if (value === null) {
@@ -54,11 +55,13 @@ const addTo = (
   }
 };
 
-/** Half of the members have got this far. One with no actual yet has no say. */
+/** Half of the members have got this far. One with no actual yet, or no month left, has no say. */
 export const nextIndexOf = (
-  members: readonly Pick<GroupMember, 'first' | 'next'>[],
+  members: readonly Pick<GroupMember, 'first' | 'next' | 'end'>[],
 ): number => {
-  const begun = members.filter(({ first, next }) => next > first);
+  const begun = members.filter(
+    ({ first, next, end }) => next > first && next < end,
+  );
   const nexts = Int32Array.from(
     begun.length > 0 ? begun : members,
     ({ next }) => next,

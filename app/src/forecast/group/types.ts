@@ -14,6 +14,8 @@ export interface GroupMember {
   first: number;
   /** The month after its last actual. */
   next: number;
+  /** It counts 0 from this month on. Infinity unless it is discontinued. */
+  end: number;
   /** Actuals and then finals, from `first`. Null is a month that is not known. */
   values: readonly (number | null)[];
   /** From `next`, with null for a fixed amount. Null without a range. */

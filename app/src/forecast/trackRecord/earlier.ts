@@ -1,4 +1,4 @@
-import { type Month, monthsBetween } from '@monthcast/domain';
+import { monthsBetween, type Month } from '@monthcast/domain';
 import type { ForecastRequest } from '../types';
 
 /**
@@ -11,5 +11,9 @@ export const requestBefore = (
   month: Month,
 ): ForecastRequest => ({
   ...request,
-  values: request.values.slice(0, monthsBetween(request.start, month)),
+  values: request.values.slice(
+    0,
+    Math.max(0, monthsBetween(request.start, month)),
+  ),
+  lastMonthOnSale: undefined,
 });

@@ -5,6 +5,7 @@ import {
   type Steps,
 } from '@monthcast/domain';
 import { MIN_SEASONAL_ACTUALS, PERIOD } from '../constants';
+import { historyOf } from '../history';
 import type { CleanHistory, Model } from '../model';
 import { cleanHistorySteps, fitSteps } from '../pipeline';
 import { withoutEvents } from '../range/misses';
@@ -134,7 +135,8 @@ export function* replaySteps({
   if (whole === null) {
     return tooFewMonthsFor(training);
   }
-  const cuts = bestCutsOf(whole, training);
+  // Each round is scored on its months as they were typed, at their own level.
+  const cuts = bestCutsOf({ ...whole, ...historyOf(request) }, training);
   if (!Array.isArray(cuts)) {
     return cuts;
   }

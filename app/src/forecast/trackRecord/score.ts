@@ -20,7 +20,11 @@ export const isScored = ({ setAside }: Pick<TrackMonth, 'setAside'>): boolean =>
 const scoredActualsOf = (months: readonly TrackMonth[]) =>
   months.filter(isScored).map(({ actual }) => actual);
 
-const leanOf = (bias: number, miss: number, meanActual: number): Lean => {
+export const leanOf = (
+  bias: number,
+  miss: number,
+  meanActual: number,
+): Lean => {
   if (Math.abs(bias) <= CHANCE_SHARE * miss) {
     return 'even';
   }

@@ -1,12 +1,10 @@
-import React, { useCallback, useEffect, useRef, useState } from 'react';
-import { FlatList, Keyboard, View, type ScrollView } from 'react-native';
+import React, { useCallback, useRef, useState } from 'react';
+import { FlatList, Keyboard, type ScrollView } from 'react-native';
 import type { AmountCellHandle } from '../../components/AmountCell';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { CardSlice } from '../../components/CardSlice';
 import { InnerHeader } from '../../components/InnerHeader';
-import { Notice } from '../../components/Notice';
-import { Pill } from '../../components/Pill';
 import { Screen } from '../../components/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -27,7 +25,6 @@ import type { Closing } from './closing';
 import { ClosingRow } from './ClosingRow';
 import { EarlyValues } from './EarlyValues';
 import { useStyles } from './styles';
-import { useQueries } from './useQueries';
 
 export const CloseMonthScreen: React.FC = () => {
   const styles = useStyles();
@@ -54,38 +51,35 @@ export const CloseMonthScreen: React.FC = () => {
 
   const cells = useRef(new Map<Closing, AmountCellHandle | null>()).current;
   const activeCell = useRef<AmountCellHandle>(null);
-  const { answers, answer, held, showAll } = useQueries(closings, activeCell);
-  const rows = held ?? closings;
-
   const list = useRef<FlatList<Closing>>(null);
   const getScrollView = () =>
     list.current?.getNativeScrollRef() as ScrollView | null;
   const keepFieldInView = useFieldInView(getScrollView);
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [rows]);
 
   const goAfter = useCallback(
     (closing: Closing) => {
-      const next = rows[rows.indexOf(closing) + 1];
+      const next = closings[closings.indexOf(closing) + 1];
       return next ? cells.get(next)?.focus() : Keyboard.dismiss();
     },
-    [cells, rows],
+    [cells, closings],
   );
   // Any other row's query comes into view with the next cell.
   const revealLastQuery = () => {
-    if (activeCell.current === cells.get(rows[rows.length - 1])) {
+    if (activeCell.current === cells.get(closings[closings.length - 1])) {
       getScrollView()?.scrollToEnd({ animated: false });
     }
   };
 
+  const finish = () => {
+    // On a phone, a tap on a button leaves the keypad's cell unsaved.
+    if (activeCell.current?.save() ?? true) {
+      Keyboard.dismiss();
+      navigation.replace('Review', { month, groupId: group?.id });
+    }
+  };
+
   return (
-    <Screen
-      footer={
-        (held || filled === closings.length) && (
-          <Button label="Done" icon="check" onPress={navigation.goBack} />
-        )
-      }>
+    <Screen footer={<Button label="Done" icon="check" onPress={finish} />}>
       <InnerHeader
         title={`Close ${formatMonth(month)}`}
         subtitle={`${formatCount(filled)} of ${formatCount(closings.length)} entered${group ? ` · ${group.name}` : ''}`}
@@ -93,25 +87,14 @@ export const CloseMonthScreen: React.FC = () => {
       />
       <FlatList
         ref={list}
-        data={rows}
+        data={closings}
         keyExtractor={({ before }) => before.series.id}
         initialNumToRender={14}
         windowSize={7}
         removeClippedSubviews={false}
         contentContainerStyle={styles.list}
-        extraData={answers}
         ListHeaderComponent={
-          held ? (
-            <View style={styles.held}>
-              <Notice message="Before you go, check what was far from its forecast.">
-                {held.length < closings.length && (
-                  <Pill label="Show all series" onPress={showAll} />
-                )}
-              </Notice>
-            </View>
-          ) : (
-            <EarlyValues ids={ids} month={month} activeCell={activeCell} />
-          )
+          <EarlyValues ids={ids} month={month} activeCell={activeCell} />
         }
         ListFooterComponent={
           <AppText
@@ -123,17 +106,17 @@ export const CloseMonthScreen: React.FC = () => {
           </AppText>
         }
         renderItem={({ item, index }) => (
-          <CardSlice first={index === 0} last={index === rows.length - 1}>
+          <CardSlice first={index === 0} last={index === closings.length - 1}>
             <ClosingRow
               closing={item}
-              answer={answers.get(item)}
+
               first={index === 0}
               cells={cells}
               activeCell={activeCell}
-              onAnswer={answer}
+
               onNext={goAfter}
               onQueryLayout={
-                index === rows.length - 1 ? revealLastQuery : undefined
+                index === closings.length - 1 ? revealLastQuery : undefined
               }
             />
           </CardSlice>

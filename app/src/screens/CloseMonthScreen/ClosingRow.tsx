@@ -1,7 +1,5 @@
-import type { EventKind } from '@monthcast/domain';
 import React, { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { v4 as uuid } from 'uuid';
 import {
   AmountCell,
   type ActiveCell,
@@ -14,68 +12,51 @@ import { EventChip } from '../../components/EventChip';
 import { Notice } from '../../components/Notice';
 import { OpenMonthNote } from '../../components/OpenMonthNote';
 import { Pill } from '../../components/Pill';
+import { TagQuestion } from '../../components/TagQuestion/TagQuestion';
+import { useWhatHappened } from '../../components/WhatHappenedSheet/useWhatHappened';
 import { Wrap } from '../../components/Wrap';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useEdit } from '../../hooks/useEdit';
 import { useEntry } from '../../hooks/useEntry';
 import { useSteps } from '../../hooks/useSteps';
 import { valueAt } from '../../records/column';
-import { surpriseOf } from '../../series/attention';
-import {
-  addEvent,
-  changeEvent,
-  inTurn,
-  liveEventsOf,
-} from '../../series/edits';
+import { liveEventsOf } from '../../series/edits';
+import { markReviewed } from '../../series/review/marks';
 import {
   confirmActual,
   earlyActualOf,
   makeWhole,
-  setActuals,
   soFarOf,
   wordSoFar,
 } from '../../series/soFar';
 import { selectDoc } from '../../store/selectors/series';
-import { formatRange } from '../../utils/formatColumn';
 import { formatDay } from '../../utils/formatDate';
 import { formatRounded } from '../../utils/formatNumber';
 import {
-  answeringTagOf,
   earlierForecastSteps,
   expectedRowOf,
-  unansweredValueOf,
-  type Answer,
+  queryOf,
   type Closing,
 } from './closing';
 import { useStyles } from './styles';
 
 interface ClosingRowProps {
   closing: Closing;
-  answer: Answer | undefined;
+
   first: boolean;
   cells: Map<Closing, AmountCellHandle | null>;
   activeCell: ActiveCell;
-  onAnswer: (closing: Closing, answer: Answer) => void;
+
   onNext: (closing: Closing) => void;
   onQueryLayout?: () => void;
 }
 
 export const ClosingRow: React.FC<ClosingRowProps> = memo(
-  ({
-    closing,
-    answer,
-    first,
-    cells,
-    activeCell,
-    onAnswer,
-    onNext,
-    onQueryLayout,
-  }) => {
+  ({ closing, first, cells, activeCell, onNext, onQueryLayout }) => {
     const styles = useStyles();
     const { before, month } = closing;
     const { id, name, unit } = before.series;
-    const edit = useEdit(id);
-    const { save: saveActual } = useEntry(id);
+    const { edit, save } = useEntry(id);
+    const ask = useWhatHappened(id);
     const doc = useAppSelector(state => selectDoc(state, id)) ?? before;
     const computed = useSteps(
       earlierForecastSteps,
@@ -93,30 +74,8 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
     const tag = liveEventsOf(doc).find(event => event.month === month);
     const soFar = soFarOf(doc, month);
     const early = earlyActualOf(doc, month);
-    const unanswered = unansweredValueOf(doc, month, answer);
-    const surprise =
-      unanswered !== null && expected && surpriseOf(unanswered, expected);
-
-    const tagAs = (kind: EventKind) => {
-      const tagId = uuid();
-      edit(addEvent(month, kind, '', tagId));
-      onAnswer(closing, { tagId });
-    };
-    // A tag that explained one value does not explain its correction.
-    const save = (value: number | null, pastedOver: boolean) => {
-      const outdated = answeringTagOf(doc, answer);
-      if (outdated) {
-        edit(
-          inTurn([
-            setActuals([{ month, value }]),
-            changeEvent(outdated.id, { deleted: true }),
-          ]),
-          { message: 'Value changed, and its tag removed' },
-        );
-      } else {
-        saveActual(month, value, pastedOver);
-      }
-    };
+    const query = queryOf(doc, month, expected);
+    const value = valueAt(doc.observations, month);
 
     return (
       <EntryRow
@@ -127,7 +86,7 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
             <Wrap>
               <AppText variant="caption" tone="muted">
                 {expected
-                  ? `Forecast ${formatRounded(expected.final)}`
+                  ? `${expected.override === null ? 'Forecast' : 'Plan'} ${formatRounded(expected.final)}`
                   : forecast
                     ? 'No forecast'
                     : 'Forecasting…'}
@@ -144,9 +103,9 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
             }}
             autoFocus={opensTheScreen}
             label={name}
-            value={valueAt(doc.observations, month)}
+            value={value}
             activeCell={activeCell}
-            onSave={save}
+            onSave={(typed, pastedOver) => save(month, typed, pastedOver)}
             invalid={error !== null}
             onError={setError}
             onNext={() => {
@@ -167,24 +126,20 @@ export const ClosingRow: React.FC<ClosingRowProps> = memo(
             onAccept={() => edit(confirmActual(month))}
           />
         )}
-        {surprise && (
+        {tag && <TagQuestion key={tag.id} event={tag} value={value} />}
+        {query && (
           <View onLayout={onQueryLayout}>
-            <Notice
-              kind="warning"
-              message={`Saved. That is well ${surprise} ${expected.range ? `the likely ${formatRange(expected.range)}` : 'the forecast'}. Is it right?`}>
+            <Notice kind="warning" message={query}>
               <Pill
-                label="Fix it"
-                onPress={() => cells.get(closing)?.focus()}
+                label="What happened?"
+                onPress={() => {
+                  activeCell.current?.save();
+                  ask(month);
+                }}
               />
-              {!tag && (
-                <Pill label="Promotion" onPress={() => tagAs('pastPromo')} />
-              )}
-              {!tag && (
-                <Pill label="Special event" onPress={() => tagAs('special')} />
-              )}
               <Pill
-                label="Keep it"
-                onPress={() => onAnswer(closing, { keptValue: unanswered })}
+                label="It’s right"
+                onPress={() => edit(markReviewed([month]))}
               />
             </Notice>
           </View>

@@ -44,7 +44,7 @@ export const EarlyValues: React.FC<EarlyValuesProps> = ({
       dispatch(editSeries(earlyIds, confirmActual(month)));
     });
   return earlyIds.length < 2 ? null : (
-    <View style={styles.held}>
+    <View style={styles.notice}>
       <Notice
         message={`${countOf(earlyIds.length, 'value')} were entered before ${formatMonthName(month)} ended.`}>
         <Pill label="Keep them all" onPress={keepAll} />

@@ -1,10 +1,14 @@
 import { LIMITS, type Month, type Steps } from '@monthcast/domain';
 import { forecastSteps, type Forecast, type PlanRow } from '../../forecast';
-import { liveEventsOf } from '../../series/edits';
 import { requestOf } from '../../series/forecastInput';
 import { planOf } from '../../series/plan';
+import { expectedFromSaved } from '../../series/review/expected';
+import { isExplained } from '../../series/review/marks';
+import { savedForecastOf } from '../../series/review/saved';
+import { surpriseOf } from '../../series/review/surprise';
 import { finalValueOf } from '../../series/soFar';
 import type { SeriesDoc } from '../../types/seriesDoc';
+import { formatRange } from '../../utils/formatColumn';
 
 /** A month that one series had yet to close when the screen opened. */
 export interface Closing {
@@ -12,12 +16,6 @@ export interface Closing {
   before: SeriesDoc;
   forecast: Forecast | undefined;
   month: Month;
-}
-
-/** What the user said of a queried value. */
-export interface Answer {
-  keptValue?: number;
-  tagId?: string;
 }
 
 const computed = new WeakMap<Closing, Forecast>();
@@ -40,18 +38,25 @@ export const expectedRowOf = (
     row => row.month === month,
   );
 
-/** The tag that was given as an answer, while the series has it. */
-export const answeringTagOf = (doc: SeriesDoc, answer: Answer | undefined) =>
-  liveEventsOf(doc).find(({ id }) => id === answer?.tagId);
-
-/** The month's final value, unless the user has kept or tagged it. */
-export const unansweredValueOf = (
+/** Where the month's final value is far from what was expected, and not explained yet. */
+export const queryOf = (
   doc: SeriesDoc,
   month: Month,
-  answer: Answer | undefined,
-): number | null => {
+  row: PlanRow | undefined,
+) => {
+  const saved = savedForecastOf(doc, month);
+  const expected = saved ? expectedFromSaved(saved) : row;
   const value = finalValueOf(doc, month);
-  return value === answer?.keptValue || answeringTagOf(doc, answer)
-    ? null
-    : value;
+  const side =
+    value !== null &&
+    expected &&
+    !isExplained(doc, month) &&
+    surpriseOf(value, expected);
+  if (!side) {
+    return null;
+  }
+  const against = expected.range
+    ? `the likely ${formatRange(expected.range)}`
+    : 'the forecast';
+  return `Saved. That is well ${side} ${saved?.overridden ? 'the plan' : against}.`;
 };

@@ -6,7 +6,6 @@ import { AppText } from '../../components/AppText';
 import { Segments } from '../../components/Segments';
 import { Select } from '../../components/Select';
 import { Wrap } from '../../components/Wrap';
-import { useEdit } from '../../hooks/useEdit';
 import { useForecast } from '../../hooks/useForecast';
 import { useRights } from '../../hooks/useRights';
 import type { Edit } from '../../series/edits';
@@ -19,6 +18,7 @@ import { formatRounded } from '../../utils/formatNumber';
 interface CurrentMonthProps extends SeriesProps {
   today: Day;
   activeCell: ActiveCell;
+  onEdit: (edit: Edit) => boolean;
 }
 
 const KINDS = [
@@ -31,16 +31,17 @@ export const CurrentMonth: React.FC<CurrentMonthProps> = ({
   doc,
   today,
   activeCell,
+  onEdit,
 }) => {
   const { canEdit } = useRights(doc);
-  const edit = useEdit(doc.series.id);
+
   const { timeline } = useForecast(doc);
   const { month } = today;
   const soFar = soFarOf(doc, month);
   const heading =
     soFar && headingFor(doc, soFar, timeline.figureAt(month)?.value);
   const change = (changing: Edit) =>
-    (activeCell.current?.save() ?? true) && edit(changing);
+    (activeCell.current?.save() ?? true) && onEdit(changing);
 
   return (
     <>

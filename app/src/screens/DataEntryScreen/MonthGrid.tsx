@@ -13,7 +13,6 @@ import { ScrollArea } from '../../components/ScrollArea';
 import { Section } from '../../components/Section';
 import { SeriesHeader } from '../../components/SeriesHeader';
 import { useCalendar } from '../../hooks/useCalendar';
-import { useEdit } from '../../hooks/useEdit';
 import { useEntry } from '../../hooks/useEntry';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRights } from '../../hooks/useRights';
@@ -38,8 +37,7 @@ export const MonthGrid: React.FC<SeriesProps> = ({ doc }) => {
   const activeCell = useRef<AmountCellHandle>(null);
   const grid = useMonthGrid(doc);
   const { today, thisMonth } = useCalendar();
-  const edit = useEdit(doc.series.id);
-  const { enter, save } = useEntry(doc.series.id);
+  const { edit, enter, save } = useEntry(doc.series.id);
   const paste = usePaste(doc.series.id, enter);
   const events = useMemo(
     () => new Map(liveEventsOf(doc).map(event => [event.month, event])),
@@ -54,7 +52,12 @@ export const MonthGrid: React.FC<SeriesProps> = ({ doc }) => {
     if (month === thisMonth) {
       return (
         valueOf(month) !== null && (
-          <CurrentMonth doc={doc} today={today} activeCell={activeCell} />
+          <CurrentMonth
+            doc={doc}
+            today={today}
+            activeCell={activeCell}
+            onEdit={edit}
+          />
         )
       );
     }

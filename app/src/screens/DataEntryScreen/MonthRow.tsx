@@ -15,12 +15,14 @@ import { AppText } from '../../components/AppText';
 import { Chip } from '../../components/Chip';
 import { EntryRow } from '../../components/EntryRow';
 import { EventChip } from '../../components/EventChip';
+import { Pill } from '../../components/Pill/Pill';
+import { TagQuestion } from '../../components/TagQuestion/TagQuestion';
+import { useWhatHappened } from '../../components/WhatHappenedSheet/useWhatHappened';
 import { Wrap } from '../../components/Wrap';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectCorrectedValue } from '../../store/selectors/forecasts';
 import { formatMonth } from '../../utils/formatDate';
 import { formatEstimate } from '../../utils/formatNumber';
-import { TagQuestion } from './TagQuestion';
 import type { FocusRequest } from './useMonthGrid';
 
 interface MonthRowProps {
@@ -54,8 +56,7 @@ export const MonthRow: React.FC<MonthRowProps> = memo(
   }) => {
     const input = useRef<AmountCellHandle>(null);
     const [error, setError] = useState<string | null>(null);
-    // The value that the month's event is known to go with.
-    const [taggedValue, setTaggedValue] = useState(value);
+    const ask = useWhatHappened(seriesId);
     const corrected = useAppSelector(state =>
       selectCorrectedValue(state, seriesId, month),
     );
@@ -93,12 +94,24 @@ export const MonthRow: React.FC<MonthRowProps> = memo(
         }>
         {note}
         {corrected !== undefined && (
-          <AppText variant="caption" tone="muted" align="right">
-            Corrected to the fitted value, {formatEstimate(corrected)}
-          </AppText>
+          <Wrap spread>
+            <AppText variant="caption" tone="muted">
+              Corrected to the fitted value, {formatEstimate(corrected)}
+            </AppText>
+            {editable && (
+              <Pill
+                label="What happened?"
+                on="card"
+                onPress={() => {
+                  activeCell.current?.save();
+                  ask(month);
+                }}
+              />
+            )}
+          </Wrap>
         )}
-        {event && editable && taggedValue !== null && value !== taggedValue && (
-          <TagQuestion event={event} onAnswer={() => setTaggedValue(value)} />
+        {event && editable && (
+          <TagQuestion key={event.id} event={event} value={value} />
         )}
       </EntryRow>
     );

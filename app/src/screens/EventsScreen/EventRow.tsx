@@ -14,6 +14,7 @@ import { useStyles } from './styles';
 interface EventRowProps {
   event: EventFields;
   effect: Effect;
+  yearly: boolean;
   first: boolean;
   last: boolean;
   editable: boolean;
@@ -24,6 +25,7 @@ interface EventRowProps {
 export const EventRow: React.FC<EventRowProps> = ({
   event,
   effect,
+  yearly,
   first,
   last,
   editable,
@@ -33,7 +35,7 @@ export const EventRow: React.FC<EventRowProps> = ({
   const styles = useStyles();
   const accent = event.kind === 'special' ? 'cyan' : 'amber';
   const backgroundColor = useTheme().accents[accent].base;
-  const kindName = EVENT_KIND_NAMES[event.kind];
+  const kindName = `${EVENT_KIND_NAMES[event.kind]}${yearly ? ', every year' : ''}`;
   const title =
     event.label || (event.kind === 'special' ? 'Event' : 'Promotion');
   const month = formatMonth(event.month);

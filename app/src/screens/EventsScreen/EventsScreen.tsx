@@ -1,32 +1,41 @@
+import { compact } from 'es-toolkit';
 import React, { useState } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { DiscontinuedNotice } from '../../components/DiscontinuedNotice/DiscontinuedNotice';
 import { EventSheet, type EventChanges } from '../../components/EventSheet';
 import { Fab } from '../../components/Fab';
 import { Figure } from '../../components/Figure';
 import { FigureScroll } from '../../components/FigureScroll';
+import { Pill } from '../../components/Pill/Pill';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { Screen } from '../../components/Screen';
 import { SeriesHeader } from '../../components/SeriesHeader';
 import { TextTabs } from '../../components/TextTabs';
+import { useWhatHappened } from '../../components/WhatHappenedSheet/useWhatHappened';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useEdit } from '../../hooks/useEdit';
 import { useForecast } from '../../hooks/useForecast';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRights } from '../../hooks/useRights';
+import { inTurn, liveEventsOf, type EventFields } from '../../series/edits';
 import {
-  changeEvent,
-  liveEventsOf,
-  type EventFields,
-} from '../../series/edits';
-import { firstFutureMonthOf, kindToday } from '../../series/eventTiming';
+  firstFutureMonthOf,
+  kindToday,
+  newestMonthOf,
+} from '../../series/eventTiming';
+import { actualCountOf } from '../../series/forecastInput';
+import { isYearly, setYearly } from '../../series/review/repeats';
 import { editSeries } from '../../store/thunks/series';
+import { accentOfSeries } from '../../styles/theme';
 import type { SeriesProps } from '../../types/navigation';
 import { formatChange } from '../../utils/formatNumber';
+import { Answers } from './Answers';
 import { effectOf } from './effect';
-import { restoreEvent, saveEvent } from './eventEdits';
+import { deleteEvent, restoreEvent, saveEvent } from './eventEdits';
 import { EventRow } from './EventRow';
+import { RepeatOffer } from './RepeatOffer';
 import { useStyles } from './styles';
 
 type Time = 'past' | 'future';
@@ -43,6 +52,7 @@ export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
   const dispatch = useAppDispatch();
   const open = useOverlay();
   const edit = useEdit(doc.series.id);
+  const ask = useWhatHappened(doc.series.id);
   const forecast = useForecast(doc);
   const { ready } = forecast;
   const firstFutureMonth = firstFutureMonthOf(doc);
@@ -60,12 +70,20 @@ export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
     events.past.length === 0 && events.future.length > 0 ? 'future' : 'past',
   );
 
-  const save = (event: EventFields, changes: EventChanges) => {
-    dispatch(editSeries(doc.series.id, saveEvent(event, changes)));
+  const save = (
+    event: EventFields,
+    changes: EventChanges,
+    yearly?: boolean,
+  ) => {
+    const edits = compact([
+      saveEvent(event, changes),
+      yearly !== undefined && setYearly([event.id], yearly),
+    ]);
+    dispatch(editSeries(doc.series.id, inTurn(edits)));
     setTime(timeOf(event));
   };
   const remove = (id: string) =>
-    edit(changeEvent(id, { deleted: true }), {
+    edit(deleteEvent(id), {
       message: 'Event deleted',
       undo: before => restoreEvent(id, before),
     });
@@ -76,6 +94,7 @@ export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
         newKind={time === 'past' ? 'pastPromo' : 'futurePromo'}
         firstFutureMonth={firstFutureMonth}
         liftPct={ready?.liftPct ?? null}
+        yearly={event ? isYearly(doc, event.id) : false}
         onSave={save}
         onDelete={remove}
       />,
@@ -83,9 +102,21 @@ export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
 
   return (
     <Screen>
-      <SeriesHeader doc={doc} title="Events" />
+      <SeriesHeader
+        doc={doc}
+        title="Events"
+        aside={
+          canEdit &&
+          actualCountOf(doc) > 0 && (
+            <Pill
+              label="What happened?"
+              onPress={() => ask(newestMonthOf(doc))}
+            />
+          )
+        }
+      />
       <FigureScroll
-        id={doc.series.id}
+        accent={accentOfSeries(doc.series.id)}
         figure={
           typeof ready?.liftPct === 'number' && (
             <Figure
@@ -96,6 +127,8 @@ export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
         }
         contentContainerStyle={styles.content}>
         <ReadOnlyNotice doc={doc} />
+        <DiscontinuedNotice doc={doc} />
+        {canEdit && ready && <RepeatOffer doc={doc} forecast={ready} />}
         <Card style={styles.card}>
           <View style={styles.tabs}>
             <TextTabs
@@ -113,6 +146,7 @@ export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
               key={event.id}
               event={event}
               effect={effectOf(event, doc, forecast)}
+              yearly={isYearly(doc, event.id)}
               first={at === 0}
               last={at === length - 1}
               editable={canEdit}
@@ -131,6 +165,7 @@ export const EventsScreen: React.FC<SeriesProps> = ({ doc }) => {
             </View>
           )}
         </Card>
+        <Answers doc={doc} forecast={ready} />
       </FigureScroll>
       {canEdit && <Fab label="Add event" onPress={openSheet} />}
     </Screen>

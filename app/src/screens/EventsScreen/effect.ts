@@ -11,7 +11,9 @@ import { valueAt } from '../../records/column';
 import { liveEventsOf, type EventFields } from '../../series/edits';
 import { firstFutureMonthOf } from '../../series/eventTiming';
 import { actualCountOf } from '../../series/forecastInput';
+import { wordLift, yearlyLiftIn } from '../../series/review/repeats';
 import type { SeriesDoc } from '../../types/seriesDoc';
+import { formatMonthName } from '../../utils/formatDate';
 import { countOf, formatChange } from '../../utils/formatNumber';
 import { joinSentences } from '../../utils/joinSentences';
 
@@ -61,10 +63,13 @@ const pastEffect = (
     return { note: 'No lift to measure: this month would otherwise be 0.' };
   }
   const { length } = eventsOfMonth(doc, event);
+  const yearly = yearlyLiftIn(ready, event.month);
   return {
     figure: formatChange(liftPct),
     note: joinSentences(
       length > 1 && `For this month’s ${countOf(length, 'event')} together.`,
+      yearly &&
+        `Every ${formatMonthName(event.month)} is forecast with ${wordLift(yearly)}.`,
     ),
   };
 };
@@ -112,12 +117,14 @@ const futureEffect = (
       ),
     };
   }
+  const yearly = yearlyLiftIn(forecast.ready, event.month);
   const monthPct = monthUpliftOf(events, liftPct) ?? upliftPct;
   return {
     figure: formatChange(upliftPct),
     note: joinSentences(
       event.upliftPct === null && 'Uses the average past lift.',
       monthPct !== upliftPct && togetherText(monthPct),
+      yearly && `It comes on top of the yearly ${wordLift(yearly)}.`,
       whyUnseen(event, forecast),
     ),
   };

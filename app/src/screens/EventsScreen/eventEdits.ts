@@ -7,6 +7,8 @@ import {
   type EventFields,
 } from '../../series/edits';
 import { firstFutureMonthOf, kindToday } from '../../series/eventTiming';
+import { requestOf } from '../../series/forecastInput';
+import { unmarkReviewed } from '../../series/review/marks';
 import type { SeriesDoc } from '../../types/seriesDoc';
 
 const liveEventOf = (doc: SeriesDoc, id: string) =>
@@ -31,6 +33,19 @@ export const saveEvent =
       ? changeEvent(form.id, written)
       : putEvent({ ...form, kind });
     return edit(doc, now);
+  };
+
+/** A month that it alone explained is open to question again. */
+export const deleteEvent =
+  (id: string): Edit =>
+  (doc, now) => {
+    const month = liveEventOf(doc, id)?.month;
+    const rest = changeEvent(id, { deleted: true })(doc, now);
+    const isOpen =
+      month &&
+      !liveEventsOf(rest).some(event => event.month === month) &&
+      !requestOf(doc).asEntered?.includes(month);
+    return isOpen ? unmarkReviewed(month)(rest, now) : rest;
   };
 
 /** Undoes a deletion, unless a sync has already brought the event back. */

@@ -2,6 +2,7 @@ import React from 'react';
 import { AppText } from '../../components/AppText';
 import { BlendOffer } from '../../components/BlendOffer';
 import { Button } from '../../components/Button';
+import { DiscontinuedNotice } from '../../components/DiscontinuedNotice/DiscontinuedNotice';
 import { FigureScroll } from '../../components/FigureScroll';
 import { ForecastTotal } from '../../components/ForecastTotal';
 import { NeedMoreMonths } from '../../components/NeedMoreMonths';
@@ -16,8 +17,10 @@ import { useForecast } from '../../hooks/useForecast';
 import { useRights } from '../../hooks/useRights';
 import { useSnackbar } from '../../hooks/useSnackbar';
 import { useTask } from '../../hooks/useTask';
+import { isDiscontinued } from '../../series/planning';
 import { refreshForecast } from '../../store/thunks/forecasts';
 import { setHorizon } from '../../store/thunks/series';
+import { accentOfSeries } from '../../styles/theme';
 import type { SeriesProps } from '../../types/navigation';
 import { roundingFor } from '../../utils/formatNumber';
 import { LaunchPlan } from './LaunchPlan';
@@ -56,7 +59,7 @@ export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
         }
       />
       <FigureScroll
-        id={id}
+        accent={accentOfSeries(id)}
         figure={
           plan && (
             <ForecastTotal
@@ -69,6 +72,7 @@ export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
           )
         }>
         <ReadOnlyNotice doc={doc} />
+        <DiscontinuedNotice doc={doc} />
         {tooFewMonths && (
           <>
             <NeedMoreMonths doc={doc} needed={MIN_ACTUALS} />
@@ -81,6 +85,7 @@ export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
             <PlanTable
               doc={doc}
               rows={plan.rows}
+              forecast={ready}
               onPress={canEdit ? openOverride : undefined}
             />
             {canEdit && (
@@ -92,11 +97,13 @@ export const ForecastScreen: React.FC<SeriesProps> = ({ doc }) => {
               />
             )}
             <BlendOffer doc={doc} />
-            <AppText variant="caption" tone="muted" align="center">
-              {ready?.spread
-                ? 'A likely range is made to hold the actual in about 8 months of 10.'
-                : `There is too little history for a likely range: it needs ${MIN_RANGE_ACTUALS} months with a value.`}
-            </AppText>
+            {!isDiscontinued(doc) && (
+              <AppText variant="caption" tone="muted" align="center">
+                {ready?.spread
+                  ? 'A likely range is made to hold the actual in about 8 months of 10.'
+                  : `There is too little history for a likely range: it needs ${MIN_RANGE_ACTUALS} months with a value.`}
+              </AppText>
+            )}
           </>
         )}
       </FigureScroll>

@@ -18,8 +18,8 @@ import { Section } from '../../components/Section';
 import { useEdit } from '../../hooks/useEdit';
 import { useRights } from '../../hooks/useRights';
 import { lastActualOf, valueAt } from '../../records/column';
-import { setValues } from '../../series/edits';
 import { firstFutureMonthOf } from '../../series/eventTiming';
+import { setOverrides } from '../../series/overrides';
 import type { SeriesProps } from '../../types/navigation';
 import { formatMonth } from '../../utils/formatDate';
 
@@ -54,7 +54,7 @@ export const LaunchPlan: React.FC<SeriesProps> = ({ doc }) => {
   const count = clamp(plannedCount + 2, DEFAULT_HORIZON, LIMITS.horizon);
   const save = (month: Month, value: number | null) =>
     edit(
-      setValues('overrides', [{ month, value }]),
+      setOverrides([{ month, value }]),
       value === null
         ? { message: `Plan for ${formatMonth(month)} cleared` }
         : undefined,

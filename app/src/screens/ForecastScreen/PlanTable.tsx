@@ -2,8 +2,12 @@ import { compact, mapValues } from 'es-toolkit';
 import React from 'react';
 import { FigureTable, type FigureRow } from '../../components/FigureTable';
 import type { PlanRow } from '../../forecast';
+import type { ReadyForecast } from '../../forecast/types';
 import { valueAt } from '../../records/column';
 import { liveEventsOf } from '../../series/edits';
+import { wordOverride } from '../../series/overrides';
+import { isDiscontinued } from '../../series/planning';
+import { wordLift, yearlyLiftIn } from '../../series/review/repeats';
 import { yearBefore } from '../../series/year/totals';
 import type { SeriesProps } from '../../types/navigation';
 import {
@@ -18,12 +22,18 @@ import { eventNoteOf } from './planTexts';
 
 interface PlanTableProps extends SeriesProps {
   rows: readonly PlanRow[];
+  forecast: ReadyForecast | null;
   onPress?: (row: PlanRow) => void;
 }
 
 const HEADINGS = ['Month', 'Generated', 'Override', 'Final'];
 
-export const PlanTable: React.FC<PlanTableProps> = ({ doc, rows, onPress }) => {
+export const PlanTable: React.FC<PlanTableProps> = ({
+  doc,
+  rows,
+  forecast,
+  onPress,
+}) => {
   const events = liveEventsOf(doc);
   const round = roundingFor(doc.observations.values);
   const figures = rows.flatMap(row => [
@@ -44,6 +54,8 @@ export const PlanTable: React.FC<PlanTableProps> = ({ doc, rows, onPress }) => {
     const final = format(row.override ?? round(row.final));
     const event = eventNoteOf(row, events);
     const lastYear = lastYears[at];
+    const lift = yearlyLiftIn(forecast, row.month);
+    const about = wordOverride(doc, row.month);
     return {
       title: formatMonth(row.month),
       cells: [
@@ -56,6 +68,12 @@ export const PlanTable: React.FC<PlanTableProps> = ({ doc, rows, onPress }) => {
       notes: compact([
         lastYear !== null && { text: `Last year ${formatLastYear(lastYear)}` },
         event && { text: event, tone: 'amber' as const },
+        lift &&
+          !isDiscontinued(doc) && {
+            text: `Includes yearly ${wordLift(lift)}`,
+            tone: 'cyan' as const,
+          },
+        about && { text: about, tone: 'green' as const },
       ]),
       lastNote:
         row.range && `Likely ${formatLikely(mapValues(row.range, round))}`,

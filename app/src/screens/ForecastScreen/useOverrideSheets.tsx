@@ -1,4 +1,5 @@
 import { LIMITS } from '@monthcast/domain';
+import { compact } from 'es-toolkit';
 import React from 'react';
 import { StretchSheet } from '../../components/StretchSheet';
 import { ValueSheet } from '../../components/ValueSheet';
@@ -7,12 +8,16 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useEdit } from '../../hooks/useEdit';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useSnackbar } from '../../hooks/useSnackbar';
-import { setValues } from '../../series/edits';
+import { inTurn } from '../../series/edits';
+import {
+  overrideNoteOf,
+  setOverrideNote,
+  setOverrides,
+} from '../../series/overrides';
 import { planOf } from '../../series/plan';
 import type { Stretch } from '../../series/stretch';
 import { selectForecast } from '../../store/selectors/forecasts';
 import { selectDoc } from '../../store/selectors/series';
-import type { MonthValue } from '../../types/records';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { formatMonth } from '../../utils/formatDate';
 import { roundingFor } from '../../utils/formatNumber';
@@ -20,35 +25,35 @@ import { overrideHintOf } from './planTexts';
 import { outcomeOf, overridesOf } from './stretch';
 
 /** Gives the functions that open the sheets for one month and for several. */
-export const useOverrideSheets = ({ series, observations }: SeriesDoc) => {
-  const { id: seriesId, unit } = series;
+export const useOverrideSheets = (shown: SeriesDoc) => {
+  const { id: seriesId, unit } = shown.series;
   const store = useAppStore();
   const open = useOverlay();
   const showSnackbar = useSnackbar();
   const edit = useEdit(seriesId);
 
-  const overrideWithUndo = (entries: MonthValue[], message: string) =>
-    edit(setValues('overrides', entries), { message });
-
   const openOverride = (row: PlanRow) => {
-    const save = (value: number | null) => {
-      const entries = [{ month: row.month, value }];
-      if (value === null && row.override !== null) {
-        overrideWithUndo(
-          entries,
-          `Override for ${formatMonth(row.month)} cleared`,
-        );
-      } else {
-        edit(setValues('overrides', entries));
-      }
-    };
-    const generated = roundingFor(observations.values)(row.generated);
+    const { month } = row;
+    const save = ({ value, note }: { value?: number | null; note?: string }) =>
+      edit(
+        inTurn(
+          compact([
+            value !== undefined && setOverrides([{ month, value }]),
+            note !== undefined && setOverrideNote(month, note),
+          ]),
+        ),
+        value === null && row.override !== null
+          ? { message: `Override for ${formatMonth(month)} cleared` }
+          : undefined,
+      );
+    const generated = roundingFor(shown.observations.values)(row.generated);
     open(
       <ValueSheet
         title={formatMonth(row.month)}
         label="Override"
         hint={overrideHintOf({ ...row, generated }, unit)}
         value={row.override}
+        note={overrideNoteOf(shown, month)}
         onSave={save}
       />,
     );
@@ -65,7 +70,7 @@ export const useOverrideSheets = ({ series, observations }: SeriesDoc) => {
     if (entries.length === 0) {
       showSnackbar(message);
     } else {
-      overrideWithUndo(entries, message);
+      edit(setOverrides(entries), { message });
     }
   };
 

@@ -6,9 +6,12 @@ import { YearChart } from '../../components/Chart/YearChart';
 import { FigureScroll } from '../../components/FigureScroll/FigureScroll';
 import { GroupSheet } from '../../components/GroupSheet';
 import { IconButton } from '../../components/IconButton/IconButton';
+import { IconDisc } from '../../components/IconDisc/IconDisc';
 import { InnerHeader } from '../../components/InnerHeader/InnerHeader';
+import { ListCard } from '../../components/ListCard/ListCard';
 import { Progress } from '../../components/Progress/Progress';
 import { RoundActions } from '../../components/RoundActions';
+import { Row } from '../../components/Row/Row';
 import { Screen } from '../../components/Screen/Screen';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCalendar } from '../../hooks/useCalendar';
@@ -73,7 +76,7 @@ export const GroupDetailScreen: React.FC<GroupProps> = ({ group }) => {
         }
       />
       <FigureScroll
-        id={groupId}
+        accent={accentOfSeries(groupId)}
         figure={<GroupFigure unit={unit} {...shown} />}>
         {!shown && (
           <Card style={styles.chartRoom}>
@@ -114,6 +117,14 @@ export const GroupDetailScreen: React.FC<GroupProps> = ({ group }) => {
         {shown && (
           <GroupNotices group={group} total={shown.total} year={shown.year} />
         )}
+        <ListCard>
+          <Row
+            leading={<IconDisc icon="bullseye" accent="green" />}
+            title="Track record"
+            caption="How close past forecasts came"
+            onPress={() => navigation.push('GroupTrackRecord', { groupId })}
+          />
+        </ListCard>
         {listed && <Members group={group} {...listed} />}
       </FigureScroll>
     </Screen>

@@ -38,7 +38,7 @@ export const GroupForecastScreen: React.FC<GroupProps> = ({ group }) => {
         accent={accentOfSeries(id)}
       />
       <FigureScroll
-        id={id}
+        accent={accentOfSeries(id)}
         figure={
           figures &&
           total && (

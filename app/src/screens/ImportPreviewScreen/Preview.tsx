@@ -97,10 +97,13 @@ export const Preview: React.FC<PreviewProps> = ({
     }
     const confirm = () =>
       start(async options => {
-        const undo = await dispatch(
+        const { closedMonth, undo } = await dispatch(
           confirmImport({ offers, choices, rows }, options),
         );
         navigation.popTo('SeriesList');
+        if (closedMonth) {
+          navigation.navigate('Review', { month: closedMonth });
+        }
         showSnackbar(`Imported ${count}`, () => dispatch(undo));
       });
     return rows.length === 0 ? (

@@ -1,10 +1,12 @@
 import React from 'react';
 import { AppText } from '../../components/AppText';
-import { typicalMissSteps, type TypicalMiss } from '../../forecast';
+import { MIN_SCORED, typicalMissSteps, type TypicalMiss } from '../../forecast';
 import { useSteps } from '../../hooks/useSteps';
 import { inputKeyOf, requestOf } from '../../series/forecastInput';
+import { savedRecordOf } from '../../series/review/record';
 import type { SeriesProps } from '../../types/navigation';
 import { formatMiss } from '../../utils/formatMiss';
+import { countOf } from '../../utils/formatNumber';
 
 const wordCloseness = (
   miss: TypicalMiss | null | undefined,
@@ -22,6 +24,19 @@ const wordCloseness = (
 
 /** The track record in one sentence. MAE and MAPE flatter, as the fit has seen their months. */
 export const Closeness: React.FC<SeriesProps> = ({ doc }) => {
-  const miss = useSteps(typicalMissSteps, requestOf(doc), inputKeyOf(doc));
-  return <AppText>{wordCloseness(miss, doc.series.unit)}</AppText>;
+  const { unit } = doc.series;
+  const record = savedRecordOf([{ doc, factor: 1 }]);
+  const saved = record && record.months.length >= MIN_SCORED ? record : null;
+  const miss = useSteps(
+    typicalMissSteps,
+    saved ? null : requestOf(doc),
+    inputKeyOf(doc),
+  );
+  return (
+    <AppText>
+      {saved
+        ? `What was forecast for ${countOf(saved.months.length, 'recent month')} ${saved.miss === 0 ? 'matched each one' : `missed by ${formatMiss(saved, unit)} on average`}.`
+        : wordCloseness(miss, unit)}
+    </AppText>
+  );
 };

@@ -1,5 +1,6 @@
 import React from 'react';
 import { Button } from '../../components/Button';
+import { DiscontinuedNotice } from '../../components/DiscontinuedNotice/DiscontinuedNotice';
 import { EmptyState } from '../../components/EmptyState';
 import { FigureScroll } from '../../components/FigureScroll';
 import { IconButton } from '../../components/IconButton';
@@ -60,7 +61,7 @@ export const SeriesDetailScreen: React.FC<SeriesProps> = ({ doc }) => {
         }
       />
       <FigureScroll
-        id={id}
+        accent={accentOfSeries(id)}
         figure={
           (last || timeline.figureAt(timeline.nextMonth)) && (
             <NextFigure doc={doc} timeline={timeline} pending={pending} />
@@ -68,8 +69,9 @@ export const SeriesDetailScreen: React.FC<SeriesProps> = ({ doc }) => {
         }>
         <ReadOnlyNotice doc={doc} />
         <SyncStoppedNotice doc={doc} />
+        <DiscontinuedNotice doc={doc} />
         {last ? (
-          <ChartCard span={span} />
+          <ChartCard doc={doc} span={span} />
         ) : (
           <EmptyState
             icon="chart-line"

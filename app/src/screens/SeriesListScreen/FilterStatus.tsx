@@ -44,7 +44,7 @@ const CHECKING = {
 const ALL_CLEAR = {
   icon: 'check',
   title: 'Nothing needs attention',
-  hint: 'Every series here is up to date and on course.',
+  hint: 'Every series here is on course, off by too little to matter, or reviewed.',
 } as const;
 
 /** Says what the filter hides from a search, or why the list is empty. */

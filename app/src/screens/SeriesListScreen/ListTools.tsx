@@ -1,11 +1,13 @@
 import React, { startTransition, useState } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { Button } from '../../components/Button/Button';
 import { SearchInput } from '../../components/SearchInput';
 import { Segments } from '../../components/Segments';
 import { Select } from '../../components/Select';
 import { Wrap } from '../../components/Wrap';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useScreenSelector } from '../../hooks/useScreenSelector';
 import {
   selectListCounts,
@@ -42,6 +44,7 @@ export const ListTools: React.FC<ListToolsProps> = ({
 }) => {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const [initialSearch] = useState(query.search);
   const [count, needing] = useScreenSelector(
     state => selectListCounts(state, query),
@@ -64,13 +67,17 @@ export const ListTools: React.FC<ListToolsProps> = ({
             onChangeText={text => change({ search: text })}
             style={styles.search}
           />
-          <Select
-            label="Sort by"
-            icon="arrow-down-wide-short"
-            options={SORT_OPTIONS}
-            value={query.sortOrder}
-            onChange={sortOrder => dispatch(preferencesChanged({ sortOrder }))}
-          />
+          {!query.onlyNeedingAttention && (
+            <Select
+              label="Sort by"
+              icon="arrow-down-wide-short"
+              options={SORT_OPTIONS}
+              value={query.sortOrder}
+              onChange={sortOrder =>
+                dispatch(preferencesChanged({ sortOrder }))
+              }
+            />
+          )}
         </Wrap>
       )}
       <Segments
@@ -87,6 +94,18 @@ export const ListTools: React.FC<ListToolsProps> = ({
           change({ onlyNeedingAttention: shown === 'attention' })
         }
       />
+      {query.onlyNeedingAttention && needing > 0 && (
+        <Button
+          variant="secondary"
+          label="Go through them"
+          onPress={() =>
+            navigation.navigate('Review', {
+              month: query.lastMonth,
+              groupId: query.groupId,
+            })
+          }
+        />
+      )}
     </View>
   );
 };

@@ -20,6 +20,7 @@ import { GroupHeadline } from './GroupHeadline';
 import { GroupRows } from './GroupRows';
 import { ImportOfferCard } from './ImportOfferCard';
 import { ListHeader, type ListHeaderProps } from './ListHeader';
+import { ReviewCard } from './ReviewCard';
 import { SeriesHeadline } from './SeriesHeadline';
 import { useStyles } from './styles';
 import { UnreadableNotice } from './UnreadableNotice';
@@ -56,6 +57,7 @@ export const Overview: React.FC<OverviewProps> = ({
         <ImportOfferCard />
         <ExampleCard />
         <CloseMonthCard month={lastMonth} group={within} />
+        <ReviewCard lastMonth={lastMonth} group={within} />
         {headline && !pinnedGroup && <SoFarCard doc={headline} />}
         {groups.length > 0 && (
           <Section

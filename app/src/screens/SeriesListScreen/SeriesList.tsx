@@ -181,7 +181,9 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
                   thisMonth={thisMonth}
                   format={format}
                   showReasons={query.onlyNeedingAttention}
-                  showMiss={query.sortOrder === 'miss'}
+                  showMiss={
+                    query.sortOrder === 'miss' && !query.onlyNeedingAttention
+                  }
                   selected={selection?.has(item)}
                   onToggle={toggle}
                 />

@@ -13,17 +13,18 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { useRights } from '../../hooks/useRights';
 import { useScreenSelector } from '../../hooks/useScreenSelector';
 import { lastActualOf } from '../../records/column';
-import { expectedOf, reasonsOf } from '../../series/attention';
+import { newestMonthOf } from '../../series/eventTiming';
+import { isDiscontinued } from '../../series/planning';
+import { wordExpected } from '../../series/review/expected';
+import type { MonthResult } from '../../series/review/result';
+import { reasonChipOf } from '../../series/review/wording';
 import { soFarOf, wordSoFar } from '../../series/soFar';
 import { timelineOf } from '../../series/year/timeline';
-import {
-  selectCachedForecast,
-  selectFreshForecast,
-} from '../../store/selectors/forecasts';
+import { selectFreshForecast } from '../../store/selectors/forecasts';
+import { selectResult } from '../../store/selectors/review';
 import { selectDoc } from '../../store/selectors/series';
 import { selectBadges, type Badges } from '../../store/selectors/sync';
 import { accentOfSeries } from '../../styles';
-import type { CachedForecast } from '../../types/cachedForecast';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { formatMonth, formatNearMonth } from '../../utils/formatDate';
 import {
@@ -31,7 +32,7 @@ import {
   roundingFor,
   type NumberFormat,
 } from '../../utils/formatNumber';
-import { badgeChipsOf, reasonChipOf } from './chips';
+import { badgeChipsOf } from './chips';
 
 interface SeriesRowProps {
   seriesId: string;
@@ -45,9 +46,10 @@ interface SeriesRowProps {
   onToggle: (seriesId: string) => void;
 }
 
-interface RowViewProps extends Omit<SeriesRowProps, 'seriesId'> {
+interface RowViewProps extends Omit<SeriesRowProps, 'seriesId' | 'showMiss'> {
   doc: SeriesDoc;
-  cached: CachedForecast | undefined;
+  /** Only where the list is about misses. */
+  result: MonthResult | undefined;
   /** Undefined until there is one of the series as it is now. */
   forecast: Forecast | undefined;
   badges: Badges;
@@ -56,13 +58,12 @@ interface RowViewProps extends Omit<SeriesRowProps, 'seriesId'> {
 const RowView: React.FC<RowViewProps> = memo(
   ({
     doc,
-    cached,
+    result,
     forecast,
     badges,
     thisMonth,
     format,
     showReasons,
-    showMiss,
     selected,
     onToggle,
   }) => {
@@ -74,26 +75,26 @@ const RowView: React.FC<RowViewProps> = memo(
     const timeline = timelineOf(doc, forecast, 1);
     const next = timeline.figureAt(timeline.nextMonth);
     const soFar = soFarOf(doc, thisMonth);
-    const expected = showMiss ? expectedOf(doc, cached) : null;
+
     const chips: ChipProps[] = [
       ...(soFar
         ? [{ label: wordSoFar(soFar), accent: 'violet' as const }]
         : []),
       ...badgeChipsOf(badges),
-      ...(expected === null
-        ? []
-        : [{ label: `Forecast was ${formatRounded(expected)}` }]),
-      ...(showReasons
-        ? reasonsOf(doc, cached, addMonths(thisMonth, -1), accountId).map(
-            reasonChipOf,
-          )
-        : []),
+      ...compact([
+        isDiscontinued(doc) && { label: 'Discontinued' },
+        showReasons &&
+          result?.reason &&
+          reasonChipOf(result.reason, result.month),
+        result?.expected && { label: wordExpected(result.expected) },
+      ]),
     ];
     const summary = {
       name,
       note: compact([
         unit,
         next &&
+          !isDiscontinued(doc) &&
           `${formatNearMonth(next.month, thisMonth)} ${next.source} ${formatRounded(roundingFor(doc.observations.values)(next.value))}`,
       ]).join(' · '),
       chips,
@@ -127,18 +128,19 @@ const RowView: React.FC<RowViewProps> = memo(
 /** Selects apart from drawing, so that leaving the list redraws no row. */
 export const SeriesRow: React.FC<SeriesRowProps> = ({
   seriesId,
+  showMiss,
   ...viewProps
 }) => {
-  const needsForecast = viewProps.showReasons || viewProps.showMiss;
+  const { showReasons, thisMonth } = viewProps;
   const row = useScreenSelector(state => {
     const doc = selectDoc(state, seriesId);
-    const cached = needsForecast
-      ? selectCachedForecast(state, seriesId)
-      : undefined;
+    const month = showReasons
+      ? addMonths(thisMonth, -1)
+      : showMiss && doc && newestMonthOf(doc);
     return (
       doc && {
         doc,
-        cached,
+        result: month ? selectResult(state, doc, month) : undefined,
         forecast: selectFreshForecast(state, doc)?.forecast,
         badges: selectBadges(state, doc),
       }

@@ -27,7 +27,7 @@ export const MonthMisses: React.FC<MonthMissesProps> = ({ months }) => {
             title={formatMonth(month)}
             chip={setAside && NOT_SCORED[setAside]}
             value={`Actual ${format(actual)}`}
-            caption={`Forecast ${format(forecast)}`}
+            caption={`Replayed ${format(forecast)}`}
           />
         ))
         .reverse()}

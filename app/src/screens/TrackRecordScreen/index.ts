@@ -1,1 +1,2 @@
 export * from './TrackRecordScreen';
+export * from './GroupTrackRecordScreen';

@@ -5,13 +5,12 @@ import {
   MIN_SEASONAL_RECORD_ACTUALS,
   statisticsOf,
   type ForecastRequest,
-  type Lean,
   type ReadyTrackRecord,
   type TooFewScored,
   type TrackScore,
 } from '../../forecast';
+import { wordScore } from '../../series/review/wording';
 import { formatMonth } from '../../utils/formatDate';
-import { formatMiss } from '../../utils/formatMiss';
 import {
   countOf,
   formatChange,
@@ -20,23 +19,8 @@ import {
 } from '../../utils/formatNumber';
 import { joinSentences } from '../../utils/joinSentences';
 
-const LEANS: Record<Lean, string> = {
-  low: 'and ran low overall',
-  slightlyLow: 'and ran a little low overall',
-  even: 'with no clear lean',
-  slightlyHigh: 'and ran a little high overall',
-  high: 'and ran high overall',
-};
-
-/** "Missed by 6% on average, and ran a little low overall" */
-export const verdictOf = (score: TrackScore | null, unit: string): string => {
-  if (score === null) {
-    return 'No score yet for its season';
-  }
-  return score.miss === 0
-    ? 'Matched every scored month'
-    : `Missed by ${formatMiss(score, unit)} on average, ${LEANS[score.lean]}`;
-};
+export const verdictOf = (score: TrackScore | null, unit: string): string =>
+  score ? wordScore(score, unit) : 'No score yet for its season';
 
 export const biasOf = ({ bias, biasPct }: TrackScore): string =>
   `Bias ${biasPct === null ? withSign(bias, formatRounded) : formatChange(biasPct)}`;

@@ -1,3 +1,4 @@
+import { monthNumberOf } from '@monthcast/domain';
 import React from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -19,6 +20,8 @@ interface CorrectionsProps extends SeriesProps {
 const OUTLIER = { label: 'Outlier', accent: 'red' } as const;
 const TAGGED = { label: 'Tagged', accent: 'amber' } as const;
 
+const YEARLY = { label: 'Yearly', accent: 'cyan' } as const;
+
 export const Corrections: React.FC<CorrectionsProps> = ({
   doc,
   explanation,
@@ -26,7 +29,14 @@ export const Corrections: React.FC<CorrectionsProps> = ({
 }) => {
   const corrections = [
     ...explanation.outliers.map(outlier => ({ ...outlier, chip: OUTLIER })),
-    ...explanation.baselines.map(baseline => ({ ...baseline, chip: TAGGED })),
+    ...explanation.baselines.map(baseline => ({
+      ...baseline,
+      chip: explanation.yearlyLifts.some(
+        lift => lift.monthNumber === monthNumberOf(baseline.month),
+      )
+        ? YEARLY
+        : TAGGED,
+    })),
   ].sort((one, other) => other.month.localeCompare(one.month));
   const format = briefFormatOf(
     corrections.flatMap(({ month, corrected }) => [

@@ -8,9 +8,11 @@ import {
   type FlatReason,
   type ForecastRequest,
 } from '../../forecast';
-import { formatMonth } from '../../utils/formatDate';
+import { wordLift } from '../../series/review/repeats';
+import { CALENDAR, formatMonth, formatMonthName } from '../../utils/formatDate';
 import {
   countOf,
+  formatChange,
   formatCount,
   formatRounded,
   roundingFor,
@@ -68,6 +70,7 @@ const seasonText = (explanation: Explanation, request: ForecastRequest) => {
 };
 
 const FLAT_REASONS: Record<Exclude<FlatReason, 'noTrendOrSeason'>, string> = {
+  discontinued: 'the series is discontinued',
   allZero: 'every value so far is 0',
   constantHistory: 'every value so far is the same',
   movingAverage: 'a moving average gives every future month the same mean',
@@ -109,7 +112,9 @@ const flatText = (
     return null;
   }
   const subject = adjusted ? 'Before uplifts and overrides, this' : 'This';
-  const varies = flatReason !== 'allZero' && flatReason !== 'constantHistory';
+  const varies = !['discontinued', 'allZero', 'constantHistory'].includes(
+    flatReason,
+  );
   return joinSentences(
     `${subject} forecast is flat because ${flatClause(explanation, flatReason)}.`,
     varies &&
@@ -148,11 +153,19 @@ const correctionsText = (
   explanation: Explanation,
   { settings }: ForecastRequest,
 ) => {
-  const { outliers, baselines, gaps } = explanation;
+  const { outliers, baselines, gaps, levelChanges, yearlyLifts } = explanation;
   return joinSentences(
-    outliers.length + baselines.length + gaps.length === 0 &&
-      'None: every month is used as you entered it.',
+    outliers.length + baselines.length + gaps.length + levelChanges.length ===
+      0 && 'None: every month is used as you entered it.',
     gaps.length > 0 && gapsText(explanation),
+    ...levelChanges.map(
+      ({ month, factor }) =>
+        `${formatMonth(month)} is a new normal, so the months before it are scaled by ${formatChange(100 * (factor - 1))}.`,
+    ),
+    ...yearlyLifts.map(
+      lift =>
+        `Every ${formatMonthName(CALENDAR[lift.monthNumber - 1])} is left out of the season, and forecast with its yearly ${wordLift(lift)}.`,
+    ),
     ...exemptionTexts(explanation),
     !settings.outlierCorrection &&
       'Outlier correction is turned off in Tuning.',

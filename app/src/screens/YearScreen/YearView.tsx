@@ -94,7 +94,7 @@ export const YearView: React.FC<YearViewProps> = ({
         }
       />
       <FigureScroll
-        id={id}
+        accent={accentOfSeries(id)}
         figure={
           timeline &&
           year?.total && (

@@ -47,7 +47,9 @@ export const useTargetSheets = (onSave: SaveTargets | undefined) => {
         hint="The year’s target follows from its months."
         signed={timeline.signed}
         value={timeline.targetAt(month)}
-        onSave={value => save([{ month, value }], formatMonth(month))}
+        onSave={({ value = null }) =>
+          save([{ month, value }], formatMonth(month))
+        }
       />,
     );
 

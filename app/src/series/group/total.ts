@@ -3,10 +3,12 @@ import {
   LIMITS,
   monthsBetween,
   monthsFrom,
+  type Month,
   type Steps,
   type TotalRule,
 } from '@monthcast/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { compact } from 'es-toolkit';
 import {
   groupMemberOf,
   groupSumSteps,
@@ -18,6 +20,7 @@ import {
 import { lastActualOf } from '../../records/column';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { inputKeyOf } from '../forecastInput';
+import { planningOf } from '../planning';
 import { timelineOf } from '../year/timeline';
 import { totalRuleOf } from '../year/totalRule';
 import type { Leaf } from './tree';
@@ -74,6 +77,20 @@ export const isTotalOf = (
     );
   });
 
+/** The last month in which a discontinued series has a value or an override. */
+const lastCountedMonthOf = (doc: SeriesDoc): Month | undefined => {
+  const { lastMonthOnSale } = planningOf(doc);
+  return lastMonthOnSale
+    ? compact([
+        lastMonthOnSale,
+        lastActualOf(doc.observations)?.month,
+        lastActualOf(doc.overrides)?.month,
+      ])
+        .sort()
+        .pop()
+    : undefined;
+};
+
 const makeMember = (doc: SeriesDoc, forecast: Forecast): GroupMember => {
   const { firstMonth, nextMonth, figureAt } = timelineOf(doc, forecast);
   const lastPlanned = lastActualOf(doc.overrides)?.month ?? nextMonth;
@@ -91,7 +108,12 @@ const makeMember = (doc: SeriesDoc, forecast: Forecast): GroupMember => {
     monthsBetween(start, nextMonth),
   );
   return groupMemberOf(
-    { first: addMonths(firstMonth, wait), actuals, coming: coming.slice(wait) },
+    {
+      first: addMonths(firstMonth, wait),
+      actuals,
+      coming: coming.slice(wait),
+      last: lastCountedMonthOf(doc),
+    },
     forecast,
   );
 };

@@ -1,7 +1,7 @@
 import { LIMITS, monthsBetween } from '@monthcast/domain';
 import type { Forecast, PlanRow } from '../../forecast';
-import { surpriseOf, type Side } from '../attention';
 import { planOf } from '../plan';
+import { surpriseOf, type Side } from '../review/surprise';
 import type { PlannedImport } from './plan';
 
 export interface Query {

@@ -6,6 +6,7 @@ import type { SeriesDoc } from '../../types/seriesDoc';
 import { firstFutureMonthOf } from '../eventTiming';
 import type { Part } from '../group/total';
 import type { Term } from '../group/tree';
+import { isDiscontinued } from '../planning';
 import { totalRuleOf } from '../year/totalRule';
 
 /** What a change for many series is about: a group's series, or a selection. */
@@ -53,7 +54,11 @@ export const nextMonthOf = (docs: readonly SeriesDoc[]): Month =>
     nextIndexOf(
       docs.map(doc => {
         const next = monthToIndex(firstFutureMonthOf(doc));
-        return { first: next - historyLengthOf(doc.observations), next };
+        return {
+          first: next - historyLengthOf(doc.observations),
+          next,
+          end: isDiscontinued(doc) ? next : Infinity,
+        };
       }),
     ),
   );

@@ -10,13 +10,14 @@ import { historyLengthOf, lastActualOf, valueAt } from '../../records/column';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { firstFutureMonthOf } from '../eventTiming';
 import { planOf } from '../plan';
+import { planningOf } from '../planning';
 import { totalRuleOf } from './totalRule';
 
 /** A month's actual, or else what is expected of it. */
 export interface MonthFigure {
   month: Month;
   value: number;
-  /** A `plan` is an override where there is no forecast. */
+  /** A `plan` is an override, or the 0 of what is discontinued, where there is no forecast. */
   source: 'actual' | 'forecast' | 'plan';
   range: Range | null;
   /** In a group's month that only some members have closed: what those come to. */
@@ -53,6 +54,7 @@ export const timelineOf = (
   const spread = forecast?.status === 'ready' ? forecast.spread : null;
   const last = lastActualOf(doc.observations)?.month;
   const nextMonth = firstFutureMonthOf(doc);
+  const { lastMonthOnSale } = planningOf(doc);
 
   const figureAt = (month: Month): MonthFigure | undefined => {
     const isPast = last !== undefined && month <= last;
@@ -60,7 +62,11 @@ export const timelineOf = (
     if (row) {
       return { month, value: row.final, source: 'forecast', range: row.range };
     }
-    const value = valueAt(isPast ? doc.observations : doc.overrides, month);
+    const ended =
+      !isPast && lastMonthOnSale !== null && month > lastMonthOnSale;
+    const value =
+      valueAt(isPast ? doc.observations : doc.overrides, month) ??
+      (ended ? 0 : null);
     return value === null
       ? undefined
       : { month, value, source: isPast ? 'actual' : 'plan', range: null };

@@ -9,6 +9,7 @@ const declinedOffersSchema = z.object({
   pattern: seriesIds,
   ownSeason: seriesIds,
   moveHistory: seriesIds.default([]),
+  repeat: seriesIds.default([]),
 });
 export type DeclinedOffers = z.infer<typeof declinedOffersSchema>;
 

@@ -1,11 +1,17 @@
 import {
   ACCOUNT_KINDS,
+  authorSchema,
   byKind,
   CHILD_KINDS,
   KIND_RULES,
+  monthSchema,
   roleSchema,
+  SERIES_KINDS,
   stampSchema,
+  valueSchema,
+  type ChildKind,
   type RecordKind,
+  type SeriesKind,
 } from '@monthcast/domain';
 import { isEqual, omit } from 'es-toolkit';
 import { z } from 'zod';
@@ -15,6 +21,10 @@ import { Mark, type MonthColumn } from '../../types/records';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { columnSchema, columnToData } from './columnFormat';
 import { versionedFormat } from './format';
+import {
+  savedForecastFromData,
+  savedForecastToData,
+} from './savedForecastFormat';
 
 const isColumn = (kind: RecordKind) => KIND_RULES[kind].layout === 'months';
 
@@ -39,7 +49,41 @@ const listsOf = <Kind extends RecordKind>(kinds: Kind[]) =>
     ),
   );
 
-const seriesDocSchema: z.ZodType<SeriesDoc> = z
+const heldSchemaOf = (kind: SeriesKind) =>
+  isColumn(kind)
+    ? z.object({
+        month: monthSchema,
+        value: valueSchema.nullable(),
+        updatedAt: stampSchema,
+        mark: z.enum(Mark),
+      })
+    : recordSchemaOf(kind);
+
+const outsideChangeSchema = z.union(
+  SERIES_KINDS.map(kind =>
+    z.object({
+      kind: z.literal(kind),
+      before: heldSchemaOf(kind).nullable(),
+      after: heldSchemaOf(kind),
+      author: authorSchema.nullable(),
+      lost: z.boolean(),
+    }),
+  ),
+);
+
+const withNamedRows = (data: unknown): unknown => {
+  const { series, savedForecasts } = Object(data);
+  return Array.isArray(savedForecasts)
+    ? {
+        ...Object(data),
+        savedForecasts: savedForecasts.map(row =>
+          savedForecastFromData(row, series?.id),
+        ),
+      }
+    : data;
+};
+
+const namedDocSchema = z
   .strictObject({
     series: recordSchemaOf('series'),
     ...listsOf(CHILD_KINDS),
@@ -50,6 +94,13 @@ const seriesDocSchema: z.ZodType<SeriesDoc> = z
         shared: z.boolean(),
         readOnly: z.boolean(),
         sent: z.boolean(),
+        changes: z.array(outsideChangeSchema).optional(),
+        overrideAuthors: z
+          .record(
+            z.string(),
+            z.object({ author: authorSchema, updatedAt: stampSchema }),
+          )
+          .optional(),
       })
       .nullable(),
     restoredAs: roleSchema.nullable(),
@@ -63,16 +114,29 @@ const seriesDocSchema: z.ZodType<SeriesDoc> = z
       }) as SeriesDoc,
   );
 
-const seriesDocToData = (doc: SeriesDoc): unknown => ({
-  ...omit(
-    doc,
-    CHILD_KINDS.filter(kind => isEqual(doc[kind], [])),
-  ),
-  ...byKind(CHILD_KINDS.filter(isColumn), kind =>
-    columnToData(doc[kind] as MonthColumn),
-  ),
-  otherCopies: doc.otherCopies.map(seriesDocToData),
-});
+const seriesDocSchema: z.ZodType<SeriesDoc> = z.preprocess(
+  withNamedRows,
+  namedDocSchema,
+);
+
+const kindToData = (doc: SeriesDoc, kind: ChildKind): unknown => {
+  if (kind === 'savedForecasts') {
+    return doc[kind].map(savedForecastToData);
+  }
+  return isColumn(kind) ? columnToData(doc[kind] as MonthColumn) : doc[kind];
+};
+
+const seriesDocToData = (doc: SeriesDoc): unknown => {
+  const empty = emptySeriesDoc(doc.series);
+  return {
+    ...omit(doc, CHILD_KINDS),
+    ...byKind(
+      CHILD_KINDS.filter(kind => !isEqual(doc[kind], empty[kind])),
+      kind => kindToData(doc, kind),
+    ),
+    otherCopies: doc.otherCopies.map(seriesDocToData),
+  };
+};
 
 export const seriesFormat = versionedFormat(seriesDocSchema, {
   toData: seriesDocToData,

@@ -1,4 +1,4 @@
-import { TECHNIQUES, monthSchema } from '@monthcast/domain';
+import { monthSchema, TECHNIQUES } from '@monthcast/domain';
 import { z } from 'zod';
 import type { CachedForecast } from '../../types/cachedForecast';
 import { versionedFormat } from './format';
@@ -29,6 +29,14 @@ const forecastSchema = z.discriminatedUnion('status', [
     outliers: corrections,
     baselines: corrections,
     liftPct: optionalNumber,
+    yearlyLifts: z.array(
+      z.object({
+        monthNumber: z.number(),
+        factor: z.number(),
+        extra: z.number(),
+      }),
+    ),
+    levelChanges: z.array(z.object({ month: monthSchema, factor: z.number() })),
     factors: z.array(z.number()).nullable(),
     spread: z
       .object({
@@ -49,7 +57,6 @@ const reviewSchema = z.object({
   actual: z.number(),
   expected: z.number(),
   range: z.object({ low: z.number(), high: z.number() }).nullable(),
-  missRun: z.number(),
 });
 
 export const forecastFormat = versionedFormat<CachedForecast>(

@@ -16,7 +16,7 @@ const PACK_SIZE = 32;
 const MOST_LOOSE_IN_A_PACK = 4;
 /** Keeps a pack far below the size that Android can read back. */
 const LARGEST_PACKED_BYTES = 15_000;
-const MOST_BYTES = { month: 40, other: 600 };
+const MOST_BYTES = { month: 40, savedForecast: 150, other: 600 };
 
 const itemSchema = z.object({ version: z.int(), data: z.unknown() });
 
@@ -58,10 +58,12 @@ export const packFormat = versionedFormat<Pack>(
 
 const isSmall = (doc: SeriesDoc): boolean =>
   doc.otherCopies.length === 0 &&
+  !doc.link?.changes?.length &&
   sumBy(CHILD_KINDS, kind => {
     const held = doc[kind];
     return Array.isArray(held)
-      ? held.length * MOST_BYTES.other
+      ? held.length *
+          MOST_BYTES[kind === 'savedForecasts' ? 'savedForecast' : 'other']
       : held.values.length * MOST_BYTES.month;
   }) <= LARGEST_PACKED_BYTES;
 

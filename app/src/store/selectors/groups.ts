@@ -11,6 +11,7 @@ import {
 import { groupTreeOf, type Group } from '../../series/group/tree';
 import { wordFormula } from '../../series/group/wording';
 import { sortKeyOf } from '../../series/names';
+import type { WeightedDoc } from '../../series/review/record';
 import { isOfOtherAccount } from '../../series/rights';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { rowOf } from '../table';
@@ -68,14 +69,32 @@ const selectLeafIds = createSelector(
   (tree, id) => new Set(tree.leavesOf(id).map(({ memberId }) => memberId)),
 );
 
+/** Undefined without such a group. */
+export const selectIdsWithin = (
+  state: RootState,
+  groupId: string | undefined,
+): ReadonlySet<string> | undefined =>
+  groupId && selectGroup(state, groupId)
+    ? selectLeafIds(state, groupId)
+    : undefined;
+
+/** A group's series, each with its factor. */
+export const selectWeightedDocs = createSelector(
+  [selectGroupTree, selectMemberFinder, selectId],
+  (tree, docOf, id): WeightedDoc[] =>
+    tree.leavesOf(id).flatMap(({ memberId, factor }) => {
+      const doc = docOf(memberId);
+      return doc ? { doc, factor } : [];
+    }),
+);
+
 /** Those of the series that a group holds, or all of them without one. */
 export const selectWithin = (
   state: RootState,
   docs: readonly SeriesDoc[],
   groupId: string | undefined,
 ): readonly SeriesDoc[] => {
-  const ids =
-    groupId && selectGroup(state, groupId) && selectLeafIds(state, groupId);
+  const ids = selectIdsWithin(state, groupId);
   return ids ? docs.filter(doc => ids.has(doc.series.id)) : docs;
 };
 

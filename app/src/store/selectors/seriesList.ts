@@ -1,14 +1,15 @@
 import type { Month } from '@monthcast/domain';
-import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import { partition } from 'es-toolkit';
+import { createSelector } from '@reduxjs/toolkit';
+import { difference, partition } from 'es-toolkit';
 import { lastActualOf } from '../../records/column';
 import { tallyOf } from '../../records/marks';
-import { missShareOf, needsClosing, reasonsOf } from '../../series/attention';
+import { needsClosing } from '../../series/closing';
+import { newestMonthOf } from '../../series/eventTiming';
 import { canLend } from '../../series/lending';
 import { matchesSearch, sortedByName } from '../../series/names';
+import { weigherFor } from '../../series/review/queue';
 import { isOfOtherAccount } from '../../series/rights';
 import { finalValueOf } from '../../series/soFar';
-import type { CachedForecast } from '../../types/cachedForecast';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { listFormatOf } from '../../utils/formatColumn';
 import { sortedBy } from '../../utils/sortedBy';
@@ -17,6 +18,7 @@ import { rowOf } from '../table';
 import type { RootState } from '../types';
 import { selectWithin } from './groups';
 import { selectActingId } from './ownership';
+import { selectResult, selectReview } from './review';
 import { selectDocs } from './series';
 
 export interface ListQuery {
@@ -68,84 +70,57 @@ export const selectFilledCount = createSelector(
     }).length,
 );
 
-/** Each series remembers its last verdict, so a new forecast redoes only one. */
-const needsAttention = weakMapMemoize((doc: SeriesDoc) =>
-  lruMemoize(
-    (
-      cached: CachedForecast | undefined,
-      lastMonth: Month,
-      accountId: string | null,
-    ) => reasonsOf(doc, cached, lastMonth, accountId).length > 0,
-  ),
-);
-
-const selectNeedingAttention = createSelector(
-  [selectDocs, selectForecasts, selectMonth, selectActingId],
-  (docs, forecasts, lastMonth, accountId) =>
-    new Set(
-      docs.filter(doc =>
-        needsAttention(doc)(
-          rowOf(forecasts, doc.series.id),
-          lastMonth,
-          accountId,
-        ),
-      ),
-    ),
-);
+const selectNeedingAttention = (
+  state: RootState,
+  { lastMonth, groupId }: ListQuery,
+): SeriesDoc[] =>
+  selectReview(state, lastMonth, groupId).queue.map(({ doc }) => doc);
 
 const SELECT_SORTED: Record<SortOrder, (state: RootState) => SeriesDoc[]> = {
   name: selectDocsByName,
   recent: createSelector([selectDocsByName], docs =>
     sortedBy(docs, doc => -tallyOf(doc).latestStamp),
   ),
-  miss: createSelector([selectDocsByName, selectForecasts], (docs, forecasts) =>
-    sortedBy(
-      docs,
-      doc => -(missShareOf(doc, rowOf(forecasts, doc.series.id)) ?? -1),
-    ),
+  miss: createSelector(
+    [selectDocsByName, selectForecasts],
+    (docs, forecasts) => {
+      const results = docs.map(doc =>
+        selectResult({ forecasts }, doc, newestMonthOf(doc)),
+      );
+      const weightOf = weigherFor(results);
+      return sortedBy(results, result => -weightOf(result)).map(
+        ({ doc }) => doc,
+      );
+    },
   ),
 };
 
 /** How many series there are to list, and how many of them need attention. */
 export const selectListCounts = (
   state: RootState,
-  { lastMonth, groupId }: ListQuery,
-): [number, number] => {
-  const needing = selectNeedingAttention(state, lastMonth);
-  const docs = selectWithin(state, selectDocs(state), groupId);
-  return [
-    docs.length,
-    groupId ? docs.filter(doc => needing.has(doc)).length : needing.size,
-  ];
-};
+  query: ListQuery,
+): [number, number] => [
+  selectWithin(state, selectDocs(state), query.groupId).length,
+  selectReview(state, query.lastMonth, query.groupId).queue.length,
+];
 
 /** How many series a search finds that Needs attention keeps off the list. */
 export const selectHiddenMatchCount = (
   state: RootState,
-  { search, onlyNeedingAttention, lastMonth, groupId }: ListQuery,
-): number => {
-  if (!onlyNeedingAttention || search.trim() === '') {
-    return 0;
-  }
-  const wanted = selectNeedingAttention(state, lastMonth);
-  return selectWithin(state, selectDocs(state), groupId)
-    .filter(doc => !wanted.has(doc))
-    .filter(matchesSearch(search)).length;
-};
-
-export const selectListedIds = (
-  state: RootState,
   query: ListQuery,
-): string[] => {
-  const isFound = matchesSearch(query.search);
-  const wanted = query.onlyNeedingAttention
-    ? selectNeedingAttention(state, query.lastMonth)
-    : null;
-  return selectWithin(
-    state,
-    SELECT_SORTED[query.sortOrder](state),
-    query.groupId,
+): number =>
+  query.onlyNeedingAttention && query.search.trim() !== ''
+    ? difference(
+        selectWithin(state, selectDocs(state), query.groupId),
+        selectNeedingAttention(state, query),
+      ).filter(matchesSearch(query.search)).length
+    : 0;
+
+/** Needs attention keeps the order of the queue. */
+export const selectListedIds = (state: RootState, query: ListQuery): string[] =>
+  (query.onlyNeedingAttention
+    ? selectNeedingAttention(state, query)
+    : selectWithin(state, SELECT_SORTED[query.sortOrder](state), query.groupId)
   )
-    .filter(doc => (!wanted || wanted.has(doc)) && isFound(doc))
+    .filter(matchesSearch(query.search))
     .map(doc => doc.series.id);
-};

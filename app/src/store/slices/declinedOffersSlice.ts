@@ -9,6 +9,7 @@ const initialState: DeclinedOffers = {
   pattern: [],
   ownSeason: [],
   moveHistory: [],
+  repeat: [],
 };
 
 /** Not among the preferences, which are stored each time a series is opened. */

@@ -1,5 +1,5 @@
 import { LIMITS, RECORD_KINDS } from '@monthcast/domain';
-import { aBorrowedPattern } from '../../../../dev/api/records';
+import { aBorrowedPattern, aSavedForecast } from '../../../../dev/api/records';
 import {
   addSeries,
   backupOf,
@@ -12,6 +12,8 @@ import {
   setValue,
 } from '../../../../test/standIns/device';
 import { kindsOf, recordsOf } from '../../records/access';
+import { contentOf } from '../../records/content';
+import { writeRecords } from '../../records/write';
 import {
   addEvent,
   changeSeries,
@@ -19,8 +21,10 @@ import {
   setValues,
 } from '../../series/edits';
 import { putAccountRecords } from '../../series/group/records';
+import { setOverrideNote } from '../../series/overrides';
 import { setPattern } from '../../series/pattern';
 import { summarizeRestore } from '../../series/restoreSummary';
+import { answerWith } from '../../series/review/answers';
 import { setSoFar } from '../../series/soFar';
 import { selectAccountDoc } from '../selectors/ownership';
 import { preferencesChanged } from '../slices/preferencesSlice';
@@ -104,6 +108,15 @@ test('holds every kind of record, and Undo takes them all away again', async () 
     setValues('targets', [{ month: '2024-06', value: 6 }]),
     setPattern(aBorrowedPattern()),
     setSoFar({ month: '2024-02', day: 14, value: 7 }),
+    answerWith('yearly', ['2024-01']),
+    setOverrideNote('2024-05', 'Hotel order'),
+    (doc, now) =>
+      writeRecords(
+        doc,
+        'savedForecasts',
+        [contentOf(aSavedForecast(id, 48))],
+        now,
+      ),
   ]) {
     device.dispatch(editSeries(id, edit));
   }

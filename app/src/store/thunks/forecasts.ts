@@ -1,14 +1,18 @@
-import type { Steps } from '@monthcast/domain';
+import { runToEnd, type Steps } from '@monthcast/domain';
+import { once } from 'es-toolkit';
 import { forecastSteps } from '../../forecast';
 import { inputKeyOf, requestOf } from '../../series/forecastInput';
+import type { Standing } from '../../series/review/saved';
 import type { CachedForecast } from '../../types/cachedForecast';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { runInSlices } from '../../utils/runInSlices';
 import { selectFreshForecast } from '../selectors/forecasts';
+import { selectYearStart } from '../selectors/planning';
 import { selectDoc } from '../selectors/series';
 import { forecastsPut } from '../slices/forecastsSlice';
 import { rowOf } from '../table';
 import type { AppThunk } from '../types';
+import { currentMonth } from './time';
 
 /** The series' forecast: from the cache while that is fresh, unless `anew`. */
 export const cachedForecastSteps = (
@@ -26,6 +30,18 @@ export const cachedForecastSteps = (
       }
     );
   };
+
+/** The series as it stands, ahead of a visit's or an import's actuals. */
+export const standingOf =
+  (doc: SeriesDoc): AppThunk<Standing> =>
+  (dispatch, getState) => ({
+    doc,
+    forecastOf: once(
+      () => runToEnd(dispatch(cachedForecastSteps(doc))).forecast,
+    ),
+    thisMonth: dispatch(currentMonth()),
+    yearStart: selectYearStart(getState()),
+  });
 
 /** Shows and stores the results whose series have not changed meanwhile. */
 export const keepForecasts =

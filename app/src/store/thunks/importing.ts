@@ -1,4 +1,5 @@
-import { compact, sumBy } from 'es-toolkit';
+import type { Month } from '@monthcast/domain';
+import { compact, difference, sumBy } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 import { valueAt } from '../../records/column';
 import { inTurn, type Edit } from '../../series/edits';
@@ -8,6 +9,7 @@ import { entriesOf } from '../../series/import/months';
 import type { PlannedImport, PlannedRow } from '../../series/import/plan';
 import { memoriesOf, type Preview } from '../../series/import/remember';
 import { changePlanning } from '../../series/planning';
+import { savingForecasts } from '../../series/review/saved';
 import type { Revision } from '../../series/revision';
 import { canEdit } from '../../series/rights';
 import { setActuals, setSoFar } from '../../series/soFar';
@@ -31,9 +33,10 @@ import { cellsPasted, sourceChosen } from '../slices/importSlice';
 import { preferencesChanged } from '../slices/preferencesSlice';
 import type { AppThunk } from '../types';
 import { changeInBulk, type BulkResult } from './bulk';
+import { standingOf } from './forecasts';
 import { checkRoomFor } from './limits';
 import { seriesMaker } from './series';
-import { stampTime } from './time';
+import { currentMonth, stampTime } from './time';
 
 /** Null when the user cancels. */
 export const pickFile =
@@ -86,6 +89,8 @@ export const pasteTable =
 interface Imported extends Pick<BulkResult, 'undo'> {
   /** One for each plan. */
   ids: string[];
+  /** The latest month that is over and whose forecast it saved. */
+  closedMonth: Month | undefined;
 }
 
 /** Imports all of the series or none. */
@@ -125,7 +130,12 @@ export const importSeries =
               setSoFar(soFar),
             !target && totalRule && changePlanning({ totalRule }),
           ]);
-          return { doc: inTurn(edits)(doc, now) };
+          return {
+            doc: savingForecasts(inTurn(edits), dispatch(standingOf(doc)))(
+              doc,
+              now,
+            ),
+          };
         };
         return { seriesId: id, revise };
       },
@@ -143,8 +153,17 @@ export const importSeries =
     }
 
     dispatch(candidatesAdded(ids));
+    const thisMonth = dispatch(currentMonth());
+    const closedMonth = changes
+      .flatMap(({ before, doc }) =>
+        difference(doc?.savedForecasts ?? [], before?.savedForecasts ?? []),
+      )
+      .flatMap(({ month }) => (month < thisMonth ? month : []))
+      .sort()
+      .pop();
     return {
       ids,
+      closedMonth,
       undo: () => {
         dispatch(candidatesRemoved(ids));
         return dispatch(undo);
@@ -152,15 +171,12 @@ export const importSeries =
     };
   };
 
-/**
- * Imports and groups what is ticked, and remembers how. Resolves to the thunk
- * that undoes it all.
- */
+/** Imports and groups what is ticked, and remembers how. */
 export const confirmImport =
   (
     preview: Preview,
     options?: SliceOptions,
-  ): AppThunk<Promise<BulkResult['undo']>> =>
+  ): AppThunk<Promise<Omit<Imported, 'ids'>>> =>
   async (dispatch, getState) => {
     const mayRemember = selectMayRemember(getState());
     const rows = preview.rows.filter(({ ticked }) => ticked);
@@ -170,7 +186,7 @@ export const confirmImport =
     const editGroups = groupEditOf(
       groupPlanOf(preview, selectGroupTree(getState())),
     );
-    const { ids, undo } = await dispatch(
+    const { ids, closedMonth, undo } = await dispatch(
       importSeries(
         rows,
         options,
@@ -180,8 +196,11 @@ export const confirmImport =
     const learned = memoriesOf(preview, finderIn(ids), dispatch(stampTime()));
     const before = getState().importMemories;
     dispatch(memoriesSet(withMemories(before, learned.filter(mayRemember))));
-    return () => {
-      dispatch(memoriesSet(before));
-      return dispatch(undo);
+    return {
+      closedMonth,
+      undo: () => {
+        dispatch(memoriesSet(before));
+        return dispatch(undo);
+      },
     };
   };

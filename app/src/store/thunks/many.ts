@@ -1,5 +1,5 @@
 import type { Steps } from '@monthcast/domain';
-import { setValues, type Edit } from '../../series/edits';
+import type { Edit } from '../../series/edits';
 import { partOf } from '../../series/group/total';
 import { adjustmentSteps, type Adjustment } from '../../series/many/adjust';
 import type { Batch, BatchPart, Sign } from '../../series/many/batch';
@@ -8,6 +8,7 @@ import {
   shareEvent,
   type EventChange,
 } from '../../series/many/events';
+import { setOverrides } from '../../series/overrides';
 import type { Revision } from '../../series/revision';
 import { canEdit } from '../../series/rights';
 import type { CachedForecast } from '../../types/cachedForecast';
@@ -95,12 +96,7 @@ export const adjustMany =
       throw new Refusal(problem);
     }
     return dispatch(
-      editEach(
-        [...entries].map(([id, months]) => [
-          id,
-          setValues('overrides', months),
-        ]),
-      ),
+      editEach([...entries].map(([id, months]) => [id, setOverrides(months)])),
     );
   };
 

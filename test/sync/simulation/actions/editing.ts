@@ -4,10 +4,9 @@ import {
   DEFAULT_SETTINGS,
   isAccountKind,
   KIND_RULES,
-  RECORD_KINDS,
   SERIES_KINDS,
 } from '@monthcast/domain';
-import { omit } from 'es-toolkit';
+import { intersection, omit } from 'es-toolkit';
 import { writeRecords } from '../../../../app/src/records/write';
 import {
   changeAccountSettings,
@@ -19,7 +18,7 @@ import { JAN } from '../../support/phone';
 import { mayWrite } from '../oracles/ledger';
 import { deleted } from '../oracles/undoing';
 import { isLive } from '../oracles/versions';
-import { MONTHS, newChangeOf, newRecordOf } from '../plays';
+import { MONTHS, newChangeOf, newRecordOf, PLAYED_KINDS } from '../plays';
 import { ACCOUNT_DOC, isMonthly, keyOf, kindOf, SERIES } from '../views';
 
 /** Few, so that edits meet. */
@@ -139,7 +138,7 @@ export const editAtOnce = (run, device, kind) => {
 
 /** Deletes a record of each list that has one. */
 export const deleteOfEachList = (run, device) => {
-  for (const kind of RECORD_KINDS.filter(
+  for (const kind of PLAYED_KINDS.filter(
     one => KIND_RULES[one].layout === 'list',
   )) {
     const docId = drawDocId(run, device, kind);
@@ -152,7 +151,7 @@ export const deleteOfEachList = (run, device) => {
 
 /** Another account's series, or an owner's kind in a joined one. */
 export const editWithoutRights = (run, device) => {
-  const kind = run.dice.pick(SERIES_KINDS);
+  const kind = run.dice.pick(intersection(SERIES_KINDS, PLAYED_KINDS));
   const allowed = writableIds(device, kind);
   const id = run.dice.pick(idsOn(device).filter(one => !allowed.includes(one)));
   const drawn = id && drawEdit(run, device, id, kind);

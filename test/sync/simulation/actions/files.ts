@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { soFarId } from '@monthcast/domain';
+import { monthKeyId } from '@monthcast/domain';
 import { isEqual, uniq } from 'es-toolkit';
 import { restoreBackup } from '../../../../app/src/store/thunks/backup';
 import { Refusal } from '../../../../app/src/utils/refusal';
@@ -94,7 +94,7 @@ const noteImported = (device, { name, values }, targetIds) => {
   values.forEach((value, at) => {
     const month = MONTHS[at];
     ledger.write(id, keyOf('observations', { month }), { value });
-    const soFar = keyOf('monthsSoFar', { id: soFarId(month) });
+    const soFar = keyOf('monthsSoFar', { id: monthKeyId(month) });
     if (ledger.own(id).records[soFar]) {
       ledger.write(id, soFar, { deleted: true });
     }

@@ -1,4 +1,4 @@
-import { RECORD_KINDS } from '@monthcast/domain';
+import { PLAYED_KINDS } from '../plays';
 import * as editing from './editing';
 import * as files from './files';
 import * as network from './network';
@@ -19,7 +19,7 @@ const editsOf = kind => {
 };
 
 const WEIGHTED = [
-  ...RECORD_KINDS.flatMap(editsOf),
+  ...PLAYED_KINDS.flatMap(editsOf),
   [3, editing.create],
   [4, editing.editWithoutRights],
   [5, editing.remove],

@@ -1,0 +1,2 @@
+export * from './EffectChart';
+export * from './EffectTotal';

@@ -1,0 +1,5 @@
+import { makeStyles } from '../../styles/makeStyles';
+
+export const useStyles = makeStyles(() => ({
+  answer: { flexGrow: 1 },
+}));
