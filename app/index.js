@@ -9,6 +9,7 @@ import { apiUrl, links } from './src/native/buildSettings';
 import { captureChart } from './src/native/captureChart';
 import { startCrashReporter } from './src/native/crashReporter';
 import { filePicker } from './src/native/filePicker';
+import { lettering } from './src/native/lettering';
 import { localeSettings } from './src/native/localeSettings';
 import { MonthPicker } from './src/native/MonthPicker';
 import { sharing } from './src/native/sharing';
@@ -31,6 +32,7 @@ const services = {
   connectivity: createConnectivity(),
   clock: systemClock,
   localeSettings,
+  lettering,
 };
 
 /** @type {import('./src/types/platformUi').PlatformUi} */

@@ -103,6 +103,17 @@ export const phoneOf = (page: Page) => {
     ).setFiles({ name, mimeType: 'application/octet-stream', buffer });
   };
 
+  /** The file that tapping `sender` hands to the share sheet. */
+  const takeFile = async (sender: string) => {
+    const started = page.waitForEvent('download', { timeout: 0 });
+    await tap(sender);
+    const download = await started;
+    const bytes = Buffer.concat(
+      await (await download.createReadStream()).toArray(),
+    );
+    return { name: download.suggestedFilename(), bytes };
+  };
+
   return {
     page,
     control,
@@ -158,17 +169,12 @@ export const phoneOf = (page: Page) => {
       await giveFile('Choose a file', name, content);
     },
 
-    /** The file that tapping `sender` hands to the share sheet. */
-    takeFile: async (sender: string) => {
-      const started = page.waitForEvent('download', { timeout: 0 });
-      await tap(sender);
-      const download = await started;
-      const bytes = Buffer.concat(
-        await (await download.createReadStream()).toArray(),
-      );
-      return { name: download.suggestedFilename(), bytes };
+    takeFile,
+    /** The file that tapping `opener` and then choosing a format exports. */
+    exportAs: async (opener: string, format: 'CSV file' | 'Excel workbook') => {
+      await tap(opener);
+      return takeFile(format);
     },
-
     /** Drags across an element, between two shares of its width. It ends held. */
     drag: async (
       target: ReturnType<typeof control>,

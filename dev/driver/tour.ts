@@ -53,7 +53,11 @@ const forecasting = async (tour: Tour) => {
   await see(tour, 'detail', 'Override');
   await seeAnalyses(tour, '');
   await phone.tap('More actions');
-  await see(tour, 'menu', 'Export CSV');
+  await see(tour, 'menu', 'PDF report');
+  await phone.tap('Export');
+  await see(tour, 'export', 'Excel workbook');
+  await closeSheet(tour);
+  await phone.tap('More actions');
   await phone.tap('Share chart');
   await see(tour, 'chart-image', 'Share image');
   await closeSheet(tour);
@@ -145,7 +149,7 @@ const routine = async (tour: Tour) => {
   );
   await phone.tap('Import 12 series');
   await phone.control('radio', /^Needs attention/).click();
-  await see(tour, 'list-attention', 'is an outlier');
+  await see(tour, 'list-attention', 'Go through them');
   await phone.restart();
   await phone.tap('Select');
   await phone.control('checkbox', /^Catering/).click();

@@ -1,5 +1,5 @@
 import type { Phone } from './phone';
-import { monthAt, plannerSheet, salesOf } from './sheets';
+import { monthAt, plannerSheet } from './sheets';
 import { see, type Tour } from './tourSteps';
 
 /** Pastes into the focused field. The app may read the clipboard unless `denied`. */
@@ -54,8 +54,4 @@ export const typing = async (tour: Tour) => {
   await phone.search('USD');
   await phone.button('Undo').waitFor({ state: 'hidden' });
   await see(tour, 'list-hidden-match', 'filter hides');
-  await phone.tap(/^Close /);
-  await phone.typeValues([10 * salesOf(1, monthAt(-1))]);
-  await phone.back();
-  await see(tour, 'close-month-held', 'Before you go');
 };

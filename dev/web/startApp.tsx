@@ -1,9 +1,11 @@
+import React from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../app/App';
 import { createConnectivity } from '../../app/src/services/connectivity';
 import { createDeviceStorage } from '../../app/src/services/deviceStorage';
 import { systemClock } from '../../app/src/services/systemClock';
 import type { Services } from '../../app/src/services/types';
+import { fonts } from '../../app/src/styles/typography';
 import { intlLocale } from '../../app/src/utils/locale';
 import {
   createBillingStandIn,
@@ -14,6 +16,7 @@ import {
 } from '../standIns/billing';
 import { captureChart } from './standIns/captureChart';
 import { filePicker } from './standIns/filePicker';
+import { lettering } from './standIns/lettering';
 import { MonthPicker } from './standIns/MonthPicker';
 import { sharing } from './standIns/sharing';
 import { createTokenStore } from './standIns/tokenStore';
@@ -57,6 +60,7 @@ const services: Services = {
   connectivity: createConnectivity(),
   clock: systemClock,
   localeSettings: { read: () => intlLocale() },
+  lettering,
 };
 
 prepareAppStore().finally(() =>
@@ -65,6 +69,12 @@ prepareAppStore().finally(() =>
   ),
 );
 
-// A phone has the workbook reader in its bundle; a browser must fetch it while
-// it is still online.
-setTimeout(() => import('../../app/src/tables/source/workbook'));
+// A phone has these in its bundle; a browser must fetch them while it is still
+// online.
+setTimeout(() => {
+  import('../../app/src/tables/source/workbook');
+  import('../../app/src/reports/workbook/write');
+  import('../../app/src/reports/pdf/write');
+  lettering.readFont(fonts.regular);
+  lettering.readFont(fonts.bold);
+});

@@ -246,6 +246,8 @@ test('a group is pinned, searched for, given a target, and limits the list and C
   await expect(phone.text('0 of 4 entered · Tools')).toBeVisible();
   await phone.typeValues([3, 6, 9, 12].map(item => salesOf(item, '2027-09')));
   await phone.tap('Done');
+  await expect(phone.text('4 of 4 closed · Tools')).toBeVisible();
+  await phone.back();
   await expect(phone.row('Close September')).toHaveCount(0);
   await phone.choose('Series of', 'All series');
   await expect(phone.row('Close September')).toContainText('8 series');

@@ -51,7 +51,7 @@ test('300 items reach a forecast in five taps, take next month’s sheet, and ex
   await expect(phone.control('radio', 'All · 300')).toBeVisible();
 
   await phone.tab('Account');
-  const { bytes } = await phone.takeFile('Export all as CSV');
+  const { bytes } = await phone.exportAs('Export all', 'CSV file');
   const { data } = Papa.parse(String(bytes), {
     header: true,
     skipEmptyLines: true,

@@ -95,7 +95,7 @@ test('one tap puts a quarterly bill in its months, on screen and in the export',
 
   await phone.back();
   await phone.tap('More actions');
-  const { bytes } = await phone.takeFile('Export CSV');
+  const { bytes } = await phone.exportAs('Export', 'CSV file');
   const finals = `${bytes}`
     .trim()
     .split('\n')

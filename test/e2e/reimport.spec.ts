@@ -59,7 +59,7 @@ const found = (phone, words) => phone.control('checkbox', words);
 /** Every series on the device, as its values from January 2025. */
 const stored = async phone => {
   await phone.tab('Account');
-  const { bytes } = await phone.takeFile('Export all as CSV');
+  const { bytes } = await phone.exportAs('Export all', 'CSV file');
   const series = {};
   for (const [name, , month, actual] of Papa.parse(String(bytes)).data.slice(
     1,

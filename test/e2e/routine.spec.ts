@@ -269,7 +269,7 @@ test('several series are exported, retuned and deleted at once', async ({
   };
 
   await select(1, 3);
-  const { bytes } = await phone.takeFile('Export');
+  const { bytes } = await phone.exportAs('Export', 'CSV file');
   expect(new Set(String(bytes).match(/Item \d+/g))).toEqual(
     new Set(['Item 1', 'Item 3']),
   );

@@ -55,6 +55,7 @@ const closeMonth = async (phone, at) => {
     await phone.page.keyboard.press('Enter');
   }
   await phone.tap('Done');
+  await phone.back();
   await expect(phone.button(/^Close \w+,/)).toHaveCount(0);
 };
 

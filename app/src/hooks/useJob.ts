@@ -24,7 +24,11 @@ export const useJob = () => {
   const start = (job: (options: SliceOptions) => Promise<unknown>) =>
     run(() => {
       setFraction(0);
-      return job({ signal, onProgress: done => setFraction(coarsely(done)) });
+      return job({
+        signal,
+        onProgress: done =>
+          setFraction(shown => Math.max(shown, coarsely(done))),
+      });
     });
 
   return { start, busy, fraction, error };

@@ -10,11 +10,12 @@ import { planOf } from './plan';
 const byMonth = <Item extends { month: Month }>(items: readonly Item[]) =>
   new Map(items.map(item => [item.month, item]));
 
-/** A row for every month that has an actual, a forecast, an override or an event. */
+/** A row for every month that has an actual, a forecast, an override, an event or a target. */
 export const exportRowsOf = (
   doc: SeriesDoc,
   forecast: Forecast,
   horizon: number,
+  hasTargets: boolean,
 ): ExportRow[] => {
   const planned = byMonth(planOf(doc, forecast, horizon)?.rows ?? []);
   const corrections = byMonth(
@@ -23,7 +24,7 @@ export const exportRowsOf = (
       : [],
   );
   const events = liveEventsOf(doc);
-  const cells = [doc.observations, doc.overrides]
+  const cells = [doc.observations, doc.overrides, doc.targets]
     .flatMap(monthRecordsOf)
     .filter(cell => cell.value !== null);
   const months = [
@@ -49,6 +50,7 @@ export const exportRowsOf = (
       events: events
         .filter(event => event.month === month)
         .map(event => event.label || EVENT_KIND_NAMES[event.kind]),
+      target: hasTargets ? valueAt(doc.targets, month) : undefined,
     };
   });
 };

@@ -115,6 +115,22 @@ export interface BillingService {
   onChange?(listener: () => void): () => void;
 }
 
+export interface PaintStyle {
+  bold: boolean;
+  color: string;
+  background: string;
+}
+
+/** The app's typeface as a file, and the system's for the scripts that it lacks. */
+export interface Lettering {
+  /** A font of `app/assets/fonts` in base64, by its name without `.ttf`. */
+  readFont(name: string): Promise<string>;
+  /** Of one line in the system's fonts, in multiples of the type's size. */
+  widthOf(text: string, bold: boolean): number;
+  /** That line as a JPEG in base64, laid out as `PAINTED_LINE` says. */
+  paint(text: string, style: PaintStyle): string;
+}
+
 /** Web addresses. Any may be empty in a debug build. */
 export interface Links {
   privacyPolicy: string;
@@ -137,4 +153,5 @@ export interface Services {
   connectivity: Connectivity;
   clock: Clock;
   localeSettings: LocaleSettings;
+  lettering: Lettering;
 }

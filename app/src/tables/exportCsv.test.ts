@@ -1,7 +1,7 @@
 import { addMonths, LIMITS, toPlainText, runToEnd } from '@monthcast/domain';
 import fc from 'fast-check';
 import { readFile, seriesIn } from '../../../test/support/tables';
-import { EXPORT_HEADER, writeExportRows } from './exportCsv';
+import { exportHeaderOf, writeExportRows } from './exportCsv';
 
 const row = fields => ({
   series: 'Tea',
@@ -20,7 +20,7 @@ const row = fields => ({
 });
 
 const write = rows => {
-  const parts = [EXPORT_HEADER];
+  const parts = [exportHeaderOf(false)];
   runToEnd(writeExportRows(rows.map(row), text => parts.push(text)));
   return parts.join('');
 };

@@ -1,7 +1,11 @@
 import type { Month, Steps } from '@monthcast/domain';
 import { chunk, memoize } from 'es-toolkit';
 import Papa from 'papaparse';
-import { EXPORT_HEADINGS, FORMULA_START } from './exportFormat';
+import {
+  EXPORT_HEADINGS,
+  TARGET_HEADING,
+  withFormulaGuard,
+} from './exportFormat';
 
 /** One month of one series. Null leaves the cell empty. */
 export interface ExportRow {
@@ -18,6 +22,8 @@ export interface ExportRow {
   rangeHigh: number | null;
   /** The labels of the month's events. */
   events: readonly string[];
+  /** Undefined in an export that has no such column. */
+  target?: number | null;
 }
 
 // Without it Excel takes the file for its local code page.
@@ -30,8 +36,10 @@ const rounded = (value: number | null): number | null =>
     ? null
     : Number(Math.abs(value) < 1 ? value.toPrecision(4) : value.toFixed(4));
 
-const escapeText = (text: string): string =>
-  Papa.unparse([[text]], { escapeFormulae: FORMULA_START });
+const escapeText = (text: string): string => {
+  const guarded = withFormulaGuard(text);
+  return Papa.unparse([[guarded]], { quotes: guarded !== text });
+};
 
 /** Months and numbers need no escaping. */
 const cellsOf = (row: ExportRow, escape: typeof escapeText) => [
@@ -47,13 +55,16 @@ const cellsOf = (row: ExportRow, escape: typeof escapeText) => [
   rounded(row.rangeLow),
   rounded(row.rangeHigh),
   escape(row.events.join('; ')),
+  ...(row.target === undefined ? [] : [row.target]),
 ];
 
 const lineOf = (cells: readonly (string | number | null)[]): string =>
   `${cells.join(',')}\r\n`;
 
 /** The start of an export, which is saved as UTF-8. */
-export const EXPORT_HEADER = BYTE_ORDER_MARK + lineOf(EXPORT_HEADINGS);
+export const exportHeaderOf = (hasTargets: boolean): string =>
+  BYTE_ORDER_MARK +
+  lineOf([...EXPORT_HEADINGS, ...(hasTargets ? [TARGET_HEADING] : [])]);
 
 /** Appends a line for each row. Give one series' rows, oldest first. */
 export function* writeExportRows(

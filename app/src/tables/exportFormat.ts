@@ -16,7 +16,10 @@ export const EXPORT_HEADINGS = [
   'Events',
 ] as const;
 
-type ExportHeading = (typeof EXPORT_HEADINGS)[number];
+/** Follows the others, in an export of series that have targets. */
+export const TARGET_HEADING = 'Target';
+
+type ExportHeading = (typeof EXPORT_HEADINGS)[number] | typeof TARGET_HEADING;
 
 export const columnOfHeading = (
   cells: readonly Cell[],
@@ -35,15 +38,19 @@ export const isExportHeader = (cells: readonly Cell[]): boolean => {
   return (
     EXPORT_HEADINGS.slice(0, 4).every(has) &&
     (has('Generated') ||
-      countOf(EXPORT_HEADINGS, has) === countOf(cells, Boolean))
+      countOf(EXPORT_HEADINGS, has) +
+        Number(has('Override') && has(TARGET_HEADING)) ===
+        countOf(cells, Boolean))
   );
 };
 
 /**
- * Text that gets an apostrophe in front, so that no spreadsheet runs it. Text
- * that already looks so gets one more, which keeps the step reversible.
+ * Puts an apostrophe before what a spreadsheet would run: at the start, and after
+ * a semicolon, where some regions start a cell. Text that already looks so gets
+ * one more, which keeps the step reversible.
  */
-export const FORMULA_START = /^'*[=+\-@]/;
+export const withFormulaGuard = (text: string): string =>
+  text.replace(/(^|; *)(?=['"]*[=+\-@])/g, "$1'");
 
 export const withoutFormulaGuard = (text: string): string =>
-  text.startsWith("'") && FORMULA_START.test(text) ? text.slice(1) : text;
+  text.replace(/(^|; *)'(?=['"]*[=+\-@])/g, '$1');

@@ -1,6 +1,6 @@
 export { measureIdOf } from './apply/lines';
 export { withoutFloatError } from './apply/tally';
-export { EXPORT_HEADER, writeExportRows, type ExportRow } from './exportCsv';
+export { exportHeaderOf, writeExportRows, type ExportRow } from './exportCsv';
 export { knownLayoutOf, type KnownLayout } from './guess/recall';
 export { checkFileSize, LARGEST_FILE_BYTES } from './limits';
 export * from './mapping';
@@ -13,3 +13,5 @@ export { startsTicked } from './series/build';
 export { openFiles, openText, type TableSource } from './source/open';
 export type * from './types';
 export { shorten } from './wording';
+export { sheetTitleOf, type WorkbookSheet } from './workbookFormat';
+export { PLAN_COLUMNS } from './apply/plans';

@@ -1,11 +1,13 @@
 import { withProgress, type Steps } from '@monthcast/domain';
 import { sum } from 'd3-array';
 import { applyMapping } from './apply/applyMapping';
+import { withPlansSteps } from './apply/plans';
 import type { Cell, Sheet } from './cells/cell';
 import { isExportHeader } from './exportFormat';
 import { adjustMapping } from './guess/adjust';
 import { guessMapping } from './guess/guessMapping';
 import { ownExportMapping, ownExportTable } from './guess/ownExport';
+import { withOwnWorkbooks } from './guess/ownWorkbook';
 import { recallMapping, recognise, type KnownLayout } from './guess/recall';
 import { problemOf, refusalOf, refuse, refused } from './halt';
 import type { FileSheet } from './layout/blocks';
@@ -21,7 +23,8 @@ import {
   type Reading,
 } from './reading';
 import { splitText } from './source/delimited';
-import type { SourceFile, TableSource } from './source/open';
+import type { TableSource } from './source/open';
+import type { SourceFile } from './source/table';
 import { unreadable } from './wording';
 
 /** The part of the progress bar that splitting text into cells takes. */
@@ -70,7 +73,7 @@ function* sheetsOf(files: readonly SourceFile[]): Steps<FileSheet[]> {
       );
     }
   }
-  return sheets;
+  return yield* withOwnWorkbooks(sheets);
 }
 
 const TRIED_ROWS = 40;
@@ -163,11 +166,15 @@ function* applyAll(tables: readonly MappedTable[]): Steps<Applied[]> {
   return applied;
 }
 
+function* finishSteps(applied: Applied[]): Steps<Read> {
+  return yield* withPlansSteps(yield* assemble(applied));
+}
+
 function* readSheets(
   sheets: FileSheet[],
   known: readonly KnownLayout[],
 ): Steps<Read> {
-  return yield* assemble(yield* applyAll(yield* mapTables(sheets, known)));
+  return yield* finishSteps(yield* applyAll(yield* mapTables(sheets, known)));
 }
 
 /**
@@ -217,7 +224,7 @@ function* reread(
   if (after.headerRow === before.headerRow && after.across === before.across) {
     const mapping = yield* adjustMapping(table, before, after);
     const changed: MappedTable = { table, mapping, known, source: 'user' };
-    return yield* assemble(
+    return yield* finishSteps(
       yield* applyAll(
         tables.map((one, at) => (at === tableAt ? changed : one)),
       ),
@@ -236,7 +243,7 @@ function* reread(
   const others = tables.filter(
     one => !one.table.blocks.some(block => sheets.includes(block.sheet)),
   );
-  return yield* assemble(yield* applyAll([...placed, ...others]));
+  return yield* finishSteps(yield* applyAll([...placed, ...others]));
 }
 
 /** Reads again with a user's change to one table's mapping, yielding the share done. */

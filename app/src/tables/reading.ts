@@ -109,7 +109,7 @@ const faultOf = (
 
 const MOST_NOTES = 6;
 
-const fewNotes = (notes: string[]): string[] => {
+export const fewNotes = (notes: string[]): string[] => {
   const different = [...new Set(notes)];
   const more = different.length - MOST_NOTES;
   return more > 1

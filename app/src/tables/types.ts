@@ -53,6 +53,8 @@ export interface FoundSeries extends MonthlyValues {
   columnId: string;
   method: Method;
   identity: Identity;
+  /** Only from the app's own exports. A series that has nothing else has no `values`. */
+  plans?: Partial<Record<'overrides' | 'targets', MonthlyValues>>;
 }
 
 export type RefusedCode =

@@ -35,6 +35,12 @@ const decimalsIn = (values: Values, most: number): number => {
   return range(most).find(isEnough) ?? most;
 };
 
+/** As many as a column of these figures shows. */
+export const neededDecimalsOf = (
+  values: Values,
+  most = decimalsFor(values),
+): number => decimalsIn(values, most);
+
 export const columnFormatOf = (values: Values, most = decimalsFor(values)) =>
   fixedFormatOf(decimalsIn(values, most));
 

@@ -46,3 +46,13 @@ export const runInSlices = async <Result>(
     }
   }
 };
+
+/** For one part of a job, which takes the progress bar from one share to another. */
+export const partOfJob = (
+  { signal, onProgress }: SliceOptions = {},
+  from: number,
+  to: number,
+): SliceOptions => ({
+  signal,
+  onProgress: onProgress && (share => onProgress(from + share * (to - from))),
+});

@@ -46,6 +46,8 @@ const methods = {
     const given = Platform.OS === 'android' ? length : bytes.length;
     return Buffer.concat([bytes], given).toString(encoding);
   },
+  readFile: (path, encoding) => read(path).toString(encoding),
+  cpAsset: (asset, target) => write(target, read(`asset:${asset}`)),
   cp: (source, target) => write(target, read(source)),
   mv: (source, target) => {
     write(target, read(source));

@@ -1,9 +1,9 @@
 import React, { memo } from 'react';
 import { View, type TextProps } from 'react-native';
+import type { MonthTick } from '../../charts/axes';
+import type { Scale } from '../../charts/scale';
 import { AXIS_TEXT_GROWTH } from '../../styles';
 import { AppText } from '../AppText';
-import type { MonthTick } from './axes';
-import type { Scale } from './scale';
 import { LABEL_HEIGHT, useStyles } from './styles';
 
 interface ValueLabelsProps {

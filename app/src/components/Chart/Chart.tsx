@@ -1,14 +1,15 @@
 import type { Month } from '@monthcast/domain';
 import type { CanvasRef } from '@shopify/react-native-skia';
 import React, { memo, useCallback, type Ref } from 'react';
+import { monthTicks } from '../../charts/axes';
+import type { ChartMonth } from '../../charts/chartMonths';
+import type { Drawing } from '../../charts/drawing';
+import { geometryOf, shapesOf } from '../../charts/geometry';
+import { legendOf } from '../../charts/lineLegend';
+import { readingOf, summaryOf } from '../../charts/wording';
 import type { Theme } from '../../styles';
-import { monthTicks } from './axes';
-import { ChartFrame, type Drawing } from './ChartFrame';
-import type { ChartMonth } from './chartMonths';
-import { geometryOf, shapesOf } from './geometry';
-import { legendOf } from './lineLegend';
+import { ChartFrame } from './ChartFrame';
 import { MONTH_LABEL_WIDTH } from './styles';
-import { readingOf, summaryOf } from './wording';
 
 interface ChartProps {
   /** Consecutive months, at least one of which has a value. */

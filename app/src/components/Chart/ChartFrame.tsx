@@ -3,27 +3,15 @@ import type { CanvasRef } from '@shopify/react-native-skia';
 import React, { useEffect, useMemo, useState, type Ref } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import type { Drawing } from '../../charts/drawing';
 import { useScrub } from '../../hooks/useScrub';
 import { useWidth } from '../../hooks/useWidth';
 import { useTheme, type Theme } from '../../styles';
-import type { MonthTick } from './axes';
 import { MonthLabels, ValueLabels } from './AxisLabels';
-import { Legend, type LegendEntry } from './Legend';
-import type { Shape } from './marks';
+import { Legend } from './Legend';
 import { Plot } from './Plot';
 import { Readout } from './Readout';
-import type { Scale } from './scale';
 import { useStyles } from './styles';
-
-/** A chart at one width. */
-export interface Drawing {
-  scale: Scale;
-  shapes: readonly Shape[];
-  ticks: readonly MonthTick[];
-  legend: readonly LegendEntry[];
-  /** What a finger on a month reads. */
-  readingAt: (at: number) => { month: Month; lines: string[] };
-}
 
 interface ChartFrameProps {
   /** What a screen reader says in place of the picture. */

@@ -1,16 +1,11 @@
 import React, { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import type { LegendEntry } from '../../charts/drawing';
+import { SAMPLE } from '../../charts/marks';
 import { AppText } from '../AppText';
 import { Wrap } from '../Wrap';
-import { SAMPLE, type Shape } from './marks';
 import { useStyles } from './styles';
-
-export interface LegendEntry {
-  name: string;
-  /** Drawn within `SAMPLE`. */
-  shapes: readonly Shape[];
-}
 
 interface LegendProps {
   entries: readonly LegendEntry[];

@@ -5,9 +5,9 @@ import {
   type CanvasRef,
 } from '@shopify/react-native-skia';
 import React, { memo, type Ref } from 'react';
+import { gridOf, type Shape } from '../../charts/marks';
+import type { Scale } from '../../charts/scale';
 import { useTheme } from '../../styles';
-import type { Shape } from './marks';
-import type { Scale } from './scale';
 
 interface PlotProps {
   scale: Scale;
@@ -16,12 +16,9 @@ interface PlotProps {
 }
 
 export const Plot: React.FC<PlotProps> = memo(
-  ({ scale: { width, height, gridLines }, shapes, canvasRef }) => {
-    const grid: Shape = {
-      path: gridLines.map(({ y }) => `M0 ${y.toFixed(1)}H${width}`).join(''),
-      color: useTheme().colors.fill,
-      strokeWidth: 1,
-    };
+  ({ scale, shapes, canvasRef }) => {
+    const { width, height } = scale;
+    const grid = gridOf(scale, useTheme());
     return (
       <Canvas ref={canvasRef} style={{ width, height }}>
         {[grid, ...shapes].map(

@@ -1,10 +1,9 @@
 import React, { memo, useCallback } from 'react';
+import { barMonthsOf, drawBars } from '../../charts/bars';
 import type { Timeline } from '../../series/year/timeline';
-import { yearBefore } from '../../series/year/totals';
 import type { Year } from '../../series/year/year';
 import type { Theme } from '../../styles';
 import { formatYear } from '../../utils/formatDate';
-import { drawBars } from './bars';
 import { ChartFrame } from './ChartFrame';
 
 interface YearChartProps {
@@ -21,14 +20,7 @@ export const YearChart: React.FC<YearChartProps> = memo(
     const draw = useCallback(
       (width: number, theme: Theme) =>
         drawBars(
-          year.months.map(month => ({
-            month,
-            figure: timeline.figureAt(month),
-            lastYear: plain
-              ? undefined
-              : timeline.figureAt(yearBefore(month))?.value,
-            target: plain ? null : timeline.targetAt(month),
-          })),
+          barMonthsOf(timeline, year.months, plain),
           { width, height: HEIGHT },
           theme,
         ),

@@ -1,3 +1,3 @@
 export * from './Chart';
-export * from './chartMonths';
+
 export * from './YearChart';

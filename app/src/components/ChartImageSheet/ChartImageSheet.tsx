@@ -1,6 +1,7 @@
 import { useCanvasRef } from '@shopify/react-native-skia';
 import React, { useRef } from 'react';
 import { View } from 'react-native';
+import type { ChartMonth } from '../../charts/chartMonths';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useLayer } from '../../hooks/useLayer';
 import { usePlatformUi } from '../../hooks/usePlatformUi';
@@ -10,7 +11,7 @@ import type { SeriesProps } from '../../types/navigation';
 import { formatMonthSpan } from '../../utils/formatDate';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Chart, type ChartMonth } from '../Chart';
+import { Chart } from '../Chart';
 import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { useStyles } from './styles';

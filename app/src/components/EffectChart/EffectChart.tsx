@@ -1,7 +1,8 @@
 import { monthsBetween, type Month } from '@monthcast/domain';
 import React, { useMemo } from 'react';
+import { chartMonthsOf } from '../../charts/chartMonths';
 import type { ForecastEffect } from '../../series/effect';
-import { Chart, chartMonthsOf } from '../Chart';
+import { Chart } from '../Chart';
 
 interface EffectChartProps {
   effect: ForecastEffect;

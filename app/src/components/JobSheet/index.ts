@@ -1,1 +1,2 @@
 export * from './JobSheet';
+export * from './useReport';

@@ -56,11 +56,11 @@ export const Row: React.FC<RowProps> = ({
   );
   return onPress ? (
     <Touchable
-      label={compact([
-        title,
-        typeof caption === 'string' && caption,
-        figure,
-      ]).join(', ')}
+      label={
+        figure
+          ? null
+          : compact([title, typeof caption === 'string' && caption]).join(', ')
+      }
       onPress={() => onPress()}
       style={styles.row}>
       {content}

@@ -50,9 +50,9 @@ export const DataSection: React.FC = () => {
           <Row
             key="export"
             leading={<IconDisc icon="file-export" accent="amber" />}
-            title="Export all as CSV"
+            title="Export all"
             caption="Actuals and forecasts, for a spreadsheet"
-            onPress={() => open(<ExportSheet ids="all" />)}
+            onPress={() => open(<ExportSheet scope="all" />)}
           />,
           <Row
             key="backup"

@@ -8,6 +8,7 @@ import { GroupSheet } from '../../components/GroupSheet';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { IconDisc } from '../../components/IconDisc/IconDisc';
 import { InnerHeader } from '../../components/InnerHeader/InnerHeader';
+import { useReport } from '../../components/JobSheet/useReport';
 import { ListCard } from '../../components/ListCard/ListCard';
 import { Progress } from '../../components/Progress/Progress';
 import { RoundActions } from '../../components/RoundActions';
@@ -34,6 +35,7 @@ export const GroupDetailScreen: React.FC<GroupProps> = ({ group }) => {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const open = useOverlay();
+  const sendReport = useReport();
   const { thisMonth } = useCalendar();
   const thisYear = useThisYear();
   const figures = useGroupFigures(groupId);
@@ -111,6 +113,11 @@ export const GroupDetailScreen: React.FC<GroupProps> = ({ group }) => {
               label: 'Members',
               icon: 'list',
               onPress: () => open(<GroupSheet group={group} />),
+            },
+            {
+              label: 'Report',
+              icon: 'file-pdf',
+              onPress: () => sendReport({ id: groupId }),
             },
           ]}
         />

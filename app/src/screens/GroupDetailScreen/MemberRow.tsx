@@ -10,6 +10,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useScreenSelector } from '../../hooks/useScreenSelector';
 import type { RankedMember } from '../../series/group/ranking';
 import { removeMembers } from '../../series/group/records';
+import { wordRate } from '../../series/group/wording';
 import { changeOnLastYear, type Total } from '../../series/year/totals';
 import { wordChange } from '../../series/year/wording';
 import {
@@ -17,13 +18,7 @@ import {
   selectMemberNamer,
 } from '../../store/selectors/groups';
 import type { GroupProps } from '../../types/navigation';
-import {
-  formatCount,
-  formatExact,
-  formatRounded,
-  withUnit,
-  type NumberFormat,
-} from '../../utils/formatNumber';
+import { formatCount, type NumberFormat } from '../../utils/formatNumber';
 
 interface MemberRowProps extends GroupProps {
   member: RankedMember & { total: Total | null };
@@ -49,9 +44,7 @@ export const MemberRow: React.FC<MemberRowProps> = ({
   const change = total && changeOnLastYear(timeline, total);
   const caption = compact([
     isGroup && `Group of ${formatCount(tree.membersOf(memberId).length)}`,
-    total &&
-      rate !== 1 &&
-      `${withUnit(formatRounded(total.value), named.unit)} × ${formatExact(rate)}`,
+    total && wordRate(total.value, named.unit, factor),
     change && wordChange(change, year),
   ]).join(' · ');
   const figure = total ? format(rate * total.value) : 'No data';

@@ -56,10 +56,9 @@ export const useGroupMenu = (group: Group) => {
       },
       docs.length > 0 && {
         icon: 'file-export',
-        title: 'Export CSV',
-        caption: 'Its series, for a spreadsheet',
-        onPress: () =>
-          open(<ExportSheet ids={docs.map(doc => doc.series.id)} />),
+        title: 'Export',
+        caption: 'With its series, for a spreadsheet',
+        onPress: () => open(<ExportSheet scope={{ groupId }} />),
       },
       {
         icon: 'trash',

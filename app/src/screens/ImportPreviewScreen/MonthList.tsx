@@ -1,5 +1,5 @@
-import { monthsBetween } from '@monthcast/domain';
-import { sortBy } from 'es-toolkit';
+import { KIND_RULES, monthsBetween } from '@monthcast/domain';
+import { sortBy, upperFirst } from 'es-toolkit';
 import React from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -33,6 +33,7 @@ export const MonthList: React.FC<{ row: PlannedRow }> = ({ row }) => {
   const styles = useStyles();
   const differences = differencesOf(row);
   const { leftOut } = row.offer;
+  const { plans = [] } = row;
   return (
     <>
       {leftOut.length > 0 && (
@@ -41,10 +42,19 @@ export const MonthList: React.FC<{ row: PlannedRow }> = ({ row }) => {
           message={`${countOf(leftOut.length, 'month')} of the file can’t be stored, from ${formatMonth(leftOut[0])}.`}
         />
       )}
-      {differences.length === 0 && (
+      {differences.length + plans.length === 0 && (
         <AppText tone="muted">There is nothing to add or change.</AppText>
       )}
       <View style={styles.months}>
+        {plans.map(({ kind, month, before, value }) => (
+          <FactRow
+            key={kind + month}
+            title={formatMonth(month)}
+            chip={{ label: upperFirst(KIND_RULES[kind].noun), accent: 'green' }}
+            value={formatExact(value)}
+            caption={before === null ? 'New' : `Was ${formatExact(before)}`}
+          />
+        ))}
         {differences
           .slice(0, MOST_ROWS)
           .map(({ month, value, before, after }) => {

@@ -24,6 +24,7 @@ import { FoundSheet } from './FoundSheet';
 import { GroupsCard } from './GroupsCard';
 import { MappingCard } from './mapping/MappingCard';
 import { MonthsCard } from './MonthsCard';
+import { PlansCard } from './PlansCard';
 import { latestFormatOf } from './rowWording';
 import { useStyles } from './styles';
 import { usePreview } from './usePreview';
@@ -133,6 +134,12 @@ export const Preview: React.FC<PreviewProps> = ({
           <View style={styles.aboveRows}>
             {offers && (
               <MonthsCard
+                preview={{ offers, choices, rows }}
+                onChange={setChoices}
+              />
+            )}
+            {offers && (
+              <PlansCard
                 preview={{ offers, choices, rows }}
                 onChange={setChoices}
               />

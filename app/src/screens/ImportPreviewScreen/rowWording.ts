@@ -2,6 +2,7 @@ import { addMonths } from '@monthcast/domain';
 import type { ChipProps } from '../../components/Chip';
 import { valueAt } from '../../records/column';
 import type { PlannedRow } from '../../series/import/plan';
+import { countPlanChanges } from '../../series/import/plans';
 import type { Query } from '../../series/import/query';
 import { addsUp } from '../../tables';
 import { formatRange, listFormatOf } from '../../utils/formatColumn';
@@ -34,7 +35,7 @@ export const destinationOf = (row: PlannedRow): string => {
   const { start, last } = shownMonthsOf(row);
   return row.target
     ? `Goes to ${row.target.series.name}`
-    : `New series, ${formatMonthSpan(start, last)}`;
+    : `New series, ${last < start ? 'with no actuals' : formatMonthSpan(start, last)}`;
 };
 
 /** The format of the column of newest values. */
@@ -51,6 +52,9 @@ export const latestOf = (
   row: PlannedRow,
   format: NumberFormat,
 ): { figure: string; caption: string } => {
+  if (row.offered.values.length === 0) {
+    return { figure: '', caption: '' };
+  }
   if (row.soFar && row.incoming.values.length === 0) {
     const { value, month } = row.soFar;
     return {
@@ -83,6 +87,8 @@ const effectChipsOf = (row: PlannedRow): (ChipProps | false)[] => {
     differing,
     hasMonths,
     soFar,
+    offeredPlans,
+    plans = [],
   } = row;
   const unreadCount = row.offer.leftOut.length;
   const keptCount = differing === 'skip' ? differingCount : 0;
@@ -107,10 +113,22 @@ const effectChipsOf = (row: PlannedRow): (ChipProps | false)[] => {
       label: `${countOf(unreadCount, 'month')} can’t be stored`,
       accent: 'amber',
     },
+    offeredPlans.length > 0 && {
+      label:
+        plans.length > 0
+          ? `Sets ${countPlanChanges(plans)}`
+          : `Leaves out ${countPlanChanges(offeredPlans)}`,
+      accent: 'green',
+    },
     !hasMonths && { label: 'No whole month' },
     hasMonths &&
       !soFar &&
-      newCount + changedCount + keptCount + unreadCount === 0 && {
+      newCount +
+        changedCount +
+        keptCount +
+        unreadCount +
+        offeredPlans.length ===
+        0 && {
         label: row.skippedCount > 0 ? 'No whole month is new' : 'Up to date',
       },
   ];

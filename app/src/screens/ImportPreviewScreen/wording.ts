@@ -13,7 +13,9 @@ export const subtitleOf = (source: TableSource | null): string => {
 
 export const summaryOf = (rows: readonly PlannedRow[]): string => {
   const changing = rows.filter(
-    row => row.ticked && (row.soFar || row.newCount + row.changedCount > 0),
+    row =>
+      row.ticked &&
+      (row.soFar || row.plans?.length || row.newCount + row.changedCount > 0),
   );
   const added = changing.filter(({ target }) => !target).length;
   return `${formatCount(added)} new · ${formatCount(changing.length - added)} to update`;

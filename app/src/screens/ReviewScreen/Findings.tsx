@@ -12,10 +12,13 @@ import {
 } from '../../series/review/outlook';
 import { overrideRecordOf } from '../../series/review/record';
 import type { MonthResult } from '../../series/review/result';
-import { wordHelped, wordOverrideEffect } from '../../series/review/wording';
+import {
+  wordHelped,
+  wordOutlookMove,
+  wordOverrideEffect,
+} from '../../series/review/wording';
 import { selectYearStart } from '../../store/selectors/planning';
-import { formatMonthName, formatYear } from '../../utils/formatDate';
-import { formatRounded } from '../../utils/formatNumber';
+import { formatMonthName } from '../../utils/formatDate';
 
 interface FindingsProps {
   subject: Subject | undefined;
@@ -23,28 +26,14 @@ interface FindingsProps {
   month: Month;
 }
 
-const outlookRowOf = ({ first, before, today }: OutlookMove, month: Month) => {
-  const [from, to] = [before, today.value].map(formatRounded);
-  const move = today.value - before;
-  const year = formatYear(first);
-  const isUp = move > 0;
+const MOVE_ICONS = ['arrow-trend-down', 'minus', 'arrow-trend-up'] as const;
+
+const outlookRowOf = (move: OutlookMove, month: Month) => {
+  const { sign, ...words } = wordOutlookMove(move, month);
   return (
     <Row
-      leading={
-        <IconDisc
-          icon={
-            from === to ? 'minus' : isUp ? 'arrow-trend-up' : 'arrow-trend-down'
-          }
-          accent="amber"
-        />
-      }
-      title={
-        from === to
-          ? `${year} has not moved`
-          : `${year} is ${isUp ? 'up' : 'down'} ${formatRounded(Math.abs(move))}`
-      }
-      caption={`${from === to ? 'Since' : `From ${from}`} before ${formatMonthName(month)}`}
-      figure={to}
+      leading={<IconDisc icon={MOVE_ICONS[1 + sign]} accent="amber" />}
+      {...words}
     />
   );
 };

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText/AppText';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import { Chart } from '../../components/Chart/Chart';
-import type { ChartMonth } from '../../components/Chart/chartMonths';
+import type { ChartMonth } from '../../charts/chartMonths';
 import { Chip } from '../../components/Chip/Chip';
 import { EventChip } from '../../components/EventChip/EventChip';
 import { Touchable } from '../../components/Touchable/Touchable';

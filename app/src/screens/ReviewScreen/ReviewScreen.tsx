@@ -2,9 +2,12 @@ import type { RouteProp } from '@react-navigation/native';
 import { compact, uniq } from 'es-toolkit';
 import React, { useState } from 'react';
 import { FigureScroll } from '../../components/FigureScroll/FigureScroll';
+import { IconButton } from '../../components/IconButton/IconButton';
 import { InnerHeader } from '../../components/InnerHeader/InnerHeader';
+import { useReport } from '../../components/JobSheet/useReport';
 import { Screen } from '../../components/Screen/Screen';
 import { Select } from '../../components/Select/Select';
+import { Wrap } from '../../components/Wrap/Wrap';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useGroupFilter } from '../../hooks/useGroupFilter';
@@ -30,6 +33,7 @@ export const ReviewScreen: React.FC<ReviewScreenProps> = ({
 }) => {
   const navigation = useAppNavigation();
   const { lastMonth } = useCalendar();
+  const sendReport = useReport();
   const group = useGroupFilter();
   const subject = useSubject(group);
   const review = useScreenSelector(state =>
@@ -52,18 +56,26 @@ export const ReviewScreen: React.FC<ReviewScreenProps> = ({
         )}
         accent="violet"
         aside={
-          months.length > 1 && (
-            <Select
-              label="Month"
-              look="pill"
-              options={months.map(value => ({
-                value,
-                label: formatMonth(value),
-              }))}
-              value={month}
-              onChange={chosen => navigation.setParams({ month: chosen })}
+          <Wrap>
+            {months.length > 1 && (
+              <Select
+                label="Month"
+                look="pill"
+                options={months.map(value => ({
+                  value,
+                  label: formatMonth(value),
+                }))}
+                value={month}
+                onChange={chosen => navigation.setParams({ month: chosen })}
+              />
+            )}
+            <IconButton
+              icon="file-pdf"
+              label="PDF report"
+              on="header"
+              onPress={() => sendReport({ month, groupId: group?.id })}
             />
-          )
+          </Wrap>
         }
       />
       <FigureScroll

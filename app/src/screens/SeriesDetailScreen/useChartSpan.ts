@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { chartMonthsOf, YEARS_CHARTED } from '../../components/Chart';
+import { chartMonthsOf, YEARS_CHARTED } from '../../charts/chartMonths';
 import type { Plan, ReadyForecast } from '../../forecast';
 import { historyLengthOf } from '../../records/column';
 import type { SeriesDoc } from '../../types/seriesDoc';

@@ -1,5 +1,5 @@
 import React from 'react';
-import type { ChartMonth } from '../../components/Chart';
+import type { ChartMonth } from '../../charts/chartMonths';
 import { useSendItems } from '../../components/ChartImageSheet';
 import { EditSeriesSheet } from '../../components/EditSeriesSheet';
 import { MenuSheet, type MenuItem } from '../../components/MenuSheet';

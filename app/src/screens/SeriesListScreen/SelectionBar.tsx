@@ -125,7 +125,7 @@ export const SelectionBar: React.FC<SelectionBarProps> = ({
             label="Export"
             icon="file-export"
             disabled={docs.length === 0}
-            onPress={() => open(<ExportSheet ids={[...ids]} />)}
+            onPress={() => open(<ExportSheet scope={[...ids]} />)}
           />
           <SelectionAction
             label="Technique"

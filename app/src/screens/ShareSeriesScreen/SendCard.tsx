@@ -1,5 +1,5 @@
 import React from 'react';
-import { chartMonthsOf, YEARS_CHARTED } from '../../components/Chart';
+import { chartMonthsOf, YEARS_CHARTED } from '../../charts/chartMonths';
 import { useSendItems } from '../../components/ChartImageSheet';
 import { IconDisc } from '../../components/IconDisc';
 import { ListCard } from '../../components/ListCard';
@@ -13,7 +13,7 @@ export const SendCard: React.FC<SeriesProps> = ({ doc }) => {
     doc,
     chartMonthsOf(doc, ready, plan, YEARS_CHARTED * 12),
   );
-  return items.length === 0 ? null : (
+  return (
     <ListCard>
       {items.map(({ icon, ...item }) => (
         <Row

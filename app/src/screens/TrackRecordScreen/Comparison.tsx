@@ -1,10 +1,11 @@
 import { monthsBetween, monthsFrom } from '@monthcast/domain';
 import React, { useMemo, useState } from 'react';
 import { View } from 'react-native';
+import type { ChartMonth } from '../../charts/chartMonths';
 import { AppText } from '../../components/AppText';
 import { BlendOffer } from '../../components/BlendOffer';
 import { Card } from '../../components/Card';
-import { Chart, type ChartMonth } from '../../components/Chart';
+import { Chart } from '../../components/Chart';
 import { ListCard } from '../../components/ListCard';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';

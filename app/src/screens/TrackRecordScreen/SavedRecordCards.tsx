@@ -1,4 +1,3 @@
-import { compact } from 'es-toolkit';
 import React, { useMemo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
@@ -7,18 +6,20 @@ import { FigureTable } from '../../components/FigureTable/FigureTable';
 import type { FigureRow } from '../../components/FigureTable/FigureTableRow';
 import { wordOverride } from '../../series/overrides';
 import {
+  figuresOfSaved,
   savedRecordOf,
   type SavedMonth,
   type WeightedDoc,
 } from '../../series/review/record';
 import {
+  wordCoverage,
   wordHelped,
   wordOverrideEffect,
   wordScore,
+  wordScored,
 } from '../../series/review/wording';
 import { briefFormatOf } from '../../utils/formatColumn';
 import { formatMonth } from '../../utils/formatDate';
-import { countOf, formatCount } from '../../utils/formatNumber';
 
 interface SavedRecordCardsProps {
   members: readonly WeightedDoc[];
@@ -43,44 +44,32 @@ export const SavedRecordCards: React.FC<SavedRecordCardsProps> = ({
   }
 
   const { months, overrides } = record;
-  const isGroup = members.length > 1;
-  const figures = months.flatMap(({ actual, final, unadjusted }) => [
-    actual,
-    final,
-    unadjusted ?? final,
-  ]);
+
+  const figures = figuresOfSaved(months);
   const format = briefFormatOf(figures);
-  const rowOf = ({
-    month,
-    actual,
-    final,
-    unadjusted,
-    overridden,
-    seriesCount,
-  }: SavedMonth): FigureRow => ({
-    title: formatMonth(month),
-    cells: [
-      unadjusted === null ? null : { text: format(unadjusted) },
-      overridden ? { text: format(final), tone: 'green' } : null,
-      { text: format(actual), strong: true },
-    ],
-    notes: compact([
-      isGroup
-        ? seriesCount < members.length &&
-          `${formatCount(seriesCount)} of ${formatCount(members.length)} series`
-        : overridden && wordOverride(members[0].doc, month),
-    ]).map(text => ({ text })),
-  });
+  const rowOf = (saved: SavedMonth): FigureRow => {
+    const { month, actual, final, unadjusted, overridden } = saved;
+    const note =
+      members.length > 1
+        ? wordCoverage(saved, members)
+        : overridden && wordOverride(members[0].doc, month);
+    return {
+      title: formatMonth(month),
+      cells: [
+        unadjusted === null ? null : { text: format(unadjusted) },
+        overridden ? { text: format(final), tone: 'green' } : null,
+        { text: format(actual), strong: true },
+      ],
+      notes: note ? [{ text: note }] : [],
+    };
+  };
 
   return (
     <>
       <Card>
         <View>
           <AppText variant="caption" tone="muted">
-            {compact([
-              countOf(months.length, 'month'),
-              isGroup && 'its members, weighted by size',
-            ]).join(' · ')}
+            {wordScored(record, members)}
           </AppText>
           <AppText variant="label">{wordScore(record, unit)}</AppText>
         </View>

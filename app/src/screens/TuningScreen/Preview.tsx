@@ -1,9 +1,10 @@
 import { clamp } from 'es-toolkit';
 import React, { memo, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { chartMonthsOf } from '../../charts/chartMonths';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { Chart, chartMonthsOf } from '../../components/Chart';
+import { Chart } from '../../components/Chart';
 import { Notice } from '../../components/Notice';
 import { Wrap } from '../../components/Wrap';
 import { TECHNIQUE_NAMES } from '../../config/labels';

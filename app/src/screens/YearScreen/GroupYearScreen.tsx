@@ -3,10 +3,8 @@ import { useAccountEdit } from '../../hooks/useAccountEdit';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useGroupFigures } from '../../hooks/useGroupFigures';
 import { changeGroup, setGroupTargets } from '../../series/group/records';
-import { wordGaps, wordGone, WORKING_OUT } from '../../series/group/wording';
-import { wordCaveats } from '../../series/year/wording';
+import { wordGroupCaveats, WORKING_OUT } from '../../series/group/wording';
 import type { GroupProps } from '../../types/navigation';
-import { joinSentences } from '../../utils/joinSentences';
 import { TotalRuleCard } from './TotalRuleCard';
 import { YearView } from './YearView';
 
@@ -22,13 +20,7 @@ export const GroupYearScreen: React.FC<GroupProps> = ({ group }) => {
       timeline={timeline}
       pendingLabel={WORKING_OUT}
       caveatsOf={year =>
-        total
-          ? joinSentences(
-              wordCaveats(year, thisMonth, total.hasForecast),
-              wordGaps(total, year.total?.figures ?? []),
-              wordGone(total),
-            )
-          : ''
+        total ? wordGroupCaveats(total, year, thisMonth) : ''
       }
       onTargets={(entries, message) =>
         edit(setGroupTargets(group.id, entries), message)

@@ -3,18 +3,23 @@ import { chunk, compact, difference, upperFirst } from 'es-toolkit';
 import React, { useState } from 'react';
 import { FigureTable, type FigureRow } from '../../components/FigureTable';
 import { Segments } from '../../components/Segments';
-import { periodFiguresOf, type PeriodFigures } from '../../series/year/periods';
+import {
+  comparedColumnsOf,
+  figuresInPeriods,
+  periodFiguresOf,
+  periodFormatOf,
+  type PeriodFigures,
+} from '../../series/year/periods';
 import type { Timeline } from '../../series/year/timeline';
 import {
   isActual,
   isIncomplete,
   isPartlyActual,
   monthsIn,
-  yearBefore,
 } from '../../series/year/totals';
 import { nameMonths } from '../../series/year/wording';
 import type { Year } from '../../series/year/year';
-import { briefFormatOf, rangeFormatOf } from '../../utils/formatColumn';
+import { rangeFormatOf } from '../../utils/formatColumn';
 import { formatShortMonthName, formatYear } from '../../utils/formatDate';
 import { formatList } from '../../utils/formatNames';
 
@@ -61,19 +66,9 @@ export const YearTable: React.FC<YearTableProps> = ({
   const periods = chunk(year.months, grain).map(months =>
     periodFiguresOf(timeline, months),
   );
-  const figures = periods
-    .flatMap(({ total, lastYear, target }) => [
-      total?.value ?? null,
-      lastYear,
-      target,
-    ])
-    .filter(value => value !== null);
-  const format = briefFormatOf(figures);
+  const format = periodFormatOf(periods);
   const formatLikely = rangeFormatOf(periods.map(({ total }) => total?.range));
-  const columns = [
-    { heading: formatYear(yearBefore(year.first)), name: 'lastYear' as const },
-    { heading: 'Target', name: 'target' as const },
-  ].filter(({ name }) => periods.some(period => period[name] !== null));
+  const columns = comparedColumnsOf(periods, year.first);
 
   const rowOf = (period: PeriodFigures, at: number): FigureRow => {
     const { months, total } = period;
@@ -117,7 +112,7 @@ export const YearTable: React.FC<YearTableProps> = ({
           ...columns.map(({ heading }) => heading),
           formatYear(year.first),
         ]}
-        figures={['No data', ...figures.map(format)]}
+        figures={['No data', ...figuresInPeriods(periods).map(format)]}
         rows={periods.map(rowOf)}
       />
     </>

@@ -1,10 +1,12 @@
 import type { Month } from '@monthcast/domain';
 import React, { useMemo, useState, type PropsWithChildren } from 'react';
+import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import { YearChart } from '../../components/Chart/YearChart';
 import { FigureScroll } from '../../components/FigureScroll/FigureScroll';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { InnerHeader } from '../../components/InnerHeader/InnerHeader';
+import { useReport } from '../../components/JobSheet/useReport';
 import { Notice } from '../../components/Notice/Notice';
 import { Progress } from '../../components/Progress/Progress';
 import { Screen } from '../../components/Screen/Screen';
@@ -48,6 +50,7 @@ export const YearView: React.FC<YearViewProps> = ({
 }) => {
   const thisYear = useThisYear();
   const pin = usePin(id);
+  const sendReport = useReport();
   const { openYearTarget, openMonthTarget } = useTargetSheets(onTargets);
   const [chosen, setChosen] = useState<Month | null>(null);
   const shown = useMemo(() => {
@@ -126,6 +129,14 @@ export const YearView: React.FC<YearViewProps> = ({
                 onPressMonth={
                   onTargets && (month => openMonthTarget(timeline, month))
                 }
+              />
+            )}
+            {hasFigures && (
+              <Button
+                variant="secondary"
+                icon="file-pdf"
+                label={`PDF report of ${formatYear(year.first)}`}
+                onPress={() => sendReport({ id, year: year.first })}
               />
             )}
             {children}

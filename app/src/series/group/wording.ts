@@ -3,10 +3,17 @@ import { compact, partition } from 'es-toolkit';
 import { memberValueAt, type GroupMember } from '../../forecast';
 import { formatMonths } from '../../utils/formatDate';
 import { formatNames } from '../../utils/formatNames';
-import { countOf, formatCount } from '../../utils/formatNumber';
+import {
+  countOf,
+  formatCount,
+  formatExact,
+  formatRounded,
+  withUnit,
+} from '../../utils/formatNumber';
 import { joinSentences } from '../../utils/joinSentences';
 import type { MonthFigure } from '../year/timeline';
 import { isIncomplete, isPartlyActual } from '../year/totals';
+import { wordCaveats } from '../year/wording';
 import type { Year } from '../year/year';
 import { goneIdsOf, type GroupTotal } from './total';
 import type { GroupTree, Leaf } from './tree';
@@ -145,3 +152,25 @@ export const wordLeaving = (
     ? null
     : `${ids.length === 1 ? 'It' : 'They'} will no longer count in ${formatNames(names)}.`;
 };
+
+/** "120 kg × 18.5", for a member that has a price or a rate. */
+export const wordRate = (
+  value: number,
+  unit: string,
+  factor: number,
+): string | null =>
+  Math.abs(factor) === 1
+    ? null
+    : `${withUnit(formatRounded(value), unit)} × ${formatExact(Math.abs(factor))}`;
+
+/** Why a group's year is not simply its members' actuals and forecasts. */
+export const wordGroupCaveats = (
+  total: GroupTotal,
+  year: Year,
+  thisMonth: Month,
+): string =>
+  joinSentences(
+    wordCaveats(year, thisMonth, total.hasForecast),
+    wordGaps(total, year.total?.figures ?? []),
+    wordGone(total),
+  );

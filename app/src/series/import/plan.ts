@@ -8,6 +8,7 @@ import { doubtOf, type Doubt } from './doubts';
 import type { Incoming } from './matching';
 import { effectOf, type MonthAction, type MonthEffect } from './months';
 import type { Offer, Offers } from './offers';
+import { planChangesOf, type PlanChange } from './plans';
 import {
   emptyIsZeroIn,
   emptyMonthsOf,
@@ -30,18 +31,21 @@ export interface Choices {
   differing: MonthAction | 'apart' | null;
   parts: ReadonlyMap<Month, MonthAction>;
   later: MonthAction;
+  /** The overrides and targets of the app's own export. */
+  takesPlans: boolean;
   /** Null leaves each of these three to its guess. */
   emptyIsZero: boolean | null;
   makesGroups: boolean | null;
   addsToGroups: boolean | null;
 }
 
-/** Nothing that is stored changes, and no part of a month comes in as a whole one. */
+/** No stored actual changes, and no part of a month comes in as a whole one. */
 export const NO_CHOICES: Choices = {
   rows: new Map(),
   differing: null,
   parts: new Map(),
   later: 'skip',
+  takesPlans: true,
   emptyIsZero: null,
   makesGroups: null,
   addsToGroups: null,
@@ -73,6 +77,7 @@ export const withRowChoice = (
 /** What to write to one series. */
 export interface PlannedImport extends Pick<MonthEffect, 'newCount' | 'soFar'> {
   incoming: Incoming;
+  plans?: PlanChange[];
   /** For a new series whose months are not sums. */
   totalRule?: TotalRule;
   /** Null for a new series. */
@@ -84,6 +89,8 @@ export interface PlannedRow extends PlannedImport, Omit<MonthEffect, 'values'> {
   /** The file's months, with the zeros that it implies. */
   offered: MonthlyValues;
   differing: MonthAction;
+  /** What the file would change, whether or not that is taken. */
+  offeredPlans: PlanChange[];
   /** Why it is not ticked until the user has said where it goes. */
   doubt: Doubt | null;
   /** It has a month to store, or one that is stored already. */
@@ -168,7 +175,9 @@ export const importPlanner = (found: Offers) => {
         : null;
     const doubt =
       choice.ticked || (guess === 'months' && choices.differing) ? null : guess;
+    const offeredPlans = planChangesOf(offer, target);
     const hasMonths =
+      offer.plans !== undefined ||
       counts.soFar !== null ||
       counts.newCount +
         counts.changedCount +
@@ -196,6 +205,8 @@ export const importPlanner = (found: Offers) => {
       totalRule: TOTAL_RULES.find(
         rule => rule !== 'sum' && rule === offer.method,
       ),
+      offeredPlans,
+      plans: choices.takesPlans ? offeredPlans : [],
       differing,
       doubt,
       hasMonths,
@@ -227,6 +238,7 @@ export const importPlanner = (found: Offers) => {
         parts,
         later,
         choices.emptyIsZero,
+        choices.takesPlans,
       ];
       const last = planned.get(offer);
       const row = last?.inputs.every((input, at) => input === inputs[at])

@@ -154,3 +154,10 @@ export const savedRecordOf = (members: readonly WeightedDoc[]) => {
 };
 
 export type SavedRecord = NonNullable<ReturnType<typeof savedRecordOf>>;
+
+export const figuresOfSaved = (months: readonly SavedMonth[]): number[] =>
+  months.flatMap(({ actual, final, unadjusted }) => [
+    actual,
+    final,
+    unadjusted ?? final,
+  ]);

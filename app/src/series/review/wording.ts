@@ -1,7 +1,12 @@
 import type { Month } from '@monthcast/domain';
+import { compact } from 'es-toolkit';
 import type { Lean, TypicalMiss } from '../../forecast/trackRecord/types';
 import type { AccentName } from '../../styles/theme';
-import { formatShortMonthName } from '../../utils/formatDate';
+import {
+  formatMonthName,
+  formatShortMonthName,
+  formatYear,
+} from '../../utils/formatDate';
 import { formatMiss } from '../../utils/formatMiss';
 import {
   countOf,
@@ -12,7 +17,21 @@ import {
 } from '../../utils/formatNumber';
 import { lacksMonth } from '../closing';
 import { isDiscontinued } from '../planning';
-import type { OverrideRecord } from './record';
+import {
+  changeOnActuals,
+  isActual,
+  isPartlyActual,
+  totalOf,
+} from '../year/totals';
+import { wordChange, wordSource } from '../year/wording';
+import type { OutlookMove, Subject } from './outlook';
+import {
+  savedMonthOf,
+  type OverrideRecord,
+  type SavedMonth,
+  type SavedRecord,
+  type WeightedDoc,
+} from './record';
 import { RUN_MONTHS, type MonthResult, type Reason } from './result';
 
 const LEANS: Record<Lean, string> = {
@@ -56,11 +75,7 @@ export const wordOverrideEffect = (
 };
 
 /** "−7.4% vs the plan of 38,000" */
-export const wordAgainst = (
-  actual: number,
-  other: number,
-  name: string,
-): string =>
+const wordAgainst = (actual: number, other: number, name: string): string =>
   `${other > 0 ? formatChange(100 * (actual / other - 1)) : withSign(actual - other, formatRounded)} vs ${name} of ${formatRounded(other)}`;
 
 /** "6 of 7 closed" */
@@ -95,4 +110,77 @@ export const reasonChipOf = (
         accent: 'violet',
       };
   }
+};
+
+/** "6 months", and for a group how its members count. */
+export const wordScored = (
+  { months }: SavedRecord,
+  members: readonly WeightedDoc[],
+): string =>
+  `${countOf(months.length, 'month')}${members.length > 1 ? ' of its members, weighted by size' : ''}`;
+
+/** Null where every member has the month. */
+export const wordCoverage = (
+  { seriesCount }: SavedMonth,
+  members: readonly WeightedDoc[],
+): string | null =>
+  seriesCount < members.length
+    ? `${formatCount(seriesCount)} of ${formatCount(members.length)} series`
+    : null;
+
+/** A month's figure, against what was planned, the target and last year. */
+export const wordMonthOf = (
+  { name, members, timeline }: Subject,
+  month: Month,
+) => {
+  const total = timeline && totalOf(timeline, [month]);
+  const [figure] = total?.figures ?? [];
+  if (!timeline || !total || !(isActual(figure) || isPartlyActual(figure))) {
+    return {
+      label: `${name} · ${timeline ? 'No value for this month' : 'Working it out'}`,
+      figure: null,
+      lines: [],
+    };
+  }
+  const { value } = total;
+  const saved = savedMonthOf(members, month);
+  const target = timeline.targetAt(month);
+  const change = changeOnActuals(timeline, total);
+  const isOfAll = saved && formatRounded(saved.actual) === formatRounded(value);
+  return {
+    label: compact([
+      name,
+      !isActual(figure) && wordSource(figure),
+      figure.incomplete && 'Incomplete',
+    ]).join(' · '),
+    figure: formatRounded(value),
+    lines: compact([
+      saved &&
+        wordAgainst(
+          saved.actual,
+          saved.final,
+          saved.overridden ? 'the plan' : 'the forecast',
+        ) + (isOfAll ? '' : `, for ${formatCount(saved.seriesCount)} series`),
+      target !== null && wordAgainst(value, target, 'the target'),
+      change && wordChange(change),
+    ]),
+  };
+};
+
+export const wordOutlookMove = (
+  { first, before, today }: OutlookMove,
+  month: Month,
+) => {
+  const [from, to] = [before, today.value].map(formatRounded);
+  const sign = from === to ? 0 : Math.sign(today.value - before);
+  const year = formatYear(first);
+  return {
+    sign,
+    title:
+      sign === 0
+        ? `${year} has not moved`
+        : `${year} is ${sign > 0 ? 'up' : 'down'} ${formatRounded(Math.abs(today.value - before))}`,
+    caption: `${sign === 0 ? 'Since' : `From ${from}`} before ${formatMonthName(month)}`,
+    figure: to,
+  };
 };

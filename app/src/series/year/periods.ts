@@ -1,4 +1,7 @@
 import type { Month } from '@monthcast/domain';
+import { briefFormatOf } from '../../utils/formatColumn';
+import { formatYear } from '../../utils/formatDate';
+import type { NumberFormat } from '../../utils/formatNumber';
 import { targetOf } from './targets';
 import type { Timeline } from './timeline';
 import { monthsIn, totalOf, yearBefore, type Total } from './totals';
@@ -31,3 +34,27 @@ export const periodFiguresOf = (
     target: target?.months.length === counted.length ? target.value : null,
   };
 };
+
+export const figuresInPeriods = (periods: readonly PeriodFigures[]): number[] =>
+  periods
+    .flatMap(({ total, lastYear, target }) => [
+      total?.value ?? null,
+      lastYear,
+      target,
+    ])
+    .filter(value => value !== null);
+
+/** One format for all of a table's figures. */
+export const periodFormatOf = (
+  periods: readonly PeriodFigures[],
+): NumberFormat => briefFormatOf(figuresInPeriods(periods));
+
+/** Last year and the target, where any of the periods has one. */
+export const comparedColumnsOf = (
+  periods: readonly PeriodFigures[],
+  year: Month,
+) =>
+  [
+    { heading: formatYear(yearBefore(year)), name: 'lastYear' as const },
+    { heading: 'Target', name: 'target' as const },
+  ].filter(({ name }) => periods.some(period => period[name] !== null));

@@ -7,6 +7,7 @@ import { groupEditOf, groupPlanOf } from '../../series/import/groupPlan';
 import { withMemories } from '../../series/import/memories';
 import { entriesOf } from '../../series/import/months';
 import type { PlannedImport, PlannedRow } from '../../series/import/plan';
+import { applyPlanChanges } from '../../series/import/plans';
 import { memoriesOf, type Preview } from '../../series/import/remember';
 import { changePlanning } from '../../series/planning';
 import { savingForecasts } from '../../series/review/saved';
@@ -110,7 +111,13 @@ export const importSeries =
     const now = dispatch(stampTime());
 
     const revisions = plans.map(
-      ({ incoming, target, soFar, totalRule }): Revision => {
+      ({
+        incoming,
+        target,
+        soFar,
+        totalRule,
+        plans: planned = [],
+      }): Revision => {
         const { name, unit, start: startMonth } = incoming;
         const id = target?.series.id ?? uuid();
         const revise: Revision['revise'] = held => {
@@ -129,6 +136,7 @@ export const importSeries =
               valueAt(doc.observations, soFar.month) === null &&
               setSoFar(soFar),
             !target && totalRule && changePlanning({ totalRule }),
+            applyPlanChanges(planned),
           ]);
           return {
             doc: savingForecasts(inTurn(edits), dispatch(standingOf(doc)))(

@@ -1,14 +1,16 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 import type { Steps } from '@monthcast/domain';
 import type { OutgoingFile, ShareOutcome } from '../../services/types';
-import type { SliceOptions } from '../../utils/runInSlices';
+import { Cancelled, type SliceOptions } from '../../utils/runInSlices';
 import { writeInChunks } from '../../utils/writeInChunks';
 import type { AppThunk } from '../types';
 
 const FILE_TYPES = {
   csv: 'text/csv',
   json: 'application/json',
+  pdf: 'application/pdf',
   png: 'image/png',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 };
 
 type Extension = keyof typeof FILE_TYPES;
@@ -38,8 +40,22 @@ const shareFile =
     }
   };
 
+/** Shares nothing if the job that made the bytes was cancelled meanwhile. */
+export const shareBytes = (
+  title: string,
+  extension: Extension,
+  bytes: Uint8Array<ArrayBuffer>,
+  { signal }: SliceOptions = {},
+): Sharing =>
+  shareFile(title, extension, async file => {
+    await file.append(bytes);
+    if (signal?.aborted) {
+      throw new Cancelled();
+    }
+  });
+
 export const shareChartImage = (title: string, pngBase64: string): Sharing =>
-  shareFile(title, 'png', file => file.append(fromBase64(pngBase64)));
+  shareBytes(title, 'png', fromBase64(pngBase64));
 
 /**
  * Shares what `write` appends as a UTF-8 file. Text leaves memory only where

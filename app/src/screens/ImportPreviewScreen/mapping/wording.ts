@@ -1,7 +1,8 @@
-import { sumBy } from 'es-toolkit';
+import { difference, sumBy } from 'es-toolkit';
 import {
   holdsFigures,
   idsOf,
+  PLAN_COLUMNS,
   type ColumnMapping,
   type ColumnOutline,
   type Grain,
@@ -157,7 +158,8 @@ export const rowsSummary = ({
 
 export const columnsSummary = ({ mapping, outline }: TableReading): Summary => {
   const own = outline.columns.filter(({ isContext }) => !isContext);
-  const ignored = new Set(idsOf(mapping, 'ignored'));
+  const plans = mapping.literal ? PLAN_COLUMNS.map(([, id]) => id) : [];
+  const ignored = new Set(difference(idsOf(mapping, 'ignored'), plans));
   const leftOut = own
     .filter(({ id }) => ignored.has(id))
     .map(({ name }) => name);

@@ -1,6 +1,6 @@
-import type { Theme } from '../../styles';
+import type { Theme } from '../styles';
 import type { ChartMonth } from './chartMonths';
-import type { LegendEntry } from './Legend';
+import type { LegendEntry } from './drawing';
 import { marksIn, SAMPLE } from './marks';
 import { markNamesFor } from './wording';
 

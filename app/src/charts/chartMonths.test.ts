@@ -1,8 +1,8 @@
 import { monthsFrom, runToEnd } from '@monthcast/domain';
-import { forecastSteps, statisticsOf } from '../../forecast';
-import { newDoc, setValues } from '../../series/edits';
-import { requestOf } from '../../series/forecastInput';
-import { planOf } from '../../series/plan';
+import { forecastSteps, statisticsOf } from '../forecast';
+import { newDoc, setValues } from '../series/edits';
+import { requestOf } from '../series/forecastInput';
+import { planOf } from '../series/plan';
 import { chartMonthsOf } from './chartMonths';
 
 const withValues = (doc, start, values) =>

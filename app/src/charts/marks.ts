@@ -1,5 +1,5 @@
-import type { Theme } from '../../styles';
-import type { Point } from './scale';
+import type { Theme } from '../styles';
+import type { Point, Scale } from './scale';
 
 /** An SVG path and its paint. The plot draws it with Skia, the legend as SVG. */
 export interface Shape {
@@ -94,4 +94,13 @@ export const marksIn = ({ colors, accents }: Theme) => ({
   promotion: (columns: Columns) => shade(columns, accents.amber, TRIANGLE_CAP),
   event: (columns: Columns) => shade(columns, accents.cyan, SQUARE_CAP),
   highlight: (columns: Columns) => shade(columns, accents.violet, ''),
+});
+
+export const gridOf = (
+  { width, gridLines }: Scale,
+  { colors }: Theme,
+): Shape => ({
+  path: gridLines.map(({ y }) => `M0 ${y.toFixed(1)}H${width}`).join(''),
+  color: colors.fill,
+  strokeWidth: 1,
 });

@@ -1,6 +1,6 @@
-import { formatRange } from '../../utils/formatColumn';
-import { formatMonth } from '../../utils/formatDate';
-import { countOf, formatBrief, formatRounded } from '../../utils/formatNumber';
+import { formatRange } from '../utils/formatColumn';
+import { formatMonth } from '../utils/formatDate';
+import { countOf, formatBrief, formatRounded } from '../utils/formatNumber';
 import type { ChartMonth } from './chartMonths';
 
 const MARK_NAMES = {

@@ -1,6 +1,6 @@
 import { monthToIndex, yearOf, type Month } from '@monthcast/domain';
-import { formatShortMonthName } from '../../utils/formatDate';
-import { formatCompact } from '../../utils/formatNumber';
+import { formatShortMonthName } from '../utils/formatDate';
+import { formatCompact } from '../utils/formatNumber';
 
 const ROUND_STEPS = [1, 1.5, 2, 2.5, 5, 10];
 const INTERVALS = 4;

@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import type { Theme } from '../../styles';
+import type { Theme } from '../styles';
 import type { ChartMonth } from './chartMonths';
 import { marksIn, type Shape } from './marks';
 import { scaleOf, type Point } from './scale';

@@ -1,12 +1,12 @@
 import type { Month } from '@monthcast/domain';
 import { compact } from 'es-toolkit';
-import type { MonthFigure } from '../../series/year/timeline';
-import { isActual, isPartlyActual, yearBefore } from '../../series/year/totals';
-import { wordLikely, wordSource } from '../../series/year/wording';
-import type { Theme } from '../../styles';
-import { formatMonthInitial, formatYear } from '../../utils/formatDate';
-import { formatRounded } from '../../utils/formatNumber';
-import type { Drawing } from './ChartFrame';
+import type { MonthFigure, Timeline } from '../series/year/timeline';
+import { isActual, isPartlyActual, yearBefore } from '../series/year/totals';
+import { wordLikely, wordSource } from '../series/year/wording';
+import type { Theme } from '../styles';
+import { formatMonthInitial, formatYear } from '../utils/formatDate';
+import { formatRounded } from '../utils/formatNumber';
+import type { Drawing } from './drawing';
 import { SAMPLE, type Shape } from './marks';
 import { scaleOf } from './scale';
 
@@ -17,6 +17,19 @@ export interface BarMonth {
   lastYear: number | undefined;
   target: number | null;
 }
+
+/** `plain` leaves out last year and the target. */
+export const barMonthsOf = (
+  timeline: Timeline,
+  months: readonly Month[],
+  plain = false,
+): BarMonth[] =>
+  months.map(month => ({
+    month,
+    figure: timeline.figureAt(month),
+    lastYear: plain ? undefined : timeline.figureAt(yearBefore(month))?.value,
+    target: plain ? null : timeline.targetAt(month),
+  }));
 
 interface Box {
   x: number;

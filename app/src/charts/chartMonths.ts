@@ -4,10 +4,10 @@ import {
   monthsFrom,
   type Month,
 } from '@monthcast/domain';
-import type { Plan, Range, ReadyForecast } from '../../forecast';
-import { historyLengthOf, lastActualOf, valueAt } from '../../records/column';
-import { liveEventsOf } from '../../series/edits';
-import type { SeriesDoc } from '../../types/seriesDoc';
+import type { Plan, Range, ReadyForecast } from '../forecast';
+import { historyLengthOf, lastActualOf, valueAt } from '../records/column';
+import { liveEventsOf } from '../series/edits';
+import type { SeriesDoc } from '../types/seriesDoc';
 
 /** All that the chart shows of one month. */
 export interface ChartMonth {
