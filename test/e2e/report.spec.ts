@@ -23,7 +23,9 @@ const reportOf = async (phone, button = 'PDF report') => {
   const { name, bytes } = kept(await phone.takeFile(button));
   await phone.settle();
   const pages = await readPdf(bytes);
-  return { name, bytes, pages, lines: pages.flatMap(page => page.lines) };
+  const [maker, ...lines] = pages.flatMap(page => page.lines);
+  expect(maker).toBe('Monthcast');
+  return { name, bytes, pages, lines };
 };
 
 /** The Year screen's months, each as its figures from left to right. */
@@ -265,7 +267,7 @@ test('the workbook holds the screens’ figures as numbers, with dates, subtotal
   const forecast = await readForecast(phone);
   await phone.restart();
   const gardenYear = toNumber(
-    (await phone.row('Garden').getAttribute('aria-label')).match(
+    (await phone.button(/^Garden, \d/).getAttribute('aria-label')).match(
       /\d{2,3},\d{3}/,
     )[0],
   );

@@ -30,41 +30,36 @@ export interface ExportRow {
 const BYTE_ORDER_MARK = '\ufeff';
 const BATCH_ROWS = 200;
 
+/** Above this, a double has no four decimals to round to. */
+const LARGEST_ROUNDED = 1e11;
+
 /** What the user typed is written exactly; what was worked out is rounded. */
-const rounded = (value: number | null): number | null =>
-  value === null
-    ? null
-    : Number(Math.abs(value) < 1 ? value.toPrecision(4) : value.toFixed(4));
+const rounded = (value: number | null): number | '' => {
+  if (value === null || Math.abs(value) >= LARGEST_ROUNDED) {
+    return value ?? '';
+  }
+  return Math.abs(value) < 1
+    ? Number(value.toPrecision(4))
+    : Math.round(value * 1e4) / 1e4;
+};
 
 const escapeText = (text: string): string => {
   const guarded = withFormulaGuard(text);
   return Papa.unparse([[guarded]], { quotes: guarded !== text });
 };
 
-/** Months and numbers need no escaping. */
-const cellsOf = (row: ExportRow, escape: typeof escapeText) => [
-  escape(row.series),
-  escape(row.unit),
-  row.month,
-  row.actual,
-  rounded(row.corrected),
-  rounded(row.generated),
-  rounded(row.upliftPct),
-  row.override,
-  row.final === row.override ? row.final : rounded(row.final),
-  rounded(row.rangeLow),
-  rounded(row.rangeHigh),
-  escape(row.events.join('; ')),
-  ...(row.target === undefined ? [] : [row.target]),
-];
-
-const lineOf = (cells: readonly (string | number | null)[]): string =>
-  `${cells.join(',')}\r\n`;
+/** Months and numbers need no escaping. One template is far quicker than joining cells. */
+const lineOf = (row: ExportRow, escape: typeof escapeText): string => {
+  const final =
+    row.final === row.override ? (row.final ?? '') : rounded(row.final);
+  const events = row.events.length > 0 ? escape(row.events.join('; ')) : '';
+  const target = row.target === undefined ? '' : `,${row.target ?? ''}`;
+  return `${escape(row.series)},${escape(row.unit)},${row.month},${row.actual ?? ''},${rounded(row.corrected)},${rounded(row.generated)},${rounded(row.upliftPct)},${row.override ?? ''},${final},${rounded(row.rangeLow)},${rounded(row.rangeHigh)},${events}${target}\r\n`;
+};
 
 /** The start of an export, which is saved as UTF-8. */
 export const exportHeaderOf = (hasTargets: boolean): string =>
-  BYTE_ORDER_MARK +
-  lineOf([...EXPORT_HEADINGS, ...(hasTargets ? [TARGET_HEADING] : [])]);
+  `${BYTE_ORDER_MARK}${[...EXPORT_HEADINGS, ...(hasTargets ? [TARGET_HEADING] : [])].join()}\r\n`;
 
 /** Appends a line for each row. Give one series' rows, oldest first. */
 export function* writeExportRows(
@@ -75,6 +70,6 @@ export function* writeExportRows(
   const escape = memoize(escapeText);
   for (const batch of chunk(rows, BATCH_ROWS)) {
     yield;
-    append(batch.map(row => lineOf(cellsOf(row, escape))).join(''));
+    append(batch.map(row => lineOf(row, escape)).join(''));
   }
 }

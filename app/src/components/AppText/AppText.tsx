@@ -1,14 +1,12 @@
 import React from 'react';
 import { Text, type TextProps } from 'react-native';
 import {
-  colorOf,
   LARGEST_TEXT_SIZE,
   typography,
-  useTheme,
   type TextVariant,
   type Tone,
 } from '../../styles';
-import { useStyles } from './styles';
+import { useStyles, useToneStyles } from './styles';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -24,11 +22,11 @@ export const AppText: React.FC<AppTextProps> = ({
   ...textProps
 }) => {
   const styles = useStyles();
-  const color = colorOf(useTheme(), tone);
+  const tones = useToneStyles();
   return (
     <Text
       maxFontSizeMultiplier={LARGEST_TEXT_SIZE / typography[variant].fontSize}
-      style={[styles[variant], align && styles[align], { color }, style]}
+      style={[styles[variant], align && styles[align], tones[tone], style]}
       {...textProps}
     />
   );

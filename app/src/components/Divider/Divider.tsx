@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { View } from 'react-native';
 import { useStyles } from './styles';
 
@@ -6,7 +6,7 @@ interface DividerProps {
   inset?: boolean;
 }
 
-export const Divider: React.FC<DividerProps> = ({ inset }) => {
+export const Divider: React.FC<DividerProps> = memo(({ inset }) => {
   const styles = useStyles();
   return <View style={[styles.line, inset && styles.inset]} />;
-};
+});

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -13,21 +13,18 @@ interface IconButtonProps {
   disabled?: boolean;
 }
 
-export const IconButton: React.FC<IconButtonProps> = ({
-  icon,
-  on = 'card',
-  onPress,
-  ...touchableProps
-}) => {
-  const styles = useStyles();
-  return (
-    <Touchable
-      style={styles.target}
-      onPress={() => onPress()}
-      {...touchableProps}>
-      <View style={[styles.disc, on !== 'tint' && styles[on]]}>
-        <Icon name={icon} size={on === 'header' ? 16 : 14} />
-      </View>
-    </Touchable>
-  );
-};
+export const IconButton: React.FC<IconButtonProps> = memo(
+  ({ icon, on = 'card', onPress, ...touchableProps }) => {
+    const styles = useStyles();
+    return (
+      <Touchable
+        style={styles.target}
+        onPress={() => onPress()}
+        {...touchableProps}>
+        <View style={[styles.disc, on !== 'tint' && styles[on]]}>
+          <Icon name={icon} size={on === 'header' ? 16 : 14} />
+        </View>
+      </Touchable>
+    );
+  },
+);

@@ -1,4 +1,5 @@
-import React, { useMemo } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import React, { memo } from 'react';
 import { Image, View } from 'react-native';
 import { useTheme, type AccentName } from '../../styles';
 import { Icon } from '../Icon';
@@ -10,20 +11,25 @@ interface SparklineProps {
   accent: AccentName;
 }
 
-export const Sparkline: React.FC<SparklineProps> = ({ values, accent }) => {
-  const styles = useStyles();
-  const { tint, text } = useTheme().accents[accent];
-  const uri = useMemo(() => drawSparkline(values, text), [values, text]);
-  return (
-    <View
-      aria-hidden
-      testID="sparkline"
-      style={[styles.tile, { backgroundColor: tint }]}>
-      {uri ? (
-        <Image source={{ uri }} fadeDuration={0} style={styles.picture} />
-      ) : (
-        <Icon name="chart-line" tone={accent} />
-      )}
-    </View>
-  );
-};
+/** Kept while its values are, since rows come and go with each search. */
+const sparklineOf = weakMapMemoize(drawSparkline);
+
+export const Sparkline: React.FC<SparklineProps> = memo(
+  ({ values, accent }) => {
+    const styles = useStyles();
+    const { tint, text } = useTheme().accents[accent];
+    const uri = sparklineOf(values, text);
+    return (
+      <View
+        aria-hidden
+        testID="sparkline"
+        style={[styles.tile, { backgroundColor: tint }]}>
+        {uri ? (
+          <Image source={{ uri }} fadeDuration={0} style={styles.picture} />
+        ) : (
+          <Icon name="chart-line" tone={accent} />
+        )}
+      </View>
+    );
+  },
+);

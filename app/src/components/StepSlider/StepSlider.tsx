@@ -1,8 +1,9 @@
 import { clamp } from 'es-toolkit';
-import React from 'react';
+import React, { useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useScrub } from '../../hooks/useScrub';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { useWidth } from '../../hooks/useWidth';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -13,7 +14,7 @@ import { Track, type TrackProps } from './Track';
 interface StepSliderProps extends TrackProps {
   label: string;
   hint: string;
-  valueText: string;
+  format: (value: number) => string;
   /** While the thumb is held. */
   onSlide: (value: number) => void;
   onChange: (value: number) => void;
@@ -30,8 +31,8 @@ const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export const StepSlider: React.FC<StepSliderProps> = ({
   label,
   hint,
-  value,
-  valueText,
+  value: stored,
+  format,
   min,
   max,
   step,
@@ -46,10 +47,24 @@ export const StepSlider: React.FC<StepSliderProps> = ({
     clamp(Math.round(near / step) / (1 / step), min, max);
   const valueAt = (x: number) =>
     snap(min + ((x - THUMB_INSET) / (width - 2 * THUMB_INSET)) * (max - min));
+  // Kept here, so that a move redraws this slider and not its screen.
+  const [held, setHeld] = useState<number | null>(null);
+  const value = held ?? stored;
+  const valueText = format(value);
   const nudge = (steps: number) => onChange(snap(value + steps * step));
+  const decrease = useStableCallback(() => nudge(-1));
+  const increase = useStableCallback(() => nudge(1));
   const gesture = useScrub(
-    x => onSlide(valueAt(x)),
-    x => onChange(valueAt(x)),
+    x => {
+      if (valueAt(x) !== value) {
+        setHeld(valueAt(x));
+        onSlide(valueAt(x));
+      }
+    },
+    x => {
+      setHeld(null);
+      onChange(valueAt(x));
+    },
     !disabled,
   );
 
@@ -69,7 +84,7 @@ export const StepSlider: React.FC<StepSliderProps> = ({
           icon="minus"
           label={`Decrease ${label}`}
           disabled={disabled || value <= min}
-          onPress={() => nudge(-1)}
+          onPress={decrease}
         />
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View
@@ -100,7 +115,7 @@ export const StepSlider: React.FC<StepSliderProps> = ({
           icon="plus"
           label={`Increase ${label}`}
           disabled={disabled || value >= max}
-          onPress={() => nudge(1)}
+          onPress={increase}
         />
       </View>
     </View>

@@ -1,6 +1,17 @@
-import React, { useRef, useState, type PropsWithChildren } from 'react';
+import React, {
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import { View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import {
+  GestureDetector,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
 import Animated, {
   clamp,
   useAnimatedStyle,
@@ -16,6 +27,8 @@ import { ACTION_WIDTH, useStyles } from './styles';
 interface SwipeRowProps extends PropsWithChildren {
   /** What a screen reader says for the row. */
   label: string;
+  /** Where a list reuses its rows: what this one shows. It closes when that changes. */
+  subject?: string;
   onPress: () => void;
   onLongPress?: () => void;
   /** The destructive action that a swipe to the left reveals. */
@@ -27,6 +40,7 @@ const LATCH = 40;
 
 export const SwipeRow: React.FC<SwipeRowProps> = ({
   label,
+  subject,
   onPress,
   onLongPress,
   actionLabel,
@@ -43,33 +57,51 @@ export const SwipeRow: React.FC<SwipeRowProps> = ({
     transform: [{ translateX: offset.get() }],
   }));
 
-  const settle = (open: boolean) => {
-    offset.set(
-      withSpring(open ? -ACTION_WIDTH : 0, {
-        ...SPRING,
-        overshootClamping: true,
-      }),
-    );
-    setPosition(open ? 'open' : 'closed');
-  };
+  const settle = useCallback(
+    (open: boolean) => {
+      offset.set(
+        withSpring(open ? -ACTION_WIDTH : 0, {
+          ...SPRING,
+          overshootClamping: true,
+        }),
+      );
+      setPosition(open ? 'open' : 'closed');
+    },
+    [offset],
+  );
 
-  const gesture = usePanGesture({
-    runOnJS: true,
-    activeOffsetX: [-10, 10],
-    failOffsetY: [-10, 10],
-    onBegin: () => {
-      swipe.duringPress = false;
+  useLayoutEffect(
+    () => () => {
+      if (offset.get() !== 0) {
+        offset.set(0);
+        setPosition('closed');
+      }
     },
-    onActivate: () => {
-      swipe.from = offset.get();
-      swipe.duringPress = true;
-      setPosition('moving');
-    },
-    onUpdate: ({ translationX }) =>
-      offset.set(clamp(swipe.from + translationX, -ACTION_WIDTH, 0)),
-    onDeactivate: ({ translationX }) =>
-      settle(swipe.from + translationX < -LATCH),
-  });
+    [offset, subject],
+  );
+
+  const gesture = usePanGesture(
+    useMemo(
+      (): PanGestureConfig => ({
+        runOnJS: true,
+        activeOffsetX: [-10, 10],
+        failOffsetY: [-10, 10],
+        onBegin: () => {
+          swipe.duringPress = false;
+        },
+        onActivate: () => {
+          swipe.from = offset.get();
+          swipe.duringPress = true;
+          setPosition('moving');
+        },
+        onUpdate: ({ translationX }) =>
+          offset.set(clamp(swipe.from + translationX, -ACTION_WIDTH, 0)),
+        onDeactivate: ({ translationX }) =>
+          settle(swipe.from + translationX < -LATCH),
+      }),
+      [offset, settle, swipe],
+    ),
+  );
 
   /** A touch that became a swipe is no tap, and a tap closes an open row. */
   const unlessSwiped = (handler: () => void) => () => {

@@ -4,26 +4,20 @@ import { DiscontinuedNotice } from '../../components/DiscontinuedNotice/Disconti
 import { EmptyState } from '../../components/EmptyState';
 import { FigureScroll } from '../../components/FigureScroll';
 import { IconButton } from '../../components/IconButton';
-import { IconDisc } from '../../components/IconDisc';
 import { InnerHeader } from '../../components/InnerHeader';
-import { ListCard } from '../../components/ListCard';
-import { PatternRow } from '../../components/PatternRow';
 import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { RoundActions } from '../../components/RoundActions';
-import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SoFarCard } from '../../components/SoFarCard';
 import { SyncStoppedNotice } from '../../components/SyncStoppedNotice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useForecast } from '../../hooks/useForecast';
 import { lastActualOf } from '../../records/column';
-import { hasPattern } from '../../series/pattern';
 import { accentOfSeries } from '../../styles';
 import type { SeriesProps, SeriesRoute } from '../../types/navigation';
+import { Analysis } from './Analysis';
 import { ChartCard } from './ChartCard';
 import { NextFigure } from './NextFigure';
-import { Offers } from './Offers';
-import { StatsCard } from './StatsCard';
 import { useChartSpan } from './useChartSpan';
 import { useSeriesMenu } from './useSeriesMenu';
 
@@ -88,27 +82,7 @@ export const SeriesDetailScreen: React.FC<SeriesProps> = ({ doc }) => {
         />
         <SoFarCard doc={doc} />
         {last && (
-          <StatsCard doc={doc} forecast={ready} tooFewMonths={tooFewMonths} />
-        )}
-        {last && hasPattern(doc) && <PatternRow doc={doc} />}
-        {ready && (
-          <>
-            <Offers doc={doc} />
-            <ListCard>
-              <Row
-                leading={<IconDisc icon="bullseye" accent="green" />}
-                title="Track record"
-                caption="How close past forecasts came"
-                onPress={() => goTo('TrackRecord')}
-              />
-              <Row
-                leading={<IconDisc icon="lightbulb" accent="amber" />}
-                title="Why this forecast"
-                caption="Level, trend, season and corrections"
-                onPress={() => goTo('WhyForecast')}
-              />
-            </ListCard>
-          </>
+          <Analysis doc={doc} forecast={ready} tooFewMonths={tooFewMonths} />
         )}
       </FigureScroll>
     </Screen>

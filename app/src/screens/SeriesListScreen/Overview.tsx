@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { memo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { Section } from '../../components/Section';
@@ -31,46 +31,45 @@ interface OverviewProps extends ListHeaderProps {
 }
 
 /** All that stands above the series: the year, what is to be done, and the groups. */
-export const Overview: React.FC<OverviewProps> = ({
-  within,
-  ...headerProps
-}) => {
-  const styles = useStyles();
-  const { lastMonth } = useCalendar();
-  const thisYear = useThisYear();
-  const headline = useScreenSelector(selectHeadline);
-  const pinnedGroup = useScreenSelector(selectPinnedGroup);
-  const groups = useScreenSelector(selectGroups);
+export const Overview: React.FC<OverviewProps> = memo(
+  ({ within, ...headerProps }) => {
+    const styles = useStyles();
+    const { lastMonth } = useCalendar();
+    const thisYear = useThisYear();
+    const headline = useScreenSelector(selectHeadline);
+    const pinnedGroup = useScreenSelector(selectPinnedGroup);
+    const groups = useScreenSelector(selectGroups);
 
-  return (
-    <>
-      <ListHeader {...headerProps}>
-        {pinnedGroup ? (
-          <GroupHeadline group={pinnedGroup} />
-        ) : (
-          headline && <SeriesHeadline doc={headline} />
-        )}
-      </ListHeader>
-      <View style={styles.aboveRows}>
-        <UnreadableNotice />
-        <SyncNotices />
-        <ImportOfferCard />
-        <ExampleCard />
-        <CloseMonthCard month={lastMonth} group={within} />
-        <ReviewCard lastMonth={lastMonth} group={within} />
-        {headline && !pinnedGroup && <SoFarCard doc={headline} />}
-        {groups.length > 0 && (
-          <Section
-            title="Groups"
-            aside={
-              <AppText variant="caption" tone="muted">
-                {formatYear(thisYear)}
-              </AppText>
-            }>
-            <GroupRows groups={groups} />
-          </Section>
-        )}
-      </View>
-    </>
-  );
-};
+    return (
+      <>
+        <ListHeader {...headerProps}>
+          {pinnedGroup ? (
+            <GroupHeadline group={pinnedGroup} />
+          ) : (
+            headline && <SeriesHeadline doc={headline} />
+          )}
+        </ListHeader>
+        <View style={styles.aboveRows}>
+          <UnreadableNotice />
+          <SyncNotices />
+          <ImportOfferCard />
+          <ExampleCard />
+          <CloseMonthCard month={lastMonth} group={within} />
+          <ReviewCard lastMonth={lastMonth} group={within} />
+          {headline && !pinnedGroup && <SoFarCard doc={headline} />}
+          {groups.length > 0 && (
+            <Section
+              title="Groups"
+              aside={
+                <AppText variant="caption" tone="muted">
+                  {formatYear(thisYear)}
+                </AppText>
+              }>
+              <GroupRows groups={groups} />
+            </Section>
+          )}
+        </View>
+      </>
+    );
+  },
+);

@@ -1,10 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
-import React, { useCallback, useEffect, useState } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import React, {
+  startTransition,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import {
+  FlatList,
+  useWindowDimensions,
+  View,
+  type ListRenderItemInfo,
+} from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { CardSlice } from '../../components/CardSlice';
 import { Fab } from '../../components/Fab';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
@@ -15,6 +25,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useCalendar } from '../../hooks/useCalendar';
 import { useGroupFilter } from '../../hooks/useGroupFilter';
 import { useScreenSelector } from '../../hooks/useScreenSelector';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { finderFor } from '../../series/names';
 import { selectGroups } from '../../store/selectors/groups';
 import {
@@ -41,6 +52,9 @@ interface SeriesListProps {
 /** About what the header, the section title and the tab bar take. */
 const AROUND_THE_ROWS = 340;
 const FEWEST_ROWS_A_SCREEN = 5;
+/** By place, so that a search fills the rows that there are rather than make new ones. */
+const keyOfPlace = (_id: string, index: number) => String(index);
+
 const NO_FILTER: Filter = { search: '', onlyNeedingAttention: false };
 
 export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
@@ -73,10 +87,19 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
     shallowEqual,
   );
 
-  // A new filter draws one screenful first, not the list's whole window.
-  const [drawnFilter, setDrawnFilter] = useState(filter);
-  useEffect(() => setDrawnFilter(filter), [filter]);
-  const shownIds = drawnFilter === filter ? ids : ids.slice(0, rowsAScreen);
+  // A new filter changes one screenful first, and the rows under it afterwards.
+  const [earlierIds, setEarlierIds] = useState(ids);
+  useEffect(() => startTransition(() => setEarlierIds(ids)), [ids]);
+  const shownIds = useMemo(
+    () =>
+      earlierIds === ids
+        ? ids
+        : [
+            ...ids.slice(0, rowsAScreen),
+            ...earlierIds.slice(rowsAScreen, ids.length),
+          ],
+    [earlierIds, ids, rowsAScreen],
+  );
 
   const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
   const endSelection = () => setSelection(null);
@@ -90,6 +113,28 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
   const foundGroups = query.search.trim()
     ? groups.filter(finderFor(query.search))
     : [];
+
+  const showReasons = query.onlyNeedingAttention;
+  const showMiss = query.sortOrder === 'miss' && !showReasons;
+  const lastAt = shownIds.length - 1;
+  const renderRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<string>) => (
+      <SeriesRow
+        seriesId={item}
+        first={index === 0}
+        last={index === lastAt}
+        thisMonth={thisMonth}
+        format={format}
+        showReasons={showReasons}
+        showMiss={showMiss}
+        selected={selection?.has(item)}
+        onToggle={toggle}
+      />
+    ),
+    [format, lastAt, selection, showMiss, showReasons, thisMonth, toggle],
+  );
+  const onImport = useStableCallback(startImport);
+  const unfoldSearch = useCallback(() => setSearch('asked'), []);
 
   const titleAside = selection ? (
     <Wrap>
@@ -117,10 +162,8 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
       <Overview
         within={within}
         importing={openingFile}
-        onImport={startImport}
-        onSearch={
-          long && search === 'folded' ? () => setSearch('asked') : undefined
-        }
+        onImport={onImport}
+        onSearch={long && search === 'folded' ? unfoldSearch : undefined}
       />
       <View style={styles.tools} onLayout={onTitleLayout}>
         <Section title="Your series" aside={titleAside} />
@@ -163,32 +206,19 @@ export const SeriesList: React.FC<SeriesListProps> = ({ count }) => {
           <FlatList
             ref={list}
             data={shownIds}
-            keyExtractor={id => id}
+            keyExtractor={keyOfPlace}
             initialNumToRender={rowsAScreen + 1}
             maxToRenderPerBatch={2}
             updateCellsBatchingPeriod={16}
-            windowSize={5}
+            windowSize={4}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.list,
               query.search !== '' && { minHeight: searchOffset + windowHeight },
             ]}
             ListHeaderComponent={header}
-            renderItem={({ item, index }) => (
-              <CardSlice first={index === 0} last={index === ids.length - 1}>
-                <SeriesRow
-                  seriesId={item}
-                  thisMonth={thisMonth}
-                  format={format}
-                  showReasons={query.onlyNeedingAttention}
-                  showMiss={
-                    query.sortOrder === 'miss' && !query.onlyNeedingAttention
-                  }
-                  selected={selection?.has(item)}
-                  onToggle={toggle}
-                />
-              </CardSlice>
-            )}
+            renderItem={renderRow}
+
             {...scrollProps}
           />
         )}

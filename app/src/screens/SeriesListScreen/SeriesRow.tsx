@@ -2,6 +2,10 @@ import { addMonths, type Month } from '@monthcast/domain';
 import { compact } from 'es-toolkit';
 import React, { memo } from 'react';
 import { shallowEqual } from 'react-redux';
+import {
+  CardSlice,
+  type SlicePosition,
+} from '../../components/CardSlice/CardSlice';
 import type { ChipProps } from '../../components/Chip';
 import { removalVerbOf, RemoveDialog } from '../../components/RemoveDialog';
 import { SeriesSummary, spokenSummary } from '../../components/SeriesSummary';
@@ -34,7 +38,7 @@ import {
 } from '../../utils/formatNumber';
 import { badgeChipsOf } from './chips';
 
-interface SeriesRowProps {
+interface SeriesRowProps extends SlicePosition {
   seriesId: string;
   thisMonth: Month;
   /** The same for every row, so that their figures have the same decimals. */
@@ -61,6 +65,8 @@ const RowView: React.FC<RowViewProps> = memo(
     result,
     forecast,
     badges,
+    first,
+    last: isLast,
     thisMonth,
     format,
     showReasons,
@@ -104,47 +110,50 @@ const RowView: React.FC<RowViewProps> = memo(
       caption: last ? formatMonth(last.month) : 'No values yet',
     };
 
-    return selected === undefined ? (
-      <SwipeRow
-        label={spokenSummary(summary)}
-        onPress={() => navigation.navigate('SeriesDetail', { seriesId })}
-        onLongPress={() => onToggle(seriesId)}
-        actionLabel={removalVerbOf(doc, accountId)}
-        onAction={() => open(<RemoveDialog docs={[doc]} />)}>
-        <SeriesSummary {...summary} />
-      </SwipeRow>
-    ) : (
-      <Touchable
-        role="checkbox"
-        aria-checked={selected}
-        label={spokenSummary(summary)}
-        onPress={() => onToggle(seriesId)}>
-        <SeriesSummary {...summary} ticked={selected} />
-      </Touchable>
+    return (
+      <CardSlice first={first} last={isLast}>
+        {selected === undefined ? (
+          <SwipeRow
+            subject={seriesId}
+            label={spokenSummary(summary)}
+            onPress={() => navigation.navigate('SeriesDetail', { seriesId })}
+            onLongPress={() => onToggle(seriesId)}
+            actionLabel={removalVerbOf(doc, accountId)}
+            onAction={() => open(<RemoveDialog docs={[doc]} />)}>
+            <SeriesSummary {...summary} />
+          </SwipeRow>
+        ) : (
+          <Touchable
+            role="checkbox"
+            aria-checked={selected}
+            label={spokenSummary(summary)}
+            onPress={() => onToggle(seriesId)}>
+            <SeriesSummary {...summary} ticked={selected} />
+          </Touchable>
+        )}
+      </CardSlice>
     );
   },
 );
 
 /** Selects apart from drawing, so that leaving the list redraws no row. */
-export const SeriesRow: React.FC<SeriesRowProps> = ({
-  seriesId,
-  showMiss,
-  ...viewProps
-}) => {
-  const { showReasons, thisMonth } = viewProps;
-  const row = useScreenSelector(state => {
-    const doc = selectDoc(state, seriesId);
-    const month = showReasons
-      ? addMonths(thisMonth, -1)
-      : showMiss && doc && newestMonthOf(doc);
-    return (
-      doc && {
-        doc,
-        result: month ? selectResult(state, doc, month) : undefined,
-        forecast: selectFreshForecast(state, doc)?.forecast,
-        badges: selectBadges(state, doc),
-      }
-    );
-  }, shallowEqual);
-  return row ? <RowView {...row} {...viewProps} /> : null;
-};
+export const SeriesRow: React.FC<SeriesRowProps> = memo(
+  ({ seriesId, showMiss, ...viewProps }) => {
+    const { showReasons, thisMonth } = viewProps;
+    const row = useScreenSelector(state => {
+      const doc = selectDoc(state, seriesId);
+      const month = showReasons
+        ? addMonths(thisMonth, -1)
+        : showMiss && doc && newestMonthOf(doc);
+      return (
+        doc && {
+          doc,
+          result: month ? selectResult(state, doc, month) : undefined,
+          forecast: selectFreshForecast(state, doc)?.forecast,
+          badges: selectBadges(state, doc),
+        }
+      );
+    }, shallowEqual);
+    return row ? <RowView {...row} {...viewProps} /> : null;
+  },
+);

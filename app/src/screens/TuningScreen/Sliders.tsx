@@ -80,11 +80,9 @@ export const Sliders: React.FC<SlidersProps> = ({ tuning, locked }) => {
             label={label}
             hint={unused ? `Seasonality. ${GAMMA_UNUSED[unused]}` : hint}
             value={settings[name]}
-            valueText={format(settings[name])}
+            format={format}
             disabled={locked || unused !== null}
-            onSlide={value =>
-              value !== settings[name] && slide({ technique, [name]: value })
-            }
+            onSlide={value => slide({ technique, [name]: value })}
             onChange={value => change({ technique, [name]: value })}
             {...scale}
           />

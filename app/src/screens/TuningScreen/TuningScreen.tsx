@@ -40,12 +40,7 @@ export const TuningScreen: React.FC<SeriesProps> = ({ doc }) => {
   return (
     <Screen>
       <SeriesHeader doc={doc} title="Tuning" />
-      <Preview
-        doc={doc}
-        forecast={tuning.forecast}
-        horizon={tuning.horizon}
-        tooFewMonths={tuning.tooFewMonths}
-      />
+      <Preview doc={doc} ref={tuning.preview} />
       <ScrollArea>
         <Notice
           message={locked ? 'Only the owner can change these settings.' : null}

@@ -4,7 +4,7 @@ import {
   type Month,
   type TotalRule,
 } from '@monthcast/domain';
-import { partition, sumBy } from 'es-toolkit';
+import { once, partition, sumBy } from 'es-toolkit';
 import { rangeOf, type Forecast, type Range } from '../../forecast';
 import { historyLengthOf, lastActualOf, valueAt } from '../../records/column';
 import type { SeriesDoc } from '../../types/seriesDoc';
@@ -50,7 +50,7 @@ export const timelineOf = (
   forecast: Forecast | undefined,
   horizon: number = LIMITS.horizon,
 ): Timeline => {
-  const rows = planOf(doc, forecast, horizon)?.rows ?? [];
+  const rowsOf = once(() => planOf(doc, forecast, horizon)?.rows ?? []);
   const spread = forecast?.status === 'ready' ? forecast.spread : null;
   const last = lastActualOf(doc.observations)?.month;
   const nextMonth = firstFutureMonthOf(doc);
@@ -58,7 +58,7 @@ export const timelineOf = (
 
   const figureAt = (month: Month): MonthFigure | undefined => {
     const isPast = last !== undefined && month <= last;
-    const row = isPast ? undefined : rows.find(one => one.month === month);
+    const row = isPast ? undefined : rowsOf().find(one => one.month === month);
     if (row) {
       return { month, value: row.final, source: 'forecast', range: row.range };
     }
@@ -77,7 +77,7 @@ export const timelineOf = (
     const months = new Set(open.map(({ month }) => month));
     const range = rangeOf(
       spread,
-      rows.map(row =>
+      rowsOf().map(row =>
         months.has(row.month) ? row : { ...row, ...FIXED_ZERO },
       ),
     );

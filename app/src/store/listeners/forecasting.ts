@@ -1,15 +1,15 @@
-import type { Steps } from '@monthcast/domain';
+import { inBatches, type Steps } from '@monthcast/domain';
 import { isAnyOf } from '@reduxjs/toolkit';
 import { reviewSteps } from '../../forecast';
 import { requestOf } from '../../series/forecastInput';
+import { sortedByName } from '../../series/names';
 import type { CachedForecast } from '../../types/cachedForecast';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { runInSlices } from '../../utils/runInSlices';
 import { selectFreshForecast } from '../selectors/forecasts';
 import { selectGroupTree } from '../selectors/groups';
 import { selectHeadline } from '../selectors/planning';
-import { selectCurrentDoc } from '../selectors/series';
-import { selectDocsByName } from '../selectors/seriesList';
+import { selectCurrentDoc, selectDocs } from '../selectors/series';
 import { candidatesAdded, candidatesRemoved } from '../slices/importOfferSlice';
 import { reviewingChanged } from '../slices/reviewingSlice';
 import { seriesRemoved } from '../slices/seriesSlice';
@@ -29,6 +29,9 @@ import type { AppDispatch, RootState, StartListening } from '../types';
 const QUIET_MS = 250;
 /** Results are shown in batches, so that long lists are not redone for each. */
 const BATCH_SIZE = 50;
+
+/** A series that is checked for the first time has its inputs hashed. */
+const CHECKS_PER_BATCH = 20;
 
 /** A series in view is forecast at once; a newer edit cancels the run. */
 const forecastAtOnce =
@@ -57,15 +60,22 @@ function* reviewAll(
   results: CachedForecast[],
   { dispatch, getState }: { dispatch: AppDispatch; getState: () => RootState },
 ): Steps<void> {
-  for (const doc of selectDocsByName(getState())) {
+  const isDue = (doc: SeriesDoc) =>
+    selectFreshForecast(getState(), doc)?.review === undefined;
+  const docs = selectDocs(getState());
+  const due: SeriesDoc[] = [];
+  yield* inBatches(
+    docs.length,
+    at => isDue(docs[at]) && due.push(docs[at]),
+    CHECKS_PER_BATCH,
+  );
+  if (due.length > 0 && !getState().reviewing) {
+    dispatch(reviewingChanged(true));
+  }
+  for (const doc of sortedByName(due)) {
     try {
-      if (selectFreshForecast(getState(), doc)?.review === undefined) {
-        if (!getState().reviewing) {
-          dispatch(reviewingChanged(true));
-        }
-        const cached = yield* dispatch(cachedForecastSteps(doc));
-        results.push({ ...cached, review: yield* reviewSteps(requestOf(doc)) });
-      }
+      const cached = yield* dispatch(cachedForecastSteps(doc));
+      results.push({ ...cached, review: yield* reviewSteps(requestOf(doc)) });
     } catch (error) {
       dispatch(reportError(error));
     }
