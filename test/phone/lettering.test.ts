@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import '../../app/src/native/polyfills';
 import { lettering } from '../../app/src/native/lettering';
 import { cachedFiles, disk } from './support/disk';
 

@@ -159,7 +159,7 @@ export function* modelSteps(
   );
 }
 
-export const readyForecastOf = (
+const readyForecastOf = (
   history: CleanHistory,
   model: Model,
 ): ReadyForecast => {

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import React from 'react';
-import { ChangesScreen } from '../screens/ChangesScreen/ChangesScreen';
+import { ChangesScreen } from '../screens/ChangesScreen';
 import { CloseMonthScreen } from '../screens/CloseMonthScreen';
 import { DataEntryScreen } from '../screens/DataEntryScreen';
 import { EventsScreen } from '../screens/EventsScreen';
@@ -8,7 +8,7 @@ import { ForecastScreen } from '../screens/ForecastScreen';
 import { GroupDetailScreen } from '../screens/GroupDetailScreen';
 import { GroupForecastScreen } from '../screens/GroupForecastScreen';
 import { ImportPreviewScreen } from '../screens/ImportPreviewScreen';
-import { ReviewScreen } from '../screens/ReviewScreen/ReviewScreen';
+import { ReviewScreen } from '../screens/ReviewScreen';
 import { SeriesDetailScreen } from '../screens/SeriesDetailScreen';
 import { SeriesListScreen } from '../screens/SeriesListScreen';
 import { ShareSeriesScreen } from '../screens/ShareSeriesScreen';

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import React from 'react';
-import { ChangesScreen } from '../screens/ChangesScreen/ChangesScreen';
+import { ChangesScreen } from '../screens/ChangesScreen';
 import { JoinSeriesScreen } from '../screens/JoinSeriesScreen';
 import { SyncScreen } from '../screens/SyncScreen';
 import type { SyncStackParams } from '../types/navigation';

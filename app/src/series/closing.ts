@@ -6,7 +6,7 @@ import { canEdit } from './rights';
 import { earlyActualOf, soFarOf } from './soFar';
 
 /** It is on sale and can be typed in. */
-export const isKeptUp = (doc: SeriesDoc, accountId: string | null): boolean =>
+const isKeptUp = (doc: SeriesDoc, accountId: string | null): boolean =>
   canEdit(doc, accountId) && !isDiscontinued(doc);
 
 /** It has values from before the month, and none for it. */

@@ -23,7 +23,7 @@ const read = uri => {
 };
 
 const write = (path, bytes) => {
-  if (!disk.folders.has(dirname(path))) {
+  if (dirname(path) !== CACHE && !disk.folders.has(dirname(path))) {
     throw new Error('No such folder');
   }
   disk.files.set(path, bytes);

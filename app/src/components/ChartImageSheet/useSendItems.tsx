@@ -5,7 +5,7 @@ import { useOverlay } from '../../hooks/useOverlay';
 import { lastActualOf } from '../../records/column';
 import type { SeriesDoc } from '../../types/seriesDoc';
 import { ExportSheet } from '../ExportSheet';
-import { useReport } from '../JobSheet/useReport';
+import { useReport } from '../JobSheet';
 import type { MenuItem } from '../MenuSheet';
 import { ChartImageSheet } from './ChartImageSheet';
 

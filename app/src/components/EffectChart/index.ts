@@ -1,2 +1,2 @@
-export * from './EffectChart';
-export * from './EffectTotal';
+export { EffectChart } from './EffectChart';
+export { EffectTotal } from './EffectTotal';

@@ -6,7 +6,7 @@ import {
   exportWorkbook,
   type ExportScope,
 } from '../../store/thunks/exporting';
-import { JobSheet } from '../JobSheet/JobSheet';
+import { JobSheet } from '../JobSheet';
 import { MenuSheet } from '../MenuSheet/MenuSheet';
 
 interface ExportSheetProps {

@@ -1,2 +1,2 @@
-export * from './JobSheet';
-export * from './useReport';
+export { JobSheet } from './JobSheet';
+export { useReport } from './useReport';

@@ -2,8 +2,7 @@ import React from 'react';
 import { View } from 'react-native';
 import { usesPattern } from '../../series/pattern';
 import type { PatternEffect } from '../../series/patternEffect';
-import { EffectChart } from '../EffectChart/EffectChart';
-import { EffectTotal } from '../EffectChart/EffectTotal';
+import { EffectChart, EffectTotal } from '../EffectChart';
 import { useStyles } from './styles';
 
 interface PatternChartProps {

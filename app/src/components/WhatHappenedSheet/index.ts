@@ -1,1 +1,1 @@
-export * from './useWhatHappened';
+export { useWhatHappened } from './useWhatHappened';

@@ -2,7 +2,7 @@ import React from 'react';
 import { AppText } from '../../components/AppText';
 import { BlendOffer } from '../../components/BlendOffer';
 import { Button } from '../../components/Button';
-import { DiscontinuedNotice } from '../../components/DiscontinuedNotice/DiscontinuedNotice';
+import { DiscontinuedNotice } from '../../components/DiscontinuedNotice';
 import { FigureScroll } from '../../components/FigureScroll';
 import { ForecastTotal } from '../../components/ForecastTotal';
 import { NeedMoreMonths } from '../../components/NeedMoreMonths';

@@ -8,7 +8,7 @@ import { GroupSheet } from '../../components/GroupSheet';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { IconDisc } from '../../components/IconDisc/IconDisc';
 import { InnerHeader } from '../../components/InnerHeader/InnerHeader';
-import { useReport } from '../../components/JobSheet/useReport';
+import { useReport } from '../../components/JobSheet';
 import { ListCard } from '../../components/ListCard/ListCard';
 import { Progress } from '../../components/Progress/Progress';
 import { RoundActions } from '../../components/RoundActions';

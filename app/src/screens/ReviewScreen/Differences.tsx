@@ -35,6 +35,7 @@ export const Differences: React.FC<DifferencesProps> = ({
   );
 
   return (
+    results.length > 1 &&
     listed.length > 0 && (
       <Section title="Largest differences">
         <ListCard>

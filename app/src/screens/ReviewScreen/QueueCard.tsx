@@ -9,7 +9,7 @@ import type { ChartMonth } from '../../charts/chartMonths';
 import { Chip } from '../../components/Chip/Chip';
 import { EventChip } from '../../components/EventChip/EventChip';
 import { Touchable } from '../../components/Touchable/Touchable';
-import { useWhatHappened } from '../../components/WhatHappenedSheet/useWhatHappened';
+import { useWhatHappened } from '../../components/WhatHappenedSheet';
 import { Wrap } from '../../components/Wrap/Wrap';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { valueAt } from '../../records/column';

@@ -4,7 +4,7 @@ import React, { useState } from 'react';
 import { FigureScroll } from '../../components/FigureScroll/FigureScroll';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { InnerHeader } from '../../components/InnerHeader/InnerHeader';
-import { useReport } from '../../components/JobSheet/useReport';
+import { useReport } from '../../components/JobSheet';
 import { Screen } from '../../components/Screen/Screen';
 import { Select } from '../../components/Select/Select';
 import { Wrap } from '../../components/Wrap/Wrap';

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card';
 import { Chart } from '../../components/Chart';
 import { TextTabs } from '../../components/TextTabs';
-import { useWhatHappened } from '../../components/WhatHappenedSheet/useWhatHappened';
+import { useWhatHappened } from '../../components/WhatHappenedSheet';
 import { useRights } from '../../hooks/useRights';
 import { valueAt } from '../../records/column';
 import type { SeriesProps } from '../../types/navigation';

@@ -1,6 +1,6 @@
 import React from 'react';
 import { Button } from '../../components/Button';
-import { DiscontinuedNotice } from '../../components/DiscontinuedNotice/DiscontinuedNotice';
+import { DiscontinuedNotice } from '../../components/DiscontinuedNotice';
 import { EmptyState } from '../../components/EmptyState';
 import { FigureScroll } from '../../components/FigureScroll';
 import { IconButton } from '../../components/IconButton';

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import React, { useMemo } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
@@ -47,6 +48,8 @@ export const SavedRecordCards: React.FC<SavedRecordCardsProps> = ({
 
   const figures = figuresOfSaved(months);
   const format = briefFormatOf(figures);
+  const hasPlans = months.some(({ overridden }) => overridden);
+
   const rowOf = (saved: SavedMonth): FigureRow => {
     const { month, actual, final, unadjusted, overridden } = saved;
     const note =
@@ -57,7 +60,13 @@ export const SavedRecordCards: React.FC<SavedRecordCardsProps> = ({
       title: formatMonth(month),
       cells: [
         unadjusted === null ? null : { text: format(unadjusted) },
-        overridden ? { text: format(final), tone: 'green' } : null,
+        ...(hasPlans
+          ? [
+              overridden
+                ? { text: format(final), tone: 'green' as const }
+                : null,
+            ]
+          : []),
         { text: format(actual), strong: true },
       ],
       notes: note ? [{ text: note }] : [],
@@ -80,7 +89,7 @@ export const SavedRecordCards: React.FC<SavedRecordCardsProps> = ({
         )}
       </Card>
       <FigureTable
-        headings={['Month', 'Forecast', 'Plan', 'Actual']}
+        headings={compact(['Month', 'Forecast', hasPlans && 'Plan', 'Actual'])}
         figures={figures.map(format)}
         rows={months.map(rowOf)}
       />

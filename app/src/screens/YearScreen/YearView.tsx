@@ -6,7 +6,7 @@ import { YearChart } from '../../components/Chart/YearChart';
 import { FigureScroll } from '../../components/FigureScroll/FigureScroll';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { InnerHeader } from '../../components/InnerHeader/InnerHeader';
-import { useReport } from '../../components/JobSheet/useReport';
+import { useReport } from '../../components/JobSheet';
 import { Notice } from '../../components/Notice/Notice';
 import { Progress } from '../../components/Progress/Progress';
 import { Screen } from '../../components/Screen/Screen';

@@ -66,6 +66,10 @@ export const isWhole = (cell: Cell): boolean => {
   );
 };
 
+/** The letters of "R12" may be a currency's, or the start of a code. */
+const mayBeCode = (cell: Cell): boolean =>
+  isWhole(cell) || /^[A-Z]+-?\d+$/.test(textOf(cell));
+
 const holdsCodes = (
   { heading, sample, values }: Profile,
   isList: boolean,
@@ -84,7 +88,7 @@ const holdsCodes = (
   );
   const counts =
     steps * 2 > values.length - 1 && different.size * 2 > texts.length;
-  if (!sample.every(isWhole) || isQuantityHeading(heading)) {
+  if (!sample.every(mayBeCode) || isQuantityHeading(heading)) {
     return false;
   }
   if (isIdentifierHeading(heading) || isStatusHeading(heading)) {

@@ -8,8 +8,6 @@ import { openTable, type SourceFile } from './table';
 import { refuseFile, type NotATable } from './unreadable';
 import { zipEntries } from './zip';
 
-export type { SourceFile };
-
 interface Opened {
   /** At least one. */
   files: SourceFile[];
