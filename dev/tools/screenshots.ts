@@ -9,7 +9,7 @@ import { TOURS } from '../driver/tour';
 import type { Tour } from '../driver/tourSteps';
 
 const README_FOLDER = join(__dirname, '../../docs/screenshots');
-const README_SCREENS = ['home', 'detail', 'group', 'close-month'];
+const README_SCREENS = ['home', 'detail', 'group', 'review'];
 const ANIMATION_MS = 500;
 
 // With --all, every screen and state goes to that folder, to be looked over.

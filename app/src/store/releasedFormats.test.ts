@@ -153,3 +153,22 @@ test('a backup of version 2 restores whole', async () => {
     'editor',
   ]);
 });
+
+const REVIEWED = {
+  savedForecasts: [
+    { month: '2027-01', generated: 100, final: 140, outlook: { value: 1320 } },
+  ],
+  reviews: [{ value: 180 }, { value: 100 }, { month: '2027-01', value: 111 }],
+  eventRepeats: [{ deleted: false }],
+  overrideNotes: [{ month: '2027-01', text: 'Hotel order' }],
+  planningSettings: [{ newNormals: ['2026-04'] }],
+};
+
+test('a reviewed series of version 2 opens whole, from storage and from a backup', async () => {
+  const stored = await launchWith(JSON.parse(fixture('device-v2-review.json')));
+  const restored = await launch();
+  await restoreFrom(restored, fixture('backup-v2-review.json'));
+
+  expect(docsOf(stored)).toMatchObject([REVIEWED]);
+  expect(docsOf(restored)).toMatchObject([REVIEWED]);
+});

@@ -76,6 +76,10 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)'])(
   },
 );
 
+test('keeps a formula from running where a semicolon starts a cell', () => {
+  expect(write([{ series: 'Tea;=1+1;' }])).toContain("Tea;'=1+1;");
+});
+
 const plainText = (maxLength, ...awkward) =>
   fc
     .oneof(

@@ -262,3 +262,18 @@ test('refuses spaces that could separate thousands or columns', () => {
     refusedFor('brokenRow', /120 340/),
   );
 });
+
+test('an item number that starts like a currency is no amount', () => {
+  const tableOf = letter => `
+    Month,SKU,Units
+    2025-01,${letter}1,10
+    2025-01,${letter}2,4
+    2025-02,${letter}1,12
+    2025-02,${letter}2,5`;
+
+  expect(seriesIn(tableOf('R'))).toEqual([
+    'R1: 2025-01 10,12',
+    'R2: 2025-01 4,5',
+  ]);
+  expect(seriesIn(tableOf('T'))).toHaveLength(2);
+});
