@@ -163,7 +163,7 @@ test('a group that makes a loss reports it, with members that add up', async ({
   const lastFigureOf = start =>
     toNumber(
       lines
-        .find(line => line.startsWith(start))
+        .findLast(line => line.startsWith(start))
         .split(' ')
         .at(-1)
         .replace('−', '-'),
@@ -171,7 +171,7 @@ test('a group that makes a loss reports it, with members that add up', async ({
   expect(lines[3]).toMatch(/^−\d/);
   expect(
     Math.abs(
-      lastFigureOf('Gift boxes (units) +') +
+      lastFigureOf('Gift boxes') +
         lastFigureOf('Hose reels') -
         lastFigureOf('Total'),
     ),

@@ -26,7 +26,7 @@ import {
 
 const whole = value => Math.round(value).toLocaleString('en-US');
 const card = phone =>
-  phone.button(/^(?!.*,\s).+ (Plan|Forecast) [\d,.]+|No value$/);
+  phone.button(/^(?!.*,\s).+[^·] (Plan|Forecast) [\d,.]+|No value$/);
 const position = (phone, words) => phone.text(new RegExp(`^${words}$`));
 
 const openOfShop = async (phone, name, screen) => {

@@ -268,6 +268,8 @@ test('a launch’s plan is its year, and stays when a forecast comes', async ({
   await phone.tap('Close October');
   await phone.typeValues([1300]);
   await phone.tap('Done');
+  await expect(phone.text('October review')).toBeVisible();
+  await phone.back();
   expect((await finalsOf(phone, 'Catering')).slice(0, 2)).toEqual([2500, 3000]);
 });
 

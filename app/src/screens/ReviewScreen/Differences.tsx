@@ -29,7 +29,8 @@ export const Differences: React.FC<DifferencesProps> = ({
     MOST_LISTED,
   );
 
-  const format = briefFormatOf(largest.map(({ miss }) => miss));
+  // The first sets the decimals, so that a trifle adds none to the others.
+  const format = briefFormatOf(largest.slice(0, 1).map(({ miss }) => miss));
   const listed = largest.filter(
     ({ miss }) => format(Math.abs(miss)) !== format(0),
   );
